@@ -1,0 +1,70 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const TOOLING = ['dev', 'test', 'e2e', 'bench'];
+
+/** From the top down. A layer may import only from its own and later layers. */
+const LAYERS = [
+  ['app'],
+  ['components/features'],
+  ['components/primitives'],
+  ['hooks'],
+  ['lib/stores'],
+  [
+    'lib/reports',
+    'lib/storage',
+    'lib/services',
+    'lib/printing',
+    'lib/watch-sync',
+    'lib/validations',
+  ],
+  ['lib/domain', 'lib/design', 'lib/navigation'],
+];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: layer,
+  from: [...TOOLING, ...LAYERS.slice(0, index).flat()],
+  message: 'Imports point one way; see docs/architecture.md.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', '**/android/', 'ios/', 'test-results/'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: ['index.ts', 'watch', 'modules', 'plugins'], from: TOOLING },
+          ],
+        },
+      ],
+      // These parse every imported module, and the type checker covers them.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**', 'e2e/**', 'bench/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['lib/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+]);

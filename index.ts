@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { createPhoneServices } from '@/app/device-services';
+import { createDevicePrinterService } from '@/lib/printing/device-printer';
+import type { Services } from '@/lib/services/services';
+import { createDeviceWatchTransport } from '@/lib/watch-sync/device-transport';
+
+const services: Services = {
+  ...createPhoneServices(),
+  printer: createDevicePrinterService(),
+  watchTransport: createDeviceWatchTransport(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

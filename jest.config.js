@@ -1,0 +1,49 @@
+// Tests of midnight and clock changes assume British time.
+process.env.TZ = 'Europe/London';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+];
+
+const moduleNameMapper = {
+  '\\.css$': '<rootDir>/test/support/empty-module.js',
+  '^@/(.*)$': '<rootDir>/$1',
+  '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+};
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/app'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
+    moduleNameMapper,
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/test/unit'],
+      setupFiles: ['<rootDir>/test/support/setup-fast-check.js'],
+      moduleNameMapper,
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
