@@ -1,0 +1,66 @@
+import type { EventDetails } from './job';
+
+export const DOSE_UNITS = ['micrograms', 'mg', 'g', 'mL', 'mL/h', 'mmol', 'units'] as const;
+
+export const INTERVENTION_GROUPS = [
+  'Airway and PHEA',
+  'Breathing',
+  'Circulation',
+  'Blood products',
+  'Fractures',
+  'Other',
+] as const;
+
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+export type InterventionGroup = (typeof INTERVENTION_GROUPS)[number];
+
+interface CatalogueItemBase {
+  code: string;
+  label: string;
+  isHidden: boolean;
+}
+
+export interface Drug extends CatalogueItemBase {
+  category: 'drug';
+  unit: DoseUnit;
+  isArrestDrug: boolean;
+}
+
+export interface Intervention extends CatalogueItemBase {
+  category: 'intervention';
+  group: InterventionGroup;
+}
+
+export type CatalogueItem = Drug | Intervention;
+
+/** Anything that a button can log: a catalogue item, an arrest event or a marker. */
+export type EventType = Pick<EventDetails, 'category' | 'code' | 'label'>;
+
+export const MARKER: EventType = { category: 'marker', code: 'marker', label: 'Marker' };
+
+function defineArrestEvent(code: string, label: string): EventType {
+  return { category: 'arrest', code, label };
+}
+
+export const ARREST_EVENTS = {
+  shock: defineArrestEvent('shock', 'Shock'),
+  cprStart: defineArrestEvent('cpr-start', 'CPR start'),
+  mechanicalCprOn: defineArrestEvent('mechanical-cpr-on', 'Mechanical CPR on'),
+  mechanicalCprOff: defineArrestEvent('mechanical-cpr-off', 'Mechanical CPR off'),
+  rosc: defineArrestEvent('rosc', 'ROSC'),
+  reArrest: defineArrestEvent('re-arrest', 'Re-arrest'),
+  tor: defineArrestEvent('tor', 'TOR'),
+};
+
+export const RHYTHM_EVENTS = {
+  vf: defineArrestEvent('rhythm-vf', 'Rhythm: VF'),
+  pvt: defineArrestEvent('rhythm-pvt', 'Rhythm: pVT'),
+  pea: defineArrestEvent('rhythm-pea', 'Rhythm: PEA'),
+  asystole: defineArrestEvent('rhythm-asystole', 'Rhythm: asystole'),
+  sinus: defineArrestEvent('rhythm-sinus', 'Rhythm: sinus'),
+};
+
+/** Returns the details of an event with no dose, route or detail. */
+export function createEventDetails({ category, code, label }: EventType): EventDetails {
+  return { category, code, label, detail: null, dose: null, unit: null, route: null };
+}

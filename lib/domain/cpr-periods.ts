@@ -1,0 +1,57 @@
+import { ARREST_EVENTS, RHYTHM_EVENTS } from './catalogue';
+import type { Entry, Job, JobEvent } from './job';
+import { getJobIndex } from './job-index';
+import type { Timestamp } from './timestamp';
+
+export type TimedEntry = Entry & { time: Timestamp };
+
+export interface CprPeriod {
+  start: TimedEntry;
+  /** The ROSC or TOR that closed the period, or null while it is open. */
+  end: TimedEntry | null;
+}
+
+const RHYTHM_CODES = new Set(Object.values(RHYTHM_EVENTS).map(({ code }) => code));
+
+export function isTimed(entry: Entry): entry is TimedEntry {
+  return entry.time !== null;
+}
+
+export function isArrestEvent(entry: Entry, name: keyof typeof ARREST_EVENTS): boolean {
+  return entry.kind === 'event' && entry.code === ARREST_EVENTS[name].code;
+}
+
+export function isBystanderCpr(entry: Entry): boolean {
+  return entry.kind === 'initialEvent' && entry.code === 'bystanderCpr' && entry.answer === 'yes';
+}
+
+export function isCrewCpr(entry: Entry): boolean {
+  return isArrestEvent(entry, 'cprStart') || isArrestEvent(entry, 'mechanicalCprOn');
+}
+
+export function isCprOpening(entry: Entry): boolean {
+  return isBystanderCpr(entry) || isCrewCpr(entry) || isArrestEvent(entry, 'reArrest');
+}
+
+export function isCprClosing(entry: Entry): boolean {
+  return isArrestEvent(entry, 'rosc') || isArrestEvent(entry, 'tor');
+}
+
+/** Returns the CPR periods that the timed entries describe, in time order. */
+export function getCprPeriods(job: Job): CprPeriod[] {
+  const periods: CprPeriod[] = [];
+  for (const entry of getJobIndex(job).entries.filter(isTimed)) {
+    const lastPeriod = periods.at(-1);
+    if (!lastPeriod || lastPeriod.end) {
+      if (isCprOpening(entry)) periods.push({ start: entry, end: null });
+    } else if (isCprClosing(entry)) {
+      lastPeriod.end = entry;
+    }
+  }
+  return periods;
+}
+
+/** Returns the rhythm events in time order, with no-time ones last. */
+export function getRhythmEvents(job: Job): JobEvent[] {
+  return getJobIndex(job).events.filter(({ code }) => RHYTHM_CODES.has(code));
+}

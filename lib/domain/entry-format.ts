@@ -1,0 +1,118 @@
+import { ARREST_EVENTS } from './catalogue';
+import { isPossibleDuplicate } from './duplicate-doses';
+import type { Correction, CorrectionType, Entry, EventDetails, Job, JobEnd } from './job';
+import { getEventsByCode } from './job-index';
+import {
+  INITIAL_ANSWER_LABELS,
+  INITIAL_EVENT_LABELS,
+  joinParts,
+  OUTCOME_LABELS,
+  PHASE_LABELS,
+} from './labels';
+import { formatClockTime, type TimeStyle } from './time-format';
+import { formatVitals } from './vitals-format';
+
+const CORRECTION_LABELS: Record<CorrectionType, string> = {
+  edited: 'Edited',
+  removed: 'Removed',
+  undone: 'Undone',
+  restored: 'Restored',
+  superseded: 'Stamped on two devices',
+};
+
+export interface CorrectionText {
+  action: string;
+  oldValue: string | null;
+  newValue: string | null;
+}
+
+/** Returns, for example, `50 micrograms IV`, or an empty string. */
+export function formatDose({
+  dose,
+  unit,
+  route,
+}: Pick<EventDetails, 'dose' | 'unit' | 'route'>): string {
+  return joinParts([dose, dose && unit, route === 'other' ? 'other route' : route], ' ');
+}
+
+export function getEntryLabel(entry: Entry): string {
+  switch (entry.kind) {
+    case 'phase':
+      return PHASE_LABELS[entry.phase];
+    case 'event':
+      return entry.label;
+    case 'vitals':
+      return 'Vitals';
+    case 'initialEvent':
+      return joinParts(
+        [INITIAL_EVENT_LABELS[entry.code], entry.answer && INITIAL_ANSWER_LABELS[entry.answer]],
+        ': ',
+      );
+  }
+}
+
+/** Returns the label with its position in time order for doses and shocks: `Fentanyl, dose 2`. */
+export function getNumberedLabel(job: Job, entry: Entry): string {
+  if (entry.kind !== 'event') return getEntryLabel(entry);
+  const ordinal = getEventsByCode(job, entry.code).indexOf(entry) + 1;
+  if (entry.category === 'drug') return `${entry.label}, dose ${ordinal}`;
+  return entry.code === ARREST_EVENTS.shock.code ? `${entry.label} ${ordinal}` : entry.label;
+}
+
+/** Returns the dose, detail or readings of `entry`, or an empty string. */
+export function getEntryDetail(entry: Entry): string {
+  if (entry.kind === 'vitals') return formatVitals(entry);
+  return entry.kind === 'event' ? joinParts([formatDose(entry), entry.detail], ', ') : '';
+}
+
+export function isUnlabelledMarker(entry: Entry): boolean {
+  return entry.kind === 'event' && entry.category === 'marker' && !entry.detail;
+}
+
+/** Returns the user-facing tags that say how `entry` got into the record. */
+export function getEntryTags(job: Job, entry: Entry): string[] {
+  const isCorrected = job.corrections.some(
+    (correction) =>
+      correction.kind === 'entry' &&
+      correction.type === 'edited' &&
+      correction.oldValue.id === entry.id,
+  );
+  return [
+    isUnlabelledMarker(entry) && 'unlabelled',
+    isCorrected && 'corrected',
+    !isCorrected && entry.timeMode === 'chosen' && 'entered afterwards',
+    entry.source === 'watch' && 'watch',
+    entry.isReceivedLate && 'received late',
+    isPossibleDuplicate(job, entry) && 'possible duplicate',
+  ].filter((tag) => tag !== false);
+}
+
+function formatEntryValue(entry: Entry, style: TimeStyle): string {
+  const scale = entry.kind === 'vitals' && entry.scale2 && 'Scale 2';
+  return joinParts(
+    [getEntryLabel(entry), getEntryDetail(entry), scale, formatClockTime(entry.time, style)],
+    ', ',
+  );
+}
+
+function formatJobEnd({ outcome, endedAt }: JobEnd, style: TimeStyle): string {
+  return `Job end, ${OUTCOME_LABELS[outcome].toLowerCase()}, ${formatClockTime(endedAt, style)}`;
+}
+
+/** Values always carry their date, because a correction may have changed only the day. */
+export function describeCorrection(correction: Correction, jobStyle: TimeStyle): CorrectionText {
+  const style = { ...jobStyle, showsDate: true };
+  if (correction.kind === 'jobEnd') {
+    return {
+      action: CORRECTION_LABELS.edited,
+      oldValue: formatJobEnd(correction.oldValue, style),
+      newValue: formatJobEnd(correction.newValue, style),
+    };
+  }
+  const { type, oldValue, newValue } = correction;
+  return {
+    action: CORRECTION_LABELS[type],
+    oldValue: type === 'restored' ? null : formatEntryValue(oldValue, style),
+    newValue: newValue && formatEntryValue(newValue, style),
+  };
+}

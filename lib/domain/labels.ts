@@ -1,0 +1,54 @@
+import type { AtmistSection, InitialEventAnswer, InitialEventCode, Outcome, Phase } from './job';
+
+export const PHASE_LABELS: Record<Phase, string> = {
+  activation: 'Activation',
+  mobile: 'Mobile',
+  onScene: 'On scene',
+  atPatient: 'At patient',
+  leavingScene: 'Leaving scene',
+  hospitalArrival: 'Hospital arrival',
+};
+
+export const OUTCOME_LABELS: Record<Outcome, string> = {
+  handover: 'Hospital handover',
+  standDown: 'Stand down',
+  lifeExtinct: 'Life extinct',
+};
+
+export const ATMIST_LABELS: Record<AtmistSection, string> = {
+  A: 'Age',
+  T: 'Time',
+  M: 'Mechanism',
+  I: 'Injuries',
+  S: 'Signs',
+  T2: 'Treatment',
+};
+
+export const INITIAL_EVENT_LABELS: Record<InitialEventCode, string> = {
+  arrestTime: 'Time of arrest',
+  witnessed: 'Arrest witnessed',
+  bystanderCpr: 'Bystander CPR',
+  bystanderAed: 'Bystander AED',
+};
+
+export const INITIAL_ANSWER_LABELS: Record<InitialEventAnswer, string> = {
+  yes: 'yes',
+  no: 'no',
+  bystander: 'by bystander',
+  crew: 'by crew',
+  unknown: 'unknown',
+};
+
+export function getPatientReachedLabel(isPatientReached: boolean): string {
+  return isPatientReached ? 'Patient reached' : 'Patient not reached';
+}
+
+/** Returns, for example, `1 job` or `2 jobs`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that have text. */
+export function joinParts(parts: (string | false | null | undefined)[], separator = ' · '): string {
+  return parts.filter(Boolean).join(separator);
+}

@@ -1,0 +1,150 @@
+import {
+  ARREST_FIGURE_DEFINITIONS,
+  ARREST_FIGURE_LABELS,
+  getArrestFigureKeys,
+  hasArrestRecord,
+} from '@/lib/domain/arrest-times';
+import {
+  DERIVED_TIME_KEYS,
+  DERIVED_TIME_LABELS,
+  getDerivedTimes,
+  getDurationSeconds,
+} from '@/lib/domain/derived-times';
+import {
+  describeCorrection,
+  getEntryDetail,
+  getEntryTags,
+  getNumberedLabel,
+} from '@/lib/domain/entry-format';
+import { ATMIST_SECTIONS, type Job, PHASES } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { ATMIST_LABELS, joinParts, PHASE_LABELS } from '@/lib/domain/labels';
+import { hasNoteText } from '@/lib/domain/notes';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
+import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time-format';
+import type { Timestamp } from '@/lib/domain/timestamp';
+import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
+
+import {
+  buildArrestFigureLines,
+  buildHeaderLines,
+  buildNoteLines,
+  buildVitalsLine,
+  fillEmptyLines,
+} from './report-lines';
+import type { ReportDocument, ReportLine, ReportSection } from './report-model';
+
+function buildTimingLines(job: Job): ReportLine[] {
+  const { phases, timeStyle } = getJobIndex(job);
+  const phaseTimes = getPhaseTimes(job);
+  const phaseLines = PHASES.map((phase): ReportLine => {
+    const stamp = phases[phase];
+    if (!stamp) return { label: PHASE_LABELS[phase], text: MISSING_VALUE };
+    const warning = getPhaseOrderWarning(phaseTimes, phase, stamp.time);
+    return {
+      label: PHASE_LABELS[phase],
+      text: formatClockTime(stamp.time, timeStyle),
+      remark: joinParts([...getEntryTags(job, stamp), warning?.toLowerCase()], ', '),
+    };
+  });
+  if (!job.endedAt) return phaseLines;
+  return [...phaseLines, { label: 'Job ended', text: formatClockTime(job.endedAt, timeStyle) }];
+}
+
+function buildDurationLines(job: Job, now: Timestamp): ReportLine[] {
+  const derivedTimes = getDerivedTimes(job);
+  return DERIVED_TIME_KEYS.map((key) => {
+    const time = derivedTimes[key];
+    return {
+      label: DERIVED_TIME_LABELS[key],
+      text: formatDuration(getDurationSeconds(time, now)),
+      remark: joinParts([
+        time.isRunning && 'running',
+        time.missingInput && `needs ${time.missingInput}`,
+      ]),
+    };
+  });
+}
+
+function buildEventLines(job: Job): ReportLine[] {
+  const { entries, timeStyle } = getJobIndex(job);
+  return entries
+    .filter(({ kind }) => kind === 'event' || kind === 'initialEvent')
+    .map((entry) => ({
+      label: formatClockTime(entry.time, timeStyle),
+      text: joinParts([getNumberedLabel(job, entry), getEntryDetail(entry)], ': '),
+      remark: getEntryTags(job, entry).join(', '),
+    }));
+}
+
+function buildVitalsLines(job: Job): ReportLine[] {
+  const { vitals, timeStyle } = getJobIndex(job);
+  return vitals.map((snapshot) => ({
+    ...buildVitalsLine(snapshot, formatClockTime(snapshot.time, timeStyle)),
+    remark: getEntryTags(job, snapshot).join(', '),
+  }));
+}
+
+/** Refers to the vitals and events instead of repeating them, so no dose can be counted twice. */
+function buildAtmistLines(job: Job): ReportLine[] {
+  const { vitals, events } = getJobIndex(job);
+  return ATMIST_SECTIONS.map((section) => {
+    const lines = [
+      ...buildNoteLines(job, section),
+      ...(section === 'S' && vitals.length > 0 ? [{ text: 'See Vitals' }] : []),
+      ...(section === 'T2' && events.length > 0 ? [{ text: 'See Events' }] : []),
+    ];
+    const texts = fillEmptyLines(lines).map(({ text }) => text);
+    return { label: ATMIST_LABELS[section], text: texts.join('\n') };
+  });
+}
+
+function buildUnmappedNoteLines(job: Job): ReportLine[] {
+  return job.notes
+    .filter((note) => note.atmistSection === null && hasNoteText(note))
+    .map(({ title, text }) => ({ label: title, text: text.trim() }));
+}
+
+function buildCorrectionLines(job: Job): ReportLine[] {
+  const { timeStyle } = getJobIndex(job);
+  return job.corrections.map((correction) => {
+    const { action, oldValue, newValue } = describeCorrection(correction, timeStyle);
+    return {
+      label: formatClockTime(correction.correctedAt, { ...timeStyle, showsDate: true }),
+      text: joinParts(
+        [action, oldValue && `Was: ${oldValue}`, newValue && `Now: ${newValue}`],
+        '\n',
+      ),
+    };
+  });
+}
+
+function buildDefinitionLines(job: Job): ReportLine[] {
+  const figureKeys = hasArrestRecord(job) ? getArrestFigureKeys(job) : [];
+  const lines = figureKeys.map((key) => ({
+    label: ARREST_FIGURE_LABELS[key],
+    text: ARREST_FIGURE_DEFINITIONS[key],
+  }));
+  if (getJobIndex(job).vitals.length === 0) return lines;
+  return [...lines, { label: 'NEWS2', text: `Royal College of Physicians, 2017. ${NEWS2_LIMITS}` }];
+}
+
+export function buildFullReport(job: Job, now: Timestamp): ReportDocument {
+  const sections: ReportSection[] = [
+    { title: 'Timings', layout: 'fields', lines: buildTimingLines(job) },
+    { title: 'Durations', layout: 'fields', lines: buildDurationLines(job, now) },
+    { title: 'Events', layout: 'times', lines: fillEmptyLines(buildEventLines(job)) },
+    { title: 'Cardiac arrest', layout: 'fields', lines: buildArrestFigureLines(job, now) },
+    { title: 'Vitals', layout: 'times', lines: buildVitalsLines(job) },
+    { title: 'ATMIST', layout: 'fields', lines: buildAtmistLines(job) },
+    { title: 'Other notes', layout: 'fields', lines: buildUnmappedNoteLines(job) },
+    { title: 'Corrections', layout: 'times', lines: buildCorrectionLines(job) },
+    { title: 'Definitions', layout: 'fields', lines: buildDefinitionLines(job) },
+  ];
+  return {
+    title: 'Job report',
+    headerLines: [...buildHeaderLines(job, now), `Job ID ${job.id}`],
+    isSimulation: job.isSimulation,
+    sections: sections.filter(({ lines }) => lines.length > 0),
+  };
+}

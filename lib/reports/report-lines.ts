@@ -1,0 +1,58 @@
+import {
+  ARREST_FIGURE_LABELS,
+  calculateArrestFigure,
+  getArrestFigureKeys,
+  getArrestNotes,
+  hasArrestRecord,
+} from '@/lib/domain/arrest-times';
+import type { AtmistSection, Job, VitalSnapshot } from '@/lib/domain/job';
+import { getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
+import { getPatientReachedLabel, joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
+import { calculateNews2 } from '@/lib/domain/news2';
+import { hasNoteText } from '@/lib/domain/notes';
+import { formatClockTime, formatDuration, formatTimestamp } from '@/lib/domain/time-format';
+import type { Timestamp } from '@/lib/domain/timestamp';
+import { formatNews2, formatVitals } from '@/lib/domain/vitals-format';
+
+import { NOT_RECORDED, type ReportLine } from './report-model';
+
+export function buildHeaderLines(job: Job, now: Timestamp): string[] {
+  const status =
+    job.status === 'active'
+      ? `Job running, as at ${formatClockTime(now)}`
+      : joinParts([OUTCOME_LABELS[job.outcome], getPatientReachedLabel(isPatientReached(job))]);
+  return [formatTimestamp(getJobStartTime(job), 'EEEE d MMMM yyyy, HH:mm'), status];
+}
+
+export function buildVitalsLine(snapshot: VitalSnapshot, label: string): ReportLine {
+  return {
+    label,
+    text: formatVitals(snapshot),
+    news2: { text: formatNews2(snapshot), band: calculateNews2(snapshot).band },
+  };
+}
+
+export function buildArrestFigureLines(job: Job, now: Timestamp): ReportLine[] {
+  if (!hasArrestRecord(job)) return [];
+  const figureLines = getArrestFigureKeys(job).map((key) => {
+    const { seconds, qualifiers } = calculateArrestFigure(job, key, now);
+    return {
+      label: ARREST_FIGURE_LABELS[key],
+      text: formatDuration(seconds),
+      remark: qualifiers.join(', '),
+    };
+  });
+  return [...figureLines, ...getArrestNotes(job).map((text) => ({ text }))];
+}
+
+/** Names each note's heading where several share `section`, since "None" alone would be ambiguous. */
+export function buildNoteLines(job: Job, section: AtmistSection): ReportLine[] {
+  const notes = job.notes.filter((note) => note.atmistSection === section);
+  return notes.filter(hasNoteText).map(({ title, text }) => ({
+    text: notes.length > 1 ? `${title}: ${text.trim()}` : text.trim(),
+  }));
+}
+
+export function fillEmptyLines(lines: ReportLine[]): ReportLine[] {
+  return lines.length > 0 ? lines : [{ text: NOT_RECORDED }];
+}

@@ -1,0 +1,36 @@
+import { joinParts } from '@/lib/domain/labels';
+
+import {
+  type ReportDocument,
+  type ReportLine,
+  type ReportSection,
+  SIMULATION_BANNER,
+} from './report-model';
+
+const CONTINUATION_INDENT = '    ';
+
+export function formatSectionTitle({ letter, title }: ReportSection): string {
+  return joinParts([letter, title.toUpperCase()], ' - ');
+}
+
+/** Returns the line as plain text, with newlines where its text has them and before NEWS2. */
+export function formatReportLine(line: ReportLine, layout: ReportSection['layout']): string {
+  const body = joinParts([line.label, line.text], layout === 'fields' ? ': ' : ' ');
+  return joinParts(
+    [joinParts([body, line.remark && `(${line.remark})`], ' '), line.news2?.text],
+    '\n',
+  );
+}
+
+function formatSection(section: ReportSection): string {
+  const lines = section.lines.map((line) =>
+    formatReportLine(line, section.layout).replaceAll('\n', `\n${CONTINUATION_INDENT}`),
+  );
+  return [formatSectionTitle(section), ...lines].join('\n');
+}
+
+export function formatReportText(document: ReportDocument): string {
+  const banner = document.isSimulation && SIMULATION_BANNER;
+  const header = [`SceneStamp: ${document.title}`, ...document.headerLines].join('\n');
+  return `${joinParts([banner, header, ...document.sections.map(formatSection), banner], '\n\n')}\n`;
+}
