@@ -1,0 +1,29 @@
+export type ReportView = 'handover' | 'report' | 'timeline';
+
+export type SettingsPageName =
+  | 'alert'
+  | 'requiredTimings'
+  | 'headings'
+  | 'atmist'
+  | 'catalogue'
+  | 'printers'
+  | 'watch'
+  | 'guide';
+
+/** The first four routes are the tabs. The tab bar does not list the others. */
+export type Routes = {
+  Dashboard: undefined;
+  Job: undefined;
+  Jobs: undefined;
+  Settings: undefined;
+  Report: { jobId: string; view: ReportView };
+  EventLog: { jobId: string };
+  CompletedJob: { jobId: string };
+  /** Edits the snapshot `snapshotId`, or adds one if it is absent. */
+  VitalsForm: { jobId: string; snapshotId?: string };
+  Audit: undefined;
+  SettingsPage: { page: SettingsPageName };
+  AddPrinter: undefined;
+  WatchReview: undefined;
+  StorageProblems: undefined;
+};

@@ -1,0 +1,5 @@
+import type { PrinterService } from './printer-service';
+
+export function createDevicePrinterService(): PrinterService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AlertService } from './alerts';
+
+export function createDeviceAlertService(): AlertService {
+  return {};
+}

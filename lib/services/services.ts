@@ -1,0 +1,24 @@
+import type { PrinterService } from '@/lib/printing/printer-service';
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import type { WatchTransport } from '@/lib/watch-sync/watch-transport';
+
+import type { AlertService } from './alerts';
+import type { Clock } from './clock';
+import type { FileSharing } from './file-sharing';
+import type { Haptics } from './haptics';
+import type { TextSharing } from './text-sharing';
+import type { TimePickerComponent } from './time-picker';
+
+/** Every device dependency. Each entry point passes its own implementations to `App`. */
+export interface Services {
+  storage: KeyValueStorage;
+  clock: Clock;
+  createId: () => string;
+  haptics: Haptics;
+  textSharing: TextSharing;
+  fileSharing: FileSharing;
+  alerts: AlertService;
+  printer: PrinterService;
+  watchTransport: WatchTransport;
+  TimePicker: TimePickerComponent;
+}

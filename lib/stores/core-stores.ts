@@ -1,0 +1,57 @@
+import { syncNotesWithHeadings } from '@/lib/domain/notes';
+import type { Services } from '@/lib/services/services';
+import { createJobRepository } from '@/lib/storage/job-repository';
+import type { ActiveState } from '@/lib/validations/stored-job';
+
+import { createActiveStateStore } from './active-state-store';
+import { type ClockStore, createClockStore } from './clock-store';
+import { createHistoryStore, type HistoryStore } from './history-store';
+import { createJobStore, type JobStore } from './job-store';
+import type { PersistentStore } from './persistent-store';
+import { createSettingsStore, type SettingsStore } from './settings-store';
+import { createStorageStatusStore, type StorageStatusStore } from './storage-status-store';
+
+/** The stores that feature stores are built on. */
+export interface CoreStores {
+  clock: ClockStore;
+  storageStatus: StorageStatusStore;
+  settings: SettingsStore;
+  activeState: PersistentStore<ActiveState>;
+  history: HistoryStore;
+  jobs: JobStore;
+}
+
+export type Persistence = Pick<PersistentStore<unknown>, 'key' | 'load' | 'flush'>;
+
+/** The optional parts of a feature's store that the app's lifecycle drives. */
+export interface FeatureStore {
+  /** Loaded at launch, and flushed whenever writes are retried. */
+  persistence?: Persistence;
+  /** Called once stored state has loaded. Returns its clean-up function. */
+  start?: () => () => void;
+}
+
+export function createCoreStores({
+  storage,
+  clock,
+  createId,
+}: Pick<Services, 'storage' | 'clock' | 'createId'>): CoreStores {
+  const storageStatus = createStorageStatusStore(storage);
+  const repository = createJobRepository(storage);
+  const settings = createSettingsStore({ storage, storageStatus, createId });
+  const activeState = createActiveStateStore({ storage, storageStatus, createId });
+  const history = createHistoryStore(repository, storageStatus);
+  const jobs = createJobStore({ activeState, repository, history, storageStatus });
+
+  // The active job follows the note headings. Completed jobs keep their own copy.
+  settings.subscribe(({ data: { headings } }, previous) => {
+    const { activeJob } = activeState.getState().data;
+    if (!activeJob || !previous.isLoaded || headings === previous.data.headings) return;
+    jobs.updateJob(activeJob.id, (job) => ({
+      ...job,
+      notes: syncNotesWithHeadings(job.notes, headings),
+    }));
+  });
+
+  return { clock: createClockStore(clock), storageStatus, settings, activeState, history, jobs };
+}

@@ -1,0 +1,115 @@
+import { Mutex } from 'async-mutex';
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import { getQuarantineKey } from '@/lib/storage/keys';
+import { isUnreadable, readRecord, serializeRecord } from '@/lib/storage/record';
+
+import type { StorageStatusStore } from './storage-status-store';
+
+export interface PersistenceDependencies {
+  storage: KeyValueStorage;
+  storageStatus: StorageStatusStore;
+  createId: () => string;
+}
+
+export interface PersistentState<T> {
+  data: T;
+  /** The last value known to be in storage. */
+  savedData: T;
+  /** While false, the stored value is unknown and `update` is refused so as not to overwrite it. */
+  isLoaded: boolean;
+}
+
+export interface PersistentStore<T> extends StoreApi<PersistentState<T>> {
+  key: string;
+  /** Reads the key unless already loaded. An invalid value is moved to a quarantine key. */
+  load(options?: { quarantineNewerVersion: boolean }): Promise<void>;
+  /** Applies `getNextData` and starts a write. Returns false, changing nothing, unless loaded. */
+  update(getNextData: (data: T) => T): boolean;
+  /** Writes the latest data if it is unsaved. Resolves to whether it is now in storage. */
+  flush(): Promise<boolean>;
+}
+
+interface PersistentStoreOptions<T> {
+  key: string;
+  schema: z.ZodType<T>;
+  defaultData: T;
+}
+
+/** A zustand store whose `data` is kept under one storage key. */
+export function createPersistentStore<T>(
+  { key, schema, defaultData }: PersistentStoreOptions<T>,
+  { storage, storageStatus, createId }: PersistenceDependencies,
+): PersistentStore<T> {
+  const store = createStore<PersistentState<T>>()(() => ({
+    data: defaultData,
+    savedData: defaultData,
+    isLoaded: false,
+  }));
+  const { setWriteFailed, reportUnreadable, clearUnreadable } = storageStatus.getState();
+  const mutex = new Mutex();
+
+  async function moveToQuarantine(rawValue: string): Promise<boolean> {
+    const quarantineKey = getQuarantineKey(key, createId());
+    try {
+      await storage.setItem(quarantineKey, rawValue);
+      await storage.multiRemove([key]);
+    } catch {
+      return false;
+    }
+    reportUnreadable({ status: 'invalid', key: quarantineKey, rawValue });
+    return true;
+  }
+
+  async function readData(quarantineNewerVersion: boolean): Promise<void> {
+    if (store.getState().isLoaded) return;
+    const result = await readRecord(storage, key, schema);
+    if (isUnreadable(result)) {
+      const canQuarantine =
+        result.status === 'invalid' || (result.status === 'newerVersion' && quarantineNewerVersion);
+      if (!canQuarantine || !(await moveToQuarantine(result.rawValue))) {
+        reportUnreadable(result);
+        return;
+      }
+    }
+    const data = result.status === 'valid' ? result.data : defaultData;
+    clearUnreadable(key);
+    store.setState({ data, savedData: data, isLoaded: true });
+  }
+
+  async function writeData(): Promise<boolean> {
+    const { data, savedData, isLoaded } = store.getState();
+    // A rejected write may still have reached storage, so equality with `savedData` is not enough.
+    if (data === savedData && !storageStatus.getState().failedKeys.includes(key)) return isLoaded;
+    try {
+      await storage.setItem(key, serializeRecord(data));
+    } catch {
+      setWriteFailed(key, true);
+      return false;
+    }
+    store.setState({ savedData: data });
+    setWriteFailed(key, false);
+    return true;
+  }
+
+  function flush(): Promise<boolean> {
+    return mutex.runExclusive(writeData);
+  }
+
+  return {
+    ...store,
+    key,
+    flush,
+    load: (options) => mutex.runExclusive(() => readData(options?.quarantineNewerVersion ?? false)),
+    update(getNextData) {
+      const { data, isLoaded } = store.getState();
+      if (!isLoaded) return false;
+      const nextData = getNextData(data);
+      if (nextData !== data) store.setState({ data: nextData });
+      void flush();
+      return true;
+    },
+  };
+}

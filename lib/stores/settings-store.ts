@@ -1,0 +1,18 @@
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+import { SETTINGS_KEY } from '@/lib/storage/keys';
+import { settingsSchema } from '@/lib/validations/stored-settings';
+
+import {
+  createPersistentStore,
+  type PersistenceDependencies,
+  type PersistentStore,
+} from './persistent-store';
+
+export type SettingsStore = PersistentStore<Settings>;
+
+export function createSettingsStore(dependencies: PersistenceDependencies): SettingsStore {
+  return createPersistentStore(
+    { key: SETTINGS_KEY, schema: settingsSchema, defaultData: DEFAULT_SETTINGS },
+    dependencies,
+  );
+}
