@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import type { Tone } from '@/lib/design/tokens';
+import { joinParts } from '@/lib/domain/labels';
+
+import { PressTarget, type PressTargetProps } from '../form/PressTarget';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface ListRowProps extends Omit<PressTargetProps, 'label' | 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  trailing,
+  className,
+  ...props
+}: ListRowProps): ReactElement {
+  return (
+    <PressTarget
+      label={joinParts([title, subtitle], ', ')}
+      className={twMerge('flex-row items-center gap-3 px-4 py-2.5', className)}
+      {...props}
+    >
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text className="font-semibold">{title}</Text>
+        {subtitle ? (
+          <Text color="muted" className="text-sm">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? <Icon name="chevron-right" color="muted" />}
+    </PressTarget>
+  );
+}

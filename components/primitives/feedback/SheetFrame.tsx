@@ -1,0 +1,99 @@
+import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
+import { usePalette } from '@/hooks/use-theme';
+import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
+
+import { PRESS_DEBOUNCE_MS } from '../form/PressTarget';
+import { SheetFrameContext } from './sheet-frame-context';
+
+const HANDLE_HEIGHT = 14;
+const TOP_CLEARANCE = 8;
+
+interface SheetFrameProps {
+  isClosing: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The sliding panel and its backdrop. */
+export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_MS });
+  const [isLocked, setIsLocked] = useState(false);
+  const controls = useMemo(() => ({ setIsLocked }), []);
+  // The second tap of a double tap on the opening button lands on the backdrop.
+  const isPastDoubleTap = useHasElapsed(PRESS_DEBOUNCE_MS);
+
+  useEffect(() => {
+    if (isClosing) sheet.current?.close();
+  }, [isClosing]);
+
+  return (
+    <View className="absolute inset-0" aria-hidden={isClosing}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-backdrop"
+        onPress={isPastDoubleTap && !isLocked ? onDismiss : Keyboard.dismiss}
+        className={`absolute inset-0 bg-ink ${isClosing ? 'opacity-0' : 'opacity-60'}`}
+      />
+      <View pointerEvents="box-none" className="w-full max-w-[560px] flex-1 self-center">
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top}
+          animationConfigs={animationConfigs}
+          // With the system setting, the library leaves a sheet closed when Reduce Motion is on.
+          overrideReduceMotion={ReduceMotion.Never}
+          enablePanDownToClose={!isLocked}
+          // A gloved tap often slides, and must not become a drag.
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          onClose={onDismiss}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[styles.sheet, { backgroundColor: palette.card }]}
+        >
+          <BottomSheetView>
+            <View
+              style={{
+                maxHeight: height - insets.top - keyboardHeight - HANDLE_HEIGHT - TOP_CLEARANCE,
+                paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+              }}
+            >
+              <SheetFrameContext value={controls}>{children}</SheetFrameContext>
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+      {isClosing && (
+        <Pressable tabIndex={-1} testID="sheet-touch-blocker" className="absolute inset-0" />
+      )}
+    </View>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center justify-end" style={styles.handle}>
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  handle: { height: HANDLE_HEIGHT },
+});

@@ -1,0 +1,89 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { Pressable, type Role } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { twMerge } from 'tailwind-merge';
+
+import { useHaptics } from '@/hooks/use-haptics';
+import type { HapticType } from '@/lib/services/haptics';
+
+export const PRESS_DEBOUNCE_MS = 600;
+const LONG_PRESS_MS = 600;
+const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
+
+export interface PressTargetProps {
+  label: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+  role?: Role;
+  /** The selected state of a tab, or the checked state of a radio, checkbox or switch. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  /** Set to false for keypads and steppers, where fast repeats are intended. */
+  isDebounced?: boolean;
+  haptic?: HapticType;
+  className?: string;
+  children?: ReactNode;
+}
+
+/** The only pressable in the app: it gives the 64-point minimum, the haptic and the debounce. */
+export function PressTarget({
+  label,
+  onPress,
+  onLongPress,
+  role = 'button',
+  isSelected,
+  isDisabled = false,
+  isDebounced = true,
+  haptic = 'light',
+  className,
+  children,
+}: PressTargetProps): ReactElement {
+  const haptics = useHaptics();
+  const lastPressMs = useRef(-Infinity);
+
+  function handlePress(): void {
+    // A monotonic clock, so changing the device's time cannot disable a button.
+    const pressMs = performance.now();
+    if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
+    lastPressMs.current = pressMs;
+    haptics.playHaptic(haptic);
+    onPress();
+  }
+
+  function handleLongPress(): void {
+    haptics.playHaptic('medium');
+    onLongPress?.();
+  }
+
+  const pressable = (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-checked={role === 'tab' || role === 'button' ? undefined : isSelected}
+      accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
+      onAccessibilityAction={onLongPress && handleLongPress}
+      disabled={isDisabled}
+      onPress={handlePress}
+      className={twMerge(
+        'min-h-16 min-w-16 active:opacity-70 active:[transform:scale(0.97)]',
+        className,
+      )}
+    >
+      {children}
+    </Pressable>
+  );
+  if (!onLongPress) return pressable;
+
+  // When this gesture activates it cancels the touch, so `onPress` does not also run.
+  const longPress = Gesture.LongPress()
+    .enabled(!isDisabled)
+    .minDuration(LONG_PRESS_MS)
+    .runOnJS(true)
+    .onStart(handleLongPress);
+  return (
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      {pressable}
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,18 @@
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { VisibilityContext } from './use-store-selector';
+
+/** Calls `onBack` in place of Android's default back action while enabled and visible. */
+export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useContext(VisibilityContext) && isEnabled && Platform.OS === 'android';
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isActive) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}

@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+
+import { createEventDetails, type EventType } from '@/lib/domain/catalogue';
+import type { EntryContent, Job, KnownTime, Phase } from '@/lib/domain/job';
+import {
+  addEntry,
+  createEntry,
+  editEntry,
+  removeEntry,
+  restoreEntry,
+} from '@/lib/domain/job-updates';
+import { PHASE_LABELS } from '@/lib/domain/labels';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
+import { selectJob } from '@/lib/stores/job-store';
+
+import { useServices, useStores } from './use-app';
+import { useGetNow } from './use-clock';
+import { useToast } from './use-toast';
+
+export interface JobActions {
+  updateJob: (getNextJob: (job: Job) => Job) => void;
+  addEntry: (content: EntryContent) => void;
+  editEntry: (entryId: string, content: EntryContent) => void;
+  removeEntry: (entryId: string) => void;
+  undoEntry: (entryId: string) => void;
+  restoreEntry: (entryId: string) => void;
+  stampPhaseNow: (phase: Phase) => void;
+  logEventNow: (eventType: EventType) => void;
+}
+
+/** Binds the job updates to the clock, the id generator and the job store. */
+export function useJobActions(jobId: string): JobActions {
+  const { createId } = useServices();
+  const { jobs } = useStores();
+  const getNow = useGetNow();
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function updateJob(getNextJob: (job: Job) => Job): void {
+      if (jobs.updateJob(jobId, getNextJob)) return;
+      showToast(
+        'error',
+        'Not recorded',
+        'This job cannot be changed until its saved data can be read.',
+      );
+    }
+
+    function warnOfPhaseOrder(content: EntryContent): void {
+      const job = selectJob(jobs.getState(), jobId);
+      if (!job || content.kind !== 'phase') return;
+      const warning = getPhaseOrderWarning(getPhaseTimes(job), content.phase, content.time);
+      if (!warning) return;
+      showToast(
+        'warning',
+        'Check the order',
+        `${PHASE_LABELS[content.phase]} is ${warning.toLowerCase()}.`,
+      );
+    }
+
+    function addContent(content: EntryContent): void {
+      updateJob((job) => addEntry(job, createEntry(content, createId(), getNow())));
+      warnOfPhaseOrder(content);
+    }
+
+    function getCurrentTime(): KnownTime {
+      return { timeMode: 'now', time: getNow() };
+    }
+
+    return {
+      updateJob,
+      addEntry: addContent,
+      editEntry(entryId, content) {
+        updateJob((job) => editEntry(job, entryId, content, getNow()));
+        warnOfPhaseOrder(content);
+      },
+      removeEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'removed', getNow())),
+      undoEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'undone', getNow())),
+      restoreEntry: (entryId) => updateJob((job) => restoreEntry(job, entryId, getNow())),
+      stampPhaseNow: (phase) => addContent({ kind: 'phase', phase, ...getCurrentTime() }),
+      logEventNow: (eventType) =>
+        addContent({ kind: 'event', ...createEventDetails(eventType), ...getCurrentTime() }),
+    };
+  }, [jobId, jobs, createId, getNow, showToast]);
+}

@@ -1,0 +1,29 @@
+import type { Job } from '@/lib/domain/job';
+import { createJob } from '@/lib/domain/job-updates';
+import { selectJob } from '@/lib/stores/job-store';
+
+import { useStores } from './use-app';
+import { useStoreSelector } from './use-store-selector';
+
+// A closing sheet or a hidden screen can render once more after its job is discarded or deleted.
+const EMPTY_JOB = createJob({
+  id: '',
+  createdAt: { epochMs: 0, utcOffsetMinutes: 0 },
+  isSimulation: false,
+  headings: [],
+});
+
+export function useJobSelector<T>(jobId: string, selector: (job: Job) => T): T {
+  return useStoreSelector(useStores().jobs, (state) =>
+    selector(selectJob(state, jobId) ?? EMPTY_JOB),
+  );
+}
+
+/** Re-renders on every change to the job. Prefer `useJobSelector` where a tap must stay fast. */
+export function useJob(jobId: string): Job {
+  return useJobSelector(jobId, (job) => job);
+}
+
+export function useActiveJobId(): string | null {
+  return useStoreSelector(useStores().jobs, ({ data }) => data.activeJob?.id ?? null);
+}

@@ -1,0 +1,7 @@
+import { type Context, useContext } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}
