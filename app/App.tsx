@@ -1,0 +1,52 @@
+import '@/global.css';
+
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppContext } from '@/hooks/use-app';
+import { ClockContext } from '@/hooks/use-clock';
+import { HapticsContext } from '@/hooks/use-haptics';
+import { FONT_ASSETS } from '@/lib/design/fonts';
+import type { Services } from '@/lib/services/services';
+import { createStores } from '@/lib/stores/create-stores';
+
+import { AppShell } from './AppShell';
+
+// The splash stays until stored state has loaded, so Start Job never flashes over an active job.
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const context = useMemo(() => ({ services, stores: createStores(services) }), [services]);
+  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void context.stores.loadStores().then(() => setAreStoresLoaded(true));
+  }, [context]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppContext value={context}>
+      <HapticsContext value={services.haptics}>
+        <ClockContext value={context.stores.clock}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>
+                <AppShell />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ClockContext>
+      </HapticsContext>
+    </AppContext>
+  );
+}

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OnSceneAlerts } from '@/components/features/alerts/OnSceneAlerts';
+import { useWriteFailureToast } from '@/components/features/storage/use-write-failure-toast';
+import { ErrorBoundary } from '@/components/primitives/feedback/ErrorBoundary';
+import { SheetHost } from '@/components/primitives/feedback/SheetHost';
+import { ToastHost } from '@/components/primitives/feedback/ToastHost';
+import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
+import { type ColorScheme, PALETTES } from '@/lib/design/tokens';
+
+import { AppNavigator } from './AppNavigator';
+import { RecoveryScreen } from './screens/RecoveryScreen';
+import { useAppLifecycle } from './use-app-lifecycle';
+import { useColorSchemeSetting } from './use-color-scheme-setting';
+
+const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: PALETTES.light.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.background } },
+};
+
+export function AppShell(): ReactElement {
+  const scheme = useColorSchemeSetting();
+  const { bottom } = useSafeAreaInsets();
+  useAppLifecycle();
+  useWriteFailureToast();
+  return (
+    <ThemeScope scheme={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary
+        renderFallback={(reset) => (
+          <View className="flex-1" style={{ paddingBottom: bottom }}>
+            <RecoveryScreen onContinue={reset} />
+          </View>
+        )}
+      >
+        <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
+          <SheetHost>
+            <AppNavigator />
+          </SheetHost>
+          <OnSceneAlerts />
+        </NavigationContainer>
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeScope>
+  );
+}

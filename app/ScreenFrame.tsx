@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { VisibilityContext } from '@/hooks/use-store-selector';
+
+/** Wraps every route: applies the safe areas, and pauses store subscriptions while it is hidden. */
+export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <VisibilityContext value={useIsFocused()}>
+      <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        {children}
+      </View>
+    </VisibilityContext>
+  );
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { SystemTimePicker } from '@/components/primitives/form/SystemTimePicker';
+import { systemClock } from '@/lib/services/clock';
+import { createDeviceAlertService } from '@/lib/services/device-alerts';
+import { createDeviceFileSharing } from '@/lib/services/device-file-sharing';
+import { deviceHaptics } from '@/lib/services/haptics';
+import type { Services } from '@/lib/services/services';
+import { deviceTextSharing } from '@/lib/services/text-sharing';
+
+/** The services that need no accessory. The entry point adds the printer and the watch. */
+export type PhoneServices = Omit<Services, 'printer' | 'watchTransport'>;
+
+export function createPhoneServices(): PhoneServices {
+  return {
+    storage: AsyncStorage,
+    clock: systemClock,
+    createId: randomUUID,
+    haptics: deviceHaptics,
+    textSharing: deviceTextSharing,
+    fileSharing: createDeviceFileSharing(),
+    alerts: createDeviceAlertService(),
+    TimePicker: SystemTimePicker,
+  };
+}

@@ -1,0 +1,3 @@
+export function AddPrinterScreen(): null {
+  return null;
+}

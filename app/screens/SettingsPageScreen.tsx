@@ -1,0 +1,3 @@
+export function SettingsPageScreen(): null {
+  return null;
+}

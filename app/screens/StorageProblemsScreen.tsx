@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { UnreadableRecordCard } from '@/components/features/storage/UnreadableRecordCard';
+import { EmptyState } from '@/components/primitives/feedback/EmptyState';
+import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
+import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
+import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
+import { useStores } from '@/hooks/use-app';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+
+import type { ScreenProps } from './screen-props';
+
+export function StorageProblemsScreen({
+  navigation,
+}: ScreenProps<'StorageProblems'>): ReactElement {
+  const records = useStoreSelector(useStores().storageStatus, (state) => state.unreadableRecords);
+  return (
+    <ReadingColumn>
+      <ScreenHeader
+        title="Unreadable data"
+        subtitle="Everything else opens as usual"
+        onBack={navigation.goBack}
+      />
+      <ScrollColumn>
+        {records.length === 0 && (
+          <EmptyState
+            icon="database-check"
+            tone="success"
+            title="Nothing to deal with"
+            message="No unreadable data is left."
+          />
+        )}
+        {records.map((record) => (
+          <UnreadableRecordCard key={record.key} record={record} />
+        ))}
+      </ScrollColumn>
+    </ReadingColumn>
+  );
+}

@@ -1,0 +1,3 @@
+export function VitalsFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchReviewScreen(): null {
+  return null;
+}

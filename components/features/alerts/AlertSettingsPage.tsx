@@ -1,0 +1,3 @@
+export function AlertSettingsPage(): null {
+  return null;
+}

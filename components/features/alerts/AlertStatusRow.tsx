@@ -1,0 +1,3 @@
+export function AlertStatusRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextAlertText(_props: { jobId: string }): null {
+  return null;
+}

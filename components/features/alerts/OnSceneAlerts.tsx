@@ -1,0 +1,3 @@
+export function OnSceneAlerts(): null {
+  return null;
+}

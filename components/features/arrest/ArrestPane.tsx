@@ -1,0 +1,3 @@
+export function ArrestPane(_props: { jobId: string }): null {
+  return null;
+}

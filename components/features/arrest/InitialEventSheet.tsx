@@ -1,0 +1,5 @@
+import type { InitialEventCode } from '@/lib/domain/job';
+
+export function InitialEventSheet(_props: { jobId: string; code: InitialEventCode }): null {
+  return null;
+}

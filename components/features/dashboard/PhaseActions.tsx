@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/primitives/display/Icon';
+import { Text } from '@/components/primitives/display/Text';
+import { Button } from '@/components/primitives/form/Button';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
+import { useJobSelector } from '@/hooks/use-job';
+import { useJobActions } from '@/hooks/use-job-actions';
+import { useSheet } from '@/hooks/use-sheet';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { MARKER } from '@/lib/domain/catalogue';
+import { PHASE_LABELS } from '@/lib/domain/labels';
+import { getNextPhase, getPhaseTimes } from '@/lib/domain/phases';
+
+import { EndJobSheet } from '../end-job/EndJobSheet';
+import { PHASE_ICONS } from '../job/appearance';
+
+const DOUBLE_TAP_MS = 300;
+
+export function PhaseActions({ jobId }: { jobId: string }): ReactElement {
+  const nextPhase = useJobSelector(jobId, (job) => getNextPhase(getPhaseTimes(job)));
+  const { stampPhaseNow, logEventNow } = useJobActions(jobId);
+  const { openSheet } = useSheet();
+  const { isShort } = useWindowLayout();
+  // These buttons appear where Start Job was, and a double tap on it must stamp nothing.
+  const isPastDoubleTap = useHasElapsed(DOUBLE_TAP_MS);
+  const title = nextPhase ? PHASE_LABELS[nextPhase] : 'End job';
+
+  return (
+    <View className={`flex-row gap-2 ${isShort ? 'min-h-20' : 'min-h-[104px]'}`}>
+      <Button
+        label="Mark"
+        icon="flag"
+        size="stacked"
+        className="w-20 rounded-2xl opacity-100"
+        isDisabled={!isPastDoubleTap}
+        onPress={() => logEventNow(MARKER)}
+      />
+      <PressTarget
+        label={nextPhase ? `Next phase, ${title}` : title}
+        isDisabled={!isPastDoubleTap}
+        className="flex-1 items-center justify-center rounded-2xl bg-primary p-2"
+        onPress={() =>
+          nextPhase ? stampPhaseNow(nextPhase) : openSheet(<EndJobSheet jobId={jobId} />)
+        }
+      >
+        <Text
+          color="primary-foreground"
+          maxFontSizeMultiplier={1.3}
+          className="text-sm font-medium"
+        >
+          {nextPhase ? 'Next phase' : 'At hospital'}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <Icon
+            name={nextPhase ? PHASE_ICONS[nextPhase] : 'stop-circle-outline'}
+            color="primary-foreground"
+            size={28}
+          />
+          <Text
+            color="primary-foreground"
+            maxFontSizeMultiplier={1.3}
+            className="shrink text-2xl font-bold"
+          >
+            {title}
+          </Text>
+        </View>
+      </PressTarget>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/primitives/display/Badge';
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
+import { Dot } from '@/components/primitives/display/Dot';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import {
+  getEntryDetail,
+  getEntryLabel,
+  getEntryTags,
+  getNumberedLabel,
+} from '@/lib/domain/entry-format';
+import type { Entry, Job } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { joinParts } from '@/lib/domain/labels';
+import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
+
+import { getEntryTone } from '../job/appearance';
+
+const WARNING_TAGS = ['unlabelled', 'possible duplicate'];
+
+interface EntryRowProps {
+  job: Job;
+  entry: Entry;
+  /** The verb that starts the screen-reader label. */
+  actionLabel: string;
+  trailing: ReactNode;
+  onPress: () => void;
+}
+
+export function EntryRow({
+  job,
+  entry,
+  actionLabel,
+  trailing,
+  onPress,
+}: EntryRowProps): ReactElement {
+  const label = job.entries.includes(entry) ? getNumberedLabel(job, entry) : getEntryLabel(entry);
+  const detail = getEntryDetail(entry);
+  const tags = getEntryTags(job, entry);
+  const clockTime = formatClockTime(entry.time);
+  const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
+  return (
+    <PressTarget
+      label={joinParts([`${actionLabel} ${label}`, clockTime, qualifier, detail, ...tags], ', ')}
+      className={`${CARD_CLASSES} flex-row items-center gap-2.5 rounded-xl px-3 py-2`}
+      onPress={onPress}
+    >
+      <View className="min-w-[68px] max-w-[40%]">
+        <Text isTabular className="text-sm font-medium">
+          {clockTime}
+        </Text>
+        {qualifier ? (
+          <Text color="muted" className="text-xs">
+            {qualifier.replace(' UTC', '\nUTC')}
+          </Text>
+        ) : null}
+      </View>
+      <Dot color={getEntryTone(entry)} />
+      <View className="flex-1">
+        <Text className="font-semibold">{label}</Text>
+        {detail ? (
+          <Text color="muted" className="text-sm">
+            {detail}
+          </Text>
+        ) : null}
+        {tags.length > 0 && (
+          <View className="mt-1 flex-row flex-wrap gap-1">
+            {tags.map((tag) => (
+              <Badge
+                key={tag}
+                label={tag}
+                tone={WARNING_TAGS.includes(tag) ? 'warning' : 'neutral'}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      {trailing}
+    </PressTarget>
+  );
+}

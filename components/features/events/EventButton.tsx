@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { ClockText } from '@/components/primitives/display/ClockText';
+import { CountBadge } from '@/components/primitives/display/CountBadge';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useJobSelector } from '@/hooks/use-job';
+import type { EventType } from '@/lib/domain/catalogue';
+import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
+import { joinParts } from '@/lib/domain/labels';
+import { formatClockTime, formatDuration, NO_TIME_LABEL } from '@/lib/domain/time-format';
+import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
+
+import { CATEGORY_APPEARANCE } from '../job/appearance';
+
+interface EventButtonProps {
+  jobId: string;
+  eventType: EventType;
+  onPress: () => void;
+  onLongPress?: () => void;
+  className?: string;
+}
+
+function formatLastTime(lastTime: Timestamp | null, isActiveJob: boolean, now: Timestamp): string {
+  if (!lastTime) return NO_TIME_LABEL;
+  if (!isActiveJob) return `last at ${formatClockTime(lastTime)}`;
+  const seconds = getSecondsBetween(lastTime, now);
+  return seconds < 0 ? formatDuration(seconds) : `last ${formatDuration(seconds)} ago`;
+}
+
+/** A grid button that shows, once used, its count and the time since its last timed entry. */
+export function EventButton({
+  jobId,
+  eventType,
+  onPress,
+  onLongPress,
+  className,
+}: EventButtonProps): ReactElement {
+  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
+    count: getEventsByCode(job, eventType.code).length,
+    lastTime: getLastEventTime(job, eventType.code),
+    isActiveJob: job.status === 'active',
+  }));
+  const { tone } = CATEGORY_APPEARANCE[eventType.category];
+  const isUsed = count > 0;
+
+  // The count has its own line, and the minimum height has room for it, so no button moves.
+  return (
+    <PressTarget
+      label={joinParts([eventType.label, isUsed && `×${count}`], ', ')}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      className={twMerge(
+        'min-h-[76px] flex-1 justify-center rounded-xl border px-3 py-1',
+        isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card',
+        className,
+      )}
+    >
+      <Text color={isUsed ? tone : 'foreground'} className="font-semibold leading-[20px]">
+        {eventType.label}
+      </Text>
+      {isUsed && (
+        <View className="flex-row flex-wrap items-center justify-between">
+          <ClockText
+            color={tone}
+            className="text-xs font-medium"
+            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
+          />
+          <CountBadge count={count} fill={tone} />
+        </View>
+      )}
+    </PressTarget>
+  );
+}

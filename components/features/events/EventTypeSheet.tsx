@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+
+import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
+import { Button } from '@/components/primitives/form/Button';
+import { SegmentedControl } from '@/components/primitives/form/SegmentedControl';
+import { TileGrid } from '@/components/primitives/layout/TileGrid';
+import { useSettings } from '@/hooks/use-settings';
+import { ARREST_EVENTS, type EventType, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
+import type { EventCategory } from '@/lib/domain/job';
+
+type ListedCategory = Exclude<EventCategory, 'marker'>;
+
+const SEGMENTS = [
+  { value: 'drug', label: 'Drug' },
+  { value: 'intervention', label: 'Intervention' },
+  { value: 'arrest', label: 'Arrest' },
+] as const;
+
+interface EventTypeSheetProps {
+  current: EventType;
+  onSelect: (eventType: EventType) => void;
+  onBack: () => void;
+}
+
+export function EventTypeSheet({ current, onSelect, onBack }: EventTypeSheetProps): ReactElement {
+  const { drugs, interventions } = useSettings((settings) => settings);
+  const [category, setCategory] = useState<ListedCategory>(
+    current.category === 'marker' ? 'drug' : current.category,
+  );
+  const eventTypes: Record<ListedCategory, EventType[]> = {
+    drug: drugs.filter(({ isHidden }) => !isHidden),
+    intervention: interventions.filter(({ isHidden }) => !isHidden),
+    arrest: [...Object.values(ARREST_EVENTS), ...Object.values(RHYTHM_EVENTS)],
+  };
+  return (
+    <SheetLayout
+      title="What was it?"
+      subtitle="The entry keeps its time"
+      icon="swap-horizontal"
+      hasUnsavedInput
+      footer={
+        <>
+          <SegmentedControl
+            label="Kind of entry"
+            segments={SEGMENTS}
+            value={category}
+            onChange={setCategory}
+          />
+          <Button label="Back" icon="chevron-left" onPress={onBack} />
+        </>
+      }
+    >
+      <TileGrid columnCount={2}>
+        {eventTypes[category].map((eventType) => (
+          <Button
+            key={eventType.code}
+            label={eventType.label}
+            className="flex-1"
+            onPress={() => onSelect(eventType)}
+          />
+        ))}
+      </TileGrid>
+    </SheetLayout>
+  );
+}

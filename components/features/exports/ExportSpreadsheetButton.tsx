@@ -1,0 +1,3 @@
+export function ExportSpreadsheetButton(_props: { jobId: string }): null {
+  return null;
+}

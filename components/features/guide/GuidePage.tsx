@@ -1,0 +1,3 @@
+export function GuidePage(): null {
+  return null;
+}

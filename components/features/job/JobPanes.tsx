@@ -1,0 +1,52 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+import { ArrestPane } from '../arrest/ArrestPane';
+import { DrugsPane } from '../events/DrugsPane';
+import { InterventionsPane } from '../events/InterventionsPane';
+import { NotesPane } from '../notes/NotesPane';
+import { TimingsPane } from '../timings/TimingsPane';
+import { VitalsPane } from '../vitals/VitalsPane';
+
+const PANES = {
+  timings: TimingsPane,
+  drugs: DrugsPane,
+  interventions: InterventionsPane,
+  arrest: ArrestPane,
+  vitals: VitalsPane,
+  notes: NotesPane,
+} satisfies Record<string, ComponentType<{ jobId: string }>>;
+
+type PaneName = keyof typeof PANES;
+
+const SEGMENTS: Segment<PaneName>[] = [
+  { value: 'timings', label: 'Timings', icon: 'timer-outline' },
+  { value: 'drugs', label: 'Drugs', icon: 'needle' },
+  { value: 'interventions', label: 'Interventions', icon: 'medical-bag' },
+  { value: 'arrest', label: 'Arrest', icon: 'heart-flash' },
+  { value: 'vitals', label: 'Vitals', icon: 'pulse' },
+  { value: 'notes', label: 'Notes', icon: 'note-text-outline' },
+];
+
+export function JobPanes({ jobId }: { jobId: string }): ReactElement {
+  const [paneName, setPaneName] = useState<PaneName>('timings');
+  const { isTablet } = useWindowLayout();
+  const Pane = PANES[paneName];
+  return (
+    <>
+      <View className="flex-1">
+        <Pane jobId={jobId} />
+      </View>
+      <SegmentedControl
+        label="Job panes"
+        segments={SEGMENTS}
+        value={paneName}
+        onChange={setPaneName}
+        className={isTablet ? 'mx-3 mb-2' : 'rounded-none'}
+      />
+    </>
+  );
+}

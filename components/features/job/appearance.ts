@@ -1,0 +1,38 @@
+import type { IconName } from '@/components/primitives/display/Icon';
+import type { Tone } from '@/lib/design/tokens';
+import type { Entry, EventCategory, Outcome, Phase } from '@/lib/domain/job';
+
+export const PHASE_ICONS: Record<Phase, IconName> = {
+  activation: 'phone-ring',
+  mobile: 'car-emergency',
+  onScene: 'map-marker',
+  atPatient: 'account-injury',
+  leavingScene: 'ambulance',
+  hospitalArrival: 'hospital-building',
+};
+
+export const OUTCOME_ICONS: Record<Outcome, IconName> = {
+  handover: 'hospital-building',
+  standDown: 'cancel',
+  lifeExtinct: 'heart-off',
+};
+
+export const CATEGORY_APPEARANCE: Record<EventCategory, { icon: IconName; tone: Tone }> = {
+  drug: { icon: 'needle', tone: 'drug' },
+  intervention: { icon: 'medical-bag', tone: 'intervention' },
+  arrest: { icon: 'heart-flash', tone: 'danger' },
+  marker: { icon: 'flag', tone: 'warning' },
+};
+
+export function getEntryTone(entry: Entry): Tone {
+  switch (entry.kind) {
+    case 'phase':
+      return 'success';
+    case 'event':
+      return CATEGORY_APPEARANCE[entry.category].tone;
+    case 'vitals':
+      return 'neutral';
+    case 'initialEvent':
+      return 'danger';
+  }
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/primitives/form/Button';
+import type { Outcome } from '@/lib/domain/job';
+
+export type OutcomeFilter = Outcome | 'all';
+
+const FILTERS: { value: OutcomeFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'handover', label: 'Handover' },
+  { value: 'standDown', label: 'Stand down' },
+  { value: 'lifeExtinct', label: 'Life extinct' },
+];
+
+interface OutcomeFilterChipsProps {
+  value: OutcomeFilter;
+  onChange: (value: OutcomeFilter) => void;
+}
+
+export function OutcomeFilterChips({ value, onChange }: OutcomeFilterChipsProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Filter by outcome" className="flex-row gap-2">
+      {FILTERS.map((filter) => (
+        <Button
+          key={filter.value}
+          role="radio"
+          label={filter.label}
+          size="stacked"
+          haptic="selection"
+          isSelected={filter.value === value}
+          variant={filter.value === value ? 'primary' : 'secondary'}
+          className="grow"
+          onPress={() => onChange(filter.value)}
+        />
+      ))}
+    </View>
+  );
+}

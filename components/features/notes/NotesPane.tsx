@@ -1,0 +1,3 @@
+export function NotesPane(_props: { jobId: string }): null {
+  return null;
+}

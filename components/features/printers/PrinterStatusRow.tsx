@@ -1,0 +1,3 @@
+export function PrinterStatusRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrintersPage(): null {
+  return null;
+}

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/primitives/display/Card';
+import { SectionLabel } from '@/components/primitives/display/SectionLabel';
+import { Text } from '@/components/primitives/display/Text';
+import type { ReportDocument, ReportLine, ReportSection } from '@/lib/reports/report-model';
+
+import { ReportLineView } from './ReportLineView';
+
+interface ReportRow {
+  section: ReportSection;
+  line: ReportLine;
+  isFirstInSection: boolean;
+}
+
+function LetterTile({ letter }: { letter: string }): ReactElement {
+  return (
+    <View className="h-8 w-8 items-center justify-center rounded-lg bg-primary">
+      <Text color="primary-foreground" maxFontSizeMultiplier={1.3} className="font-bold">
+        {letter}
+      </Text>
+    </View>
+  );
+}
+
+function ReportRowView({ section, line, isFirstInSection }: ReportRow): ReactElement {
+  const { letter, title, layout } = section;
+  return (
+    <View className={`flex-row gap-3 px-4 ${isFirstInSection ? 'pt-4' : 'pt-1.5'}`}>
+      {letter && <View className="w-8">{isFirstInSection && <LetterTile letter={letter} />}</View>}
+      <View className={`flex-1 ${letter ? '' : 'gap-1.5'}`}>
+        {isFirstInSection && <SectionLabel className="p-0">{title}</SectionLabel>}
+        <ReportLineView line={line} layout={layout} isLarge={letter !== undefined} />
+      </View>
+    </View>
+  );
+}
+
+export function ReportDocumentView({ document }: { document: ReportDocument }): ReactElement {
+  const rows = document.sections.flatMap((section) =>
+    section.lines.map((line, index): ReportRow => ({
+      section,
+      line,
+      isFirstInSection: index === 0,
+    })),
+  );
+  return (
+    <Card testID="report-document" className="mx-3 flex-1">
+      <FlashList
+        data={rows}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <ReportRowView {...item} />}
+        ListFooterComponent={
+          <Text color="muted" className="p-4 text-xs">
+            {document.headerLines.join('\n')}
+          </Text>
+        }
+      />
+    </Card>
+  );
+}

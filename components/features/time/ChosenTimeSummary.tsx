@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ClockText } from '@/components/primitives/display/ClockText';
+import { Button } from '@/components/primitives/form/Button';
+import type { ChosenTime } from '@/lib/domain/chosen-time';
+import { joinParts } from '@/lib/domain/labels';
+import { formatRelativeDay, formatRelativeTime, formatTimestamp } from '@/lib/domain/time-format';
+import type { Timestamp } from '@/lib/domain/timestamp';
+
+interface ChosenTimeSummaryProps {
+  chosen: ChosenTime;
+  onAddDays: (days: number) => void;
+}
+
+function formatChosenTime({ wallClockMs, selected }: ChosenTime, now: Timestamp): string {
+  const time = selected ?? { epochMs: wallClockMs, utcOffsetMinutes: 0 };
+  const dayAndTime = `${formatRelativeDay(time, now)} ${formatTimestamp(time, 'HH:mm')}`;
+  return joinParts([dayAndTime, selected && formatRelativeTime(selected, now)]);
+}
+
+export function ChosenTimeSummary({ chosen, onAddDays }: ChosenTimeSummaryProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Button
+        label="Day before"
+        size="stacked"
+        isDebounced={false}
+        className="w-16"
+        onPress={() => onAddDays(-1)}
+      />
+      <ClockText
+        aria-live="polite"
+        className="flex-1 text-center text-lg font-semibold"
+        getText={(now) => formatChosenTime(chosen, now)}
+      />
+      <Button
+        label="Day after"
+        size="stacked"
+        isDebounced={false}
+        className="w-16"
+        onPress={() => onAddDays(1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function Timeline(_props: { jobId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VitalsPane(_props: { jobId: string }): null {
+  return null;
+}

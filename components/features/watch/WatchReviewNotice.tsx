@@ -1,0 +1,3 @@
+export function WatchReviewNotice(): null {
+  return null;
+}

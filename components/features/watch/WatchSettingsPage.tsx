@@ -1,0 +1,3 @@
+export function WatchSettingsPage(): null {
+  return null;
+}

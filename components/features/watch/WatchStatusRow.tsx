@@ -1,0 +1,3 @@
+export function WatchStatusRow(): null {
+  return null;
+}
