@@ -1,0 +1,24 @@
+import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+function returnThis(this: HTMLElement): HTMLElement {
+  return this;
+}
+
+function resetClippedScroll({ target }: Event): void {
+  if (!(target instanceof HTMLDivElement)) return;
+  const { overflowX, overflowY } = getComputedStyle(target);
+  if (overflowX === 'hidden' && overflowY === 'hidden') target.scrollTop = 0;
+}
+
+/** Makes the browser behave as a phone does where the app's libraries depend on it. */
+export function patchBrowser(): void {
+  // Hides inactive tabs.
+  enableScreens();
+  // BottomSheetTextInput calls these, and react-native-web does not have them.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(HTMLInputElement.prototype, { getNativeScrollRef: returnThis });
+  Object.assign(HTMLTextAreaElement.prototype, { getNativeScrollRef: returnThis });
+  // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
+}

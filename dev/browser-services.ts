@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { delMany, get, keys, set } from 'idb-keyval';
+
+import type { PhoneServices } from '@/app/device-services';
+import { systemClock } from '@/lib/services/clock';
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+
+import { patchBrowser } from './browser-patches';
+import { createBrowserAlertService } from './fakes/browser-alerts';
+import { createBrowserFileSharing } from './fakes/browser-file-sharing';
+import { browserTextSharing } from './fakes/browser-text-sharing';
+import { BrowserTimePicker } from './fakes/BrowserTimePicker';
+
+// AsyncStorage uses localStorage in a browser, whose 5 MB cannot hold a long history.
+const indexedDbStorage: KeyValueStorage = {
+  getItem: async (key) => (await get<string>(key)) ?? null,
+  setItem: (key, value) => set(key, value),
+  multiRemove: (keysToRemove) => delMany([...keysToRemove]),
+  getAllKeys: () => keys<string>(),
+};
+
+export function createBrowserServices(): PhoneServices {
+  patchBrowser();
+  return {
+    storage: indexedDbStorage,
+    clock: systemClock,
+    createId: randomUUID,
+    haptics: { playHaptic: () => undefined },
+    textSharing: browserTextSharing,
+    fileSharing: createBrowserFileSharing(),
+    alerts: createBrowserAlertService(),
+    TimePicker: BrowserTimePicker,
+  };
+}

@@ -1,0 +1,25 @@
+import { Platform } from 'react-native';
+
+import { createPhoneServices } from '@/app/device-services';
+import type { Services } from '@/lib/services/services';
+
+import { createBrowserServices } from './browser-services';
+import { createFailableStorage, type FailableStorage } from './fakes/failable-storage';
+import { createSimulatedPrinterService } from './fakes/simulated-printer';
+import { createSimulatedWatchTransport } from './fakes/simulated-watch';
+
+export interface DevServices extends Services {
+  storage: FailableStorage;
+  printer: ReturnType<typeof createSimulatedPrinterService>;
+  watchTransport: ReturnType<typeof createSimulatedWatchTransport>;
+}
+
+export function createDevServices(): DevServices {
+  const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+  return {
+    ...services,
+    storage: createFailableStorage(services.storage),
+    printer: createSimulatedPrinterService(),
+    watchTransport: createSimulatedWatchTransport(),
+  };
+}

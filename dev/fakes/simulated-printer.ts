@@ -1,0 +1,5 @@
+import type { PrinterService } from '@/lib/printing/printer-service';
+
+export function createSimulatedPrinterService(): PrinterService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DevServices } from '../dev-services';
+
+export function AlertControls(_props: { services: DevServices }): null {
+  return null;
+}

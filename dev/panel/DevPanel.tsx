@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/primitives/form/Button';
+import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
+import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
+import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
+import { HapticsContext } from '@/hooks/use-haptics';
+
+import type { DevServices } from '../dev-services';
+import { AlertControls } from './AlertControls';
+import { PrinterControls } from './PrinterControls';
+import { StorageControls } from './StorageControls';
+import { WatchControls } from './WatchControls';
+
+interface DevPanelProps {
+  services: DevServices;
+  /** Remounts the app, so that it reads storage again. */
+  onRelaunch: () => void;
+  onClose: () => void;
+}
+
+export function DevPanel({ services, onRelaunch, onClose }: DevPanelProps): ReactElement {
+  return (
+    <HapticsContext value={services.haptics}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeScope scheme="dark">
+            <SafeAreaView style={{ flex: 1 }}>
+              <ScreenHeader title="Dev tools">
+                <Button label="Close developer tools" icon="close" isIconOnly onPress={onClose} />
+              </ScreenHeader>
+              <ScrollColumn>
+                <WatchControls services={services} />
+                <StorageControls services={services} onRelaunch={onRelaunch} />
+                <PrinterControls services={services} />
+                <AlertControls services={services} />
+              </ScrollColumn>
+            </SafeAreaView>
+          </ThemeScope>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </HapticsContext>
+  );
+}

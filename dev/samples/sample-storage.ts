@@ -1,0 +1,49 @@
+import type { Services } from '@/lib/services/services';
+import { createJobRepository } from '@/lib/storage/job-repository';
+import { ACTIVE_STATE_KEY, getJobKey } from '@/lib/storage/keys';
+import { serializeRecord } from '@/lib/storage/record';
+import type { ActiveState } from '@/lib/validations/stored-job';
+
+import {
+  createPastJob,
+  createRunningJob,
+  type HistoryOptions,
+  type RunningJobOptions,
+  type SampleServices,
+} from './sample-jobs';
+
+type StorageServices = SampleServices & Pick<Services, 'storage'>;
+
+/** Replaces the active job. */
+export async function storeRunningJob(
+  services: StorageServices,
+  options: RunningJobOptions,
+): Promise<void> {
+  const state: ActiveState = {
+    activeJob: createRunningJob(services, options),
+    pendingJobs: [],
+    lastJobSummary: null,
+  };
+  await services.storage.setItem(ACTIVE_STATE_KEY, serializeRecord(state));
+}
+
+export async function storeSampleHistory(
+  services: StorageServices,
+  { jobCount, eventCount }: HistoryOptions,
+): Promise<void> {
+  for (let index = 0; index < jobCount; index += 1) {
+    const job = createPastJob(services, index, eventCount);
+    await services.storage.setItem(getJobKey(job.id), serializeRecord(job));
+  }
+  // Listing builds the summary shards for the new job keys.
+  await createJobRepository(services.storage).listJobs(async () => undefined);
+}
+
+export async function damageStoredJob(services: StorageServices): Promise<void> {
+  const job = createPastJob(services, 0);
+  await services.storage.setItem(getJobKey(job.id), serializeRecord(job).slice(0, 400));
+}
+
+export async function eraseStorage({ storage }: StorageServices): Promise<void> {
+  await storage.multiRemove(await storage.getAllKeys());
+}

@@ -1,0 +1,106 @@
+import { readFile } from 'node:fs/promises';
+
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+const PRESS_DEBOUNCE_MS = 600;
+
+/** Drives the preview as a user does. The browser's clock runs, and jumps when told to. */
+export class AppPage {
+  constructor(readonly page: Page) {}
+
+  async launch(time = '10:00:00') {
+    await this.page.clock.install({ time: parseTime(time) });
+    await this.page.goto('/');
+    await expect(this.getControl('Start Job')).toBeVisible();
+  }
+
+  /** Holds the date at `HH:mm:ss` on 10 January 2027, or at an ISO time. Timers keep running. */
+  async setClock(time: string) {
+    await this.page.clock.setFixedTime(parseTime(time));
+  }
+
+  /** Finds a control that the user can reach now, by its screen-reader label. */
+  getControl(name: Name, scope: Locator = this.page.getByTestId('app')) {
+    const [first, ...others] = (['button', 'tab', 'radio', 'switch', 'checkbox'] as const).map(
+      (role) => scope.getByRole(role, { name, exact: true }),
+    );
+    return others.reduce((union, locator) => union.or(locator), first);
+  }
+
+  getField(label: Name) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  getText(text: Name) {
+    return this.page.getByTestId('app').getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getByTestId(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  /** Presses each control in turn, skipping the debounce after each. */
+  async press(...names: Name[]) {
+    for (const name of names) {
+      await this.getControl(name).click();
+      await this.skipDebounce();
+    }
+  }
+
+  async longPress(name: Name) {
+    await this.getControl(name).click({ delay: 900 });
+    await this.skipDebounce();
+  }
+
+  async skipDebounce() {
+    await this.page.clock.fastForward(PRESS_DEBOUNCE_MS);
+  }
+
+  async pickTime(timeOfDay: string) {
+    await this.getField('Hour and minute').fill(timeOfDay);
+  }
+
+  async endJob(outcome: 'Hospital handover' | 'Stand down' | 'Life extinct') {
+    await this.press('Job', 'End job', outcome, /^End job( anyway)?$/);
+  }
+
+  /** Opens the dev panel, presses each control in it, and closes it. */
+  async pressDevControls(...names: Name[]) {
+    await this.page.getByTestId('dev-handle').click();
+    for (const name of names) {
+      await this.getControl(name, this.page.getByTestId('dev-panel')).click();
+      await expect(this.page.getByText(/^Working: /)).toBeHidden({ timeout: 240_000 });
+      await this.skipDebounce();
+    }
+    await this.page.getByRole('button', { name: 'Close developer tools' }).click();
+  }
+
+  /** Presses `name`, and returns the file that the preview's share sheet saved. */
+  async pressAndGetSharedFile(name: Name) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.press(name)]);
+    return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+}
+
+function parseTime(time: string) {
+  return new Date(time.includes('T') ? time : `2027-01-10T${time}Z`);
+}
+
+/** Every test also fails on a console error or warning. */
+export const test = baseTest.extend<{ app: AppPage }>({
+  app: async ({ page }, provideFixture) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+    });
+    const app = new AppPage(page);
+    await app.launch();
+    await provideFixture(app);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,70 @@
+import type { Tour } from './tour';
+
+export const jobTours: Record<string, Tour> = {
+  async start(app, capture) {
+    await capture('dashboard-idle');
+    await app.press('Job');
+    await capture('job-none');
+    await app.press(/^Simulation/, 'Start Job');
+    await capture('dashboard-simulation');
+    await app.press('Job');
+    await capture('timings-empty');
+    await app.press(/^On scene/);
+    await app.setClock('10:03:00');
+    await app.press(/^Activation/);
+    await capture('timings-order-warning');
+    await app.press('End job');
+    await capture('end-job');
+    await app.press('Hospital handover');
+    await capture('end-job-confirm');
+  },
+
+  async entry(app, capture) {
+    await app.pressDevControls('Running trauma job');
+    await capture('dashboard-active');
+    await app.press('Job');
+    await capture('timings');
+    await app.press(/^On scene/);
+    await capture('phase-sheet');
+    await app.press('Close', 'Drugs');
+    await capture('drugs');
+    await app.press(/^Fentanyl/);
+    await app.getField('Dose (optional)').fill('50');
+    await app.press('IV');
+    await capture('drug-sheet');
+    await app.press('Choose time', '5 min, earlier');
+    await capture('choose-time');
+    await app.press(/^Save/, 'Interventions');
+    await capture('interventions');
+  },
+
+  async corrections(app, capture) {
+    await app.pressDevControls('Running trauma job');
+    await app.press('Mark', /^Event log/);
+    await capture('event-log');
+    await app.press(/^Edit Fentanyl, dose 1/);
+    await capture('edit-event');
+    await app.press('Change what it was');
+    await capture('event-type');
+    await app.press('Back', 'Remove', 'Back', 'Job', 'Report');
+    await capture('report');
+    await app.press('Handover');
+    await capture('handover');
+    await app.press('Back');
+    await app.endJob('Hospital handover');
+    await app.press('Correct');
+    await capture('completed-job');
+    await app.press('Job end');
+    await capture('job-end-sheet');
+    await app.press('Close', 'Back', 'Back');
+    await capture('dashboard-last-job');
+  },
+
+  async storage(app, capture) {
+    await app.pressDevControls('Damaged job', 'Running trauma job', 'Fail writes');
+    await app.press('Mark');
+    await capture('write-failed');
+    await app.press('Jobs', /cannot be read/);
+    await capture('unreadable-data');
+  },
+};

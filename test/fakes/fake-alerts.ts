@@ -1,0 +1,5 @@
+import type { AlertService } from '@/lib/services/alerts';
+
+export function createFakeAlertService(): AlertService {
+  return {};
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { createSimulatedPrinterService } from '@/dev/fakes/simulated-printer';
+import { createSimulatedWatchTransport } from '@/dev/fakes/simulated-watch';
+import { systemClock } from '@/lib/services/clock';
+
+import { createFakeAlertService } from './fake-alerts';
+import { createFakeFileSharing } from './fake-file-sharing';
+import { createMemoryStorage } from './memory-storage';
+
+/** The clock follows Jest's fake timers. */
+export function createFakeServices(storage = createMemoryStorage()) {
+  return {
+    storage,
+    clock: { ...systemClock },
+    createId: () => randomUUID(),
+    haptics: { playHaptic: jest.fn() },
+    textSharing: { shareText: jest.fn(async (_title: string, _text: string) => undefined) },
+    fileSharing: createFakeFileSharing(),
+    alerts: createFakeAlertService(),
+    printer: createSimulatedPrinterService(),
+    watchTransport: createSimulatedWatchTransport(),
+    TimePicker: () => null,
+  };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
