@@ -1,0 +1,3 @@
+export function AtmistPage(): null {
+  return null;
+}

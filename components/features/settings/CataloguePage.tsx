@@ -1,0 +1,3 @@
+export function CataloguePage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HeadingsPage(): null {
+  return null;
+}
