@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  getSharedText,
+  launchApp,
+  openPane,
+  pickTime,
+  press,
+  relaunchApp,
+  setClock,
+  startJob,
+  typeText,
+} from '../support/app-driver';
+import { buildCompletedJob, buildEvent, buildJob, buildPhase } from '../support/job-builder';
+import { createStoredServices } from '../support/stored-services';
+
+const ENTRIES = [
+  buildPhase('activation', '09:00'),
+  buildEvent('fentanyl', '09:15', { dose: '500', unit: 'micrograms' }),
+];
+
+function launchWithDose() {
+  return launchApp(createStoredServices({ activeJob: buildJob(ENTRIES) }));
+}
+
+async function openMarker() {
+  await startJob();
+  setClock('10:07:00');
+  await press('Mark');
+  setClock('10:20:00');
+  await press(/^Event log/);
+  await press(/^Edit Marker/);
+}
+
+async function openCompletedJob(activeJob?: ReturnType<typeof buildJob>) {
+  const completedJobs = [buildCompletedJob(ENTRIES, '09:45')];
+  const services = await launchApp(createStoredServices({ activeJob, completedJobs }));
+  await press('Jobs');
+  await press(/^Hospital handover/);
+  await press('Correct');
+  return services;
+}
+
+test('Undo takes the last entry out of its count', async () => {
+  await launchWithDose();
+  await press('Undo');
+  await openPane('Drugs');
+  expect(screen.getByLabelText('Fentanyl')).not.toHaveTextContent(/×/);
+});
+
+test('an undone entry can be restored with its time and dose', async () => {
+  await launchWithDose();
+  await press('Undo');
+  await press(/^Event log/);
+  await press(/^Restore Fentanyl/);
+  expect(
+    screen.getByLabelText('Edit Fentanyl, dose 1, 09:15:00, 500 micrograms'),
+  ).toBeOnTheScreen();
+});
+
+test('the report lists an edit with its old and new values', async () => {
+  const services = await launchWithDose();
+  await press(/^Event log/);
+  await press(/^Edit Fentanyl/);
+  await typeText('Dose (optional)', '50');
+  await press('Save changes');
+  await press('Back');
+  await press('Job');
+  await press('Report');
+  expect(await getSharedText(services)).toMatch(
+    /Was: Fentanyl, 500 micrograms.*\n\s+Now: Fentanyl, 50 micrograms/,
+  );
+});
+
+test('changing the drug of an entry clears its dose', async () => {
+  await launchWithDose();
+  await press(/^Event log/);
+  await press(/^Edit Fentanyl/);
+  await press('Change what it was');
+  await press('Ketamine');
+  expect(screen.getByLabelText('Dose (optional)')).toHaveDisplayValue('');
+});
+
+test('a marker turned into a drug keeps its time', async () => {
+  await openMarker();
+  await press('Choose what it was');
+  await press('Ketamine');
+  await typeText('Dose (optional)', '80');
+  await press('Save changes');
+  expect(screen.getByLabelText(/^Edit Ketamine, dose 1, 10:07:00, 80 mg/)).toBeOnTheScreen();
+});
+
+test('a marker given a label keeps its time', async () => {
+  await openMarker();
+  await typeText('Label', 'Seizure');
+  await press('Save changes');
+  expect(screen.getByLabelText(/^Edit Marker, 10:07:00, Seizure/)).toBeOnTheScreen();
+});
+
+test('a completed job offers no Now', async () => {
+  await openCompletedJob();
+  await press('Drugs');
+  await press('Ketamine');
+  expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});
+
+test('a completed job cannot have its original entries undone', async () => {
+  await openCompletedJob();
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
+test('a correction to a completed job survives a restart while another job is active', async () => {
+  const services = await openCompletedJob(buildJob());
+  await press(/^At patient/);
+  await pickTime('09:12');
+  await press('Save 09:12:00');
+  await relaunchApp(services);
+  expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+  await press('Jobs');
+  expect(screen.getByLabelText(/^Hospital handover.*Patient reached/)).toBeOnTheScreen();
+});
+
+test('correcting the end time changes the total job time', async () => {
+  const services = await openCompletedJob();
+  await press('Job end');
+  await press(/^Change end time/);
+  await pickTime('09:30');
+  await press('Use 09:30:00');
+  await press('Save changes');
+  await press('Back');
+  expect(await getSharedText(services)).toContain('Total job time: 30:00');
+});

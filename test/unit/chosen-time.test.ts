@@ -1,0 +1,39 @@
+import { resolveTimeOfDay } from '@/lib/domain/chosen-time';
+import { systemClock } from '@/lib/services/clock';
+
+import { parseTime } from '../support/job-builder';
+
+function resolvePickedTime(hour: number, minute: number, reference: string) {
+  return resolveTimeOfDay({ hour, minute }, parseTime(reference), systemClock.getUtcOffsetMinutes);
+}
+
+test('23:58 picked at 00:06 is yesterday', () => {
+  expect(resolvePickedTime(23, 58, '00:06').selected).toEqual(parseTime('2027-01-09T23:58'));
+});
+
+test('00:02 picked at 23:58 is tomorrow', () => {
+  expect(resolvePickedTime(0, 2, '23:58').selected).toEqual(parseTime('2027-01-11T00:02'));
+});
+
+test('a time in the repeated hour has both occurrences, earlier first', () => {
+  expect(resolvePickedTime(1, 30, '2027-10-31T02:00Z').occurrences).toEqual([
+    parseTime('2027-10-31T01:30+01:00'),
+    parseTime('2027-10-31T01:30Z'),
+  ]);
+});
+
+test('the occurrence nearest to the reference is selected in the repeated hour', () => {
+  expect(resolvePickedTime(1, 50, '2027-10-31T01:10Z').selected).toEqual(
+    parseTime('2027-10-31T01:50+01:00'),
+  );
+});
+
+test('a time in the skipped hour has no occurrence', () => {
+  expect(resolvePickedTime(1, 30, '2027-03-28T02:10+01:00').selected).toBeNull();
+});
+
+test('a time before a clock change keeps the offset that applied then', () => {
+  expect(resolvePickedTime(0, 50, '2027-03-28T02:10+01:00').selected).toEqual(
+    parseTime('2027-03-28T00:50Z'),
+  );
+});
