@@ -24,6 +24,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app'],
+    testPathIgnorePatterns: [platform === 'ios' ? '.android.test' : '.ios.test'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
     moduleNameMapper,
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],

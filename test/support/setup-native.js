@@ -1,3 +1,4 @@
+require('./render-tracker');
 require('react-native-gesture-handler/jestSetup');
 require('./setup-fast-check');
 

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useBackHandler } from '@/hooks/use-back-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import type { Tone } from '@/lib/design/tokens';
 
@@ -8,6 +9,7 @@ import type { IconName } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
 import { Button } from '../form/Button';
+import { Notice } from './Notice';
 import { SheetFrameContext } from './sheet-frame-context';
 
 export interface SheetLayoutProps {
@@ -15,7 +17,7 @@ export interface SheetLayoutProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Stops a stray tap on the backdrop, or a drag, from discarding what was entered. */
+  /** Makes Close and Android's back button ask first, and disables the backdrop and the drag. */
   hasUnsavedInput?: boolean;
   /** Scrolls when the sheet is taller than the space above the keyboard. */
   children?: ReactNode;
@@ -34,8 +36,32 @@ export function SheetLayout({
 }: SheetLayoutProps): ReactElement {
   const { closeSheet } = useSheet();
   const frame = useContext(SheetFrameContext);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useEffect(() => frame?.setIsLocked(hasUnsavedInput), [frame, hasUnsavedInput]);
+  useBackHandler(hasUnsavedInput, () => setIsConfirmingDiscard(!isConfirmingDiscard));
+
+  const visibleFooter = isConfirmingDiscard ? (
+    <>
+      <Notice tone="warning" title="What you entered is not saved yet" />
+      <View className="flex-row gap-2">
+        <Button
+          label="Discard"
+          variant="destructiveOutline"
+          className="flex-1"
+          onPress={closeSheet}
+        />
+        <Button
+          label="Keep editing"
+          variant="primary"
+          className="flex-1"
+          onPress={() => setIsConfirmingDiscard(false)}
+        />
+      </View>
+    </>
+  ) : (
+    footer
+  );
 
   return (
     <View role="dialog" aria-label={title} testID="sheet" className="shrink gap-1 pb-3">
@@ -51,7 +77,13 @@ export function SheetLayout({
             </Text>
           ) : null}
         </View>
-        <Button label="Close" icon="close" variant="ghost" isIconOnly onPress={closeSheet} />
+        <Button
+          label="Close"
+          icon="close"
+          variant="ghost"
+          isIconOnly
+          onPress={hasUnsavedInput ? () => setIsConfirmingDiscard(true) : closeSheet}
+        />
       </View>
       {children ? (
         <ScrollView
@@ -63,7 +95,7 @@ export function SheetLayout({
           {children}
         </ScrollView>
       ) : null}
-      {footer ? <View className="gap-2 px-3 pt-2">{footer}</View> : null}
+      {visibleFooter ? <View className="gap-2 px-3 pt-2">{visibleFooter}</View> : null}
     </View>
   );
 }

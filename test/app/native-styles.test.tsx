@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+import postcss from 'postcss';
+import { Platform, StyleSheet } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import tailwind from 'tailwindcss';
+
+import { createRunningJob } from '@/dev/samples/sample-jobs';
+import { FONT_FAMILIES, MIN_TARGET_SIZE, PALETTES } from '@/lib/design/tokens';
+import type { Theme } from '@/lib/domain/settings';
+
+import { createFakeServices } from '../fakes/fake-services';
+import { launchApp, press } from '../support/app-driver';
+import { createStoredServices } from '../support/stored-services';
+
+let css = '';
+
+beforeAll(async () => {
+  // NativeWind's preset reads this variable when it loads, as it does under Metro.
+  process.env.NATIVEWIND_OS = Platform.OS;
+  const config = jest.requireActual('@/tailwind.config').default;
+  ({ css } = await postcss([tailwind(config)]).process(readFileSync('global.css', 'utf8'), {
+    from: undefined,
+  }));
+  setupAllComponents();
+});
+
+function launchStyledApp(theme: Theme = 'light') {
+  const { cssToReactNativeRuntimeOptions } = jest.requireActual('nativewind/dist/metro/common');
+  registerCSS(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
+  const activeJob = createRunningJob(createFakeServices(), { scenario: 'trauma' });
+  return launchApp(createStoredServices({ activeJob, settings: { theme } }));
+}
+
+function getControlSizes() {
+  return screen.getAllByRole(/^(button|tab|radio|switch|checkbox)$/).map(({ props }) => {
+    const { minWidth = 0, minHeight = 0 } = StyleSheet.flatten(props.style) ?? {};
+    return { label: props.accessibilityLabel, size: Math.min(minWidth, minHeight) };
+  });
+}
+
+test.each([
+  [['Dashboard']],
+  [['Job']],
+  [['Job', 'Drugs']],
+  [['Job', 'Drugs', 'Morphine']],
+  [['Job', 'Drugs', 'Morphine', 'Choose time']],
+  [['Job', 'Interventions']],
+  [['Job', 'Arrest']],
+  [['Job', 'Vitals']],
+  [['Job', 'Notes']],
+  [['Job', 'Report']],
+  [['Job', 'End job']],
+  [['Jobs']],
+  [['Settings']],
+])('every control after pressing %j resolves to at least 64 points', async (names) => {
+  await launchStyledApp();
+  for (const name of names) await press(name);
+  expect(getControlSizes().filter(({ size }) => !(size >= MIN_TARGET_SIZE))).toEqual([]);
+});
+
+test.each(['light', 'dark'] as const)('colour tokens resolve in the %s theme', async (theme) => {
+  await launchStyledApp(theme);
+  expect(screen.getByLabelText(/^Next phase/)).toHaveStyle({
+    backgroundColor: PALETTES[theme].primary,
+  });
+});
+
+test('the stopwatch resolves to bold tabular Inter', async () => {
+  await launchStyledApp();
+  expect(screen.getByTestId('stopwatch')).toHaveStyle({
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 72,
+    lineHeight: 80,
+    fontVariant: ['tabular-nums'],
+  });
+});
+
+test('bold text sets no font weight, which Android would apply to the bold family again', async () => {
+  await launchStyledApp();
+  expect(StyleSheet.flatten(screen.getByTestId('stopwatch').props.style)).not.toHaveProperty(
+    'fontWeight',
+  );
+});
