@@ -1,5 +1,71 @@
-import type { WatchTransport } from '@/lib/watch-sync/watch-transport';
+import { createStore, type StoreApi } from 'zustand';
 
-export function createSimulatedWatchTransport(): WatchTransport {
-  return {};
+import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import type {
+  LinkStatus,
+  TransportListener,
+  WatchTransport,
+} from '@/lib/watch-sync/watch-transport';
+
+export interface SimulatedLink {
+  isPaired: boolean;
+  isOutOfRange: boolean;
+}
+
+/** The phone's end of an in-memory link, with the watch's end and the watch's storage. */
+export interface SimulatedWatchTransport extends WatchTransport {
+  link: StoreApi<SimulatedLink>;
+  watchEnd: WatchTransport;
+  watchStorage: KeyValueStorage;
+}
+
+function getLinkStatus({ isPaired, isOutOfRange }: SimulatedLink): LinkStatus {
+  if (!isPaired) return 'notPaired';
+  return isOutOfRange ? 'unreachable' : 'connected';
+}
+
+function createLinkEnd(
+  link: StoreApi<SimulatedLink>,
+  ownListeners: Set<TransportListener>,
+  peerListeners: Set<TransportListener>,
+): WatchTransport {
+  return {
+    sendMessage(message) {
+      if (getLinkStatus(link.getState()) !== 'connected') return;
+      void Promise.resolve().then(() =>
+        peerListeners.forEach(({ onMessage }) => onMessage(message)),
+      );
+    },
+    subscribe(listener) {
+      ownListeners.add(listener);
+      listener.onStatus(getLinkStatus(link.getState()));
+      const unsubscribe = link.subscribe((state) => listener.onStatus(getLinkStatus(state)));
+      return () => {
+        ownListeners.delete(listener);
+        unsubscribe();
+      };
+    },
+  };
+}
+
+function createWatchStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+export function createSimulatedWatchTransport(): SimulatedWatchTransport {
+  const link = createStore<SimulatedLink>()(() => ({ isPaired: false, isOutOfRange: false }));
+  const phoneListeners = new Set<TransportListener>();
+  const watchListeners = new Set<TransportListener>();
+  return {
+    ...createLinkEnd(link, phoneListeners, watchListeners),
+    link,
+    watchEnd: createLinkEnd(link, watchListeners, phoneListeners),
+    watchStorage: createWatchStorage(),
+  };
 }

@@ -1,5 +1,5 @@
 import type { WatchTransport } from './watch-transport';
 
 export function createDeviceWatchTransport(): WatchTransport {
-  return {};
+  return { sendMessage: () => undefined, subscribe: () => () => undefined };
 }

@@ -1,0 +1,115 @@
+import { ARREST_EVENTS, createEventDetails } from '@/lib/domain/catalogue';
+import type { Entry, EntryCorrection, Job, Phase, PhaseStamp } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { addCorrection, addEntry, removeEntry } from '@/lib/domain/job-updates';
+import type { Timestamp } from '@/lib/domain/timestamp';
+
+import type { EntryEvent, UndoEvent } from './protocol';
+
+/** The entry takes the event's id and the watch's time. */
+export function createWatchEntry(event: EntryEvent, isReceivedLate = false): Entry {
+  const { id, time } = event;
+  const fields = {
+    id,
+    time,
+    timeMode: 'now',
+    enteredAt: time,
+    source: 'watch',
+    isReceivedLate,
+  } as const;
+  if (event.type === 'phase') return { ...fields, kind: 'phase', phase: event.phase };
+  const details = createEventDetails(
+    event.type === 'shock'
+      ? ARREST_EVENTS.shock
+      : { category: 'drug', code: event.code, label: event.label },
+  );
+  return { ...fields, kind: 'event', ...details };
+}
+
+function getEntryCorrections(job: Job): EntryCorrection[] {
+  return job.corrections.filter((correction) => correction.kind === 'entry');
+}
+
+function isStampOf(entry: Entry, phase: Phase): entry is PhaseStamp {
+  return entry.kind === 'phase' && entry.phase === phase;
+}
+
+function isClearedAfter(job: Job, stamp: PhaseStamp): boolean {
+  return getEntryCorrections(job).some(
+    ({ type, oldValue, correctedAt }) =>
+      type === 'removed' &&
+      isStampOf(oldValue, stamp.phase) &&
+      correctedAt.epochMs > stamp.time.epochMs,
+  );
+}
+
+/** Returns the stamps that lost to another stamp and have had no correction since. */
+function getSupersededStamps(job: Job): PhaseStamp[] {
+  const lastCorrections = new Map(
+    getEntryCorrections(job).map((correction) => [correction.oldValue.id, correction]),
+  );
+  return [...lastCorrections.values()].flatMap(({ type, oldValue }) =>
+    type === 'superseded' && oldValue.kind === 'phase' ? [oldValue] : [],
+  );
+}
+
+function mergePhaseStamp(job: Job, stamp: PhaseStamp, correctedAt: Timestamp): Job {
+  const current = getJobIndex(job).phases[stamp.phase] ?? null;
+  const isBeaten =
+    isClearedAfter(job, stamp) ||
+    (current && (current.timeMode === 'chosen' || current.time.epochMs <= stamp.time.epochMs));
+  const correction = { type: 'superseded', correctedAt } as const;
+  if (isBeaten) return addCorrection(job, { ...correction, oldValue: stamp, newValue: current });
+  if (!current) return addEntry(job, stamp);
+  const entries = job.entries.map((entry) => (entry === current ? stamp : entry));
+  return addCorrection({ ...job, entries }, { ...correction, oldValue: current, newValue: stamp });
+}
+
+/** Gives the result that the job would have had if the undone stamp of `phase` had never arrived. */
+function restoreSupersededStamp(job: Job, phase: Phase, correctedAt: Timestamp): Job {
+  const [stamp] = getSupersededStamps(job)
+    .filter((other) => other.phase === phase && !isClearedAfter(job, other))
+    .sort((a, b) => a.time.epochMs - b.time.epochMs);
+  if (!stamp) return job;
+  return addCorrection(addEntry(job, stamp), {
+    type: 'restored',
+    correctedAt,
+    oldValue: stamp,
+    newValue: stamp,
+  });
+}
+
+function addWatchEventIds(job: Job, eventIds: string[]): Job {
+  return { ...job, watchEventIds: [...new Set([...job.watchEventIds, ...eventIds])] };
+}
+
+/** False for an event timed after the end of `job`, which only the user may add. */
+export function canJoinJob(job: Job, event: EntryEvent): boolean {
+  return job.status === 'active' || event.time.epochMs <= job.endedAt.epochMs;
+}
+
+/** Returns `job` itself if the event was merged or cancelled before. */
+export function mergeEntryEvent(job: Job, event: EntryEvent, receivedAt: Timestamp): Job {
+  if (job.watchEventIds.includes(event.id)) return job;
+  const entry = createWatchEntry(event, job.status === 'completed');
+  const nextJob = addWatchEventIds(job, [event.id]);
+  return entry.kind === 'phase'
+    ? mergePhaseStamp(nextJob, entry, receivedAt)
+    : addEntry(nextJob, entry);
+}
+
+/** Also records the target's id, so that a target that arrives later is ignored. */
+export function mergeUndoEvent(job: Job, { id, targetEventId, time }: UndoEvent): Job {
+  if (job.watchEventIds.includes(id)) return job;
+  const nextJob = addWatchEventIds(job, [targetEventId, id]);
+  const target = job.entries.find((entry) => entry.id === targetEventId);
+  if (target) {
+    const jobWithoutTarget = removeEntry(nextJob, target.id, 'undone', time);
+    return target.kind === 'phase'
+      ? restoreSupersededStamp(jobWithoutTarget, target.phase, time)
+      : jobWithoutTarget;
+  }
+  const oldValue = getSupersededStamps(job).find((stamp) => stamp.id === targetEventId);
+  if (!oldValue) return nextJob;
+  return addCorrection(nextJob, { type: 'undone', correctedAt: time, oldValue, newValue: null });
+}

@@ -1,0 +1,131 @@
+import type { Job } from '@/lib/domain/job';
+import { createJob } from '@/lib/domain/job-updates';
+import { type Clock, getNow } from '@/lib/services/clock';
+import { createCoreStores } from '@/lib/stores/core-stores';
+import { createOutboxStore } from '@/lib/stores/outbox-store';
+import { createWatchStore } from '@/lib/stores/watch-store';
+import { getDisplayedJob } from '@/lib/watch-sync/outbox';
+import type { TransportListener, WatchTransport } from '@/lib/watch-sync/watch-transport';
+
+import { createMemoryStorage } from '../fakes/memory-storage';
+
+const START_EPOCH_MS = Date.parse('2027-01-10T10:00:00Z');
+
+/** One run of an app. After `kill`, its writes and messages have no effect. */
+function createProcess(values: Map<string, string>, sentMessages: string[]) {
+  const storage = createMemoryStorage(new Map(values));
+  let listener: TransportListener | null = null;
+  let isAlive = true;
+  const watchTransport: WatchTransport = {
+    sendMessage: (message) => void (isAlive && sentMessages.push(message)),
+    subscribe(nextListener) {
+      listener = nextListener;
+      listener.onStatus('connected');
+      return () => (listener = null);
+    },
+  };
+  return {
+    storage,
+    watchTransport,
+    receive: (message: string) => listener?.onMessage(message),
+    kill: () => (isAlive = false),
+  };
+}
+
+/** Runs every promise callback that is ready. Needs fake timers that leave `setImmediate` real. */
+export function flushPromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function installRigTimers() {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
+  afterEach(() => jest.useRealTimers());
+}
+
+/** The real stores of a phone and a watch, joined by two queues that the test delivers from. */
+export async function createWatchRig() {
+  let idCount = 0;
+  const createId = () => `id-${++idCount}`;
+  const time = { epochMs: START_EPOCH_MS };
+  const clock: Clock = { getEpochMs: () => time.epochMs, getUtcOffsetMinutes: () => 0 };
+  const toPhone: string[] = [];
+  const toWatch: string[] = [];
+
+  async function launchPhone(values: Map<string, string>, failedReadKey?: string) {
+    const app = createProcess(values, toWatch);
+    app.storage.shouldFail = (operation, key) => operation === 'read' && key === failedReadKey;
+    const services = { ...app, clock, createId };
+    const core = createCoreStores(services);
+    const watch = createWatchStore(core, services);
+    await Promise.all([core.settings.load(), core.activeState.load(), watch.persistence.load()]);
+    return { ...app, ...core, watch, stop: watch.start?.() };
+  }
+
+  async function launchWatch(values: Map<string, string>) {
+    const app = createProcess(values, toPhone);
+    const store = createOutboxStore({ ...app, clock, createId });
+    const stop = store.start();
+    await store.outbox.load();
+    return { ...app, ...store, stop };
+  }
+
+  const rig = {
+    time,
+    toPhone,
+    toWatch,
+    createId,
+    phone: await launchPhone(new Map()),
+    watch: await launchWatch(new Map()),
+    getNow: () => getNow(clock),
+    getDisplayedJob: () => getDisplayedJob(rig.watch.outbox.getState().data),
+    getPendingEvents: () => rig.watch.outbox.getState().data.events,
+    getReviewItems: () => rig.phone.watch.persistence.getState().data.reviewItems,
+
+    startJob() {
+      const fields = { id: createId(), createdAt: rig.getNow(), isSimulation: false };
+      rig.phone.jobs.startJob(createJob({ ...fields, headings: [] }));
+      return fields.id;
+    },
+
+    endJob(jobId: string) {
+      rig.phone.jobs.endJob(jobId, { outcome: 'handover', endedAt: rig.getNow() });
+    },
+
+    async readJob(jobId: string): Promise<Job | null> {
+      const result = await rig.phone.jobs.readJob(jobId);
+      return result.status === 'valid' ? result.data : null;
+    },
+
+    async restartPhone(options: { isReinstall?: boolean; failedReadKey?: string } = {}) {
+      rig.phone.kill();
+      rig.phone.stop?.();
+      const values = options.isReinstall ? new Map() : rig.phone.storage.values;
+      rig.phone = await launchPhone(values, options.failedReadKey);
+    },
+
+    async restartWatch() {
+      rig.watch.kill();
+      rig.watch.stop();
+      rig.watch = await launchWatch(rig.watch.storage.values);
+    },
+
+    async deliverToPhone() {
+      await flushPromises();
+      toPhone.splice(0).forEach(rig.phone.receive);
+      await flushPromises();
+    },
+
+    /** Has the watch retry, then delivers in both directions until no message is left. */
+    async synchronize() {
+      await rig.watch.synchronize();
+      while (toPhone.length + toWatch.length > 0) {
+        await rig.deliverToPhone();
+        toWatch.splice(0).forEach(rig.watch.receive);
+        await flushPromises();
+      }
+    },
+  };
+  return rig;
+}
+
+export type WatchRig = Awaited<ReturnType<typeof createWatchRig>>;
