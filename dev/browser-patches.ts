@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { applyFontScale } from './browser-font-scale';
+
 function returnThis(this: HTMLElement): HTMLElement {
   return this;
 }
@@ -17,8 +19,9 @@ export function patchBrowser(): void {
   enableScreens();
   // BottomSheetTextInput calls these, and react-native-web does not have them.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  Object.assign(HTMLInputElement.prototype, { getNativeScrollRef: returnThis });
-  Object.assign(HTMLTextAreaElement.prototype, { getNativeScrollRef: returnThis });
+  Object.assign(HTMLElement.prototype, { getNativeScrollRef: returnThis });
   // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) applyFontScale(Number(fontScale));
 }

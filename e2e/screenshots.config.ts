@@ -8,14 +8,17 @@ const VIEWPORTS = [
   { width: 1180, height: 820 },
 ];
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   ...browserConfig,
   testMatch: 'screenshots.ts',
   fullyParallel: true,
-  projects: VIEWPORTS.flatMap((viewport) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${viewport.width}-${colorScheme}`,
-      use: { viewport, colorScheme },
-    })),
-  ),
+  projects: [
+    ...VIEWPORTS.flatMap((viewport) =>
+      (['light', 'dark'] as const).map((colorScheme) => ({
+        name: `${viewport.width}-${colorScheme}`,
+        use: { viewport, colorScheme },
+      })),
+    ),
+    { name: '360-large-text', use: { viewport: VIEWPORTS[0], fontScale: 2 } },
+  ],
 });

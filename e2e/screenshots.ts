@@ -1,12 +1,10 @@
 import { test } from './support/app-page';
 import { ALL_TOURS } from './tours/all-tours';
 
-const SETTLE_MS = 450;
-
 for (const { name, runTour } of ALL_TOURS) {
   test(name, async ({ app, page }, { project }) => {
     await runTour(app, async (stateName) => {
-      await page.waitForTimeout(SETTLE_MS);
+      await app.waitForAnimations();
       await page.screenshot({
         path: `screenshots/${project.name}/${stateName}.png`,
         style: '[data-testid="dev-handle"] { display: none }',

@@ -12,6 +12,7 @@ import type { DevServices } from '../dev-services';
 import {
   damageStoredJob,
   eraseStorage,
+  storeLongLabels,
   storeRunningJob,
   storeSampleHistory,
 } from '../samples/sample-storage';
@@ -26,6 +27,7 @@ const STORAGE_ACTIONS: Record<string, (services: DevServices) => Promise<void>> 
   '40 past jobs': (services) => storeSampleHistory(services, { jobCount: 40 }),
   '500 past jobs': (services) => storeSampleHistory(services, { jobCount: 500, eventCount: 50 }),
   '5,000 past jobs': (services) => storeSampleHistory(services, { jobCount: 5000, eventCount: 50 }),
+  'Long labels': storeLongLabels,
   'Damaged job': damageStoredJob,
   'Erase everything': eraseStorage,
 };

@@ -1,6 +1,7 @@
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
 import type { Services } from '@/lib/services/services';
 import { createJobRepository } from '@/lib/storage/job-repository';
-import { ACTIVE_STATE_KEY, getJobKey } from '@/lib/storage/keys';
+import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
 import type { ActiveState } from '@/lib/validations/stored-job';
 
@@ -37,6 +38,45 @@ export async function storeSampleHistory(
   }
   // Listing builds the summary shards for the new job keys.
   await createJobRepository(services.storage).listJobs(async () => undefined);
+}
+
+/** Puts a drug, an intervention and a note heading with long names first in their lists. */
+export async function storeLongLabels({ storage }: StorageServices): Promise<void> {
+  const { drugs, interventions, headings } = DEFAULT_SETTINGS;
+  const settings: Settings = {
+    ...DEFAULT_SETTINGS,
+    drugs: [
+      {
+        category: 'drug',
+        code: 'long-drug',
+        label: 'Prothrombin complex concentrate (4F)',
+        unit: 'micrograms',
+        isArrestDrug: true,
+        isHidden: false,
+      },
+      ...drugs,
+    ],
+    interventions: [
+      {
+        category: 'intervention',
+        code: 'long-intervention',
+        label: 'Endovascular balloon occlusion, zone 1',
+        group: 'Airway and PHEA',
+        isHidden: false,
+      },
+      ...interventions,
+    ],
+    headings: [
+      {
+        id: 'long-heading',
+        title: 'Safeguarding concerns and who was told',
+        atmistSection: 'I',
+        isRequired: true,
+      },
+      ...headings,
+    ],
+  };
+  await storage.setItem(SETTINGS_KEY, serializeRecord(settings));
 }
 
 export async function damageStoredJob(services: StorageServices): Promise<void> {

@@ -5,14 +5,15 @@ import { test as baseTest, expect, type Locator, type Page } from '@playwright/t
 type Name = string | RegExp;
 
 const PRESS_DEBOUNCE_MS = 600;
+const ANIMATION_SETTLE_MS = 450;
 
 /** Drives the preview as a user does. The browser's clock runs, and jumps when told to. */
 export class AppPage {
   constructor(readonly page: Page) {}
 
-  async launch(time = '10:00:00') {
-    await this.page.clock.install({ time: parseTime(time) });
-    await this.page.goto('/');
+  async launch(fontScale: number) {
+    await this.page.clock.install({ time: parseTime('10:00:00') });
+    await this.page.goto(fontScale === 1 ? '/' : `/?fontScale=${fontScale}`);
     await expect(this.getControl('Start Job')).toBeVisible();
   }
 
@@ -58,6 +59,10 @@ export class AppPage {
     await this.page.clock.fastForward(PRESS_DEBOUNCE_MS);
   }
 
+  async waitForAnimations() {
+    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+  }
+
   async pickTime(timeOfDay: string) {
     await this.getField('Hour and minute').fill(timeOfDay);
   }
@@ -89,15 +94,16 @@ function parseTime(time: string) {
 }
 
 /** Every test also fails on a console error or warning. */
-export const test = baseTest.extend<{ app: AppPage }>({
-  app: async ({ page }, provideFixture) => {
+export const test = baseTest.extend<{ app: AppPage; fontScale: number }>({
+  fontScale: [1, { option: true }],
+  app: async ({ page, fontScale }, provideFixture) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) problems.push(message.text());
     });
     const app = new AppPage(page);
-    await app.launch();
+    await app.launch(fontScale);
     await provideFixture(app);
     expect(problems).toEqual([]);
   },

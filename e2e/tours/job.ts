@@ -10,7 +10,7 @@ export const jobTours: Record<string, Tour> = {
     await app.press('Job');
     await capture('timings-empty');
     await app.press(/^On scene/);
-    await app.setClock('10:03:00');
+    await app.page.clock.fastForward('03:00');
     await app.press(/^Activation/);
     await capture('timings-order-warning');
     await app.press('End job');
@@ -58,6 +58,17 @@ export const jobTours: Record<string, Tour> = {
     await capture('job-end-sheet');
     await app.press('Close', 'Back', 'Back');
     await capture('dashboard-last-job');
+  },
+
+  async longLabels(app, capture) {
+    await app.pressDevControls('Long labels', 'Running trauma job');
+    await app.press('Job', 'Drugs', /^Prothrombin/);
+    await app.getField('Dose (optional)').fill('2500');
+    await capture('long-label-sheet');
+    await app.press(/^Now/);
+    await capture('long-label-drugs');
+    await app.press('Dashboard');
+    await capture('long-label-dashboard');
   },
 
   async storage(app, capture) {

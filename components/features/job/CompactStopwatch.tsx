@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useStopwatch } from './use-stopwatch';
 
 function getSizeClass(characterCount: number, isNarrow: boolean): string {
-  if (characterCount <= '00:00'.length) return 'text-4xl';
+  if (characterCount <= '00:00'.length) return isNarrow ? 'text-3xl' : 'text-4xl';
   if (characterCount > '0:00:00'.length) return 'text-xl';
   return isNarrow ? 'text-2xl' : 'text-3xl';
 }
@@ -30,6 +30,8 @@ export function CompactStopwatch({ jobId }: { jobId: string }): ReactElement {
       <ClockText
         testID="stopwatch"
         maxFontSizeMultiplier={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         className={`font-bold ${sizeClass}`}
         getText={getText}
       />

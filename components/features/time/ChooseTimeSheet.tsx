@@ -93,7 +93,8 @@ export function ChooseTimeSheet({
             label={`${minutes} min`}
             caption="earlier"
             isDebounced={false}
-            className="flex-1 px-1"
+            size="stacked"
+            className="flex-1"
             onPress={() => subtractMinutes(minutes)}
           />
         ))}

@@ -26,11 +26,12 @@ export function ChosenTimeSummary({ chosen, onAddDays }: ChosenTimeSummaryProps)
         label="Day before"
         size="stacked"
         isDebounced={false}
-        className="w-16"
+        className="w-[68px]"
         onPress={() => onAddDays(-1)}
       />
       <ClockText
         aria-live="polite"
+        maxFontSizeMultiplier={1.3}
         className="flex-1 text-center text-lg font-semibold"
         getText={(now) => formatChosenTime(chosen, now)}
       />
@@ -38,7 +39,7 @@ export function ChosenTimeSummary({ chosen, onAddDays }: ChosenTimeSummaryProps)
         label="Day after"
         size="stacked"
         isDebounced={false}
-        className="w-16"
+        className="w-[68px]"
         onPress={() => onAddDays(1)}
       />
     </View>

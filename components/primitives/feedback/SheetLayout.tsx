@@ -95,7 +95,11 @@ export function SheetLayout({
           {children}
         </ScrollView>
       ) : null}
-      {visibleFooter ? <View className="gap-2 px-3 pt-2">{visibleFooter}</View> : null}
+      {visibleFooter ? (
+        <View testID="sheet-footer" className="gap-2 px-3 pt-2">
+          {visibleFooter}
+        </View>
+      ) : null}
     </View>
   );
 }

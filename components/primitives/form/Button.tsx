@@ -20,10 +20,10 @@ const CONTENT_COLORS = {
 
 const SIZES = {
   /** A 64-point square with the icon above a short label. */
-  compact: { labelClasses: 'text-xs font-semibold', iconSize: 24, maxFontScale: 1.3 },
+  compact: { labelClasses: 'text-xs font-semibold', iconSize: 24, maxFontScale: 1.15 },
   /** The icon above the label, for three or more buttons in a row. */
   stacked: { labelClasses: 'text-sm font-semibold', iconSize: 24, maxFontScale: 1.3 },
-  regular: { labelClasses: 'font-semibold', iconSize: 22, maxFontScale: 2 },
+  regular: { labelClasses: 'font-semibold', iconSize: 22, maxFontScale: 1.5 },
   large: { labelClasses: 'text-2xl font-bold', iconSize: 28, maxFontScale: 1.5 },
 };
 

@@ -40,8 +40,10 @@ export function PressTarget({
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
   const lastPressMs = useRef(-Infinity);
+  const isLongPressing = useRef(false);
 
   function handlePress(): void {
+    if (isLongPressing.current) return;
     // A monotonic clock, so changing the device's time cannot disable a button.
     const pressMs = performance.now();
     if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
@@ -64,6 +66,7 @@ export function PressTarget({
       accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
       onAccessibilityAction={onLongPress && handleLongPress}
       disabled={isDisabled}
+      onPressIn={onLongPress && (() => (isLongPressing.current = false))}
       onPress={handlePress}
       className={twMerge(
         'min-h-16 min-w-16 active:opacity-70 active:[transform:scale(0.97)]',
@@ -75,12 +78,15 @@ export function PressTarget({
   );
   if (!onLongPress) return pressable;
 
-  // When this gesture activates it cancels the touch, so `onPress` does not also run.
   const longPress = Gesture.LongPress()
     .enabled(!isDisabled)
     .minDuration(LONG_PRESS_MS)
     .runOnJS(true)
-    .onStart(handleLongPress);
+    .onStart(() => {
+      // Lifting the finger afterwards must not also count as a press.
+      isLongPressing.current = true;
+      handleLongPress();
+    });
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       {pressable}
