@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Pressable, type Role } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
@@ -40,10 +40,10 @@ export function PressTarget({
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
   const lastPressMs = useRef(-Infinity);
-  const isLongPressing = useRef(false);
+  const [isLongPressing, setIsLongPressing] = useState(false);
 
   function handlePress(): void {
-    if (isLongPressing.current) return;
+    if (isLongPressing) return;
     // A monotonic clock, so changing the device's time cannot disable a button.
     const pressMs = performance.now();
     if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
@@ -66,7 +66,7 @@ export function PressTarget({
       accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
       onAccessibilityAction={onLongPress && handleLongPress}
       disabled={isDisabled}
-      onPressIn={onLongPress && (() => (isLongPressing.current = false))}
+      onPressIn={onLongPress && (() => setIsLongPressing(false))}
       onPress={handlePress}
       className={twMerge(
         'min-h-16 min-w-16 active:opacity-70 active:[transform:scale(0.97)]',
@@ -84,7 +84,7 @@ export function PressTarget({
     .runOnJS(true)
     .onStart(() => {
       // Lifting the finger afterwards must not also count as a press.
-      isLongPressing.current = true;
+      setIsLongPressing(true);
       handleLongPress();
     });
   return (
