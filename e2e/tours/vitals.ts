@@ -1,3 +1,50 @@
+import { getKeyLabels, isTwoStepForm } from '../support/vitals-entry';
 import type { Tour } from './tour';
 
-export const vitalsTours: Record<string, Tour> = {};
+export const vitalsTours: Record<string, Tour> = {
+  async form(app, capture) {
+    await app.press('Start Job', 'Job', /^On scene/, 'Vitals');
+    await capture('vitals-empty');
+    await app.press('New vitals');
+    await capture('vitals-form-empty');
+    await app.press(...getKeyLabels('22 95 310'));
+    await capture('vitals-form-out-of-range');
+    await app.press(/^Pulse, 310/, ...getKeyLabels('11510568 '), 'Close form');
+    await capture('vitals-draft');
+    await app.press(/^Continue vitals/, 'Discard');
+    await capture('vitals-discard');
+    await app.press('Cancel', ...getKeyLabels('38.5'));
+    if (await isTwoStepForm(app)) await app.press('Next');
+    await app.press('Air', 'A, alert');
+    await capture('vitals-form-complete');
+    await app.setClock('10:09:00');
+    await app.press('Save');
+    await capture('vitals-confirm-time');
+    await app.press('Just now');
+    await capture('vitals-one-snapshot');
+  },
+
+  async snapshots(app, capture) {
+    await app.pressDevControls('Running trauma job');
+    await app.press('Job', 'Vitals');
+    await capture('vitals-snapshots');
+    await app.page.getByRole('img', { name: /^NEWS2 trend/ }).scrollIntoViewIfNeeded();
+    await capture('vitals-trends');
+    await app.press('New vitals', ...getKeyLabels('18 97 '));
+    if (await isTwoStepForm(app)) await app.press('Oxygen, ACVPU');
+    await app.press('SpO₂ Scale 2', 'Save');
+    await capture('vitals-incomplete');
+    await app.press(/^Edit vitals, .*Missing/);
+    await capture('vitals-form-edit');
+  },
+
+  async notes(app, capture) {
+    await app.press('Start Job', 'Job', 'Notes');
+    await capture('notes-empty');
+    await app.getField('Age, sex and weight').fill('About 40, male, 80 kg');
+    await app.getField('Time of incident').fill('About 09:50');
+    await capture('notes-typing');
+    await app.getField('Time of incident').fill('x'.repeat(10_250));
+    await capture('notes-too-long');
+  },
+};

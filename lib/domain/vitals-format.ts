@@ -1,6 +1,6 @@
 import type { Vitals } from './job';
 import { joinParts } from './labels';
-import { calculateNews2, type News2Parameter } from './news2';
+import { calculateNews2, type News2Parameter, type News2Result } from './news2';
 
 export const NEWS2_LIMITS = 'NEWS2 is not for under-16s or pregnancy.';
 
@@ -47,13 +47,25 @@ export function formatVitals(vitals: Vitals): string {
   );
 }
 
+/** Returns, for example, `NEWS2: 7 · red` or `Missing: temperature`. */
+export function formatNews2Result(result: News2Result): string {
+  return result.isComplete
+    ? `NEWS2: ${result.score} · ${result.band}`
+    : `Missing: ${formatParameterNames(result.missing)}`;
+}
+
+/** Returns, for example, `3 points for pulse`, or null if no parameter scores 3. */
+export function formatNews2Flag({ flagged }: News2Result): string | null {
+  return flagged.length > 0 ? `3 points for ${formatParameterNames(flagged)}` : null;
+}
+
 /** Returns, for example, `NEWS2: 7 · red · Scale 1` or `No NEWS2 · Missing: temperature · Scale 1`. */
 export function formatNews2(vitals: Vitals): string {
   const result = calculateNews2(vitals);
   return joinParts([
-    result.isComplete ? `NEWS2: ${result.score}` : 'No NEWS2',
-    result.band ?? `Missing: ${formatParameterNames(result.missing)}`,
+    !result.isComplete && 'No NEWS2',
+    formatNews2Result(result),
     formatSpo2Scale(vitals),
-    result.flagged.length > 0 && `3 points for ${formatParameterNames(result.flagged)}`,
+    formatNews2Flag(result),
   ]);
 }

@@ -21,7 +21,12 @@ import { getJobIndex } from '@/lib/domain/job-index';
 import { ATMIST_LABELS, joinParts, PHASE_LABELS } from '@/lib/domain/labels';
 import { hasNoteText } from '@/lib/domain/notes';
 import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time-format';
+import {
+  formatClockTime,
+  formatDuration,
+  getTimeStyle,
+  MISSING_VALUE,
+} from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
 
@@ -31,6 +36,8 @@ import {
   buildNoteLines,
   buildVitalsLine,
   fillEmptyLines,
+  hasTimeLabel,
+  isTreatment,
 } from './report-lines';
 import type { ReportDocument, ReportLine, ReportSection } from './report-model';
 
@@ -71,7 +78,7 @@ function buildEventLines(job: Job): ReportLine[] {
   return entries
     .filter(({ kind }) => kind === 'event' || kind === 'initialEvent')
     .map((entry) => ({
-      label: formatClockTime(entry.time, timeStyle),
+      label: hasTimeLabel(entry) ? formatClockTime(entry.time, timeStyle) : undefined,
       text: joinParts([getNumberedLabel(job, entry), getEntryDetail(entry)], ': '),
       remark: getEntryTags(job, entry).join(', '),
     }));
@@ -87,12 +94,12 @@ function buildVitalsLines(job: Job): ReportLine[] {
 
 /** Refers to the vitals and events instead of repeating them, so no dose can be counted twice. */
 function buildAtmistLines(job: Job): ReportLine[] {
-  const { vitals, events } = getJobIndex(job);
+  const { vitals, entries } = getJobIndex(job);
   return ATMIST_SECTIONS.map((section) => {
     const lines = [
       ...buildNoteLines(job, section),
       ...(section === 'S' && vitals.length > 0 ? [{ text: 'See Vitals' }] : []),
-      ...(section === 'T2' && events.length > 0 ? [{ text: 'See Events' }] : []),
+      ...(section === 'T2' && entries.some(isTreatment) ? [{ text: 'See Events' }] : []),
     ];
     const texts = fillEmptyLines(lines).map(({ text }) => text);
     return { label: ATMIST_LABELS[section], text: texts.join('\n') };
@@ -106,11 +113,16 @@ function buildUnmappedNoteLines(job: Job): ReportLine[] {
 }
 
 function buildCorrectionLines(job: Job): ReportLine[] {
-  const { timeStyle } = getJobIndex(job);
+  // A correction made after a clock change has an offset of its own.
+  const correctionTimes = job.corrections.map(({ correctedAt }) => correctedAt);
+  const showsOffset =
+    getJobIndex(job).timeStyle.showsOffset ||
+    getTimeStyle([job.createdAt, ...correctionTimes]).showsOffset;
+  const timeStyle = { showsDate: true, showsOffset };
   return job.corrections.map((correction) => {
     const { action, oldValue, newValue } = describeCorrection(correction, timeStyle);
     return {
-      label: formatClockTime(correction.correctedAt, { ...timeStyle, showsDate: true }),
+      label: formatClockTime(correction.correctedAt, timeStyle),
       text: joinParts(
         [action, oldValue && `Was: ${oldValue}`, newValue && `Now: ${newValue}`],
         '\n',

@@ -1,3 +1,4 @@
+import { isPossibleDuplicate } from '@/lib/domain/duplicate-doses';
 import { getEntryDetail, getEntryLabel } from '@/lib/domain/entry-format';
 import { ATMIST_SECTIONS, type AtmistSection, type Entry, type Job } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
@@ -11,12 +12,10 @@ import {
   buildNoteLines,
   buildVitalsLine,
   fillEmptyLines,
+  hasTimeLabel,
+  isTreatment,
 } from './report-lines';
 import type { ReportDocument, ReportLine } from './report-model';
-
-function isTreatment(entry: Entry): boolean {
-  return entry.kind === 'initialEvent' || (entry.kind === 'event' && entry.category !== 'marker');
-}
 
 function buildRecordedLines(job: Job, section: AtmistSection, now: Timestamp): ReportLine[] {
   const { entries, vitals, timeStyle } = getJobIndex(job);
@@ -28,8 +27,9 @@ function buildRecordedLines(job: Job, section: AtmistSection, now: Timestamp): R
   }
   if (section !== 'T2') return [];
   const treatmentLines = entries.filter(isTreatment).map((entry) => ({
-    label: formatEntryTime(entry),
+    label: hasTimeLabel(entry) ? formatEntryTime(entry) : undefined,
     text: joinParts([getEntryLabel(entry), getEntryDetail(entry)], ' '),
+    remark: isPossibleDuplicate(job, entry) ? 'possible duplicate' : undefined,
   }));
   return [...treatmentLines, ...buildArrestFigureLines(job, now)];
 }

@@ -5,23 +5,39 @@ import {
   getArrestNotes,
   hasArrestRecord,
 } from '@/lib/domain/arrest-times';
-import type { AtmistSection, Job, VitalSnapshot } from '@/lib/domain/job';
+import type { AtmistSection, Entry, Job, VitalSnapshot } from '@/lib/domain/job';
 import { getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
 import { getPatientReachedLabel, joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
 import { calculateNews2 } from '@/lib/domain/news2';
 import { hasNoteText } from '@/lib/domain/notes';
-import { formatClockTime, formatDuration, formatTimestamp } from '@/lib/domain/time-format';
+import {
+  formatClockTime,
+  formatDuration,
+  formatTimestamp,
+  getTimeStyle,
+} from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatNews2, formatVitals } from '@/lib/domain/vitals-format';
 
 import { NOT_RECORDED, type ReportLine } from './report-model';
 
 export function buildHeaderLines(job: Job, now: Timestamp): string[] {
+  const startTime = getJobStartTime(job);
   const status =
     job.status === 'active'
-      ? `Job running, as at ${formatClockTime(now)}`
+      ? `Job running, as at ${formatClockTime(now, getTimeStyle([startTime, now]))}`
       : joinParts([OUTCOME_LABELS[job.outcome], getPatientReachedLabel(isPatientReached(job))]);
-  return [formatTimestamp(getJobStartTime(job), 'EEEE d MMMM yyyy, HH:mm'), status];
+  return [formatTimestamp(startTime, 'EEEE d MMMM yyyy, HH:mm'), status];
+}
+
+export function isTreatment(entry: Entry): boolean {
+  return entry.kind === 'initialEvent' || (entry.kind === 'event' && entry.category !== 'marker');
+}
+
+/** False for an answer such as `Bystander AED: no`, where `No time` would imply a missing time. */
+export function hasTimeLabel(entry: Entry): boolean {
+  if (entry.kind !== 'initialEvent' || entry.time) return true;
+  return entry.answer === null || entry.answer === 'yes';
 }
 
 export function buildVitalsLine(snapshot: VitalSnapshot, label: string): ReportLine {

@@ -1,0 +1,107 @@
+import { memo, type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Badge } from '@/components/primitives/display/Badge';
+import { Text } from '@/components/primitives/display/Text';
+import { Button } from '@/components/primitives/form/Button';
+import { TextField } from '@/components/primitives/form/TextField';
+import { useJobActions } from '@/hooks/use-job-actions';
+import { useToast } from '@/hooks/use-toast';
+import type { AtmistSection, NoteEntry } from '@/lib/domain/job';
+import { ATMIST_LABELS } from '@/lib/domain/labels';
+import { findNoteLengthError, formatRemainingLength } from '@/lib/domain/note-length';
+import { hasNoteText, setNoteText } from '@/lib/domain/notes';
+
+import { SaveStatus } from '../entries/SaveStatus';
+import { useSaveState } from '../entries/use-save-state';
+
+function NoteSaveStatus({ jobId }: { jobId: string }): ReactElement {
+  return <SaveStatus state={useSaveState(jobId, 'notes')} />;
+}
+
+function AtmistLetter({ section }: { section: AtmistSection }): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`In the handover under ${ATMIST_LABELS[section]}`}
+      className="min-h-6 min-w-6 items-center justify-center rounded-md bg-primary"
+    >
+      <Text color="primary-foreground" maxFontSizeMultiplier={1.3} className="text-xs font-bold">
+        {section.charAt(0)}
+      </Text>
+    </View>
+  );
+}
+
+interface NoteFieldProps {
+  jobId: string;
+  note: NoteEntry;
+}
+
+export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps): ReactElement {
+  const { headingId, title, atmistSection, isRequired, text } = note;
+  const { updateJob } = useJobActions(jobId);
+  const showToast = useToast();
+  const [isFocused, setIsFocused] = useState(false);
+  const [lengthError, setLengthError] = useState<string | null>(null);
+  const remainingLength = formatRemainingLength(text);
+
+  // `maxLength` would cut a paste silently, so an edit past the limit is refused whole.
+  function changeText(nextText: string): void {
+    const error = findNoteLengthError(nextText);
+    setLengthError(error);
+    // The error below a long note may be off screen, so it is also a toast.
+    if (error) showToast('error', 'Too long for this note', error);
+    else updateJob((job) => setNoteText(job, headingId, nextText));
+  }
+
+  return (
+    <View className="gap-1.5">
+      <View className="min-h-6 flex-row items-center gap-2 px-1">
+        {atmistSection && <AtmistLetter section={atmistSection} />}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text className="shrink text-sm font-semibold">{title}</Text>
+          {isRequired && (
+            <Badge label="Required" tone={hasNoteText(note) ? 'neutral' : 'warning'} />
+          )}
+          {!atmistSection && (
+            <Text color="muted" className="text-xs">
+              Full report only
+            </Text>
+          )}
+        </View>
+        {isFocused && text !== '' && <NoteSaveStatus jobId={jobId} />}
+      </View>
+      <TextField
+        label={isRequired ? `${title}, required` : title}
+        isLabelHidden
+        multiline
+        scrollEnabled={false}
+        value={text}
+        error={lengthError ?? undefined}
+        onChangeText={changeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        // Return adds a line, and the keyboard covers the pane selector, so this is the way out.
+        trailing={
+          isFocused && (
+            <Button
+              label="Done"
+              icon="keyboard-close"
+              size="compact"
+              variant="ghost"
+              className="self-end"
+              onPress={Keyboard.dismiss}
+            />
+          )
+        }
+      />
+      {remainingLength ? (
+        <Text color="muted" isTabular className="px-1 text-right text-xs">
+          {remainingLength}
+        </Text>
+      ) : null}
+    </View>
+  );
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { Button } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useJobActions } from '@/hooks/use-job-actions';
+import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
+import type { KnownTime, Vitals, VitalSnapshot } from '@/lib/domain/job';
+import { createVitalsInput } from '@/lib/domain/vitals-readings';
+
+import { VitalsFormHeader } from './VitalsFormHeader';
+import { VitalsFormView } from './VitalsFormView';
+
+interface EditVitalsFormProps {
+  jobId: string;
+  snapshot: VitalSnapshot;
+  onClose: () => void;
+}
+
+export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps): ReactElement {
+  const { jobs } = useStores();
+  const { editEntry, removeEntry } = useJobActions(jobId);
+  const { openSheet } = useSheet();
+  const showToast = useToast();
+  const { id, timeMode, time, isInHandover } = snapshot;
+  const savedInput = createVitalsInput(snapshot);
+  const [input, setInput] = useState(savedInput);
+  const [entryTime, setEntryTime] = useState<KnownTime>({ timeMode, time });
+  const hasChanges = !shallow(input, savedInput) || entryTime.time.epochMs !== time.epochMs;
+
+  function requestClose(): void {
+    if (!hasChanges) return onClose();
+    openSheet(
+      <ConfirmSheet
+        title="Discard your changes?"
+        message="These vitals will stay as they were saved."
+        icon="pencil-off-outline"
+        confirmLabel="Discard changes"
+        isDestructive
+        onConfirm={onClose}
+      />,
+    );
+  }
+
+  // In both functions, a store that is not loaded has refused the change and shown the reason.
+  function saveChanges(vitals: Vitals): void {
+    editEntry(id, { kind: 'vitals', ...vitals, ...entryTime, isInHandover });
+    if (jobs.getState().isLoaded) onClose();
+  }
+
+  function removeSnapshot(): void {
+    removeEntry(id);
+    if (!jobs.getState().isLoaded) return;
+    onClose();
+    showToast('success', 'Vitals removed', 'You can restore them from the event log.');
+  }
+
+  // Always enabled, so that it is registered before the handler of the form's second step.
+  useBackHandler(true, requestClose);
+
+  return (
+    <>
+      <VitalsFormHeader
+        jobId={jobId}
+        title="Edit vitals"
+        entryTime={entryTime}
+        onChangeTime={setEntryTime}
+        onClose={requestClose}
+      >
+        <Button
+          label="Remove"
+          icon="trash-can-outline"
+          size="compact"
+          variant="destructiveOutline"
+          onPress={removeSnapshot}
+        />
+      </VitalsFormHeader>
+      <VitalsFormView defaultInput={savedInput} onChange={setInput} onSubmit={saveChanges} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/primitives/display/Card';
+import { Text } from '@/components/primitives/display/Text';
+import { FieldError } from '@/components/primitives/form/FieldError';
+import { calculateNews2 } from '@/lib/domain/news2';
+import { formatNews2Result, NEWS2_LIMITS } from '@/lib/domain/vitals-format';
+import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals-readings';
+
+import { News2Chip } from './News2Chip';
+
+const CARD_CLASSES = 'min-h-[60px] rounded-xl px-3 py-1';
+
+interface VitalsFormStatusProps {
+  input: VitalsInput;
+  errorMessage: string | null;
+}
+
+/** The live score. An error replaces it, so that no control moves when the error appears. */
+export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps): ReactElement {
+  if (errorMessage) {
+    return (
+      <Card className={`${CARD_CLASSES} justify-center border-danger-border bg-danger-fill px-2`}>
+        <FieldError message={errorMessage} />
+      </Card>
+    );
+  }
+  const result = calculateNews2(parseVitalsInput(input));
+  return (
+    <Card
+      accessible
+      testID="live-news2"
+      className={`${CARD_CLASSES} flex-row items-center justify-between gap-3`}
+    >
+      <View className="shrink">
+        {result.isComplete ? (
+          <News2Chip text={formatNews2Result(result)} band={result.band} />
+        ) : (
+          <Text maxFontSizeMultiplier={1.3} className="font-semibold">
+            NEWS2
+          </Text>
+        )}
+      </View>
+      <Text
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        className="min-w-[100px] flex-1 text-right text-xs"
+      >
+        {result.isComplete ? NEWS2_LIMITS : formatNews2Result(result)}
+      </Text>
+    </Card>
+  );
+}

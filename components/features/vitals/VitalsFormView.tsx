@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/primitives/form/Button';
+import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/PressTarget';
+import { ActionBar } from '@/components/primitives/layout/ActionBar';
+import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { READINGS } from '@/lib/domain/vitals-readings';
+
+import { Keypad } from './Keypad';
+import { ReadingTiles } from './ReadingTiles';
+import { useVitalsForm, type VitalsFormOptions } from './use-vitals-form';
+import { VitalsFormStatus } from './VitalsFormStatus';
+import { VitalsOptions } from './VitalsOptions';
+
+/** Simulation banner 20, header 80, status 60, and eight rows of 64 with their gaps and padding. */
+const ONE_STEP_MIN_HEIGHT = 20 + 80 + 60 + 8 * (64 + 8) + 8;
+
+function useIsTwoStep(): boolean {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const { hasLargeText } = useWindowLayout();
+  return hasLargeText || height - top - bottom < ONE_STEP_MIN_HEIGHT;
+}
+
+/** Ignores touches at first, so a double tap on the keypad cannot select an option or save. */
+function OptionsStep({ children }: { children: ReactNode }): ReactElement {
+  const isReady = useHasElapsed(PRESS_DEBOUNCE_MS);
+  return (
+    <View className="gap-2" style={{ pointerEvents: isReady ? 'auto' : 'none' }}>
+      {children}
+    </View>
+  );
+}
+
+export function VitalsFormView(options: VitalsFormOptions): ReactElement {
+  const isTwoStep = useIsTwoStep();
+  const form = useVitalsForm(options, isTwoStep);
+  const { input, cursor } = form;
+  const isOptionsStep = isTwoStep && form.step === 'options';
+  const vitalsOptions = <VitalsOptions input={input} onChange={form.changeInput} />;
+
+  useBackHandler(isOptionsStep, () => form.setStep('readings'));
+
+  return (
+    <>
+      <ScrollColumn className="py-0">
+        <VitalsFormStatus input={input} errorMessage={form.errorMessage} />
+        <View className="grow justify-end gap-2">
+          <ReadingTiles
+            input={input}
+            cursor={cursor}
+            hasCursor={!isOptionsStep}
+            onSelect={form.focusField}
+          />
+          {!isTwoStep && vitalsOptions}
+        </View>
+      </ScrollColumn>
+      <ActionBar>
+        {isOptionsStep ? (
+          <OptionsStep>
+            {vitalsOptions}
+            <Button
+              label="Back to numbers"
+              icon="dialpad"
+              onPress={() => form.setStep('readings')}
+            />
+            <Button label="Save" icon="check" variant="primary" onPress={form.submitForm} />
+          </OptionsStep>
+        ) : (
+          <Keypad
+            hasDecimalPoint={READINGS[cursor.field].decimalCount > 0}
+            onPressKey={form.pressKey}
+          >
+            <Button
+              label={isTwoStep ? 'Oxygen, ACVPU' : 'Save'}
+              icon={isTwoStep ? 'chevron-double-right' : 'check'}
+              variant="primary"
+              size="stacked"
+              className="flex-1"
+              onPress={isTwoStep ? () => form.setStep('options') : form.submitForm}
+            />
+          </Keypad>
+        )}
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { type AppPage, expect, test } from './support/app-page';
+import { getKeyLabels } from './support/vitals-entry';
+
+const MAX_TAP_COUNT = 22;
+const NEWS2_RED = 'rgb(185, 28, 28)';
+const KEYS_WITHOUT_TEMPERATURE = '22 95 115105 ';
+
+function getSavedChip(app: AppPage) {
+  return app.getByTestId('vitals-snapshot').getByTestId('news2-chip');
+}
+
+async function enterVitals(app: AppPage, keys: string) {
+  await app.press('New vitals', ...getKeyLabels(keys), 'Air', 'A, alert', 'Save');
+}
+
+test.beforeEach(({ app }) => app.press('Start Job', 'Job', 'Vitals'));
+
+test('acceptance check 6: the full set scores 7 and is shown red', async ({ app }) => {
+  await enterVitals(app, `${KEYS_WITHOUT_TEMPERATURE}38.5`);
+  await expect(getSavedChip(app)).toHaveText('NEWS2: 7 · red');
+  await expect(getSavedChip(app)).toHaveCSS('background-color', NEWS2_RED);
+});
+
+test('acceptance check 7: without temperature there is no score', async ({ app }) => {
+  await enterVitals(app, KEYS_WITHOUT_TEMPERATURE);
+  await expect(getSavedChip(app)).toHaveText('Missing: temperature');
+});
+
+for (const { width, height, keys } of [
+  { width: 390, height: 844, keys: `${KEYS_WITHOUT_TEMPERATURE}38.5` },
+  { width: 360, height: 640, keys: `${KEYS_WITHOUT_TEMPERATURE}38.5 ` },
+]) {
+  test(`a full set takes at most ${MAX_TAP_COUNT} taps at ${width}x${height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const counter = await page.evaluateHandle(() => {
+      const state = { tapCount: 0 };
+      document.addEventListener('pointerdown', () => state.tapCount++, { capture: true });
+      return state;
+    });
+    await enterVitals(app, keys);
+    await expect(getSavedChip(app)).toHaveText('NEWS2: 7 · red');
+    expect((await counter.jsonValue()).tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+  });
+}
+
+test('the whole form fits between the safe areas of a 390x844 phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 844 - 47 - 34 });
+  await app.press('New vitals');
+  await expect(app.getByTestId('live-news2')).toBeInViewport({ ratio: 1 });
+  for (const name of ['Close form', 'U, unresponsive', '0', 'Save'])
+    await expect(app.getControl(name)).toBeInViewport({ ratio: 1 });
+});
+
+test('a mistyped pulse of 310 is rejected inline, and no key moves', async ({ app }) => {
+  await app.press('New vitals', ...getKeyLabels('22 95 31'));
+  const boxBeforeError = await app.getControl('0').boundingBox();
+  await app.press('0');
+  await expect(app.getText('Pulse must be 0–300, not 310.')).toBeVisible();
+  expect(await app.getControl('0').boundingBox()).toEqual(boxBeforeError);
+});

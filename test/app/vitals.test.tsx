@@ -1,0 +1,258 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  endJob,
+  getSharedText,
+  launchApp,
+  openPane,
+  pickTime,
+  press,
+  relaunchApp,
+  setClock,
+  setWindowSize,
+} from '../support/app-driver';
+import { buildCompletedJob, buildJob, buildPhase, buildVitals } from '../support/job-builder';
+import { createStoredServices } from '../support/stored-services';
+
+const KEY_LABELS: Record<string, string> = { ' ': 'Next', '.': 'Decimal point' };
+
+/** A space in `keys` is Next. No time passes between presses. */
+function pressKeys(keys: string) {
+  for (const key of keys) fireEvent.press(screen.getByLabelText(KEY_LABELS[key] ?? key));
+}
+
+async function openVitalsPane(contents = [buildPhase('onScene', '09:50')]) {
+  const services = await launchApp(createStoredServices({ activeJob: buildJob(contents) }));
+  await openPane('Vitals');
+  return services;
+}
+
+async function openNewForm() {
+  const services = await openVitalsPane();
+  await press('New vitals');
+  return services;
+}
+
+async function openEditForm() {
+  const services = await openVitalsPane([buildVitals('09:55')]);
+  await press(/^Edit vitals/);
+  return services;
+}
+
+describe('a new snapshot', () => {
+  test('is saved with its score, and is still there after a kill', async () => {
+    const services = await openNewForm();
+    pressKeys('22 95 115105 38.5');
+    await press('Air');
+    await press('A, alert');
+    await press('Save');
+    await relaunchApp(services);
+    await openPane('Vitals');
+    expect(screen.getByLabelText('Edit vitals, 10:00, NEWS2: 7 · red')).toBeOnTheScreen();
+  });
+
+  test('is not saved while empty', async () => {
+    await openNewForm();
+    await press('Save');
+    expect(screen.getByText('Enter at least one reading to save.')).toBeOnTheScreen();
+  });
+
+  test('is not saved with a value out of range, and keeps its other values', async () => {
+    await openNewForm();
+    pressKeys('22 9');
+    await press('Save');
+    expect(screen.getByText('SpO₂ must be 50–100, not 9.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Respiratory rate, 22 /min')).toBeOnTheScreen();
+  });
+
+  test('clears an option that is pressed again', async () => {
+    await openNewForm();
+    await press('Oxygen');
+    await press('Oxygen');
+    expect(screen.getByLabelText('Oxygen')).not.toBeChecked();
+  });
+
+  test('carries over Scale 2 and no other option', async () => {
+    await openVitalsPane([buildVitals('09:55', { scale2: true })]);
+    await press('New vitals');
+    expect(screen.getByLabelText('SpO₂ Scale 2')).toBeChecked();
+    expect(screen.getByLabelText('Air')).not.toBeChecked();
+    expect(screen.getByLabelText('A, alert')).not.toBeChecked();
+  });
+
+  test('shows the stopwatch', async () => {
+    await openNewForm();
+    setClock('10:04:07');
+    await advanceTime(1000);
+    expect(screen.getByTestId('vitals-stopwatch')).toHaveTextContent('14:08 on scene');
+  });
+
+  test('is saved at a chosen time without a second question', async () => {
+    await openNewForm();
+    await press(/^Change time/);
+    await pickTime('09:52');
+    await press('Use 09:52:00');
+    pressKeys('18');
+    await press('Save');
+    expect(screen.getByLabelText(/^Edit vitals, 09:52/)).toBeOnTheScreen();
+  });
+
+  test('in a completed job asks for its time, and offers one within the job', async () => {
+    const phases = [buildPhase('activation', '08:00'), buildPhase('hospitalArrival', '08:40')];
+    await launchApp(createStoredServices({ completedJobs: [buildCompletedJob(phases, '08:50')] }));
+    for (const name of ['Jobs', /^Hospital handover, Sun/, 'Correct', 'Vitals', 'New vitals'])
+      await press(name);
+    pressKeys('18');
+    await press('Save');
+    await press('Save 08:20:00');
+    expect(screen.getByLabelText(/^Edit vitals, 08:20/)).toBeOnTheScreen();
+  });
+});
+
+describe('a draft', () => {
+  async function leaveDraft() {
+    await openNewForm();
+    pressKeys('22 ');
+    await press('Close form');
+  }
+
+  test('survives a pane change', async () => {
+    await leaveDraft();
+    await press('Drugs');
+    await press('Vitals');
+    await press(/^Continue vitals/);
+    pressKeys('95');
+    expect(screen.getByLabelText('Respiratory rate, 22 /min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('SpO₂, 95 %')).toBeOnTheScreen();
+  });
+
+  test('survives a rotation into the two-step layout', async () => {
+    await openNewForm();
+    pressKeys('11');
+    setWindowSize(1024, 600);
+    expect(screen.getByLabelText('Respiratory rate, 11 /min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Oxygen, ACVPU')).toBeOnTheScreen();
+  });
+
+  test('is not offered in the next job', async () => {
+    await leaveDraft();
+    await endJob('Stand down');
+    await press('Start Job');
+    await openPane('Vitals');
+    await press('New vitals');
+    expect(screen.getByLabelText('Respiratory rate, empty')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/^Save 10:00/, /^Edit vitals, 10:00/],
+    ['Just now', /^Edit vitals, 10:20/],
+  ])('from 20 minutes ago asks for its time, and accepts %s', async (answer, expectedLabel) => {
+    await leaveDraft();
+    setClock('10:20:00');
+    await press(/^Continue vitals/);
+    await press('Save');
+    await press(answer);
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('is not kept for an empty form, so the next form has the current time', async () => {
+    await openNewForm();
+    await press('Close form');
+    setClock('10:20:00');
+    await press('New vitals');
+    expect(screen.getByLabelText('Change time, 10:20')).toBeOnTheScreen();
+  });
+
+  test.each([[['Save']], [['Discard', 'Discard vitals']]])('is cleared by %j', async (names) => {
+    await openNewForm();
+    pressKeys('22');
+    for (const name of names) await press(name);
+    await press('New vitals');
+    expect(screen.getByLabelText('Respiratory rate, empty')).toBeOnTheScreen();
+  });
+});
+
+describe('the two-step form', () => {
+  beforeEach(() => setWindowSize(360, 640));
+
+  test('ignores a press that lands on the second step as it opens', async () => {
+    await openNewForm();
+    fireEvent.press(screen.getByLabelText('Oxygen, ACVPU'));
+    fireEvent.press(screen.getByLabelText('U, unresponsive'));
+    expect(screen.getByLabelText('U, unresponsive')).not.toBeChecked();
+  });
+
+  test('returns to the keypad when Save finds a value out of range', async () => {
+    await openNewForm();
+    pressKeys('95');
+    await press('Oxygen, ACVPU');
+    await press('Save');
+    pressKeys('25');
+    expect(screen.getByLabelText('Respiratory rate, 25 /min')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved snapshot', () => {
+  test("shows each parameter's points and the limits of NEWS2", async () => {
+    await openVitalsPane([buildVitals('09:55', { rr: 25, pulse: 95 })]);
+    expect(screen.getByLabelText('RR, 25, 3 points')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pulse, 95, 1 point')).toBeOnTheScreen();
+    expect(screen.getByText('NEWS2 is not for under-16s or pregnancy.')).toBeOnTheScreen();
+  });
+
+  test('has no trend on its own', async () => {
+    await openVitalsPane([buildVitals('09:55')]);
+    expect(screen.queryByLabelText(/trend/)).toBeNull();
+  });
+
+  test('has a trend with a second snapshot', async () => {
+    await openVitalsPane([buildVitals('09:55', { pulse: 110 }), buildVitals('09:50')]);
+    expect(screen.getByLabelText('Pulse trend: 70, 110')).toBeOnTheScreen();
+  });
+
+  test('keeps an edit as a correction', async () => {
+    const services = await openEditForm();
+    pressKeys('25');
+    await press('Save');
+    await press('Report');
+    expect(await getSharedText(services)).toMatch(/Was: Vitals, RR 16.*\n.*Now: Vitals, RR 25/);
+  });
+
+  test('has no correction if it is saved unchanged', async () => {
+    const services = await openEditForm();
+    await press('Save');
+    await press('Report');
+    expect(await getSharedText(services)).not.toContain('CORRECTIONS');
+  });
+
+  test('asks before an edit is discarded, and then reopens as saved', async () => {
+    await openEditForm();
+    pressKeys('25');
+    await press('Close form');
+    await press('Discard changes');
+    await press(/^Edit vitals/);
+    expect(screen.getByLabelText('Respiratory rate, 16 /min')).toBeOnTheScreen();
+  });
+
+  test('can be removed', async () => {
+    await openEditForm();
+    await press('Remove');
+    expect(screen.getByText('No vitals yet')).toBeOnTheScreen();
+  });
+
+  test('leaves the handover when its switch is off', async () => {
+    const services = await openVitalsPane([buildVitals('09:55')]);
+    await press('Include in handover');
+    await press('Notes');
+    await press('Handover');
+    expect(await getSharedText(services)).toContain('S - SIGNS\nNot recorded');
+  });
+
+  test('gains no correction from its handover switch', async () => {
+    const services = await openVitalsPane([buildVitals('09:55')]);
+    await press('Include in handover');
+    await press('Report');
+    expect(await getSharedText(services)).not.toContain('CORRECTIONS');
+  });
+});

@@ -1,0 +1,88 @@
+import {
+  applyKey,
+  getVisibleError,
+  type KeypadKey,
+  type KeyResult,
+  selectField,
+} from '@/lib/domain/vitals-keypad';
+import { createVitalsInput, type ReadingField } from '@/lib/domain/vitals-readings';
+
+const NAMED_KEYS: Record<string, KeypadKey> = { '>': 'next', '<': 'backspace' };
+
+/** In `keys`, `>` is Next and `<` is backspace. */
+function pressKeys(field: ReadingField, keys: string, vitals = {}) {
+  return [...keys].reduce<KeyResult>(
+    (state, key) => applyKey(state, NAMED_KEYS[key] ?? (key as KeypadKey)),
+    { input: createVitalsInput(vitals), cursor: selectField(field), outcome: 'accepted' },
+  );
+}
+
+test('a full set is typed in field order', () => {
+  expect(pressKeys('rr', '22>95>11510568>38.5').input).toMatchObject({
+    rr: '22',
+    spo2: '95',
+    pulse: '115',
+    sbp: '105',
+    dbp: '68',
+    tempC: '38.5',
+  });
+});
+
+test('two digits do not advance the cursor', () => {
+  expect(pressKeys('pulse', '31').cursor.field).toBe('pulse');
+});
+
+test('the third digit of an in-range value advances the cursor', () => {
+  expect(pressKeys('pulse', '300').cursor.field).toBe('sbp');
+});
+
+test('a pulse of 310 stays in its field with an error', () => {
+  const state = pressKeys('pulse', '310');
+  expect(state).toMatchObject({ input: { pulse: '310' }, cursor: { field: 'pulse' } });
+  expect(getVisibleError('pulse', state)).toBe('Pulse must be 0–300, not 310.');
+});
+
+test('digits typed after a rejected value change no field', () => {
+  expect(pressKeys('pulse', '310105').input).toMatchObject({ pulse: '310', sbp: '' });
+});
+
+test('Next does not leave an out-of-range value', () => {
+  expect(pressKeys('rr', '95>')).toMatchObject({ cursor: { field: 'rr' }, outcome: 'rejected' });
+});
+
+test('Next skips an empty field', () => {
+  expect(pressKeys('rr', '>').cursor.field).toBe('spo2');
+});
+
+test('Next on the last field finishes', () => {
+  expect(pressKeys('tempC', '38.5>').outcome).toBe('finished');
+});
+
+test('the third digit of the last field does not finish', () => {
+  expect(pressKeys('tempC', '38.5').outcome).toBe('accepted');
+});
+
+test('a part-typed value below the range shows no error', () => {
+  expect(getVisibleError('spo2', pressKeys('spo2', '9'))).toBeNull();
+});
+
+test('typing replaces the value of a newly selected field', () => {
+  expect(pressKeys('pulse', '8', { pulse: 72 }).input.pulse).toBe('8');
+});
+
+test('backspace deletes one digit of a newly selected field', () => {
+  expect(pressKeys('pulse', '<8', { pulse: 72 }).input.pulse).toBe('78');
+});
+
+test('backspace in an empty field leaves the previous field unchanged', () => {
+  expect(pressKeys('pulse', '115<<').input.pulse).toBe('115');
+});
+
+test.each([
+  ['pulse', '7.2', '72'],
+  ['tempC', '38..5', '38.5'],
+  ['tempC', '.38', '38'],
+  ['tempC', '38.55', '38.5'],
+] as const)('in %s, the keys %s give %s', (field, keys, expected) => {
+  expect(pressKeys(field, keys).input[field]).toBe(expected);
+});

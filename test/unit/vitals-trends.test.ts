@@ -1,0 +1,46 @@
+import type { EntryContent } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { buildTrend, type TrendKey } from '@/lib/domain/vitals-trends';
+
+import { buildJob, buildVitals } from '../support/job-builder';
+
+function getTrend(key: TrendKey, contents: EntryContent[]) {
+  return buildTrend(key, getJobIndex(buildJob(contents)).vitals);
+}
+
+test('points are spaced by time', () => {
+  const { lines } = getTrend(
+    'pulse',
+    ['10:00', '10:05', '10:20'].map((time) => buildVitals(time)),
+  );
+  expect(lines[0]?.map(({ x }) => x)).toEqual([0, 0.25, 1]);
+});
+
+test('equal times and equal values are centred', () => {
+  const { lines } = getTrend('pulse', [buildVitals('10:00'), buildVitals('10:00')]);
+  expect(lines[0]?.[1]).toEqual({ x: 0.5, y: 0.5 });
+});
+
+test('a pulse of 0 has a point and a missing pulse has none', () => {
+  const { lines } = getTrend('pulse', [
+    buildVitals('10:00', { pulse: 0 }),
+    buildVitals('10:05', { pulse: null }),
+    buildVitals('10:10', { pulse: 80 }),
+  ]);
+  expect(lines).toEqual([
+    [
+      { x: 0, y: 0 },
+      { x: 1, y: 1 },
+    ],
+  ]);
+});
+
+test('an incomplete snapshot has no NEWS2 value', () => {
+  const contents = [buildVitals('10:00'), buildVitals('10:05', { tempC: null })];
+  expect(getTrend('news2', contents).values).toEqual(['0']);
+});
+
+test('systolic and diastolic pressure share one axis', () => {
+  const { lines } = getTrend('bloodPressure', [buildVitals('10:00', { sbp: 120, dbp: 60 })]);
+  expect(lines.map((points) => points[0]?.y)).toEqual([1, 0]);
+});
