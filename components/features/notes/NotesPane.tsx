@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/primitives/display/Icon';
@@ -63,18 +63,19 @@ function NoteList({ jobId }: { jobId: string }): ReactElement {
 
 export function NotesPane({ jobId }: { jobId: string }): ReactElement {
   const navigator = useNavigator();
+
+  function openHandover(): void {
+    Keyboard.dismiss();
+    navigator.navigate('Report', { jobId, view: 'handover' });
+  }
+
   return (
     <>
       <View className="flex-1">
         <NoteList jobId={jobId} />
       </View>
       <ActionBar>
-        <Button
-          label="Handover"
-          icon="account-voice"
-          variant="primary"
-          onPress={() => navigator.navigate('Report', { jobId, view: 'handover' })}
-        />
+        <Button label="Handover" icon="account-voice" variant="primary" onPress={openHandover} />
       </ActionBar>
     </>
   );

@@ -79,7 +79,7 @@ export function ParameterPoints({ vitals, points }: ParameterPointsProps): React
   const cells: ParameterCellProps[] = [
     { label: 'RR', value: formatReading('rr', rr), points: points.rr },
     { label: 'SpO₂', value: spo2 === null ? '' : `${spo2}%`, points: points.spo2 },
-    { label: 'On', value: formatOxygen(vitals), points: points.onOxygen },
+    { label: 'Air/O₂', value: formatOxygen(vitals), points: points.onOxygen },
     { label: 'SpO₂ scale', value: formatSpo2Scale(vitals), points: null },
     { label: 'Pulse', value: formatReading('pulse', pulse), points: points.pulse },
     { label: 'BP', value: formatPressures(vitals), points: points.sbp },

@@ -17,11 +17,13 @@ interface VitalsFormStatusProps {
   errorMessage: string | null;
 }
 
-/** The live score. An error replaces it, so that no control moves when the error appears. */
+/** The live score or, in its place and next to the fields, an error. No control moves between them. */
 export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps): ReactElement {
   if (errorMessage) {
     return (
-      <Card className={`${CARD_CLASSES} justify-center border-danger-border bg-danger-fill px-2`}>
+      <Card
+        className={`${CARD_CLASSES} mt-auto justify-center border-danger-border bg-danger-fill px-2`}
+      >
         <FieldError message={errorMessage} />
       </Card>
     );
@@ -31,7 +33,7 @@ export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps)
     <Card
       accessible
       testID="live-news2"
-      className={`${CARD_CLASSES} flex-row items-center justify-between gap-3`}
+      className={`${CARD_CLASSES} mb-auto flex-row items-center justify-between gap-3`}
     >
       <View className="shrink">
         {result.isComplete ? (

@@ -50,7 +50,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
     <>
       <ScrollColumn className="py-0">
         <VitalsFormStatus input={input} errorMessage={form.errorMessage} />
-        <View className="grow justify-end gap-2">
+        <View className="gap-2">
           <ReadingTiles
             input={input}
             cursor={cursor}

@@ -12,12 +12,19 @@ import { useStores } from '@/hooks/use-app';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import type { VitalSnapshot } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import { formatClockTime, formatTimestamp } from '@/lib/domain/time-format';
 import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
 
 import { SnapshotCard } from './SnapshotCard';
 import { TrendCharts } from './TrendCharts';
+
+function formatTimeRange(snapshots: VitalSnapshot[]): string {
+  return [snapshots[0], snapshots.at(-1)]
+    .map((snapshot) => formatClockTime(snapshot?.time ?? null, undefined, 'HH:mm'))
+    .join(' to ');
+}
 
 /** The latest snapshot comes first, then the trends, then the earlier snapshots, newest first. */
 function SnapshotList({ jobId }: { jobId: string }): ReactElement {
@@ -52,7 +59,7 @@ function SnapshotList({ jobId }: { jobId: string }): ReactElement {
           <SnapshotCard jobId={jobId} snapshot={latest} />
           {earlier.length > 0 && (
             <>
-              <SectionLabel>Trends</SectionLabel>
+              <SectionLabel>{`Trends · ${formatTimeRange(snapshots)}`}</SectionLabel>
               <TrendCharts snapshots={snapshots} />
               <SectionLabel>Earlier</SectionLabel>
             </>

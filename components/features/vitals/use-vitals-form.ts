@@ -52,6 +52,7 @@ export function useVitalsForm(
 
   function changeInput(changes: Partial<VitalsInput>): void {
     const nextInput = { ...form.getValues(), ...changes };
+    // `reset` also clears `isSubmitted`, and with it the message about an empty form.
     form.reset(nextInput);
     onChange(nextInput);
   }
