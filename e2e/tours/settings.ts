@@ -1,3 +1,79 @@
+import type { AppPage } from '../support/app-page';
 import type { Tour } from './tour';
 
-export const settingsTours: Record<string, Tour> = {};
+/** A tablet shows the page beside the list, with no Back button. */
+async function returnToList(app: AppPage) {
+  if (await app.getControl('Back').isVisible()) await app.press('Back');
+}
+
+export const settingsTours: Record<string, Tour> = {
+  async list(app, capture) {
+    await app.press('Settings');
+    await capture('settings');
+    await app.getText(/^SceneStamp \d/).scrollIntoViewIfNeeded();
+    await capture('settings-end');
+    await app.press(/^Required timings/);
+    await capture('required-timings');
+    await returnToList(app);
+    await app.press(/^ATMIST mapping/);
+    await capture('atmist-mapping');
+    await app.press(/^Debrief/);
+    await capture('atmist-sheet');
+  },
+
+  async headings(app, capture) {
+    await app.press('Settings', /^Note headings/);
+    await capture('headings');
+    await app.press('Add heading');
+    await app.getField('Name').fill('signs');
+    await app.press('Save');
+    await capture('heading-duplicate');
+    await app.press('Close', /^Debrief/);
+    await capture('heading-sheet');
+    await app.press('Delete');
+    await capture('heading-delete');
+    await app.press('Delete heading');
+    for (const title of [
+      'Age',
+      'Time of',
+      'Mechanism',
+      'Injuries',
+      'History',
+      'Signs',
+      'Treatment',
+    ])
+      await app.press(new RegExp(`^${title}`), 'Delete', 'Delete heading');
+    await capture('headings-empty');
+    await returnToList(app);
+    await app.press(/^ATMIST mapping/);
+    await capture('atmist-empty');
+  },
+
+  async catalogue(app, capture) {
+    await app.press('Settings', /^Drugs and interventions/);
+    await capture('catalogue-drugs');
+    await app.press(/^Morphine/);
+    await capture('catalogue-drug-sheet');
+    await app.press('Hide', 'Add drug');
+    await app.getField('Name').fill('morphine');
+    await app.press('Save');
+    await capture('catalogue-drug-errors');
+    await app.getField('Name').fill('Prothrombin complex concentrate (four-factor, weight-banded)');
+    await app.press('units', 'Save');
+    await app.getControl(/^Morphine/).scrollIntoViewIfNeeded();
+    await capture('catalogue-hidden');
+    await app.press('Interventions');
+    await capture('catalogue-interventions');
+    await app.press('Add intervention');
+    await capture('catalogue-intervention-sheet');
+  },
+
+  async catalogueDuringJob(app, capture) {
+    await app.press('Start Job', 'Settings', /^Drugs and interventions/);
+    await capture('catalogue-during-job');
+    await app.press(/^Fentanyl/);
+    await capture('catalogue-drug-during-job');
+    await app.press('Close', 'Interventions', 'Add intervention');
+    await capture('catalogue-intervention-during-job');
+  },
+};

@@ -9,6 +9,7 @@ import { PHASES } from '@/lib/domain/job';
 import { PHASE_LABELS } from '@/lib/domain/labels';
 import { setTimingRequired } from '@/lib/domain/settings-updates';
 
+import { PHASE_ICONS } from '../job/appearance';
 import { PageIntro } from './PageIntro';
 
 export function RequiredTimingsPage(): ReactElement {
@@ -24,6 +25,7 @@ export function RequiredTimingsPage(): ReactElement {
           <SwitchRow
             key={phase}
             title={PHASE_LABELS[phase]}
+            icon={PHASE_ICONS[phase]}
             isOn={requiredTimings.includes(phase)}
             onChange={(isRequired) =>
               updateSettings((settings) => setTimingRequired(settings, phase, isRequired))

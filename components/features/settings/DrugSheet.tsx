@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { SectionLabel } from '@/components/primitives/display/SectionLabel';
+import { FieldError } from '@/components/primitives/form/FieldError';
+import { OptionGroup } from '@/components/primitives/form/OptionGroup';
+import { SwitchRow } from '@/components/primitives/form/SwitchRow';
+import { DOSE_UNITS, type Drug } from '@/lib/domain/catalogue';
+import { createDrugFormSchema } from '@/lib/validations/settings-forms';
+
+import { ItemSheetLayout } from './ItemSheetLayout';
+import { NameField } from './NameField';
+import { useItemEditor } from './use-item-editor';
+import { useSettingsForm } from './use-settings-form';
+
+const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
+
+/** Edits `drug`, or adds one if it is absent. */
+export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
+  const { code, otherItems, isLocked, canEditName, saveItem } = useItemEditor(drug);
+  // A new drug has no default unit: one left unchanged could be wrong by a factor of 1,000.
+  const { control, isDirty, submitForm } = useSettingsForm(
+    createDrugFormSchema(otherItems),
+    drug ?? { label: '', isArrestDrug: false },
+  );
+  const { field: unit, fieldState: unitState } = useController({ control, name: 'unit' });
+  const { field: isArrestDrug } = useController({ control, name: 'isArrestDrug' });
+
+  return (
+    <ItemSheetLayout
+      category="drug"
+      item={drug}
+      isLocked={isLocked}
+      hasUnsavedInput={isDirty}
+      onSubmit={({ isHidden }) =>
+        submitForm((settings, values) =>
+          saveItem(settings, { ...values, category: 'drug', code, isHidden }),
+        )
+      }
+    >
+      {canEditName && <NameField control={control} name="label" />}
+      <SectionLabel>Unit</SectionLabel>
+      <FieldError message={unitState.error?.message} />
+      <OptionGroup
+        label="Unit"
+        options={UNIT_OPTIONS}
+        columnCount={3}
+        value={unit.value}
+        onSelect={unit.onChange}
+      />
+      {!isLocked && (
+        <SwitchRow
+          title="In Arrest"
+          subtitle="Also a one-tap button on Arrest"
+          className="px-1"
+          isOn={isArrestDrug.value}
+          onChange={isArrestDrug.onChange}
+        />
+      )}
+    </ItemSheetLayout>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/primitives/display/Card';
+import { Icon } from '@/components/primitives/display/Icon';
+import { ListRow } from '@/components/primitives/display/ListRow';
+import { Button } from '@/components/primitives/form/Button';
+import type { MoveDirection } from '@/lib/domain/list-updates';
+
+interface ReorderableRowProps {
+  title: string;
+  subtitle?: string;
+  canMoveUp: boolean;
+  canMoveDown: boolean;
+  onEdit: () => void;
+  onMove: (direction: MoveDirection) => void;
+}
+
+/** Has arrow buttons rather than a drag handle, because dragging is unreliable in gloves. */
+export function ReorderableRow({
+  title,
+  subtitle,
+  canMoveUp,
+  canMoveDown,
+  onEdit,
+  onMove,
+}: ReorderableRowProps): ReactElement {
+  return (
+    <Card className="flex-row rounded-xl">
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={<Icon name="pencil-outline" color="muted" size={18} />}
+        className="flex-1 gap-1 border-r border-border px-3"
+        onPress={onEdit}
+      />
+      <Button
+        label={`Move ${title} up`}
+        icon="arrow-up"
+        variant="ghost"
+        isIconOnly
+        isDisabled={!canMoveUp}
+        onPress={() => onMove('up')}
+        onLongPress={() => onMove('top')}
+      />
+      <Button
+        label={`Move ${title} down`}
+        icon="arrow-down"
+        variant="ghost"
+        isIconOnly
+        isDisabled={!canMoveDown}
+        onPress={() => onMove('down')}
+        onLongPress={() => onMove('bottom')}
+      />
+    </Card>
+  );
+}

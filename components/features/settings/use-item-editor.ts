@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/use-app';
+import { useActiveJobId } from '@/hooks/use-job';
+import { useSettings } from '@/hooks/use-settings';
+import type { CatalogueItem } from '@/lib/domain/catalogue';
+import {
+  getCatalogueItems,
+  isBuiltInItem,
+  saveCatalogueItem,
+  saveCatalogueItemDuringJob,
+} from '@/lib/domain/catalogue-updates';
+import type { Settings } from '@/lib/domain/settings';
+
+interface ItemEditor {
+  code: string;
+  otherItems: CatalogueItem[];
+  isJobActive: boolean;
+  /** The item has a button in the active job, so only its unit can change. */
+  isLocked: boolean;
+  canEditName: boolean;
+  saveItem: (settings: Settings, item: CatalogueItem) => Settings;
+}
+
+/** The state that the drug and intervention sheets share. `item` is absent when adding. */
+export function useItemEditor(item: CatalogueItem | undefined): ItemEditor {
+  const { createId } = useServices();
+  const [code] = useState(() => item?.code ?? createId());
+  const otherItems = useSettings((settings) =>
+    getCatalogueItems(settings).filter((other) => other.code !== code),
+  );
+  const isJobActive = useActiveJobId() !== null;
+  const isLocked = isJobActive && item?.isHidden === false;
+  return {
+    code,
+    otherItems,
+    isJobActive,
+    isLocked,
+    canEditName: !item || (!isBuiltInItem(item) && !isLocked),
+    saveItem: isJobActive ? saveCatalogueItemDuringJob : saveCatalogueItem,
+  };
+}

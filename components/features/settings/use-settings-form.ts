@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+
+import { useHaptics } from '@/hooks/use-haptics';
+import { useSheet } from '@/hooks/use-sheet';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+import type { Settings } from '@/lib/domain/settings';
+
+interface SettingsForm<Values extends FieldValues> {
+  control: Control<Values>;
+  isDirty: boolean;
+  /** Applies valid values and closes the sheet. Otherwise the sheet stays open with its input. */
+  submitForm: (applyValues: (settings: Settings, values: Values) => Settings) => void;
+}
+
+export function useSettingsForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  defaultValues: DefaultValues<Values>,
+): SettingsForm<Values> {
+  const updateSettings = useUpdateSettings();
+  const { closeSheet } = useSheet();
+  const haptics = useHaptics();
+  const { control, formState, handleSubmit } = useForm<Values>({
+    resolver: zodResolver(schema),
+    shouldFocusError: false,
+    defaultValues,
+  });
+
+  function revealErrors(): void {
+    haptics.playHaptic('error');
+    Keyboard.dismiss();
+  }
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    submitForm(applyValues) {
+      void handleSubmit((values) => {
+        if (updateSettings((settings) => applyValues(settings, values))) closeSheet();
+      }, revealErrors)();
+    },
+  };
+}
