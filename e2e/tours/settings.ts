@@ -28,7 +28,7 @@ export const settingsTours: Record<string, Tour> = {
     await app.getField('Name').fill('signs');
     await app.press('Save');
     await capture('heading-duplicate');
-    await app.press('Close', /^Debrief/);
+    await app.press('Close', 'Discard', /^Debrief/);
     await capture('heading-sheet');
     await app.press('Delete');
     await capture('heading-delete');

@@ -42,7 +42,7 @@ export function CataloguePage(): ReactElement {
           <Notice
             tone="warning"
             icon="lock-outline"
-            title="Buttons stay put during a job"
+            title="Buttons do not move during a job"
             message="You can change a unit, and add or show an item, which goes last. Hide and reorder once the job has ended."
           />
         ) : (

@@ -17,7 +17,7 @@ const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 /** Edits `drug`, or adds one if it is absent. */
 export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
-  const { code, otherItems, isLocked, canEditName, saveItem } = useItemEditor(drug);
+  const { code, otherItems, isLocked, canEditName, saveItem, announceSave } = useItemEditor(drug);
   // A new drug has no default unit: one left unchanged could be wrong by a factor of 1,000.
   const { control, isDirty, submitForm } = useSettingsForm(
     createDrugFormSchema(otherItems),
@@ -33,8 +33,9 @@ export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
       isLocked={isLocked}
       hasUnsavedInput={isDirty}
       onSubmit={({ isHidden }) =>
-        submitForm((settings, values) =>
-          saveItem(settings, { ...values, category: 'drug', code, isHidden }),
+        submitForm(
+          (settings, values) => saveItem(settings, { ...values, category: 'drug', code, isHidden }),
+          ({ label }) => announceSave(label, isHidden),
         )
       }
     >

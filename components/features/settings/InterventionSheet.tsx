@@ -17,7 +17,7 @@ const GROUP_OPTIONS = INTERVENTION_GROUPS.map((group) => ({ value: group, label:
 
 /** Edits `intervention`, or adds one if it is absent. */
 export function InterventionSheet({ intervention }: { intervention?: Intervention }): ReactElement {
-  const { code, otherItems, isJobActive, isLocked, canEditName, saveItem } =
+  const { code, otherItems, isJobActive, isLocked, canEditName, saveItem, announceSave } =
     useItemEditor(intervention);
   const { control, isDirty, submitForm } = useSettingsForm(
     createInterventionFormSchema(otherItems),
@@ -32,8 +32,10 @@ export function InterventionSheet({ intervention }: { intervention?: Interventio
       isLocked={isLocked}
       hasUnsavedInput={isDirty}
       onSubmit={({ isHidden }) =>
-        submitForm((settings, values) =>
-          saveItem(settings, { ...values, category: 'intervention', code, isHidden }),
+        submitForm(
+          (settings, values) =>
+            saveItem(settings, { ...values, category: 'intervention', code, isHidden }),
+          ({ label }) => announceSave(label, isHidden),
         )
       }
     >

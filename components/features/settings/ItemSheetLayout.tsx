@@ -30,7 +30,7 @@ export function ItemSheetLayout({
     <SheetLayout
       {...CATEGORY_APPEARANCE[category]}
       title={item?.label ?? `New ${category}`}
-      subtitle={isLocked ? 'Other changes wait until the job ends' : undefined}
+      subtitle={isLocked ? 'Unit only, during a job' : undefined}
       hasUnsavedInput={hasUnsavedInput}
       footer={
         <View className="flex-row gap-2">

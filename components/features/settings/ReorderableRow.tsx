@@ -4,6 +4,7 @@ import { Card } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { Button } from '@/components/primitives/form/Button';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { MoveDirection } from '@/lib/domain/list-updates';
 
 interface ReorderableRowProps {
@@ -24,13 +25,14 @@ export function ReorderableRow({
   onEdit,
   onMove,
 }: ReorderableRowProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <Card className="flex-row rounded-xl">
+    <Card className="flex-row flex-wrap justify-end rounded-xl">
       <ListRow
         title={title}
         subtitle={subtitle}
         trailing={<Icon name="pencil-outline" color="muted" size={18} />}
-        className="flex-1 gap-1 border-r border-border px-3"
+        className={`gap-1 border-border px-3 ${hasLargeText ? 'w-full border-b' : 'flex-1 border-r'}`}
         onPress={onEdit}
       />
       <Button

@@ -64,7 +64,7 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
   printers: {
     title: 'Printers',
     icon: 'printer',
-    getSummary: () => 'Add a printer, run the shift check',
+    getSummary: () => 'Set-up and shift check',
     Content: PrintersPage,
   },
   watch: {

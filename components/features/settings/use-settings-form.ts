@@ -12,7 +12,10 @@ interface SettingsForm<Values extends FieldValues> {
   control: Control<Values>;
   isDirty: boolean;
   /** Applies valid values and closes the sheet. Otherwise the sheet stays open with its input. */
-  submitForm: (applyValues: (settings: Settings, values: Values) => Settings) => void;
+  submitForm: (
+    applyValues: (settings: Settings, values: Values) => Settings,
+    onSaved?: (values: Values) => void,
+  ) => void;
 }
 
 export function useSettingsForm<Values extends FieldValues>(
@@ -36,9 +39,11 @@ export function useSettingsForm<Values extends FieldValues>(
   return {
     control,
     isDirty: formState.isDirty,
-    submitForm(applyValues) {
+    submitForm(applyValues, onSaved) {
       void handleSubmit((values) => {
-        if (updateSettings((settings) => applyValues(settings, values))) closeSheet();
+        if (!updateSettings((settings) => applyValues(settings, values))) return;
+        closeSheet();
+        onSaved?.(values);
       }, revealErrors)();
     },
   };

@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeServices } from '../fakes/fake-services';
+import {
+  getSharedText,
+  launchApp,
+  openPane,
+  press,
+  relaunchApp,
+  startJob,
+  typeText,
+} from '../support/app-driver';
+import { buildCompletedJob, buildEvent } from '../support/job-builder';
+import { openSettingsPage } from '../support/settings-driver';
+import { createStoredServices } from '../support/stored-services';
+
+const PAGE_TITLE = 'Drugs and interventions';
+
+function getButtonLabels(pattern: RegExp) {
+  return screen.getAllByLabelText(pattern).map(({ props }) => props.accessibilityLabel);
+}
+
+async function addDrug(name: string, unit: string) {
+  await press('Add drug');
+  await typeText('Name', name);
+  await press(unit);
+  await press('Save');
+}
+
+async function setFentanylUnit(unit: string) {
+  await press(/^Fentanyl,/);
+  await press(unit);
+  await press('Save');
+}
+
+describe('between jobs', () => {
+  let services: FakeServices;
+
+  async function openPaneAfterRestart(pane: string) {
+    await relaunchApp(services);
+    await press('Start Job');
+    await openPane(pane);
+  }
+
+  beforeEach(async () => {
+    services = await launchApp();
+    await openSettingsPage(PAGE_TITLE);
+  });
+
+  test('an added drug is logged in its unit', async () => {
+    await addDrug('Heparin', 'units');
+    await openPaneAfterRestart('Drugs');
+    await press('Heparin');
+    expect(screen.getByLabelText('Unit, units')).toBeOnTheScreen();
+  });
+
+  test('a new drug needs a name and a unit', async () => {
+    await press('Add drug');
+    await press('Save');
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a unit.')).toBeOnTheScreen();
+  });
+
+  test('an added drug can be renamed', async () => {
+    await addDrug('Heprin', 'units');
+    await press(/^Heprin,/);
+    await typeText('Name', 'Heparin');
+    await press('Save');
+    expect(getButtonLabels(/^Hepa?rin,/)).toEqual(['Heparin, units']);
+  });
+
+  test('a built-in drug cannot be renamed', async () => {
+    await press(/^Fentanyl,/);
+    expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
+  });
+
+  test('a hidden drug has no button', async () => {
+    await press(/^Ketamine,/);
+    await press('Hide');
+    await openPaneAfterRestart('Drugs');
+    expect(getButtonLabels(/^(Fentanyl|Ketamine)$/)).toEqual(['Fentanyl']);
+  });
+
+  test('the buttons follow the order of the list', async () => {
+    await press('Move Ketamine up');
+    await openPaneAfterRestart('Drugs');
+    expect(getButtonLabels(/^(Fentanyl|Ketamine)$/)).toEqual(['Ketamine', 'Fentanyl']);
+  });
+
+  test('In Arrest survives a restart', async () => {
+    await press(/^Atropine,/);
+    await press(/^In Arrest/);
+    await press('Save');
+    await relaunchApp(services);
+    await openSettingsPage(PAGE_TITLE);
+    expect(screen.getByLabelText('Atropine, micrograms · In Arrest')).toBeOnTheScreen();
+  });
+
+  test('an added intervention is last in its group', async () => {
+    await press('Interventions');
+    await press('Add intervention');
+    await typeText('Name', 'Chest seal');
+    await press('Breathing');
+    await press('Save');
+    await openPaneAfterRestart('Interventions');
+    expect(getButtonLabels(/^(Chest \w+|IV access)$/)).toEqual([
+      'Chest drain',
+      'Chest seal',
+      'IV access',
+    ]);
+  });
+});
+
+describe('during a job', () => {
+  beforeEach(async () => {
+    await startJob();
+    await openSettingsPage(PAGE_TITLE);
+  });
+
+  test('the page says why it has no reorder controls', () => {
+    expect(screen.getByText('Buttons do not move during a job')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Move /)).not.toBeOnTheScreen();
+  });
+
+  test('a drug cannot be hidden', async () => {
+    await press(/^Fentanyl,/);
+    expect(screen.queryByLabelText('Hide')).not.toBeOnTheScreen();
+  });
+
+  test('an added drug becomes the last button at once', async () => {
+    await addDrug('Heparin', 'units');
+    await press('Back');
+    await openPane('Drugs');
+    expect(getButtonLabels(/^(Heparin|Sodium bicarbonate)/)).toEqual([
+      'Sodium bicarbonate 8.4%',
+      'Heparin',
+    ]);
+  });
+
+  test('a new unit applies to the next dose', async () => {
+    await setFentanylUnit('mg');
+    await press('Back');
+    await openPane('Drugs');
+    await press('Fentanyl');
+    expect(screen.getByLabelText('Unit, mg')).toBeOnTheScreen();
+  });
+});
+
+test('a new unit leaves the doses of a completed job unchanged', async () => {
+  const dose = buildEvent('fentanyl', '10:05', { dose: '50', unit: 'micrograms' });
+  const completedJobs = [buildCompletedJob([dose], '10:30')];
+  const services = await launchApp(createStoredServices({ completedJobs }));
+  await openSettingsPage(PAGE_TITLE);
+  await setFentanylUnit('mg');
+  await press('Back');
+  await press('Jobs');
+  await press(/^Hospital handover, /);
+  expect(await getSharedText(services)).toContain('Fentanyl, dose 1: 50 micrograms');
+});
