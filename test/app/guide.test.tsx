@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { searchGuide } from '@/components/features/guide/guide-sections';
+import { SETTINGS_PAGES } from '@/components/features/settings/settings-pages';
+import { ARREST_FIGURE_LABELS } from '@/lib/domain/arrest-times';
+import { DERIVED_TIME_LABELS } from '@/lib/domain/derived-times';
+import { parseSearchTerms } from '@/lib/domain/text-search';
+
+import { launchApp, press, typeText } from '../support/app-driver';
+import { openSettingsPage } from '../support/settings-driver';
+
+const SEARCH_LABEL = 'Search the guide';
+
+describe('the page', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await openSettingsPage('Guide');
+  });
+
+  test('lists exactly sixteen sections', () => {
+    expect(screen.getAllByTestId('guide-section')).toHaveLength(16);
+  });
+
+  test('a press expands a section', async () => {
+    await press(/^Data governance/);
+    expect(screen.getByText('There is no backup')).toBeOnTheScreen();
+  });
+
+  test('a second press collapses a section', async () => {
+    await press(/^Data governance/);
+    await press(/^Data governance/);
+    expect(screen.queryByText('There is no backup')).not.toBeOnTheScreen();
+  });
+
+  test('a search shows only the matching topics', async () => {
+    await typeText(SEARCH_LABEL, 'pregnancy');
+    expect(screen.getByText('Found in 1 section')).toBeOnTheScreen();
+    expect(screen.getByText('Limits of NEWS2')).toBeOnTheScreen();
+    expect(screen.queryByText('Accepted ranges')).not.toBeOnTheScreen();
+  });
+
+  test('a match in a different case is highlighted as written', async () => {
+    await typeText(SEARCH_LABEL, 'ICLOUD');
+    expect(screen.getByTestId('search-match')).toHaveTextContent('iCloud');
+  });
+
+  test('a search with no match says what to try', async () => {
+    await typeText(SEARCH_LABEL, 'helicopter');
+    expect(screen.getByText('Nothing in the guide matches')).toBeOnTheScreen();
+  });
+
+  test('Clear search restores every section', async () => {
+    await typeText(SEARCH_LABEL, 'helicopter');
+    await press('Clear search');
+    expect(screen.getAllByTestId('guide-section')).toHaveLength(16);
+  });
+});
+
+describe('the content', () => {
+  const headings = searchGuide([]).flatMap(({ title, topics }) => [
+    title,
+    ...topics.map(({ heading }) => heading),
+  ]);
+
+  test('has a heading for every calculated figure', () => {
+    const labels = Object.values({ ...DERIVED_TIME_LABELS, ...ARREST_FIGURE_LABELS });
+    expect(headings).toEqual(expect.arrayContaining(labels));
+  });
+
+  test('has a heading for every other settings page', () => {
+    const { guide, ...otherPages } = SETTINGS_PAGES;
+    const titles = Object.values(otherPages).map(({ title }) => title);
+    expect(headings).toEqual(expect.arrayContaining(titles));
+  });
+
+  test.each([
+    ['formulary', 'Drugs and interventions'],
+    ['under-16s', 'Vitals and NEWS2'],
+    ['no backup', 'Data governance'],
+    ['date of birth', 'What not to record'],
+    ['clinical guidance', 'What not to record'],
+  ])('a search for "%s" finds %s', (query, expected) => {
+    expect(searchGuide(parseSearchTerms(query)).map(({ title }) => title)).toContain(expected);
+  });
+});
