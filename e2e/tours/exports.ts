@@ -1,3 +1,87 @@
+import { expect } from '@playwright/test';
+
+import type { AppPage } from '../support/app-page';
+import { damageStoredJob, delayStorageReads } from '../support/stored-jobs';
 import type { Tour } from './tour';
 
-export const exportsTours: Record<string, Tour> = {};
+async function pressJobRow(app: AppPage, index: number) {
+  await app
+    .getControl(/Patient (not )?reached/)
+    .nth(index)
+    .click();
+  await app.skipDebounce();
+}
+
+async function scrollToChart(app: AppPage, subject: string) {
+  await app.getByTestId(`chart-${subject}`).evaluate((chart) => chart.scrollIntoView(false));
+}
+
+export const exportsTours: Record<string, Tour> = {
+  async empty(app, capture) {
+    await app.press('Jobs');
+    await capture('jobs-empty');
+    await app.press('Audit');
+    await capture('audit-empty');
+    await app.press('Back', 'Dashboard', 'Start Job');
+    await app.endJob('Stand down');
+    await app.press('Jobs', 'Life extinct');
+    await capture('jobs-filtered-to-nothing');
+    await app.press('Audit');
+    await capture('audit-lacking-data');
+  },
+
+  async selection(app, capture) {
+    await app.pressDevControls('40 past jobs');
+    await app.press('Jobs');
+    await capture('jobs-list');
+    await app.press('Select');
+    await capture('jobs-selecting-none');
+    await pressJobRow(app, 0);
+    await pressJobRow(app, 1);
+    await capture('jobs-selecting');
+    await app.press('Delete');
+    await capture('jobs-delete-confirm');
+    await app.press('Delete 2 jobs');
+    await capture('jobs-deleted');
+    await pressJobRow(app, 0);
+    await capture('jobs-open');
+  },
+
+  async exporting(app, capture) {
+    await app.pressDevControls('40 past jobs');
+    await app.press('Jobs', 'Select', 'Select all', 'Export');
+    await capture('export-formats');
+    const restoreReads = await delayStorageReads(app.page);
+    await app.press(/^Archive/);
+    await expect(app.getText(/^[1-9]\d* of 40 jobs$/)).toBeVisible();
+    await capture('export-progress');
+    await app.press('Cancel export');
+    await restoreReads();
+    await damageStoredJob(app.page);
+    await app.press('Export', /^Text/);
+    await expect(app.getControl('Share anyway')).toBeVisible();
+    await capture('export-unreadable-job');
+    await app.press('Cancel', 'Done', 'Audit', /Change period$/, 'All time');
+    await capture('audit-unreadable-job');
+  },
+
+  async audit(app, capture) {
+    await app.pressDevControls('40 past jobs');
+    await app.press('Jobs');
+    const restoreReads = await delayStorageReads(app.page);
+    await app.press('Audit');
+    await capture('audit-reading');
+    await restoreReads();
+    await expect(app.getText('Jobs by outcome')).toBeVisible();
+    await capture('audit');
+    await app.press(/Change period$/);
+    await capture('audit-period');
+    await app.press('All time', /^Simulations only/);
+    await capture('audit-simulations');
+    await app.press(/^Simulations only/);
+    await scrollToChart(app, 'scene times');
+    await capture('audit-distribution');
+    await scrollToChart(app, 'interventions');
+    await capture('audit-counts');
+  },
+};

@@ -1,5 +1,45 @@
-import type { FileSharing } from './file-sharing';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, type FileHandle, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { ExportFile, FileSharing } from './file-sharing';
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function createFile(fileName: string): ExportFile {
+  // One directory per export: another app may still be reading an earlier file of the same name.
+  const directory = new Directory(getExportDirectory(), randomUUID());
+  const file = new File(directory, fileName);
+  file.create({ intermediates: true });
+  let handle: FileHandle | null = file.open();
+
+  function close(): void {
+    const openHandle = handle;
+    handle = null;
+    openHandle?.close();
+  }
+
+  return {
+    close,
+    appendBytes(bytes) {
+      if (!handle) throw new Error(`Cannot append to closed file "${fileName}"`);
+      handle.writeBytes(bytes);
+    },
+    share: (mimeType) => shareAsync(file.uri, { mimeType, dialogTitle: fileName }),
+    delete() {
+      close();
+      directory.delete();
+    },
+  };
+}
+
+function deleteAllFiles(): void {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
 
 export function createDeviceFileSharing(): FileSharing {
-  return {};
+  return { createFile, deleteAllFiles };
 }

@@ -1,8 +1,151 @@
-import type { CoreStores, FeatureStore } from './core-stores';
+import type { CompletedJob, Job } from '@/lib/domain/job';
+import { getJobStartTime } from '@/lib/domain/job-index';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { type Audit, type AuditedJob, calculateAudit } from '@/lib/reports/audit';
+import { type AuditFacts, getAuditFacts } from '@/lib/reports/audit-facts';
+import { getCombinedFileStem, getJobFileStem } from '@/lib/reports/export-file-names';
+import {
+  encodeJobSpreadsheet,
+  EXPORT_FORMATS,
+  type ExportFormat,
+} from '@/lib/reports/export-formats';
+import { getNow } from '@/lib/services/clock';
+import type { ExportFile } from '@/lib/services/file-sharing';
 import type { Services } from '@/lib/services/services';
 
-export type ExportStore = FeatureStore;
+import { type BatchOptions, processInTimeSlices } from './batch-processing';
+import type { CoreStores, FeatureStore } from './core-stores';
 
-export function createExportStore(_core: CoreStores, _services: Services): ExportStore {
-  return {};
+/** At two files a job, this keeps an archive within the 65,535 entries that ZIP allows. */
+export const MAX_EXPORT_JOB_COUNT = 10_000;
+
+export interface WrittenExport {
+  /** The jobs that the file names as unreadable, in place of their entries. */
+  unreadableJobs: JobSummary[];
+  share: () => Promise<void>;
+}
+
+export interface ExportStore extends FeatureStore {
+  /** `summaries` are newest first. Leaves no file if it rejects or, when aborted, resolves to null. */
+  writeExport(
+    format: ExportFormat,
+    summaries: JobSummary[],
+    options: BatchOptions,
+  ): Promise<WrittenExport | null>;
+  /** As `writeExport`, for one job that is in memory and may be active. */
+  writeJobSpreadsheet(job: Job): Promise<WrittenExport>;
+  /** Resolves to null if aborted. */
+  auditJobs(summaries: JobSummary[], options: BatchOptions): Promise<Audit | null>;
+}
+
+function attemptCleanUp(deleteFiles: () => void): void {
+  try {
+    deleteFiles();
+  } catch {
+    // The next launch deletes whatever is left.
+  }
+}
+
+export function createExportStore(
+  { jobs, history, activeState }: CoreStores,
+  { fileSharing, clock, createId }: Pick<Services, 'fileSharing' | 'clock' | 'createId'>,
+): ExportStore {
+  // A correction replaces the job's summary, which drops its entry here.
+  const factsCache = new WeakMap<JobSummary, AuditFacts>();
+
+  async function readCompletedJob({ id }: JobSummary): Promise<CompletedJob | null> {
+    const result = await jobs.readJob(id);
+    return result.status === 'valid' && result.data.status === 'completed' ? result.data : null;
+  }
+
+  async function readFacts(summary: JobSummary): Promise<AuditFacts | null> {
+    const job = await readCompletedJob(summary);
+    const facts = job && getAuditFacts(job);
+    if (facts) factsCache.set(summary, facts);
+    return facts;
+  }
+
+  function getFileName(format: ExportFormat, summaries: JobSummary[]): string {
+    const [firstJob] = summaries;
+    const stem =
+      firstJob && summaries.length === 1 && format !== 'audit'
+        ? getJobFileStem(firstJob)
+        : getCombinedFileStem(summaries, format === 'audit' ? 'audit' : 'jobs', createId());
+    return `${stem}.${EXPORT_FORMATS[format].extension}`;
+  }
+
+  async function writeFile(
+    fileName: string,
+    writeContent: (appendBytes: ExportFile['appendBytes']) => Promise<void> | void,
+  ): Promise<ExportFile> {
+    const file = fileSharing.createFile(fileName);
+    try {
+      await writeContent(file.appendBytes);
+      file.close();
+      return file;
+    } catch (error) {
+      attemptCleanUp(file.delete);
+      throw error;
+    }
+  }
+
+  function clearCache(): void {
+    attemptCleanUp(fileSharing.deleteAllFiles);
+  }
+
+  return {
+    async writeExport(format, summaries, options) {
+      const { createWriter, mimeType } = EXPORT_FORMATS[format];
+      const oldestFirst = [...summaries].reverse();
+      const unreadableJobs: JobSummary[] = [];
+      const file = await writeFile(getFileName(format, oldestFirst), async (appendBytes) => {
+        const writer = createWriter(appendBytes, getNow(clock));
+        async function addJob(summary: JobSummary): Promise<void> {
+          const job = await readCompletedJob(summary);
+          if (!job) unreadableJobs.push(summary);
+          await writer.addJob({ summary, job });
+        }
+        await processInTimeSlices(oldestFirst, addJob, options);
+        await writer.finish();
+      });
+      if (!options.signal.aborted) return { unreadableJobs, share: () => file.share(mimeType) };
+      attemptCleanUp(file.delete);
+      return null;
+    },
+
+    async writeJobSpreadsheet(job) {
+      const { extension, mimeType } = EXPORT_FORMATS.spreadsheet;
+      const stem = getJobFileStem({ ...job, startedAt: getJobStartTime(job) });
+      const file = await writeFile(`${stem}.${extension}`, (appendBytes) =>
+        appendBytes(encodeJobSpreadsheet(job, getNow(clock))),
+      );
+      return { unreadableJobs: [], share: () => file.share(mimeType) };
+    },
+
+    async auditJobs(summaries, options) {
+      const auditedJobs: AuditedJob[] = [];
+      async function addJob(summary: JobSummary): Promise<void> {
+        auditedJobs.push({ summary, facts: factsCache.get(summary) ?? (await readFacts(summary)) });
+      }
+      await processInTimeSlices(summaries, addJob, options);
+      return options.signal.aborted ? null : calculateAudit(auditedJobs);
+    },
+
+    // An exported file may hold a job that has since been deleted or discarded.
+    start() {
+      clearCache();
+      const unsubscribeHistory = history.subscribe(({ summaries }, previous) => {
+        if (summaries.length < previous.summaries.length) clearCache();
+      });
+      const unsubscribeActiveState = activeState.subscribe(({ data }, previous) => {
+        const previousId = previous.data.activeJob?.id;
+        if (!previousId || data.activeJob?.id === previousId) return;
+        if (!data.pendingJobs.some(({ id }) => id === previousId)) clearCache();
+      });
+      return () => {
+        unsubscribeHistory();
+        unsubscribeActiveState();
+      };
+    },
+  };
 }

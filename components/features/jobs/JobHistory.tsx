@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
@@ -6,44 +6,50 @@ import { LoadingState } from '@/components/primitives/feedback/LoadingState';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
-import { useStores } from '@/hooks/use-app';
-import { useStoreSelector } from '@/hooks/use-store-selector';
+import { useNavigator } from '@/hooks/use-navigator';
 import { OUTCOME_LABELS } from '@/lib/domain/labels';
 
 import { StorageNotice } from '../storage/StorageNotice';
+import { HistoryFailure } from './HistoryFailure';
 import { JobList } from './JobList';
 import { type OutcomeFilter, OutcomeFilterChips } from './OutcomeFilterChips';
+import { SelectionCard } from './SelectionCard';
+import { useHistory } from './use-history';
+import { useJobSelection } from './use-job-selection';
 
-export function JobHistory({ onOpen }: { onOpen: (jobId: string) => void }): ReactElement {
-  const { status, summaries, loadSummaries } = useStoreSelector(
-    useStores().history,
-    (state) => state,
-  );
+interface JobHistoryProps {
+  /** The job shown beside the list, on a tablet. */
+  openJobId: string | null;
+  onOpen: (jobId: string) => void;
+}
+
+export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement {
+  const { status, summaries } = useHistory();
+  const navigator = useNavigator();
   const [filter, setFilter] = useState<OutcomeFilter>('all');
-  const filtered = useMemo(
+  const listedJobs = useMemo(
     () => summaries.filter(({ outcome }) => filter === 'all' || outcome === filter),
     [summaries, filter],
   );
-
-  useEffect(() => void loadSummaries(), [loadSummaries]);
+  const selection = useJobSelection(listedJobs);
+  const isSelecting = selection.checkedIds !== null;
+  const hasJobs = summaries.length > 0;
 
   function renderBody(): ReactElement {
-    if (status === 'failed') {
+    if (status === 'failed') return <HistoryFailure />;
+    if (listedJobs.length > 0) {
       return (
-        <EmptyState
-          icon="database-alert"
-          tone="warning"
-          title="Jobs could not be read"
-          message="Nothing has been changed or deleted."
-        >
-          <Button label="Try again" icon="refresh" onPress={() => void loadSummaries()} />
-        </EmptyState>
+        <JobList
+          key={filter}
+          summaries={listedJobs}
+          isSelectable={isSelecting}
+          highlightedIds={selection.checkedIds ?? new Set(openJobId ? [openJobId] : [])}
+          onPress={isSelecting ? selection.toggleJob : onOpen}
+        />
       );
     }
-    if (filtered.length > 0)
-      return <JobList key={filter} summaries={filtered} onOpen={({ id }) => onOpen(id)} />;
     if (status !== 'loaded') return <LoadingState message="Loading jobs" />;
-    if (filter === 'all' || summaries.length === 0) {
+    if (filter === 'all' || !hasJobs) {
       return (
         <EmptyState
           icon="format-list-bulleted"
@@ -56,7 +62,7 @@ export function JobHistory({ onOpen }: { onOpen: (jobId: string) => void }): Rea
       <EmptyState
         icon="filter-off-outline"
         title="No jobs match"
-        message={`No job ended as ${OUTCOME_LABELS[filter].toLowerCase()}.`}
+        message={`No job ended as ${OUTCOME_LABELS[filter].toLowerCase()}. Choose All to see every job.`}
       />
     );
   }
@@ -68,11 +74,33 @@ export function JobHistory({ onOpen }: { onOpen: (jobId: string) => void }): Rea
         subtitle={
           status === 'loaded' ? `${summaries.length.toLocaleString('en-GB')} completed` : ' '
         }
-      />
+      >
+        {!isSelecting && (
+          <Button
+            label="Audit"
+            icon="chart-box-outline"
+            size="compact"
+            onPress={() => navigator.navigate('Audit')}
+          />
+        )}
+        <Button
+          label={isSelecting ? 'Done' : 'Select'}
+          icon={isSelecting ? 'close' : 'checkbox-multiple-marked-outline'}
+          size="compact"
+          isDisabled={!isSelecting && !hasJobs}
+          onPress={isSelecting ? selection.exitSelectMode : selection.selectNone}
+        />
+      </ScreenHeader>
       <StorageNotice className="mx-3 mb-2" />
       <View className="flex-1">{renderBody()}</View>
-      {summaries.length > 0 && (
+      {hasJobs && (
         <ActionBar>
+          {isSelecting && (
+            <SelectionCard
+              selection={selection}
+              canSelectAll={status === 'loaded' && listedJobs.length > 0}
+            />
+          )}
           <OutcomeFilterChips value={filter} onChange={setFilter} />
         </ActionBar>
       )}

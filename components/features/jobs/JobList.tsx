@@ -1,23 +1,48 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
+import { getMonthIndex } from '@/lib/domain/audit-period';
 import type { JobSummary } from '@/lib/domain/job-summary';
 import { formatTimestamp } from '@/lib/domain/time-format';
 
 import { JobRow } from './JobRow';
 
-interface JobListProps {
+interface RowOptions {
+  isSelectable: boolean;
+  /** Keep it stable, or every visible row re-renders when one is checked. */
+  onPress: (jobId: string) => void;
+}
+
+interface JobListProps extends RowOptions {
   summaries: JobSummary[];
-  onOpen: (summary: JobSummary) => void;
+  highlightedIds: ReadonlySet<string>;
 }
 
-function formatMonth(summary: JobSummary | undefined): string {
-  return summary ? formatTimestamp(summary.startedAt, 'MMMM yyyy') : '';
+interface JobListItemProps extends RowOptions {
+  summary: JobSummary;
+  startsMonth: boolean;
+  isHighlighted: boolean;
 }
 
-export function JobList({ summaries, onOpen }: JobListProps): ReactElement {
+const JobListItem = memo(function JobListItem({
+  summary,
+  startsMonth,
+  onPress,
+  ...rowProps
+}: JobListItemProps): ReactElement {
+  return (
+    <View className="gap-2 px-3 py-1">
+      {startsMonth && (
+        <SectionLabel>{formatTimestamp(summary.startedAt, 'MMMM yyyy')}</SectionLabel>
+      )}
+      <JobRow summary={summary} onPress={() => onPress(summary.id)} {...rowProps} />
+    </View>
+  );
+});
+
+export function JobList({ summaries, highlightedIds, ...rowOptions }: JobListProps): ReactElement {
   return (
     <FlashList
       data={summaries}
@@ -25,12 +50,16 @@ export function JobList({ summaries, onOpen }: JobListProps): ReactElement {
       // A newly ended job must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => {
-        const month = formatMonth(item);
+        const previous = summaries[index - 1];
         return (
-          <View className="gap-2 px-3 pb-2">
-            {month !== formatMonth(summaries[index - 1]) && <SectionLabel>{month}</SectionLabel>}
-            <JobRow summary={item} onPress={() => onOpen(item)} />
-          </View>
+          <JobListItem
+            summary={item}
+            startsMonth={
+              !previous || getMonthIndex(previous.startedAt) !== getMonthIndex(item.startedAt)
+            }
+            isHighlighted={highlightedIds.has(item.id)}
+            {...rowOptions}
+          />
         );
       }}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Badge } from '@/components/primitives/display/Badge';
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
@@ -13,9 +14,18 @@ import { formatDuration, formatTimestamp } from '@/lib/domain/time-format';
 interface JobRowProps {
   summary: JobSummary;
   onPress: () => void;
+  /** Shows a checkbox in place of the chevron. */
+  isSelectable?: boolean;
+  /** True for a checked row, or for the job that is open beside the list. */
+  isHighlighted?: boolean;
 }
 
-export function JobRow({ summary, onPress }: JobRowProps): ReactElement {
+export function JobRow({
+  summary,
+  onPress,
+  isSelectable = false,
+  isHighlighted = false,
+}: JobRowProps): ReactElement {
   const { outcome, startedAt, isSimulation, isPatientReached, sceneSeconds, totalSeconds } =
     summary;
   const date = formatTimestamp(startedAt, 'EEE d MMM · HH:mm');
@@ -30,7 +40,15 @@ export function JobRow({ summary, onPress }: JobRowProps): ReactElement {
         [OUTCOME_LABELS[outcome], isSimulation && 'Simulation', date, figures],
         ', ',
       )}
-      className={`${CARD_CLASSES} flex-row items-center gap-3 pr-3`}
+      role={isSelectable ? 'checkbox' : 'button'}
+      isSelected={isHighlighted}
+      haptic={isSelectable ? 'selection' : 'light'}
+      className={twMerge(
+        CARD_CLASSES,
+        'flex-row items-center gap-3 pr-3',
+        // The negative margin offsets the thicker border, so that no row moves.
+        isHighlighted && '-m-px border-2 border-primary',
+      )}
       onPress={onPress}
     >
       <View
@@ -49,7 +67,14 @@ export function JobRow({ summary, onPress }: JobRowProps): ReactElement {
           {figures}
         </Text>
       </View>
-      <Icon name="chevron-right" color="muted" />
+      {isSelectable ? (
+        <Icon
+          name={isHighlighted ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isHighlighted ? 'primary' : 'outline'}
+        />
+      ) : (
+        <Icon name="chevron-right" color="muted" />
+      )}
     </PressTarget>
   );
 }

@@ -1,0 +1,51 @@
+import { type ReactElement, useContext, useEffect, useState } from 'react';
+
+import { Card } from '@/components/primitives/display/Card';
+import { Text } from '@/components/primitives/display/Text';
+import { useStores } from '@/hooks/use-app';
+import { VisibilityContext } from '@/hooks/use-store-selector';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import type { Audit } from '@/lib/reports/audit';
+
+import { JobProgress } from '../exports/JobProgress';
+import { AuditFigures } from './AuditFigures';
+
+interface AuditState {
+  /** The jobs that the other fields describe. */
+  summaries: JobSummary[];
+  processedCount: number;
+  audit: Audit | null;
+}
+
+/** Reads the jobs while the screen is visible, and never shows the figures of other jobs. */
+export function AuditLoader({ summaries }: { summaries: JobSummary[] }): ReactElement {
+  const { auditJobs } = useStores().exports;
+  const isVisible = useContext(VisibilityContext);
+  const [state, setState] = useState<AuditState | null>(null);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    function reportState(processedCount: number, audit: Audit | null = null): void {
+      if (!signal.aborted) setState({ summaries, processedCount, audit });
+    }
+    void auditJobs(summaries, { signal, onProgress: reportState }).then((audit) =>
+      reportState(summaries.length, audit),
+    );
+    return () => controller.abort();
+  }, [auditJobs, summaries, isVisible]);
+
+  const currentState = state?.summaries === summaries ? state : null;
+  if (currentState?.audit) return <AuditFigures audit={currentState.audit} />;
+  return (
+    <Card className="p-3">
+      <Text className="px-1 font-semibold">Reading jobs</Text>
+      <JobProgress
+        label="Audit progress"
+        processedCount={currentState?.processedCount ?? 0}
+        jobCount={summaries.length}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { formatCount } from '@/lib/domain/labels';
+import type { ExportFormat } from '@/lib/reports/export-formats';
+import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
+
+import { ExportFormatSheet } from './ExportFormatSheet';
+import { ExportProgressSheet } from './ExportProgressSheet';
+
+/** Starts an export, or refuses one past the limit. Without `format`, it asks for one. */
+export function useOpenExportSheet(): (summaries: JobSummary[], format?: ExportFormat) => void {
+  const { openSheet } = useSheet();
+  const showToast = useToast();
+  return (summaries, format) => {
+    if (summaries.length > MAX_EXPORT_JOB_COUNT) {
+      showToast(
+        'warning',
+        'Too many jobs to export',
+        `One export holds up to ${formatCount(MAX_EXPORT_JOB_COUNT, 'job')}, and this has ${formatCount(summaries.length, 'job')}. Export them in smaller groups.`,
+      );
+    } else if (format) {
+      openSheet(<ExportProgressSheet format={format} summaries={summaries} />);
+    } else {
+      openSheet(<ExportFormatSheet summaries={summaries} />);
+    }
+  };
+}

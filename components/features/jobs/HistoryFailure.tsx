@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/primitives/feedback/EmptyState';
+import { Button } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
+
+export function HistoryFailure(): ReactElement {
+  const { loadSummaries } = useStores().history.getState();
+  return (
+    <EmptyState
+      icon="database-alert"
+      tone="warning"
+      title="Jobs could not be read"
+      message="Nothing has been changed or deleted."
+    >
+      <Button label="Try again" icon="refresh" onPress={() => void loadSummaries()} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/primitives/feedback/EmptyState';
+import { useStores } from '@/hooks/use-app';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import type { ReportView } from '@/lib/navigation/routes';
+
+import { JobLoader } from '../job/JobLoader';
+import { ReportPanel } from '../report/ReportPanel';
+
+/** The report beside the job list, on a tablet. */
+export function JobDetail({ jobId }: { jobId: string | null }): ReactElement {
+  const [view, setView] = useState<ReportView>('report');
+  const isListed = useStoreSelector(useStores().history, ({ summaries }) =>
+    summaries.some(({ id }) => id === jobId),
+  );
+  return (
+    <View className="flex-1 border-l border-border">
+      {jobId && isListed ? (
+        <JobLoader key={jobId} jobId={jobId}>
+          <ReportPanel jobId={jobId} view={view} onChangeView={setView} />
+        </JobLoader>
+      ) : (
+        <EmptyState
+          icon="file-document-outline"
+          title="No job open"
+          message="Choose a job from the list to see its report, handover and timeline here."
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/primitives/display/Card';
+import { Text } from '@/components/primitives/display/Text';
+import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { Button } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
+import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
+import { formatCount } from '@/lib/domain/labels';
+
+import { useOpenExportSheet } from '../exports/use-open-export-sheet';
+import type { JobSelection } from './use-job-selection';
+
+interface SelectionCardProps {
+  selection: JobSelection;
+  /** False while the list is empty or still loading, when "all" would be only some of the jobs. */
+  canSelectAll: boolean;
+}
+
+export function SelectionCard({ selection, canSelectAll }: SelectionCardProps): ReactElement {
+  const { selectedJobs, isAllSelected, selectAll, selectNone, exitSelectMode } = selection;
+  const { jobs } = useStores();
+  const { openSheet } = useSheet();
+  const showToast = useToast();
+  const openExportSheet = useOpenExportSheet();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const jobCountText = formatCount(selectedJobs.length, 'job');
+  const isActionDisabled = selectedJobs.length === 0 || isDeleting;
+
+  async function deleteSelectedJobs(): Promise<void> {
+    setIsDeleting(true);
+    const isDeleted = await jobs.deleteJobs(selectedJobs);
+    setIsDeleting(false);
+    if (isDeleted) {
+      exitSelectMode();
+      showToast('success', `${jobCountText} deleted`);
+    } else {
+      showToast('error', 'Could not finish deleting', 'The jobs are still selected. Try again.');
+    }
+  }
+
+  function confirmDeletion(): void {
+    openSheet(
+      <ConfirmSheet
+        title={`Delete ${jobCountText}?`}
+        icon="delete-outline"
+        message="Every time, entry and note is removed from this device. This cannot be undone, so export first if you need a copy."
+        confirmLabel={`Delete ${jobCountText}`}
+        isDestructive
+        onConfirm={() => void deleteSelectedJobs()}
+      />,
+    );
+  }
+
+  return (
+    <Card className="gap-1.5 p-2">
+      <Text isTabular aria-live="polite" className="px-1 font-semibold">
+        {isDeleting
+          ? `Deleting ${jobCountText}`
+          : `${selectedJobs.length.toLocaleString('en-GB')} selected`}
+      </Text>
+      <View className="flex-row gap-2">
+        <Button
+          label={isAllSelected ? 'Select none' : 'Select all'}
+          icon={isAllSelected ? 'checkbox-multiple-blank-outline' : 'check-all'}
+          size="stacked"
+          className="flex-1"
+          isDisabled={!canSelectAll || isDeleting}
+          onPress={isAllSelected ? selectNone : selectAll}
+        />
+        <Button
+          label="Delete"
+          icon="delete-outline"
+          variant="destructiveOutline"
+          size="stacked"
+          className="flex-1"
+          isDisabled={isActionDisabled}
+          onPress={confirmDeletion}
+        />
+        <Button
+          label="Export"
+          icon="export-variant"
+          variant="primary"
+          size="stacked"
+          className="flex-1"
+          isDisabled={isActionDisabled}
+          onPress={() => openExportSheet(selectedJobs)}
+        />
+      </View>
+    </Card>
+  );
+}

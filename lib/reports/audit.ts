@@ -1,0 +1,116 @@
+import { quantileSorted } from 'simple-statistics';
+
+import { type Outcome, OUTCOMES } from '@/lib/domain/job';
+import type { JobSummary } from '@/lib/domain/job-summary';
+
+import type { AuditFacts } from './audit-facts';
+
+const SCENE_BIN_MINUTES = 10;
+const SCENE_BIN_COUNT = 7;
+
+export interface AuditedJob {
+  summary: JobSummary;
+  /** Null if the job could not be read. */
+  facts: AuditFacts | null;
+}
+
+export interface DurationStatistics {
+  /** Whole seconds, or null if no job has the data. */
+  quartiles: { lower: number; median: number; upper: number } | null;
+  jobCount: number;
+  missingCount: number;
+}
+
+export interface SceneTimeBin {
+  fromMinutes: number;
+  /** Exclusive. Null for the last bin, which has no upper bound. */
+  toMinutes: number | null;
+  jobCount: number;
+}
+
+export interface EventTotal {
+  code: string;
+  label: string;
+  eventCount: number;
+  jobCount: number;
+}
+
+export interface Audit {
+  jobCount: number;
+  unreadableCount: number;
+  outcomes: { outcome: Outcome; jobCount: number }[];
+  activationToScene: DurationStatistics;
+  scene: DurationStatistics;
+  /** Jobs without a PHEA induction are in neither of its counts. */
+  patientToPhea: DurationStatistics;
+  sceneTimeBins: SceneTimeBin[];
+  drugs: EventTotal[];
+  interventions: EventTotal[];
+}
+
+function calculateStatistics(durations: (number | null | undefined)[]): DurationStatistics {
+  const known = durations.filter((seconds) => typeof seconds === 'number').sort((a, b) => a - b);
+  const getQuantile = (fraction: number): number => Math.round(quantileSorted(known, fraction));
+  return {
+    quartiles:
+      known.length > 0
+        ? { lower: getQuantile(0.25), median: getQuantile(0.5), upper: getQuantile(0.75) }
+        : null,
+    jobCount: known.length,
+    missingCount: durations.length - known.length,
+  };
+}
+
+function countSceneTimes(facts: AuditFacts[]): SceneTimeBin[] {
+  const lastIndex = SCENE_BIN_COUNT - 1;
+  const binIndexes = facts
+    .flatMap(({ sceneSeconds }) => sceneSeconds ?? [])
+    .map((seconds) => Math.min(Math.floor(seconds / 60 / SCENE_BIN_MINUTES), lastIndex));
+  return Array.from({ length: SCENE_BIN_COUNT }, (_, index) => ({
+    fromMinutes: index * SCENE_BIN_MINUTES,
+    toMinutes: index === lastIndex ? null : (index + 1) * SCENE_BIN_MINUTES,
+    jobCount: binIndexes.filter((binIndex) => binIndex === index).length,
+  }));
+}
+
+function sumEvents(facts: AuditFacts[], category: 'drug' | 'intervention'): EventTotal[] {
+  const totals = new Map<string, EventTotal>();
+  for (const { eventCounts } of facts) {
+    for (const event of eventCounts) {
+      if (event.category !== category) continue;
+      const { code, label } = event;
+      const total = totals.get(code) ?? { code, label, eventCount: 0, jobCount: 0 };
+      total.eventCount += event.count;
+      total.jobCount += 1;
+      totals.set(code, total);
+    }
+  }
+  return [...totals.values()].sort(
+    (a, b) => b.eventCount - a.eventCount || a.label.localeCompare(b.label),
+  );
+}
+
+/** `jobs` are newest first, so an item that was renamed takes its latest label. */
+export function calculateAudit(jobs: AuditedJob[]): Audit {
+  const allFacts = jobs.map(({ facts }) => facts);
+  const readableFacts = allFacts.filter((facts) => facts !== null);
+  const possiblePheaFacts = allFacts.filter((facts) => !facts || facts.hasPhea);
+  return {
+    jobCount: jobs.length,
+    unreadableCount: jobs.length - readableFacts.length,
+    outcomes: OUTCOMES.map((outcome) => ({
+      outcome,
+      jobCount: jobs.filter(({ summary }) => summary.outcome === outcome).length,
+    })),
+    activationToScene: calculateStatistics(
+      allFacts.map((facts) => facts?.activationToSceneSeconds),
+    ),
+    scene: calculateStatistics(allFacts.map((facts) => facts?.sceneSeconds)),
+    patientToPhea: calculateStatistics(
+      possiblePheaFacts.map((facts) => facts?.patientToPheaSeconds),
+    ),
+    sceneTimeBins: countSceneTimes(readableFacts),
+    drugs: sumEvents(readableFacts, 'drug'),
+    interventions: sumEvents(readableFacts, 'intervention'),
+  };
+}

@@ -1,0 +1,41 @@
+import type { Outcome } from '@/lib/domain/job';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { OUTCOME_LABELS } from '@/lib/domain/labels';
+import { getWallClockMs, type Timestamp } from '@/lib/domain/timestamp';
+
+import type { CsvRow } from './csv';
+
+/** The columns that begin every row of both the spreadsheet and the audit sheet. */
+export const JOB_COLUMNS = [
+  'job_id',
+  'simulation',
+  'job_date',
+  'outcome',
+  'patient_reached',
+] as const;
+
+export const UNREADABLE_JOB_REMARK = 'This job could not be read, so its entries are missing.';
+
+type JobFields = Pick<JobSummary, 'id' | 'isSimulation' | 'startedAt' | 'isPatientReached'> & {
+  outcome: Outcome | null;
+};
+
+export function formatYesNo(value: boolean): string {
+  return value ? 'yes' : 'no';
+}
+
+/** Returns `2027-01-10` and `10:12:00`. An export has too many rows for date-fns' slower `format`. */
+export function formatIsoParts(timestamp: Timestamp): { date: string; time: string } {
+  const isoString = new Date(getWallClockMs(timestamp)).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 19) };
+}
+
+export function buildJobCells(job: JobFields): CsvRow<(typeof JOB_COLUMNS)[number]> {
+  return {
+    job_id: job.id,
+    simulation: formatYesNo(job.isSimulation),
+    job_date: formatIsoParts(job.startedAt).date,
+    outcome: job.outcome ? OUTCOME_LABELS[job.outcome] : 'Job running',
+    patient_reached: formatYesNo(job.isPatientReached),
+  };
+}

@@ -1,0 +1,131 @@
+import type { CompletedJob, Job } from '@/lib/domain/job';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { formatTimestamp } from '@/lib/domain/time-format';
+import { getWallClockMs, type Timestamp } from '@/lib/domain/timestamp';
+
+import { AUDIT_COLUMNS, buildAuditRow, buildUnreadableAuditRow } from './audit-sheet';
+import { formatCsvHeader, formatCsvRows } from './csv';
+import { UNREADABLE_JOB_REMARK } from './csv-cells';
+import { getJobFileStem } from './export-file-names';
+import { buildFullReport } from './full-report';
+import { formatReportText } from './report-text';
+import { buildSpreadsheetRows, buildUnreadableRow, SPREADSHEET_COLUMNS } from './spreadsheet';
+import { createZipWriter } from './zip-writer';
+
+export type ExportFormat = 'text' | 'spreadsheet' | 'archive' | 'audit';
+
+/** A job to export. If `job` is null it could not be read, and the file says so in its place. */
+export interface ExportItem {
+  summary: JobSummary;
+  job: CompletedJob | null;
+}
+
+interface ExportWriter {
+  addJob(item: ExportItem): Promise<void>;
+  finish(): Promise<void>;
+}
+
+type CreateWriter = (appendBytes: (bytes: Uint8Array) => void, now: Timestamp) => ExportWriter;
+type FormatItem = (item: ExportItem, now: Timestamp) => string;
+
+// Without it, Excel and some text viewers assume a legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+const JOB_SEPARATOR = `\n${'='.repeat(40)}\n\n`;
+
+function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+function formatJobText({ summary, job }: ExportItem, now: Timestamp): string {
+  if (job) return formatReportText(buildFullReport(job, now));
+  return formatReportText({
+    title: 'Job report',
+    headerLines: [
+      formatTimestamp(summary.startedAt, 'EEEE d MMMM yyyy, HH:mm'),
+      `Job ID ${summary.id}`,
+      UNREADABLE_JOB_REMARK,
+    ],
+    isSimulation: summary.isSimulation,
+    sections: [],
+  });
+}
+
+function formatSpreadsheetLines({ summary, job }: ExportItem, now: Timestamp): string {
+  const rows = job ? buildSpreadsheetRows(job, now) : [buildUnreadableRow(summary)];
+  return formatCsvRows(SPREADSHEET_COLUMNS, rows);
+}
+
+function formatAuditLine({ summary, job }: ExportItem): string {
+  return formatCsvRows(AUDIT_COLUMNS, [
+    job ? buildAuditRow(job) : buildUnreadableAuditRow(summary),
+  ]);
+}
+
+function getSpreadsheetHeader(): string {
+  return BYTE_ORDER_MARK + formatCsvHeader(SPREADSHEET_COLUMNS);
+}
+
+function getAuditHeader(): string {
+  return BYTE_ORDER_MARK + formatCsvHeader(AUDIT_COLUMNS);
+}
+
+function defineCombinedWriter(
+  getHeader: () => string,
+  formatItem: FormatItem,
+  separator = '',
+): CreateWriter {
+  return (appendBytes, now) => {
+    let prefix = getHeader();
+    return {
+      async addJob(item) {
+        appendBytes(encodeText(prefix + formatItem(item, now)));
+        prefix = separator;
+      },
+      finish: async () => undefined,
+    };
+  };
+}
+
+const createArchiveWriter: CreateWriter = (appendBytes, now) => {
+  // jszip writes a date's UTC fields, and unzip tools read them as local time.
+  const zip = createZipWriter(appendBytes, new Date(getWallClockMs(now)));
+  return {
+    addJob(item) {
+      const stem = getJobFileStem(item.summary);
+      const spreadsheet = getSpreadsheetHeader() + formatSpreadsheetLines(item, now);
+      return zip.addEntries([
+        { name: `${stem}.txt`, bytes: encodeText(BYTE_ORDER_MARK + formatJobText(item, now)) },
+        { name: `${stem}.csv`, bytes: encodeText(spreadsheet) },
+      ]);
+    },
+    finish: zip.finish,
+  };
+};
+
+export const EXPORT_FORMATS: Record<
+  ExportFormat,
+  { extension: string; mimeType: string; createWriter: CreateWriter }
+> = {
+  text: {
+    extension: 'txt',
+    mimeType: 'text/plain',
+    createWriter: defineCombinedWriter(() => BYTE_ORDER_MARK, formatJobText, JOB_SEPARATOR),
+  },
+  spreadsheet: {
+    extension: 'csv',
+    mimeType: 'text/csv',
+    createWriter: defineCombinedWriter(getSpreadsheetHeader, formatSpreadsheetLines),
+  },
+  archive: { extension: 'zip', mimeType: 'application/zip', createWriter: createArchiveWriter },
+  audit: {
+    extension: 'csv',
+    mimeType: 'text/csv',
+    createWriter: defineCombinedWriter(getAuditHeader, formatAuditLine),
+  },
+};
+
+/** Returns the whole spreadsheet of one job, which may still be active. */
+export function encodeJobSpreadsheet(job: Job, now: Timestamp): Uint8Array {
+  const lines = formatCsvRows(SPREADSHEET_COLUMNS, buildSpreadsheetRows(job, now));
+  return encodeText(getSpreadsheetHeader() + lines);
+}

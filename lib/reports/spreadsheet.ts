@@ -1,0 +1,202 @@
+import { getArrestNotes } from '@/lib/domain/arrest-times';
+import { describeCorrection, getEntryLabel, getEntryTags } from '@/lib/domain/entry-format';
+import { type Entry, type Job, PHASES, type VitalSnapshot } from '@/lib/domain/job';
+import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { joinParts, PHASE_LABELS } from '@/lib/domain/labels';
+import { calculateNews2 } from '@/lib/domain/news2';
+import { hasNoteText } from '@/lib/domain/notes';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
+import { formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time-format';
+import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
+import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals-format';
+
+import { type CsvRow, escapeUserText } from './csv';
+import {
+  buildJobCells,
+  formatIsoParts,
+  formatYesNo,
+  JOB_COLUMNS,
+  UNREADABLE_JOB_REMARK,
+} from './csv-cells';
+import { getArrestFigures, getDerivedFigures } from './job-figures';
+import { NOT_RECORDED } from './report-model';
+
+/** Users build their own sheets on these names and this order. See docs/exports.md. */
+export const SPREADSHEET_COLUMNS = [
+  ...JOB_COLUMNS,
+  'row_type',
+  'category',
+  'code',
+  'label',
+  'date',
+  'time',
+  'utc_offset_minutes',
+  'seconds_from_activation',
+  'duration_seconds',
+  'dose',
+  'unit',
+  'route',
+  'text',
+  'respiratory_rate',
+  'spo2',
+  'on_oxygen',
+  'systolic',
+  'diastolic',
+  'pulse',
+  'temperature_c',
+  'acvpu',
+  'news2_score',
+  'news2_band',
+  'news2_scale',
+  'news2_missing',
+  'old_value',
+  'new_value',
+  'remarks',
+  'time_mode',
+  'entered_at',
+] as const;
+
+type SpreadsheetRow = CsvRow<(typeof SPREADSHEET_COLUMNS)[number]>;
+
+function buildTimeCells(job: Job, time: Timestamp | null): SpreadsheetRow {
+  if (!time) return {};
+  const activation = getJobIndex(job).phases.activation;
+  return {
+    ...formatIsoParts(time),
+    // A number, because Excel reads `+01:00` as a formula or a time of day.
+    utc_offset_minutes: time.utcOffsetMinutes,
+    seconds_from_activation: activation && getSecondsBetween(activation.time, time),
+  };
+}
+
+function buildVitalsCells(snapshot: VitalSnapshot): SpreadsheetRow {
+  const news2 = calculateNews2(snapshot);
+  return {
+    respiratory_rate: snapshot.rr,
+    spo2: snapshot.spo2,
+    on_oxygen: snapshot.onOxygen === null ? null : formatYesNo(snapshot.onOxygen),
+    systolic: snapshot.sbp,
+    diastolic: snapshot.dbp,
+    pulse: snapshot.pulse,
+    temperature_c: snapshot.tempC,
+    acvpu: snapshot.acvpu,
+    news2_score: news2.score,
+    news2_band: news2.band,
+    news2_scale: formatSpo2Scale(snapshot),
+    news2_missing: formatParameterNames(news2.missing),
+  };
+}
+
+function getEntryCode(entry: Entry): string {
+  if (entry.kind === 'vitals') return 'vitals';
+  return entry.kind === 'phase' ? entry.phase : entry.code;
+}
+
+function buildContentCells(entry: Entry): SpreadsheetRow {
+  switch (entry.kind) {
+    case 'phase':
+      return { row_type: 'phase' };
+    case 'vitals':
+      return { row_type: 'snapshot', ...buildVitalsCells(entry) };
+    case 'initialEvent':
+      return { row_type: 'event', category: 'arrest', text: entry.answer };
+    case 'event':
+      return {
+        row_type: 'event',
+        category: entry.category,
+        dose: entry.dose,
+        unit: entry.dose && entry.unit,
+        route: entry.route,
+        text: entry.detail && escapeUserText(entry.detail),
+      };
+  }
+}
+
+function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
+  const enteredAt = formatIsoParts(entry.enteredAt);
+  const orderWarning =
+    entry.kind === 'phase' && getPhaseOrderWarning(getPhaseTimes(job), entry.phase, entry.time);
+  return {
+    ...buildContentCells(entry),
+    ...buildTimeCells(job, entry.time),
+    code: getEntryCode(entry),
+    label: escapeUserText(getEntryLabel(entry)),
+    remarks: joinParts(
+      [!entry.time && NO_TIME_LABEL, orderWarning, ...getEntryTags(job, entry)],
+      ', ',
+    ),
+    time_mode: entry.timeMode,
+    entered_at: `${enteredAt.date}T${enteredAt.time}${formatUtcOffset(entry.enteredAt.utcOffsetMinutes)}`,
+  };
+}
+
+function buildPhaseRows(job: Job): SpreadsheetRow[] {
+  const rows = PHASES.map((phase): SpreadsheetRow => {
+    const stamp = getJobIndex(job).phases[phase];
+    if (stamp) return buildEntryRow(job, stamp);
+    return { row_type: 'phase', code: phase, label: PHASE_LABELS[phase], remarks: NOT_RECORDED };
+  });
+  if (!job.endedAt) return rows;
+  const endCells = buildTimeCells(job, job.endedAt);
+  return [...rows, { row_type: 'phase', code: 'jobEnd', label: 'Job ended', ...endCells }];
+}
+
+function buildFigureRows(job: Job, now: Timestamp): SpreadsheetRow[] {
+  return [...getDerivedFigures(job, now), ...getArrestFigures(job, now)].map((figure) => ({
+    row_type: 'figure',
+    code: figure.key,
+    label: figure.label,
+    duration_seconds: figure.seconds,
+    text: figure.key === 'lowFlow' ? getArrestNotes(job).join('. ') : null,
+    remarks: figure.remarks,
+  }));
+}
+
+function buildNoteRows(job: Job): SpreadsheetRow[] {
+  return job.notes.filter(hasNoteText).map((note) => ({
+    row_type: 'note',
+    category: note.atmistSection,
+    code: note.headingId,
+    label: escapeUserText(note.title),
+    text: escapeUserText(note.text),
+  }));
+}
+
+function buildCorrectionRows(job: Job): SpreadsheetRow[] {
+  return job.corrections.map((correction) => {
+    const { action, oldValue, newValue } = describeCorrection(
+      correction,
+      getJobIndex(job).timeStyle,
+    );
+    return {
+      row_type: 'correction',
+      code: correction.kind === 'entry' ? correction.type : 'edited',
+      label: action,
+      ...buildTimeCells(job, correction.correctedAt),
+      old_value: oldValue && escapeUserText(oldValue),
+      new_value: newValue && escapeUserText(newValue),
+    };
+  });
+}
+
+/** `now` ends the figures that are still running in an active job. */
+export function buildSpreadsheetRows(job: Job, now: Timestamp): SpreadsheetRow[] {
+  const jobCells = buildJobCells({
+    ...job,
+    startedAt: getJobStartTime(job),
+    isPatientReached: isPatientReached(job),
+  });
+  const entries = getJobIndex(job).entries.filter(({ kind }) => kind !== 'phase');
+  return [
+    ...buildPhaseRows(job),
+    ...entries.map((entry) => buildEntryRow(job, entry)),
+    ...buildFigureRows(job, now),
+    ...buildNoteRows(job),
+    ...buildCorrectionRows(job),
+  ].map((row) => ({ ...jobCells, ...row }));
+}
+
+export function buildUnreadableRow(summary: JobSummary): SpreadsheetRow {
+  return { ...buildJobCells(summary), row_type: 'unreadable', remarks: UNREADABLE_JOB_REMARK };
+}
