@@ -8,15 +8,16 @@ const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@])/;
 // A spreadsheet that also splits on these characters would otherwise start a new cell there.
 const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
-// The only words that Excel accepts within a date, a time or a number.
-const VALUE_WORD_PATTERN =
-  /^(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}|[ap]m?|[etz])$/i;
+// The only letters that Excel accepts within a date, a time or a number.
+const MONTH_PATTERN =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(tember|t)?|oct(ober)?|(nov|dec)(ember)?/gi;
+const DIGIT_SUFFIX_PATTERN = /\d\s*([ap]m?|[etz])/gi;
 const LITERAL_PATTERN = /^\s*(?:true|false|#[a-z0-9/]+[!?]?)\s*$/i;
 
 function resemblesValue(text: string): boolean {
   if (LITERAL_PATTERN.test(text)) return true;
-  const words = text.match(/[a-z]+/gi) ?? [];
-  return /\d/.test(text) && words.every((word) => VALUE_WORD_PATTERN.test(word));
+  const otherText = text.replace(MONTH_PATTERN, '').replace(DIGIT_SUFFIX_PATTERN, '');
+  return /\d/.test(text) && !/[a-z]/i.test(otherText);
 }
 
 /**

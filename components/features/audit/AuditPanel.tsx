@@ -80,7 +80,7 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
         <SwitchRow
           title="Simulations only"
           subtitle={isLoaded ? `${excludedText} left out` : undefined}
-          icon="school-outline"
+          icon="school"
           tone="simulation"
           className={CARD_CLASSES}
           isOn={showsSimulations}

@@ -28,7 +28,7 @@ export function ExportFormatSheet({ summaries }: { summaries: JobSummary[] }): R
       {simulationCount > 0 && (
         <Notice
           tone="simulation"
-          icon="school-outline"
+          icon="school"
           title={`Includes ${formatCount(simulationCount, 'simulation')}`}
         />
       )}

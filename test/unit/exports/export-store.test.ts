@@ -1,0 +1,181 @@
+import type { CompletedJob } from '@/lib/domain/job';
+import { addEntry, createEntry } from '@/lib/domain/job-updates';
+import type { ExportFormat } from '@/lib/reports/export-formats';
+import { getJobKey } from '@/lib/storage/keys';
+import { createCoreStores } from '@/lib/stores/core-stores';
+import { createExportStore } from '@/lib/stores/export-store';
+
+import { parseCsv, readZip } from '../../support/export-files';
+import {
+  buildCompletedJob,
+  buildEvent,
+  buildJob,
+  buildPhase,
+  buildVitals,
+} from '../../support/job-builder';
+import { createStoredServices } from '../../support/stored-services';
+
+const FORMATS: ExportFormat[] = ['text', 'spreadsheet', 'archive', 'audit'];
+
+function createJob(date: string, isSimulation = false) {
+  const contents = [
+    buildPhase('activation', `${date}T09:05`),
+    buildVitals(`${date}T09:20`, { acvpu: 'U', scale2: true }),
+  ];
+  return buildCompletedJob(contents, `${date}T10:00`, 'handover', { isSimulation });
+}
+
+async function setUp(completedJobs: CompletedJob[]) {
+  const services = createStoredServices({ completedJobs });
+  const core = createCoreStores(services);
+  const store = createExportStore(core, services);
+  await core.activeState.load();
+  await core.history.getState().loadSummaries();
+  store.start?.();
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: jest.fn() };
+  const getSummaries = () => core.history.getState().summaries;
+  const writeExport = (format: ExportFormat) => store.writeExport(format, getSummaries(), options);
+  return {
+    ...services,
+    ...core,
+    store,
+    controller,
+    options,
+    writeExport,
+    auditJobs: () => store.auditJobs(getSummaries(), options),
+    async shareExport(format: ExportFormat) {
+      await (await writeExport(format))?.share();
+      return services.fileSharing.sharedFiles.at(-1)!;
+    },
+  };
+}
+
+describe('archive', () => {
+  test('holds a text file and a spreadsheet per job, named by date and simulation', async () => {
+    const [later, earlier] = [createJob('2027-01-09', true), createJob('2026-12-31')];
+    const { shareExport } = await setUp([later, earlier]);
+    const entries = await readZip((await shareExport('archive')).bytes);
+    expect([...entries.keys()]).toEqual([
+      `2026-12-31_0905_${earlier.id}.txt`,
+      `2026-12-31_0905_${earlier.id}.csv`,
+      `2027-01-09_0905_SIMULATION_${later.id}.txt`,
+      `2027-01-09_0905_SIMULATION_${later.id}.csv`,
+    ]);
+  });
+
+  test('keeps jobs with the same start time in separate, intact files', async () => {
+    const jobs = Array.from({ length: 150 }, () => createJob('2027-01-09'));
+    const { shareExport } = await setUp(jobs);
+    const entries = await readZip((await shareExport('archive')).bytes);
+    expect(entries.size).toBe(300);
+    for (const { id } of jobs) {
+      expect(entries.get(`2027-01-09_0905_${id}.txt`)).toContain(`Job ID ${id}`);
+      expect(parseCsv(entries.get(`2027-01-09_0905_${id}.csv`)!)[0]?.job_id).toBe(id);
+    }
+  });
+});
+
+describe('combined file', () => {
+  const jobs = [createJob('2027-01-03'), createJob('2027-01-09', true)];
+  const jobIds = jobs.map(({ id }) => id);
+
+  test('a spreadsheet has one header and every job, oldest first', async () => {
+    const rows = parseCsv((await (await setUp(jobs)).shareExport('spreadsheet')).bytes);
+    expect([...new Set(rows.map((row) => row.job_id))]).toEqual(jobIds);
+  });
+
+  test('a text file has every report, oldest first', async () => {
+    const text = (await (await setUp(jobs)).shareExport('text')).bytes.toString();
+    expect(text.match(/(?<=Job ID ).+/g)).toEqual(jobIds);
+  });
+
+  test('an audit sheet has one row per job', async () => {
+    const rows = parseCsv((await (await setUp(jobs)).shareExport('audit')).bytes);
+    expect(rows.map((row) => row.job_id)).toEqual(jobIds);
+  });
+
+  test('the name gives the dates and says that it includes a simulation', async () => {
+    const { fileName } = await (await setUp(jobs)).shareExport('text');
+    expect(fileName).toMatch(/^2027-01-03_to_2027-01-09_includes-SIMULATION_jobs_\w{8}\.txt$/);
+  });
+
+  test('two exports of the same dates have different names', async () => {
+    const { shareExport } = await setUp(jobs);
+    expect((await shareExport('text')).fileName).not.toBe((await shareExport('text')).fileName);
+  });
+});
+
+describe.each(FORMATS)('%s export', (format) => {
+  const jobs = [createJob('2027-01-03'), createJob('2027-01-04'), createJob('2027-01-05')];
+
+  test('includes NEWS2 with its band and scale', async () => {
+    const { bytes } = await (await setUp(jobs)).shareExport(format);
+    expect(bytes.toString()).toMatch(/3( · |,)amber( · |,)Scale 2/);
+  });
+
+  test('reports an unreadable job and names it in the file', async () => {
+    const { storage, writeExport, shareExport } = await setUp(jobs);
+    storage.values.set(getJobKey(jobs[1]!.id), '{');
+    expect((await writeExport(format))?.unreadableJobs).toMatchObject([{ id: jobs[1]!.id }]);
+    expect((await shareExport(format)).bytes.toString()).toMatch(
+      new RegExp(`${jobs[1]!.id}.*\\n?This job could not be read`),
+    );
+  });
+
+  test('stops reading jobs and leaves no file when cancelled', async () => {
+    const { controller, options, writeExport, fileSharing } = await setUp(jobs);
+    options.onProgress.mockImplementation(() => controller.abort());
+    expect(await writeExport(format)).toBeNull();
+    expect(options.onProgress.mock.calls).toEqual([[1]]);
+    expect(fileSharing.cachedFiles.size).toBe(0);
+  });
+
+  test.each(['create', 'append', 'close'] as const)(
+    'rejects and leaves no file when %s fails',
+    async (operation) => {
+      const { writeExport, fileSharing } = await setUp(jobs);
+      fileSharing.failingOperation = operation;
+      await expect(writeExport(format)).rejects.toThrow(`Injected ${operation} failure`);
+      expect(fileSharing.cachedFiles.size).toBe(0);
+    },
+  );
+});
+
+describe('cache', () => {
+  test('is cleared when an active job is discarded', async () => {
+    const { jobs, store, fileSharing } = await setUp([]);
+    const job = buildJob();
+    jobs.startJob(job);
+    await store.writeJobSpreadsheet(job);
+    jobs.discardJob(job.id);
+    expect(fileSharing.cachedFiles.size).toBe(0);
+  });
+
+  test('is kept when a job ends, since another app may be reading the file', async () => {
+    const { jobs, store, fileSharing } = await setUp([]);
+    const job = buildJob();
+    jobs.startJob(job);
+    await store.writeJobSpreadsheet(job);
+    jobs.endJob(job.id, { outcome: 'handover', endedAt: job.createdAt });
+    expect(fileSharing.cachedFiles.size).toBe(1);
+  });
+
+  test('a failure to clear it does not fail a deletion', async () => {
+    const job = createJob('2027-01-03');
+    const { jobs, fileSharing } = await setUp([job]);
+    fileSharing.failingOperation = 'delete';
+    expect(await jobs.deleteJobs([job])).toBe(true);
+  });
+});
+
+test('an audit reflects a correction made since the last audit', async () => {
+  const job = createJob('2027-01-03');
+  const { jobs, auditJobs } = await setUp([job]);
+  await auditJobs();
+  await jobs.loadJob(job.id);
+  jobs.updateJob(job.id, (current) =>
+    addEntry(current, createEntry(buildEvent('txa', null), 'txa-entry', job.endedAt)),
+  );
+  expect((await auditJobs())?.drugs).toMatchObject([{ code: 'txa', eventCount: 1 }]);
+});
