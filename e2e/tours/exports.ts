@@ -4,14 +4,6 @@ import type { AppPage } from '../support/app-page';
 import { damageStoredJob, delayStorageReads } from '../support/stored-jobs';
 import type { Tour } from './tour';
 
-async function pressJobRow(app: AppPage, index: number) {
-  await app
-    .getControl(/Patient (not )?reached/)
-    .nth(index)
-    .click();
-  await app.skipDebounce();
-}
-
 async function scrollToChart(app: AppPage, subject: string) {
   await app.getByTestId(`chart-${subject}`).evaluate((chart) => chart.scrollIntoView(false));
 }
@@ -36,14 +28,13 @@ export const exportsTours: Record<string, Tour> = {
     await capture('jobs-list');
     await app.press('Select');
     await capture('jobs-selecting-none');
-    await pressJobRow(app, 0);
-    await pressJobRow(app, 1);
+    await app.press(/^Hospital handover, Sun 10 Jan/, /^Stand down, Sat 9 Jan/);
     await capture('jobs-selecting');
     await app.press('Delete');
     await capture('jobs-delete-confirm');
     await app.press('Delete 2 jobs');
     await capture('jobs-deleted');
-    await pressJobRow(app, 0);
+    await app.press(/^Life extinct, Sat 9 Jan/);
     await capture('jobs-open');
   },
 

@@ -11,9 +11,10 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Outcome } from '@/lib/domain/job';
 import { formatCount, joinParts } from '@/lib/domain/labels';
 import { formatDuration } from '@/lib/domain/time-format';
-import type { Audit, DurationStatistics, EventTotal, SceneTimeBin } from '@/lib/reports/audit';
+import type { Audit, DurationStatistics, EventTotal } from '@/lib/reports/audit';
 
 import { type Bar, BarChart } from './BarChart';
+import { SceneTimeChart } from './SceneTimeChart';
 
 const SHORT_OUTCOME_LABELS: Record<Outcome, string> = {
   handover: 'Handover',
@@ -23,13 +24,6 @@ const SHORT_OUTCOME_LABELS: Record<Outcome, string> = {
 
 function formatBasis(jobCount: number, missingCount: number): string {
   return `From ${formatCount(jobCount, 'job')} · ${missingCount.toLocaleString('en-GB')} lacked the data`;
-}
-
-function createBinBar({ fromMinutes, toMinutes, jobCount }: SceneTimeBin): Bar {
-  const label = toMinutes
-    ? `${fromMinutes} to under ${toMinutes} min`
-    : `${fromMinutes} min or more`;
-  return { key: label, label, value: jobCount, valueText: formatCount(jobCount, 'job') };
 }
 
 function createEventBar({ code, label, eventCount, jobCount }: EventTotal, noun: string): Bar {
@@ -103,10 +97,8 @@ export function AuditFigures({ audit }: { audit: Audit }): ReactElement {
         />
       </TileGrid>
       <SectionLabel>Scene time distribution</SectionLabel>
-      <BarChart
-        subject="scene times"
-        color="primary"
-        bars={scene.jobCount > 0 ? audit.sceneTimeBins.map(createBinBar) : []}
+      <SceneTimeChart
+        bins={audit.sceneTimeBins}
         caption={formatBasis(scene.jobCount, scene.missingCount)}
       />
       <SectionLabel>Drugs</SectionLabel>

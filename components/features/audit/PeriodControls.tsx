@@ -40,7 +40,7 @@ export function PeriodControls({ period, onChange }: PeriodControlsProps): React
     openSheet(
       <SheetLayout
         title="Audit period"
-        subtitle="Then use the arrows to go back in time"
+        subtitle="The arrows step by this much"
         icon="calendar-range"
       >
         <OptionGroup

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { Text } from '@/components/primitives/display/Text';
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { SheetFrameContext } from '@/components/primitives/feedback/sheet-frame-context';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
@@ -54,7 +55,11 @@ export function ExportProgressSheet({ format, summaries }: ExportProgressSheetPr
   const { shareExport, reportWriteFailure } = useExportFeedback();
   const [processedCount, setProcessedCount] = useState(0);
   const abortController = useRef<AbortController>(null);
+  const frame = useContext(SheetFrameContext);
   const { label, icon } = FORMAT_APPEARANCE[format];
+
+  // A stray tap on the backdrop must not cancel a long export.
+  useEffect(() => frame?.setIsLocked(true), [frame]);
 
   const handleWritten = useEffectEvent((writtenExport: WrittenExport) => {
     if (writtenExport.unreadableJobs.length > 0) {
@@ -91,7 +96,6 @@ export function ExportProgressSheet({ format, summaries }: ExportProgressSheetPr
       title={`Exporting ${label.toLowerCase()}`}
       subtitle="Keep the app open until it finishes"
       icon={icon}
-      hasUnsavedInput
       footer={<Button label="Cancel export" onPress={cancelExport} />}
     >
       <JobProgress

@@ -85,7 +85,7 @@ export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement
         )}
         <Button
           label={isSelecting ? 'Done' : 'Select'}
-          icon={isSelecting ? 'close' : 'checkbox-multiple-marked-outline'}
+          icon={isSelecting ? 'check' : 'checkbox-multiple-marked-outline'}
           size="compact"
           isDisabled={!isSelecting && !hasJobs}
           onPress={isSelecting ? selection.exitSelectMode : selection.selectNone}
