@@ -5,7 +5,6 @@ async function recordJob(app: AppPage, time: string, drug: string) {
   await app.setClock(time);
   await app.press('Dashboard', 'Start Job', 'Job', 'Timings', /^Activation/, 'Drugs', drug, /^Now/);
   await app.endJob('Stand down');
-  await app.press('Back');
 }
 
 async function selectTwoOfThreeJobs(app: AppPage) {
