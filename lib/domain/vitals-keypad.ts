@@ -8,10 +8,10 @@ import {
 
 const MAX_DIGIT_COUNT = 3;
 
-export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type KeypadKey = Digit | '.' | 'backspace' | 'next';
 
-export interface KeypadCursor {
+interface KeypadCursor {
   field: ReadingField;
   /** While false, the field's text is selected and the next character replaces it. */
   isTyping: boolean;

@@ -71,7 +71,10 @@ export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps
             </Text>
           )}
         </View>
-        {isFocused && text !== '' && <NoteSaveStatus jobId={jobId} />}
+        {/* The width is reserved, so a change of status cannot rewrap the title and move the field. */}
+        <View className="min-w-14 items-end">
+          {isFocused && text !== '' && <NoteSaveStatus jobId={jobId} />}
+        </View>
       </View>
       <TextField
         label={isRequired ? `${title}, required` : title}

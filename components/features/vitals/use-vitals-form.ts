@@ -21,7 +21,7 @@ import {
 import { EMPTY_VITALS_MESSAGE, vitalsFormSchema } from '@/lib/validations/vitals-form';
 
 /** The two steps of the form on a short screen. A taller screen shows both at once. */
-export type VitalsStep = 'readings' | 'options';
+type VitalsStep = 'readings' | 'options';
 
 export interface VitalsFormOptions {
   defaultInput: VitalsInput;
