@@ -1,3 +1,4 @@
+import { alertsTours } from './alerts';
 import { arrestTours } from './arrest';
 import { exportsTours } from './exports';
 import { guideTours } from './guide';
@@ -12,6 +13,7 @@ const TOURS_BY_FEATURE = {
   arrest: arrestTours,
   vitals: vitalsTours,
   settings: settingsTours,
+  alerts: alertsTours,
   exports: exportsTours,
   printers: printersTours,
   watch: watchTours,

@@ -1,5 +1,165 @@
-import type { AlertService } from './alerts';
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidCategory,
+  type AndroidChannel,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidVisibility,
+  AuthorizationStatus,
+  IOSNotificationSetting,
+  TriggerType,
+} from 'react-native-notify-kit';
+
+import { type Alert, formatAlertTitle } from '@/lib/domain/alert-schedule';
+import { MINUTE_MS } from '@/lib/domain/timestamp';
+
+import { playAlertSound } from './alert-sound';
+import type { AlertPermission, AlertService } from './alerts';
+
+// Native resources that app.config.ts adds to the build.
+const SOUND_NAME = 'on_scene_alert';
+const ICON_NAME = 'notification_icon';
+
+const STOPWATCH_NOTIFICATION_ID = 'on-scene-stopwatch';
+// Android drops an app's new notifications once 50 are displayed.
+const ALERT_TIMEOUT_MS = 5 * MINUTE_MS;
+
+// Android fixes a channel's sound and importance at creation: changing either needs a new id.
+const ALERT_CHANNEL: AndroidChannel = {
+  id: 'on-scene-alert',
+  name: 'On-scene alert',
+  importance: AndroidImportance.HIGH,
+  visibility: AndroidVisibility.PUBLIC,
+  sound: SOUND_NAME,
+  vibration: true,
+};
+
+const STOPWATCH_CHANNEL: AndroidChannel = {
+  id: 'on-scene-stopwatch',
+  name: 'On-scene stopwatch',
+  // Silent, but above LOW, which the lock screen may hide.
+  importance: AndroidImportance.DEFAULT,
+  visibility: AndroidVisibility.PUBLIC,
+  vibration: false,
+  badge: false,
+};
+
+async function isAlertChannelMuted(): Promise<boolean> {
+  const channel = await notifee.getChannel(ALERT_CHANNEL.id);
+  if (!channel) return false;
+  const importance = channel.importance ?? AndroidImportance.NONE;
+  return importance < AndroidImportance.DEFAULT || !channel.soundURI;
+}
+
+async function getPermission(): Promise<AlertPermission> {
+  const { authorizationStatus, android, ios } = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'notAsked';
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  if (Platform.OS === 'ios')
+    return ios.sound === IOSNotificationSetting.ENABLED ? 'granted' : 'muted';
+  if (await isAlertChannelMuted()) return 'muted';
+  return android.alarm === AndroidNotificationSetting.DISABLED ? 'exactAlarmsOff' : 'granted';
+}
+
+function openSystemSettings(permission: AlertPermission): Promise<void> {
+  if (Platform.OS === 'ios') return Linking.openSettings();
+  if (permission === 'exactAlarmsOff') return notifee.openAlarmPermissionSettings();
+  return notifee.openNotificationSettings(permission === 'muted' ? ALERT_CHANNEL.id : undefined);
+}
+
+function getNotificationId({ epochMs, minutesOnScene }: Alert): string {
+  return `alert-${epochMs}-${minutesOnScene}`;
+}
+
+async function createAlertNotification(alert: Alert): Promise<void> {
+  await notifee.createTriggerNotification(
+    {
+      id: getNotificationId(alert),
+      title: formatAlertTitle(alert),
+      body: 'On-scene alert',
+      ios: { sound: `${SOUND_NAME}.wav`, interruptionLevel: 'timeSensitive' },
+      android: {
+        channelId: ALERT_CHANNEL.id,
+        category: AndroidCategory.ALARM,
+        smallIcon: ICON_NAME,
+        visibility: AndroidVisibility.PUBLIC,
+        timeoutAfter: ALERT_TIMEOUT_MS,
+        // Android 7 has no channels.
+        importance: AndroidImportance.HIGH,
+        sound: SOUND_NAME,
+      },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: alert.epochMs,
+      // Doze limits every other alarm type to one in nine minutes.
+      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+    },
+  );
+}
+
+async function setStopwatchNotification(startEpochMs: number | null): Promise<void> {
+  if (startEpochMs === null) return notifee.cancelNotification(STOPWATCH_NOTIFICATION_ID);
+  await notifee.displayNotification({
+    id: STOPWATCH_NOTIFICATION_ID,
+    title: 'On scene',
+    body: 'Tap to open the job',
+    android: {
+      channelId: STOPWATCH_CHANNEL.id,
+      smallIcon: ICON_NAME,
+      visibility: AndroidVisibility.PUBLIC,
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      timestamp: startEpochMs,
+      showTimestamp: true,
+      showChronometer: true,
+    },
+  });
+}
 
 export function createDeviceAlertService(): AlertService {
-  return {};
+  // The library requires a handler. A press only opens the app, which the system does itself.
+  notifee.onBackgroundEvent(() => Promise.resolve());
+
+  const scheduledIds = new Set<string>();
+  let isInitialized = false;
+
+  async function initializeNotifications(): Promise<void> {
+    // After a force stop, Android has dropped the alarms that the library still lists as pending.
+    await notifee.cancelAllNotifications();
+    await notifee.createChannels([ALERT_CHANNEL, STOPWATCH_CHANNEL]);
+    isInitialized = true;
+  }
+
+  /** Sends only the difference, because iOS suspends the app soon after it leaves the screen. */
+  async function setAlertNotifications(alerts: Alert[]): Promise<void> {
+    const plannedIds = alerts.map(getNotificationId);
+    const obsoleteIds = [...scheduledIds].filter((id) => !plannedIds.includes(id));
+    if (obsoleteIds.length > 0) await notifee.cancelAllNotifications(obsoleteIds);
+    obsoleteIds.forEach((id) => scheduledIds.delete(id));
+
+    for (const alert of alerts) {
+      const id = getNotificationId(alert);
+      // The library rejects a past trigger, and time has passed since `alerts` was computed.
+      if (scheduledIds.has(id) || alert.epochMs <= Date.now()) continue;
+      await createAlertNotification(alert);
+      scheduledIds.add(id);
+    }
+  }
+
+  return {
+    playSound: playAlertSound,
+    getPermission,
+    openSystemSettings,
+    async requestPermission() {
+      await notifee.requestPermission({ alert: true, sound: true, badge: false });
+    },
+    async setNotifications({ alerts, stopwatchStartEpochMs }) {
+      if (!isInitialized) await initializeNotifications();
+      await setAlertNotifications(alerts);
+      if (Platform.OS === 'android') await setStopwatchNotification(stopwatchStartEpochMs);
+    },
+  };
 }

@@ -1,8 +1,132 @@
-import type { CoreStores, FeatureStore } from './core-stores';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  type Alert,
+  type AlertSchedule,
+  getAlertSchedule,
+  getNextAlert,
+  getRunningOnSceneEpochMs,
+  getUpcomingAlerts,
+} from '@/lib/domain/alert-schedule';
+import { getPhaseTimes, type PhaseTimes } from '@/lib/domain/phases';
+import { SECOND_MS } from '@/lib/domain/timestamp';
+import type { AlertPermission, NotificationPlan } from '@/lib/services/alerts';
 import type { Services } from '@/lib/services/services';
 
-export type AlertStore = FeatureStore;
+import type { CoreStores, FeatureStore } from './core-stores';
 
-export function createAlertStore(_core: CoreStores, _services: Services): AlertStore {
-  return {};
+// iOS keeps only 64 pending notifications.
+const SCHEDULED_ALERT_COUNT = 60;
+// An older alert is dropped: it would announce a time that the stopwatch no longer shows.
+const MAX_ALERT_DELAY_MS = 10 * SECOND_MS;
+const EMPTY_PLAN: NotificationPlan = { alerts: [], stopwatchStartEpochMs: null };
+
+/** `failed` means that the last call to the notification system was rejected. */
+export type NotificationStatus = AlertPermission | 'failed';
+
+export interface AlertState {
+  /** Null until first read. */
+  notificationStatus: NotificationStatus | null;
+  /** The active job's schedule. */
+  schedule: AlertSchedule | null;
+  /** The latest alert that sounded in the foreground. */
+  lastAlert: Alert | null;
+}
+
+export interface AlertStore extends StoreApi<AlertState>, FeatureStore {
+  setIsForeground(isForeground: boolean): void;
+  /** Reads the permission and updates the notifications. Never rejects. */
+  syncNotifications(): Promise<void>;
+}
+
+/**
+ * Each alert has one source. In the foreground the app sounds the next alert itself, and only the
+ * later ones are notifications, so they survive a crash. In the background all are notifications.
+ */
+export function createAlertStore(
+  { clock: clockStore, activeState, settings }: CoreStores,
+  { alerts: service, clock }: Pick<Services, 'alerts' | 'clock'>,
+): AlertStore {
+  const store = createStore<AlertState>()(() => ({
+    notificationStatus: null,
+    schedule: null,
+    lastAlert: null,
+  }));
+  const mutex = new Mutex();
+  let isForeground = false;
+  let stopwatchStartEpochMs: number | null = null;
+  /** Alerts up to this instant have sounded or been dropped. */
+  let handledEpochMs = 0;
+
+  function getNotificationPlan(): NotificationPlan {
+    const { schedule } = store.getState();
+    const afterEpochMs = Math.max(handledEpochMs, clock.getEpochMs());
+    const alerts = schedule ? getUpcomingAlerts(schedule, afterEpochMs, SCHEDULED_ALERT_COUNT) : [];
+    return { alerts: isForeground ? alerts.slice(1) : alerts, stopwatchStartEpochMs };
+  }
+
+  function syncNotifications(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      try {
+        const permission = await service.getPermission();
+        const canNotify = permission !== 'notAsked' && permission !== 'denied';
+        await service.setNotifications(canNotify ? getNotificationPlan() : EMPTY_PLAN);
+        store.setState({ notificationStatus: permission });
+      } catch {
+        store.setState({ notificationStatus: 'failed' });
+      }
+    });
+  }
+
+  function playDueAlert(): void {
+    const { schedule } = store.getState();
+    if (!isForeground || !schedule) return;
+    const nowEpochMs = clock.getEpochMs();
+    const alert = getNextAlert(schedule, Math.max(handledEpochMs, nowEpochMs - MAX_ALERT_DELAY_MS));
+    if (alert.epochMs > nowEpochMs) return;
+    handledEpochMs = alert.epochMs;
+    store.setState({ lastAlert: alert });
+    // If audio is unavailable, such as during a call, the haptic and the visible cue remain.
+    service.playSound().catch(() => undefined);
+    void syncNotifications();
+  }
+
+  function updateSchedule(): void {
+    const { activeJob } = activeState.getState().data;
+    const phaseTimes: PhaseTimes = activeJob ? getPhaseTimes(activeJob) : {};
+    const startEpochMs = getRunningOnSceneEpochMs(phaseTimes, null);
+    const schedule = getAlertSchedule(phaseTimes, null, settings.getState().data.alertMinutes);
+    if (startEpochMs === stopwatchStartEpochMs && shallow(schedule, store.getState().schedule))
+      return;
+    stopwatchStartEpochMs = startEpochMs;
+    handledEpochMs = clock.getEpochMs();
+    store.setState({ schedule });
+    void syncNotifications();
+  }
+
+  return {
+    ...store,
+    syncNotifications,
+
+    setIsForeground(nextIsForeground) {
+      // An alert that became due since the last tick has no notification.
+      playDueAlert();
+      isForeground = nextIsForeground;
+      handledEpochMs = Math.max(handledEpochMs, clock.getEpochMs());
+      void syncNotifications();
+    },
+
+    start() {
+      const unsubscribeFunctions = [
+        clockStore.subscribe(playDueAlert),
+        activeState.subscribe(updateSchedule),
+        settings.subscribe(updateSchedule),
+      ];
+      updateSchedule();
+      void syncNotifications();
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
 }

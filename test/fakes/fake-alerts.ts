@@ -1,5 +1,21 @@
-import type { AlertService } from '@/lib/services/alerts';
+import type { AlertPermission, NotificationPlan } from '@/lib/services/alerts';
 
-export function createFakeAlertService(): AlertService {
-  return {};
+/** `system` is the operating system's state. Its user allows notifications when asked. */
+export function createFakeAlertService() {
+  const system: { permission: AlertPermission; plan: NotificationPlan } = {
+    permission: 'granted',
+    plan: { alerts: [], stopwatchStartEpochMs: null },
+  };
+  return {
+    system,
+    playSound: jest.fn(async () => undefined),
+    getPermission: async () => system.permission,
+    requestPermission: jest.fn(async () => {
+      system.permission = 'granted';
+    }),
+    openSystemSettings: jest.fn(async (_permission: AlertPermission) => undefined),
+    setNotifications: jest.fn(async (plan: NotificationPlan) => {
+      system.plan = plan;
+    }),
+  };
 }

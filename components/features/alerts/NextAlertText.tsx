@@ -1,3 +1,27 @@
-export function NextAlertText(_props: { jobId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { ClockText } from '@/components/primitives/display/ClockText';
+import { useJobSelector } from '@/hooks/use-job';
+import { useSettings } from '@/hooks/use-settings';
+import { getAlertSchedule, getNextAlert } from '@/lib/domain/alert-schedule';
+import { getPhaseTimes } from '@/lib/domain/phases';
+import { formatDuration } from '@/lib/domain/time-format';
+import { SECOND_MS } from '@/lib/domain/timestamp';
+
+export function NextAlertText({ jobId }: { jobId: string }): ReactElement | null {
+  const intervalMinutes = useSettings(({ alertMinutes }) => alertMinutes);
+  const schedule = useJobSelector(jobId, (job) =>
+    getAlertSchedule(getPhaseTimes(job), job.endedAt, intervalMinutes),
+  );
+  if (!schedule) return null;
+  return (
+    <ClockText
+      color="hero-muted"
+      className="text-sm"
+      getText={({ epochMs }) => {
+        const remainingMs = getNextAlert(schedule, epochMs).epochMs - epochMs;
+        return `Next alert in ${formatDuration(remainingMs / SECOND_MS)}`;
+      }}
+    />
+  );
 }

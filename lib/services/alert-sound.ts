@@ -1,0 +1,13 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import ALERT_SOUND from '@/assets/sounds/on_scene_alert.wav';
+
+// Created on first use, so launch does no audio work.
+let player: AudioPlayer | undefined;
+
+export async function playAlertSound(): Promise<void> {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  if (player) await player.seekTo(0);
+  else player = createAudioPlayer(ALERT_SOUND);
+  player.play();
+}
