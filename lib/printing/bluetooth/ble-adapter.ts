@@ -1,0 +1,66 @@
+import type { EventSubscription } from 'react-native';
+import BleManager from 'react-native-ble-manager';
+
+import { waitFor } from '../timers';
+import type { BluetoothAdapter } from './bluetooth';
+
+const ZEBRA_SERVICE_UUID = '38EB4A80-C570-11E3-9507-0002A5D5C51B';
+const ZEBRA_READ_UUID = '38EB4A81-C570-11E3-9507-0002A5D5C51B';
+const ZEBRA_WRITE_UUID = '38EB4A82-C570-11E3-9507-0002A5D5C51B';
+const SCAN_DURATION_MS = 10_000;
+
+/** Zebra's printing service over Bluetooth Low Energy, on iOS. `BleManager` must be started. */
+export function createBleAdapter(): BluetoothAdapter {
+  let discoverySubscription: EventSubscription | undefined;
+  let replySubscription: EventSubscription | undefined;
+  let receivedBytes: number[] = [];
+  let maxWriteSize: number | undefined;
+  return {
+    transport: 'ble',
+
+    async scanDevices(onDevice) {
+      discoverySubscription = BleManager.onDiscoverPeripheral(({ id, name, advertising }) => {
+        const deviceName = advertising.localName || name;
+        if (deviceName) onDevice({ transport: 'ble', address: id, deviceName });
+      });
+      // The printer does not advertise its service, so the scan has no filter.
+      await BleManager.scan();
+      await waitFor(SCAN_DURATION_MS);
+    },
+
+    async stopScan() {
+      discoverySubscription?.remove();
+      await BleManager.stopScan();
+    },
+
+    async connectDevice(address) {
+      receivedBytes = [];
+      replySubscription = BleManager.onDidUpdateValueForCharacteristic(
+        ({ peripheral, characteristic, value }) => {
+          if (peripheral === address && characteristic.toUpperCase() === ZEBRA_READ_UUID)
+            receivedBytes.push(...value);
+        },
+      );
+      await BleManager.connect(address);
+      await BleManager.retrieveServices(address, [ZEBRA_SERVICE_UUID]);
+      await BleManager.startNotification(address, ZEBRA_SERVICE_UUID, ZEBRA_READ_UUID);
+      // This is MTU - 3. The "with response" length is larger, and would need long writes.
+      maxWriteSize = await BleManager.getMaximumWriteValueLengthForWithoutResponse(address);
+    },
+
+    writeBytes(address, bytes) {
+      const data = Array.from(bytes);
+      return BleManager.write(address, ZEBRA_SERVICE_UUID, ZEBRA_WRITE_UUID, data, maxWriteSize);
+    },
+
+    async readBytes() {
+      return Uint8Array.from(receivedBytes.splice(0));
+    },
+
+    // This also cancels a pending connection, which iOS would otherwise never time out.
+    async disconnectDevice(address) {
+      replySubscription?.remove();
+      await BleManager.disconnect(address);
+    },
+  };
+}

@@ -1,0 +1,144 @@
+import { Mutex } from 'async-mutex';
+
+import type { Bluetooth } from './bluetooth/bluetooth';
+import { splitIntoChunks } from './bytes';
+import { cpclDriver } from './drivers/cpcl';
+import { escPosDriver } from './drivers/esc-pos';
+import type { PrinterDriver } from './drivers/printer-driver';
+import {
+  type BluetoothDevice,
+  getPaperFault,
+  isBatteryLow,
+  type Printer,
+  type PrinterModel,
+  type PrinterStatus,
+} from './printer';
+import { createPrinterConnection, type PrinterConnection } from './printer-connection';
+import type {
+  PrinterProblem,
+  PrinterResult,
+  PrinterService,
+  PrintOutcome,
+} from './printer-service';
+import { rejectOnTimeout } from './timers';
+
+const ACCESS_TIMEOUT_MS = 90_000;
+const SCAN_TIMEOUT_MS = 20_000;
+const CONNECT_TIMEOUT_MS = 12_000;
+const PAIRING_TIMEOUT_MS = 45_000;
+const CLEAN_UP_TIMEOUT_MS = 2000;
+const PRINT_TIMEOUT_BASE_MS = 3000;
+const PRINT_TIMEOUT_PER_LINE_MS = 100;
+const CHUNK_SIZE = 256;
+
+const DRIVERS: Record<PrinterModel, PrinterDriver> = {
+  'SPP-R310': escPosDriver,
+  ZQ220Plus: cpclDriver,
+};
+
+function createFailure(problem: PrinterProblem, isPartial = false): PrinterResult<never> {
+  return { isOk: false, problem, isPartial };
+}
+
+/** A failed clean-up does not change the result of the operation before it. */
+async function settleCleanUp(cleanUp: Promise<unknown>): Promise<void> {
+  await Promise.allSettled([rejectOnTimeout(cleanUp, CLEAN_UP_TIMEOUT_MS)]);
+}
+
+async function printLines(
+  driver: PrinterDriver,
+  connection: PrinterConnection,
+  lines: string[],
+  onProgress: (fraction: number) => void,
+): Promise<PrinterResult<PrintOutcome>> {
+  const initialStatus = await driver.getStatus(connection);
+  const initialFault = getPaperFault(initialStatus);
+  if (initialFault) return createFailure(initialFault);
+
+  const chunks = splitIntoChunks(driver.encodeDocument(lines), CHUNK_SIZE);
+  try {
+    for (const [index, chunk] of chunks.entries()) {
+      onProgress(index / chunks.length);
+      await connection.writeBytes(chunk);
+    }
+    onProgress(1);
+    const timeoutMs = PRINT_TIMEOUT_BASE_MS + lines.length * PRINT_TIMEOUT_PER_LINE_MS;
+    const { isFinished, ...finalStatus } = await driver.waitUntilPrinted(connection, timeoutMs);
+    const finalFault = getPaperFault(finalStatus);
+    if (finalFault) return createFailure(finalFault, true);
+    const isConfirmed = isFinished && finalStatus.paper === 'ok';
+    return { isOk: true, value: { isConfirmed, isBatteryLow: isBatteryLow(initialStatus) } };
+  } catch {
+    return createFailure('notFound', true);
+  }
+}
+
+export function createPrinterService(bluetooth: Bluetooth): PrinterService {
+  const { adapters } = bluetooth;
+  const mutex = new Mutex();
+
+  function runOperation<T>(operation: () => Promise<PrinterResult<T>>): Promise<PrinterResult<T>> {
+    return mutex
+      .runExclusive(async () => {
+        const problem = await rejectOnTimeout(bluetooth.requestAccess(), ACCESS_TIMEOUT_MS);
+        return problem ? createFailure(problem) : operation();
+      })
+      .catch(() => createFailure('notFound'));
+  }
+
+  function runConnected<T>(
+    { transport, address }: Printer,
+    connectTimeoutMs: number,
+    operation: (connection: PrinterConnection) => Promise<PrinterResult<T>>,
+  ): Promise<PrinterResult<T>> {
+    return runOperation(async () => {
+      const adapter = adapters.find((candidate) => candidate.transport === transport);
+      if (!adapter) return createFailure('notFound');
+      try {
+        await rejectOnTimeout(adapter.connectDevice(address), connectTimeoutMs);
+        return await operation(createPrinterConnection(adapter, address));
+      } finally {
+        await settleCleanUp(adapter.disconnectDevice(address));
+      }
+    });
+  }
+
+  function readStatus(
+    printer: Printer,
+    connectTimeoutMs: number,
+  ): Promise<PrinterResult<PrinterStatus>> {
+    return runConnected(printer, connectTimeoutMs, async (connection) => ({
+      isOk: true,
+      value: await DRIVERS[printer.model].getStatus(connection),
+    }));
+  }
+
+  /** One adapter's failure does not stop the others' scans. */
+  async function scanAdapters(
+    onDevice: (device: BluetoothDevice) => void,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    await Promise.allSettled(
+      adapters.map((adapter) =>
+        rejectOnTimeout(Promise.race([adapter.scanDevices(onDevice), abortion]), SCAN_TIMEOUT_MS),
+      ),
+    );
+    await Promise.all(adapters.map((adapter) => settleCleanUp(adapter.stopScan())));
+  }
+
+  return {
+    scanPrinters: (onDevice, signal) =>
+      runOperation(async () => {
+        if (!signal.aborted) await scanAdapters(onDevice, signal);
+        return { isOk: true, value: undefined };
+      }),
+    connectPrinter: (printer) => readStatus(printer, PAIRING_TIMEOUT_MS),
+    getStatus: (printer) => readStatus(printer, CONNECT_TIMEOUT_MS),
+    printText: (printer, lines, onProgress) =>
+      runConnected(printer, CONNECT_TIMEOUT_MS, (connection) =>
+        printLines(DRIVERS[printer.model], connection, lines, onProgress),
+      ),
+    openSettings: bluetooth.openSettings,
+  };
+}
