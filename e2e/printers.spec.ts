@@ -3,6 +3,7 @@ import {
   addPrinter,
   BIXOLON_DEVICE,
   expectToast,
+  leavePrinters,
   openPrinters,
   ZEBRA_DEVICE,
 } from './support/printer-steps';
@@ -18,7 +19,8 @@ test('acceptance 12: a powered-off printer fails its shift check, and the report
   await app.press('Shift check');
   await expect(app.getText('Checked 10:05 · connection failed')).toBeVisible();
 
-  await app.press('Dashboard', 'Start Job', 'Job', 'Report', 'Print');
+  await leavePrinters(app);
+  await app.press('Start Job', 'Job', 'Report', 'Print');
   await expect(app.getControl('Print')).toBeVisible();
   await expectToast(app, 'Printer not found');
   const { bytes } = await app.pressAndGetSharedFile('Share text');

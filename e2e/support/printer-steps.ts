@@ -7,6 +7,12 @@ export async function openPrinters(app: AppPage) {
   await app.press('Settings', /^Printers/);
 }
 
+/** Goes to the Dashboard. A tablet shows the page inside the Settings tab, with no Back button. */
+export async function leavePrinters(app: AppPage) {
+  if (await app.getControl('Back').isVisible()) await app.press('Back');
+  await app.press('Dashboard');
+}
+
 /** Starts on the Printers page, and returns to it. */
 export async function addPrinter(app: AppPage, deviceName: RegExp) {
   await app.press('Add printer', deviceName, 'Connect and add');

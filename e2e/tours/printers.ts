@@ -3,6 +3,7 @@ import {
   addPrinter,
   BIXOLON_DEVICE,
   expectToast,
+  leavePrinters,
   openPrinters,
   ZEBRA_DEVICE,
 } from '../support/printer-steps';
@@ -67,7 +68,8 @@ export const printersTours: Record<string, Tour> = {
     await capture('printers-long-name');
     await app.press(/^Critical care car/, 'Remove printer');
     await capture('printer-remove');
-    await app.press('Remove', 'Dashboard');
+    await app.press('Remove');
+    await leavePrinters(app);
     await capture('dashboard-printer-checked');
   },
 
@@ -84,7 +86,8 @@ export const printersTours: Record<string, Tour> = {
     await capture('printer-check-failed');
     await runShiftCheck(app, ['Printer ready', 'Bluetooth off'], 'Bluetooth is off');
     await capture('printers-bluetooth-off');
-    await runShiftCheck(app, ['Bluetooth denied'], 'Bluetooth not allowed');
+    await app.pressDevControls('Bluetooth denied');
+    await app.press('Shift check', 'Cancel');
     await capture('printers-denied');
     await app.pressDevControls('Bluetooth on', 'Slow printer');
     await app.press('Shift check');
@@ -103,6 +106,7 @@ export const printersTours: Record<string, Tour> = {
   async print(app, capture) {
     await openPrinters(app);
     await addPrinter(app, ZEBRA_DEVICE);
+    await dismissToast(app);
     await app.pressDevControls('Running trauma job', 'Bluetooth denied');
     await app.press('Job', 'Report', 'Print');
     await expect(app.getControl('Open settings')).toBeVisible();

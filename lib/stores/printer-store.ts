@@ -29,7 +29,7 @@ export interface PrinterActivity {
   printProgress: number | null;
   /** Why the latest operation could not use Bluetooth. */
   bluetoothProblem: BluetoothProblem | null;
-  isScanning: boolean;
+  scanStatus: 'notStarted' | 'scanning' | 'finished';
   nearbyDevices: BluetoothDevice[];
 }
 
@@ -83,7 +83,7 @@ export function createPrinterStore(
     operations: [],
     printProgress: null,
     bluetoothProblem: null,
-    isScanning: false,
+    scanStatus: 'notStarted',
     nearbyDevices: [],
   }));
   let scanController: AbortController | undefined;
@@ -106,14 +106,17 @@ export function createPrinterStore(
 
   function stopScan(): void {
     scanController?.abort();
-    activity.setState({ isScanning: false });
+    activity.setState({ scanStatus: 'finished' });
   }
 
   async function trackOperation<T>(
     operation: PrinterOperation,
     pendingResult: Promise<PrinterResult<T>>,
   ): Promise<PrinterResult<T>> {
-    activity.setState(({ operations }) => ({ operations: [...operations, operation] }));
+    activity.setState(({ operations }) => ({
+      operations: [...operations, operation],
+      bluetoothProblem: null,
+    }));
     const result = await pendingResult;
     activity.setState(({ operations }) => ({
       operations: operations.filter((other) => other !== operation),
@@ -132,7 +135,7 @@ export function createPrinterStore(
       stopScan();
       scanController = new AbortController();
       const { signal } = scanController;
-      activity.setState({ isScanning: true, nearbyDevices: [], bluetoothProblem: null });
+      activity.setState({ scanStatus: 'scanning', nearbyDevices: [], bluetoothProblem: null });
       const result = await service.scanPrinters((device) => {
         const { nearbyDevices } = activity.getState();
         if (signal.aborted || nearbyDevices.some((other) => isSameDevice(other, device))) return;
@@ -140,7 +143,7 @@ export function createPrinterStore(
       }, signal);
       if (signal.aborted) return;
       recordBluetoothProblem(result);
-      activity.setState({ isScanning: false });
+      activity.setState({ scanStatus: 'finished' });
     },
 
     async addPrinter(printer) {
@@ -158,6 +161,8 @@ export function createPrinterStore(
 
     async checkPrinter(printer) {
       const result = await trackOperation({ kind: 'check', printer }, service.getStatus(printer));
+      // Without Bluetooth no check took place, so the previous one stands.
+      if (!result.isOk && isBluetoothProblem(result.problem)) return result;
       const status = result.isOk ? result.value : null;
       updatePrinter(printer.id, { lastCheck: { checkedAt: getNow(clock), status } });
       return result;

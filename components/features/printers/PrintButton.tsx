@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { Button } from '@/components/primitives/form/Button';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useSheet } from '@/hooks/use-sheet';
 import { layOutReport } from '@/lib/printing/layout/printout';
 import type { ReportDocument } from '@/lib/reports/report-model';
 
-import { formatPrintProgress, PROBLEM_TEXTS } from './printer-text';
-import { useOpenSystemSettings } from './use-open-system-settings';
+import { formatPrintProgress } from './printer-text';
 import { usePrinterActions } from './use-printer-actions';
 import { usePrinterActivity, useSavedPrinters } from './use-printers';
 
@@ -23,23 +20,12 @@ export function PrintButton({ buildDocument }: PrintButtonProps): ReactElement {
   );
   const { printLines } = usePrinterActions();
   const navigator = useNavigator();
-  const { openSheet } = useSheet();
-  const openSystemSettings = useOpenSystemSettings();
 
-  async function printDocument(): Promise<void> {
+  function printDocument(): void {
     // A second press during a print would only waste paper on a duplicate.
     if (progressText) return;
-    if (!defaultPrinter) return navigator.navigate('AddPrinter');
-    const result = await printLines(defaultPrinter, layOutReport(buildDocument()));
-    if (result.isOk || result.problem !== 'bluetoothDenied') return;
-    openSheet(
-      <ConfirmSheet
-        {...PROBLEM_TEXTS.bluetoothDenied}
-        icon="bluetooth-settings"
-        confirmLabel="Open settings"
-        onConfirm={openSystemSettings}
-      />,
-    );
+    if (defaultPrinter) void printLines(defaultPrinter, layOutReport(buildDocument()));
+    else navigator.navigate('AddPrinter');
   }
 
   return (
@@ -49,7 +35,7 @@ export function PrintButton({ buildDocument }: PrintButtonProps): ReactElement {
       variant="primary"
       size="stacked"
       className="flex-1"
-      onPress={() => void printDocument()}
+      onPress={printDocument}
     />
   );
 }

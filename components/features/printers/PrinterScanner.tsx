@@ -19,7 +19,7 @@ import { usePrinterActivity } from './use-printers';
 export function PrinterScanner({ onAdded }: { onAdded: () => void }): ReactElement {
   const store = useStores().printers;
   const { isScanning, isDenied, connectingPrinter } = usePrinterActivity((activity) => ({
-    isScanning: activity.isScanning,
+    isScanning: activity.scanStatus !== 'finished',
     isDenied: activity.bluetoothProblem === 'bluetoothDenied',
     connectingPrinter: activity.operations.find(({ kind }) => kind === 'connect')?.printer,
   }));

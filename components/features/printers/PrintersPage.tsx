@@ -23,7 +23,7 @@ export function PrintersPage(): ReactElement {
 
   return (
     <>
-      <ScrollColumn className="pt-0">
+      <ScrollColumn className="py-0">
         {printers.length === 0 && (
           <EmptyState
             icon="printer-outline"
@@ -34,11 +34,13 @@ export function PrintersPage(): ReactElement {
         {printers.map((printer) => (
           <PrinterCard key={printer.id} printer={printer} isDefault={printer === defaultPrinter} />
         ))}
+        {bluetoothProblem && (
+          <View className="mt-auto">
+            <Notice tone="warning" icon="bluetooth-off" {...PROBLEM_TEXTS[bluetoothProblem]} />
+          </View>
+        )}
       </ScrollColumn>
       <ActionBar>
-        {bluetoothProblem && (
-          <Notice tone="warning" icon="bluetooth-off" {...PROBLEM_TEXTS[bluetoothProblem]} />
-        )}
         <View className="flex-row gap-2">
           {bluetoothProblem === 'bluetoothDenied' && (
             <Button label="Open settings" className="flex-1" onPress={openSystemSettings} />

@@ -20,7 +20,7 @@ interface ScanResultsProps {
 }
 
 export function ScanResults({ onSelect }: ScanResultsProps): ReactElement {
-  const { isScanning, nearbyDevices, bluetoothProblem } = usePrinterActivity((state) => state);
+  const { scanStatus, nearbyDevices, bluetoothProblem } = usePrinterActivity((state) => state);
   if (bluetoothProblem)
     return <EmptyState icon="bluetooth-off" tone="warning" {...PROBLEM_TEXTS[bluetoothProblem]} />;
 
@@ -28,8 +28,10 @@ export function ScanResults({ onSelect }: ScanResultsProps): ReactElement {
   const otherDevices = nearbyDevices.filter((device) => !guessModel(device));
   return (
     <>
-      {printers.length === 0 && isScanning && <LoadingState message="Looking for printers…" />}
-      {printers.length === 0 && !isScanning && (
+      {printers.length === 0 && scanStatus !== 'finished' && (
+        <LoadingState message="Looking for printers…" />
+      )}
+      {printers.length === 0 && scanStatus === 'finished' && (
         <EmptyState
           icon="printer-search"
           title="No printers found"

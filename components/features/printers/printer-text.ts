@@ -45,8 +45,9 @@ export function formatPaper({ paper, isCoverOpen }: PrinterStatus): string {
   return isCoverOpen ? 'Cover open' : PAPER_LABELS[paper];
 }
 
-export function formatBattery({ batteryPercent, batteryLevel }: PrinterStatus): string {
-  if (batteryPercent !== null) return `${batteryPercent}%`;
+export function formatBattery(status: PrinterStatus): string {
+  const { batteryPercent, batteryLevel } = status;
+  if (batteryPercent !== null) return `${batteryPercent}%${isBatteryLow(status) ? ' (low)' : ''}`;
   return batteryLevel ? BATTERY_LABELS[batteryLevel] : 'Unknown';
 }
 
@@ -82,11 +83,10 @@ export function formatCheckConnection({ checkedAt, status }: PrinterCheck, now: 
 export function formatStatusSummary(status: PrinterStatus): string {
   const paper = status.paper === 'ok' ? 'paper OK' : `paper ${status.paper}`;
   const battery = formatBattery(status);
-  const hasPercent = status.batteryPercent !== null;
+  const isBarePercent = status.batteryPercent !== null && !isBatteryLow(status);
   return joinParts([
     status.isCoverOpen ? 'cover open' : paper,
-    hasPercent ? battery : `battery ${battery.toLowerCase()}`,
-    hasPercent && isBatteryLow(status) && 'battery low',
+    isBarePercent ? battery : `battery ${battery.toLowerCase()}`,
   ]);
 }
 

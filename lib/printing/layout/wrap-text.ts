@@ -10,10 +10,16 @@ function isBreakAllowed(text: string, spaceIndex: number): boolean {
   return !followsNumber || /^ *\d(?!\/)/.test(text.slice(spaceIndex));
 }
 
+/** A reading stays with its name where it can: `pulse 115`, `BP 105/68`. */
+function isBreakPreferred(text: string, spaceIndex: number): boolean {
+  return !/^[A-Za-z] \d/.test(text.slice(spaceIndex - 1));
+}
+
 function findBreakIndex(text: string, width: number): number {
   const spaceIndexes = Array.from(text.slice(0, width + 1).matchAll(/ /g), ({ index }) => index);
   const allowedIndexes = spaceIndexes.filter((index) => isBreakAllowed(text, index));
-  return allowedIndexes.at(-1) ?? spaceIndexes.at(-1) ?? width;
+  const preferredIndexes = allowedIndexes.filter((index) => isBreakPreferred(text, index));
+  return preferredIndexes.at(-1) ?? allowedIndexes.at(-1) ?? spaceIndexes.at(-1) ?? width;
 }
 
 function wrapParagraph(paragraph: string, firstIndent: number, hangingIndent: number): string[] {

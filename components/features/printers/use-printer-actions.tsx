@@ -1,4 +1,6 @@
+import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { useStores } from '@/hooks/use-app';
+import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/labels';
 import {
@@ -8,26 +10,41 @@ import {
   type PrinterStatus,
   type SavedPrinter,
 } from '@/lib/printing/printer';
-import type { PrinterProblem, PrinterResult, PrintOutcome } from '@/lib/printing/printer-service';
+import type { PrinterProblem, PrintOutcome } from '@/lib/printing/printer-service';
 
 import { formatStatusSummary, PROBLEM_TEXTS } from './printer-text';
+import { useOpenSystemSettings } from './use-open-system-settings';
 
 interface PrinterActions {
   /** Resolves to whether `printer` connected and was saved. */
   addPrinter(printer: Printer): Promise<boolean>;
   checkPrinter(printer: SavedPrinter): Promise<void>;
-  printLines(printer: SavedPrinter, lines: string[]): Promise<PrinterResult<PrintOutcome>>;
+  printLines(printer: SavedPrinter, lines: string[]): Promise<void>;
 }
 
 const LOW_BATTERY_TITLE = 'Low battery';
 const LOW_BATTERY_MESSAGE = 'Charge the printer soon.';
 
-/** Runs printer operations, and reports each result in a toast. */
+/** Runs printer operations, and tells the user each result. */
 export function usePrinterActions(): PrinterActions {
   const store = useStores().printers;
   const showToast = useToast();
+  const { openSheet } = useSheet();
+  const openSystemSettings = useOpenSystemSettings();
+
+  function promptForPermission(): void {
+    openSheet(
+      <ConfirmSheet
+        {...PROBLEM_TEXTS.bluetoothDenied}
+        icon="bluetooth-settings"
+        confirmLabel="Open settings"
+        onConfirm={openSystemSettings}
+      />,
+    );
+  }
 
   function showProblem(problem: PrinterProblem, isPartial = false): void {
+    if (problem === 'bluetoothDenied') return promptForPermission();
     const { title, message } = PROBLEM_TEXTS[problem];
     showToast(
       'error',
@@ -73,7 +90,6 @@ export function usePrinterActions(): PrinterActions {
       const result = await store.printLines(printer, lines);
       if (result.isOk) showPrintOutcome(result.value, lines.at(-1)?.trim() ?? '');
       else showProblem(result.problem, result.isPartial);
-      return result;
     },
   };
 }

@@ -1,0 +1,20 @@
+import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
+import { MODEL_LABELS, type PrinterModel } from '@/lib/printing/printer';
+import { PRINTERS_KEY } from '@/lib/storage/keys';
+import { serializeRecord } from '@/lib/storage/record';
+
+import { buildJob, parseTime } from './job-builder';
+import { createStoredServices } from './stored-services';
+
+/** Returns fake services with `models` saved, each with a failed check at 07:00. */
+export function createServicesWithPrinters(models: PrinterModel[], { hasActiveJob = false } = {}) {
+  const services = createStoredServices({ activeJob: hasActiveJob ? buildJob() : undefined });
+  const printers = models.map((model) => ({
+    ...SIMULATED_PRINTERS[model],
+    id: model,
+    name: MODEL_LABELS[model],
+    lastCheck: { checkedAt: parseTime('07:00'), status: null },
+  }));
+  services.storage.values.set(PRINTERS_KEY, serializeRecord({ printers, defaultPrinterId: null }));
+  return services;
+}
