@@ -48,9 +48,9 @@ function getNoFlowInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   const untimedEntries = getUntimed(entries).filter(
     (entry) => isBystanderCpr(entry) || isCrewCpr(entry),
   );
-  // CPR that starts after a ROSC belongs to a later arrest, so it cannot end the no-flow time.
-  const end = entries.filter(isTimed).find((entry) => isCrewCpr(entry) || isCprClosing(entry));
-  const hasEndedWithoutCpr = end ? isCprClosing(end) : entries.some(isCprClosing);
+  // CPR after a ROSC or re-arrest belongs to a later arrest, so it cannot end the no-flow time.
+  const end = entries.find(isTimed);
+  const hasEndedWithoutCpr = end ? !isCrewCpr(end) : entries.some(isCprClosing);
   const intervals = hasEndedWithoutCpr ? [] : [{ start: arrest, end: end ?? null }];
   return { intervals, untimedEntries, missingInput: CPR_START };
 }

@@ -72,11 +72,13 @@ function sumIntervals(intervals: Interval[], openEnd: Timestamp | null): number 
   return intervals.length > 0 ? totalSeconds : null;
 }
 
+/** Returns the label of a figure's input, without an initial event's answer. */
+export function getInputName(entry: Entry): string {
+  return entry.kind === 'initialEvent' ? INITIAL_EVENT_LABELS[entry.code] : getEntryLabel(entry);
+}
+
 function formatUntimedEntries(entries: Entry[]): string {
-  const names = entries.map((entry) =>
-    entry.kind === 'initialEvent' ? INITIAL_EVENT_LABELS[entry.code] : getEntryLabel(entry),
-  );
-  return `${[...new Set(names)].join(' and ')} time unknown`;
+  return `${[...new Set(entries.map(getInputName))].join(' and ')} time unknown`;
 }
 
 function getQualifiers(job: Job, figure: Omit<ArrestFigure, 'qualifiers'>): string[] {

@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { TileGrid } from '@/components/primitives/layout/TileGrid';
+import { useGetNow } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
+import { useJobActions } from '@/hooks/use-job-actions';
+import { useSettings } from '@/hooks/use-settings';
+import { useSheet } from '@/hooks/use-sheet';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { getLatestRhythmCode, isMechanicalCprOn } from '@/lib/domain/arrest-controls';
+import {
+  ARREST_EVENTS,
+  createEventDetails,
+  type EventType,
+  RHYTHM_EVENTS,
+} from '@/lib/domain/catalogue';
+import { getEventsByCode } from '@/lib/domain/job-index';
+import { joinParts } from '@/lib/domain/labels';
+import { formatClockTime } from '@/lib/domain/time-format';
+
+import { ArrestDrugsSheet } from './ArrestDrugsSheet';
+import { ArrestTile, type ArrestTileProps } from './ArrestTile';
+import { useArrestLogging } from './use-arrest-logging';
+
+const RHYTHM_TILES = [
+  { eventType: RHYTHM_EVENTS.vf, text: 'VF' },
+  { eventType: RHYTHM_EVENTS.pvt, text: 'pVT' },
+  { eventType: RHYTHM_EVENTS.pea, text: 'PEA' },
+  { eventType: RHYTHM_EVENTS.asystole, text: 'Asystole' },
+  { eventType: RHYTHM_EVENTS.sinus, text: 'Sinus' },
+];
+
+interface EventTileProps extends Pick<ArrestTileProps, 'text' | 'tone'> {
+  jobId: string;
+  eventType: EventType;
+  /** Replaces logging at the current time. */
+  onPress?: () => void;
+}
+
+function EventTile({ jobId, eventType, onPress, ...tileProps }: EventTileProps): ReactElement {
+  const { count, isLatestRhythm } = useJobSelector(jobId, (job) => ({
+    count: getEventsByCode(job, eventType.code).length,
+    isLatestRhythm: getLatestRhythmCode(job) === eventType.code,
+  }));
+  const handlers = useArrestLogging(jobId, eventType);
+  return (
+    <ArrestTile
+      {...tileProps}
+      label={joinParts(
+        [eventType.label, count > 0 && `×${count}`, isLatestRhythm && 'latest'],
+        ', ',
+      )}
+      count={count}
+      isSelected={isLatestRhythm}
+      onPress={onPress ?? handlers.onPress}
+      onLongPress={handlers.onLongPress}
+    />
+  );
+}
+
+function MechanicalCprTile({ jobId }: { jobId: string }): ReactElement {
+  const isOn = useJobSelector(jobId, isMechanicalCprOn);
+  return (
+    <EventTile
+      jobId={jobId}
+      eventType={isOn ? ARREST_EVENTS.mechanicalCprOff : ARREST_EVENTS.mechanicalCprOn}
+      text={isOn ? 'Mech.\nCPR off' : 'Mech.\nCPR on'}
+      tone={isOn ? 'warning' : undefined}
+    />
+  );
+}
+
+function TorTile({ jobId }: { jobId: string }): ReactElement {
+  const isActiveJob = useJobSelector(jobId, (job) => job.status === 'active');
+  const confirmations = useSettings((settings) => settings.confirmations);
+  const { addEntry } = useJobActions(jobId);
+  const { openSheet } = useSheet();
+  const getNow = useGetNow();
+
+  function openConfirmation(): void {
+    const time = getNow();
+    const details = createEventDetails(ARREST_EVENTS.tor);
+    openSheet(
+      <ConfirmSheet
+        title="Log TOR?"
+        message={`Termination of resuscitation is recorded at ${formatClockTime(time)}, when you tapped TOR.`}
+        icon="heart-off"
+        confirmLabel="Log TOR"
+        isDestructive
+        onConfirm={() => addEntry({ kind: 'event', ...details, timeMode: 'now', time })}
+      />,
+    );
+  }
+
+  return (
+    <EventTile
+      jobId={jobId}
+      eventType={ARREST_EVENTS.tor}
+      text="TOR"
+      onPress={isActiveJob && confirmations ? openConfirmation : undefined}
+    />
+  );
+}
+
+/** The CPR row and the rhythm row. */
+export function ArrestEventTiles({ jobId }: { jobId: string }): ReactElement {
+  const { openSheet } = useSheet();
+  const columnCount = useWindowLayout().hasLargeText ? 3 : 5;
+  return (
+    <>
+      <TileGrid columnCount={columnCount}>
+        <EventTile jobId={jobId} eventType={ARREST_EVENTS.cprStart} text={'CPR\nstart'} />
+        <MechanicalCprTile jobId={jobId} />
+        <EventTile jobId={jobId} eventType={ARREST_EVENTS.reArrest} text={'Re-\narrest'} />
+        <ArrestTile
+          label="More drugs"
+          text={'More\ndrugs'}
+          onPress={() => openSheet(<ArrestDrugsSheet jobId={jobId} />)}
+        />
+        <TorTile jobId={jobId} />
+      </TileGrid>
+      <TileGrid columnCount={columnCount}>
+        {RHYTHM_TILES.map(({ eventType, text }) => (
+          <EventTile key={eventType.code} jobId={jobId} eventType={eventType} text={text} />
+        ))}
+      </TileGrid>
+    </>
+  );
+}

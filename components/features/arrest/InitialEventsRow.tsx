@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
+import { Icon } from '@/components/primitives/display/Icon';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useJobSelector } from '@/hooks/use-job';
+import { useSheet } from '@/hooks/use-sheet';
+import { INITIAL_EVENT_CODES, type InitialEvent, type Job } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { joinParts } from '@/lib/domain/labels';
+import { formatClockTime } from '@/lib/domain/time-format';
+
+import { InitialEventsSheet } from './InitialEventsSheet';
+
+function formatInitialEvent({ code, answer, time }: InitialEvent): string {
+  const clockTime = time ? formatClockTime(time, undefined, 'HH:mm') : '(no time)';
+  switch (code) {
+    case 'arrestTime':
+      return `Arrest ${clockTime}`;
+    case 'witnessed':
+      if (answer === 'unknown') return 'witness unknown';
+      return answer === 'no' ? 'unwitnessed' : `${answer} witnessed`;
+    case 'bystanderCpr':
+      return answer === 'yes' ? `bystander CPR ${clockTime}` : 'no bystander CPR';
+    case 'bystanderAed':
+      return answer === 'yes' ? `AED ${clockTime}` : 'no AED';
+  }
+}
+
+function formatSummary(job: Job): string {
+  const { initialEvents } = getJobIndex(job);
+  const parts = INITIAL_EVENT_CODES.flatMap((code) => initialEvents[code] ?? []);
+  return joinParts(parts.map(formatInitialEvent)) || 'Time of arrest, witness, bystander CPR, AED';
+}
+
+export function InitialEventsRow({ jobId }: { jobId: string }): ReactElement {
+  const summary = useJobSelector(jobId, formatSummary);
+  const { openSheet } = useSheet();
+  return (
+    <PressTarget
+      label={`Initial events, ${summary}`}
+      className={`${CARD_CLASSES} flex-row items-center gap-1 rounded-xl px-2.5 py-1`}
+      onPress={() => openSheet(<InitialEventsSheet jobId={jobId} />)}
+    >
+      <View className="flex-1">
+        <Text className="font-semibold">Initial events</Text>
+        <Text color="muted" className="text-xs">
+          {summary}
+        </Text>
+      </View>
+      <Icon name="chevron-right" color="muted" />
+    </PressTarget>
+  );
+}
