@@ -1,3 +1,61 @@
 import type { Tour } from './tour';
 
-export const arrestTours: Record<string, Tour> = {};
+export const arrestTours: Record<string, Tour> = {
+  async initialEvents(app, capture) {
+    await app.setClock('10:09:00');
+    await app.press('Start Job', 'Job', 'Arrest');
+    await capture('arrest-empty');
+    await app.press('CPR start', /^Initial events/, 'Time of arrest: Choose time');
+    await app.pickTime('10:00');
+    await capture('arrest-initial-time');
+    await app.press(/^Save/, 'Arrest witnessed: No', 'Bystander CPR: Yes, no time');
+    await capture('arrest-initial-events');
+    await app.setClock('10:20:00');
+    await app.press('Bystander AED: No', 'Done', 'ROSC');
+    await capture('arrest-bounds');
+    await app.press(/^No-flow/);
+    await capture('arrest-working-unknown');
+    await app.press('Close', /^Event log/, /^Edit Bystander CPR/);
+    await capture('arrest-initial-event-edit');
+  },
+
+  async resuscitation(app, capture) {
+    await app.pressDevControls('Running arrest');
+    await app.press('Job', 'Arrest');
+    await capture('arrest-running');
+    await app.press('More drugs');
+    await capture('arrest-drugs');
+    await app.setClock('10:04:00');
+    await app.press('Close', 'ROSC');
+    await app.setClock('10:09:00');
+    await app.press('Re-arrest');
+    await app.setClock('10:45:00');
+    await app.press('Rhythm: asystole');
+    await capture('arrest-re-arrest');
+    await app.press(/^Total time in arrest/);
+    await capture('arrest-working');
+    await app.press('Close', 'TOR');
+    await capture('arrest-tor-confirm');
+  },
+
+  async timeline(app, capture) {
+    await app.press('Start Job', 'Job', 'Report', 'Timeline');
+    await capture('timeline-empty');
+    await app.pressDevControls('Running trauma job');
+    await app.press('Job', 'Mark', 'Report', 'Timeline');
+    await capture('timeline');
+    await app.press('T+ from arrest');
+    await capture('timeline-origin-missing');
+    await app.press('T+ from on scene');
+    await app.getText('Fentanyl, dose 2').scrollIntoViewIfNeeded();
+    await capture('timeline-list');
+  },
+
+  async denseTimeline(app, capture) {
+    await app.pressDevControls('Job with 500 events');
+    await app.press('Job', 'Report', 'Timeline');
+    await capture('timeline-dense');
+    await app.press('Zoom in', 'Zoom in', 'Earlier');
+    await capture('timeline-zoomed');
+  },
+};

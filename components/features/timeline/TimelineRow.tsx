@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/primitives/display/Badge';
+import { Dot } from '@/components/primitives/display/Dot';
+import { Icon } from '@/components/primitives/display/Icon';
+import { Text } from '@/components/primitives/display/Text';
+import { getEntryDetail, getEntryTags, getNumberedLabel } from '@/lib/domain/entry-format';
+import type { Entry, Job } from '@/lib/domain/job';
+import { getJobIndex } from '@/lib/domain/job-index';
+import { joinParts } from '@/lib/domain/labels';
+import { calculateNews2 } from '@/lib/domain/news2';
+import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
+import { formatOriginOffset } from '@/lib/domain/timeline';
+import type { Timestamp } from '@/lib/domain/timestamp';
+import { formatNews2 } from '@/lib/domain/vitals-format';
+
+import { getEntryTone, PHASE_ICONS } from '../job/appearance';
+import { News2Chip } from '../vitals/News2Chip';
+
+interface TimelineRowProps {
+  job: Job;
+  entry: Entry;
+  originTime: Timestamp | null;
+}
+
+export function TimelineRow({ job, entry, originTime }: TimelineRowProps): ReactElement {
+  const detail = getEntryDetail(entry);
+  const tags = getEntryTags(job, entry);
+  const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
+  return (
+    <View accessible testID="timeline-row" className="flex-row gap-2 px-4">
+      <Text isTabular maxFontSizeMultiplier={1.5} className="min-w-[68px] py-2 text-sm font-medium">
+        {formatClockTime(entry.time)}
+      </Text>
+      <View className="w-6 items-center pt-1.5">
+        <View className="absolute bottom-0 top-0 w-px bg-outline opacity-40" />
+        <View className="h-6 w-6 items-center justify-center">
+          {entry.kind === 'phase' ? (
+            <View className="rounded-md bg-success p-1">
+              <Icon name={PHASE_ICONS[entry.phase]} color="card" size={16} />
+            </View>
+          ) : (
+            <Dot color={getEntryTone(entry)} />
+          )}
+        </View>
+      </View>
+      <View className="flex-1 gap-0.5 py-2">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text
+            color={entry.kind === 'phase' ? 'success' : 'foreground'}
+            className="min-w-[55%] flex-1 font-semibold leading-[20px]"
+          >
+            {getNumberedLabel(job, entry)}
+          </Text>
+          <Text isTabular color="muted" className="text-sm font-medium">
+            {formatOriginOffset(entry.time, originTime)}
+          </Text>
+        </View>
+        {qualifier || detail ? (
+          <Text color="muted" className="text-sm">
+            {joinParts([qualifier, detail])}
+          </Text>
+        ) : null}
+        {entry.kind === 'vitals' && (
+          <News2Chip text={formatNews2(entry)} band={calculateNews2(entry).band} />
+        )}
+        {tags.length > 0 && (
+          <View className="flex-row flex-wrap gap-1">
+            {tags.map((tag) => (
+              <Badge key={tag} label={tag} />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
