@@ -16,6 +16,7 @@ import {
   setWindowSize,
 } from '../support/app-driver';
 import { buildCompletedJob, buildEvent, buildInitialEvent, buildJob } from '../support/job-builder';
+import { trackRenders } from '../support/render-tracker';
 import { createStoredServices } from '../support/stored-services';
 
 const ARREST = buildInitialEvent('arrestTime', null, '10:00');
@@ -29,7 +30,7 @@ async function openArrestPane(contents: EntryContent[] = [], settings?: Partial<
 }
 
 function expectLastEntry(label: string, time: string) {
-  expect(screen.getByLabelText(`Event log. ${label}, Saved ${time}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Event log. ${label}, Saved · ${time}`)).toBeOnTheScreen();
 }
 
 function expectControl(name: string | RegExp) {
@@ -229,6 +230,22 @@ describe('initial events', () => {
     await press(/^Edit Time of arrest/);
     await press('Remove');
     expectControl(/^Restore Time of arrest/);
+  });
+});
+
+describe('rendering', () => {
+  test('a clock tick re-renders only time text', async () => {
+    await openArrestPane([ARREST, CPR_START]);
+    await advanceTime(1000);
+    expect(new Set(await trackRenders(() => advanceTime(1000)))).toEqual(new Set(['ClockText']));
+  });
+
+  test('a shock re-renders no other event button', async () => {
+    await openArrestPane([ARREST, CPR_START]);
+    const renderedNames = await trackRenders(() => press('Shock'));
+    expect(renderedNames.filter((name) => /Tile|EventButton|Pane/.test(name))).toEqual([
+      'LargeEventButton',
+    ]);
   });
 });
 

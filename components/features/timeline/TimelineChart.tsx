@@ -37,7 +37,9 @@ export function TimelineChart({ job, model }: { job: Job; model: TimelineModel }
         </Text>
         {model.cprPeriods.length > 0 && (
           <View className="flex-row items-center gap-1.5">
-            <View className="h-3 w-5 border border-warning-border bg-warning-fill" />
+            <View className="h-3 w-5 border border-low-flow">
+              <View className="flex-1 bg-low-flow opacity-15" />
+            </View>
             <Text color="muted" className="text-xs">
               CPR
             </Text>

@@ -57,11 +57,10 @@ export function TimelinePlot({ job, model, viewport, width }: TimelinePlotProps)
               extent && (
                 <Rect
                   key={period.startMs}
-                  testID="timeline-cpr-period"
                   {...extent}
                   height={lanesHeight}
-                  fill={palette['warning-fill']}
-                  stroke={palette['warning-border']}
+                  fill={palette['low-flow']}
+                  opacity={0.15}
                 />
               )
             );
