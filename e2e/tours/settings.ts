@@ -73,6 +73,8 @@ export const settingsTours: Record<string, Tour> = {
     await capture('catalogue-during-job');
     await app.press(/^Fentanyl/);
     await capture('catalogue-drug-during-job');
+    await app.press('Close', 'Add drug');
+    await capture('catalogue-new-drug-during-job');
     await app.press('Close', 'Interventions', 'Add intervention');
     await capture('catalogue-intervention-during-job');
   },

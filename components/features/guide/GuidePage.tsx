@@ -32,6 +32,7 @@ export function GuidePage(): ReactElement {
           label="Search the guide"
           isLabelHidden
           placeholder="Search the guide"
+          className="placeholder:text-muted"
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"

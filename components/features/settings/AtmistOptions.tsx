@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/primitives/display/Icon';
 import { type Option, OptionGroup } from '@/components/primitives/form/OptionGroup';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { ATMIST_SECTIONS, type AtmistSection } from '@/lib/domain/job';
 import { ATMIST_LABELS } from '@/lib/domain/labels';
 
@@ -34,5 +35,13 @@ interface AtmistOptionsProps {
 }
 
 export function AtmistOptions(props: AtmistOptionsProps): ReactElement {
-  return <OptionGroup label="ATMIST section" options={OPTIONS} columnCount={3} {...props} />;
+  const { hasLargeText } = useWindowLayout();
+  return (
+    <OptionGroup
+      label="ATMIST section"
+      options={OPTIONS}
+      columnCount={hasLargeText ? 2 : 3}
+      {...props}
+    />
+  );
 }

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
+import { Notice } from '@/components/primitives/feedback/Notice';
 import { FieldError } from '@/components/primitives/form/FieldError';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { DOSE_UNITS, type Drug } from '@/lib/domain/catalogue';
 import { createDrugFormSchema } from '@/lib/validations/settings-forms';
 
@@ -17,7 +19,9 @@ const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 /** Edits `drug`, or adds one if it is absent. */
 export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
-  const { code, otherItems, isLocked, canEditName, saveItem, announceSave } = useItemEditor(drug);
+  const { code, otherItems, isJobActive, isLocked, canEditName, saveItem, announceSave } =
+    useItemEditor(drug);
+  const { hasLargeText } = useWindowLayout();
   // A new drug has no default unit: one left unchanged could be wrong by a factor of 1,000.
   const { control, isDirty, submitForm } = useSettingsForm(
     createDrugFormSchema(otherItems),
@@ -45,11 +49,19 @@ export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
       <OptionGroup
         label="Unit"
         options={UNIT_OPTIONS}
-        columnCount={3}
+        columnCount={hasLargeText ? 2 : 3}
         value={unit.value}
         onSelect={unit.onChange}
       />
-      {!isLocked && (
+      {isJobActive && !isLocked && (
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          title="It goes last, on Drugs only"
+          message="To have it on Arrest, switch on In Arrest when the job has ended."
+        />
+      )}
+      {!isJobActive && (
         <SwitchRow
           title="In Arrest"
           subtitle="Also a one-tap button on Arrest"

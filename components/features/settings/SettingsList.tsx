@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
+import type { IconName } from '@/components/primitives/display/Icon';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
@@ -10,6 +11,7 @@ import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Settings, Theme } from '@/lib/domain/settings';
 import type { SettingsPageName } from '@/lib/navigation/routes';
 import packageJson from '@/package.json';
@@ -32,6 +34,12 @@ interface SettingsListProps {
 export function SettingsList({ selectedPage, onOpen }: SettingsListProps): ReactElement {
   const settings = useSettings((current) => current);
   const updateSettings = useUpdateSettings();
+  const { hasLargeText } = useWindowLayout();
+
+  function getRowIcon(icon: IconName): IconName | undefined {
+    // Large text needs the icon's width to keep each word on one line.
+    return hasLargeText ? undefined : icon;
+  }
 
   function applyChanges(changes: Partial<Settings>): void {
     updateSettings((current) => ({ ...current, ...changes }));
@@ -43,7 +51,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
       <ListRow
         title={title}
         subtitle={getSummary(settings)}
-        icon={icon}
+        icon={getRowIcon(icon)}
         className={page === selectedPage ? 'bg-neutral-fill' : undefined}
         onPress={() => onOpen(page)}
       />
@@ -67,7 +75,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           <SwitchRow
             title="Keep screen awake"
             subtitle="While a job is running"
-            icon="cellphone"
+            icon={getRowIcon('cellphone')}
             isOn={settings.keepAwake}
             onChange={(keepAwake) => applyChanges({ keepAwake })}
           />
@@ -75,7 +83,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           <SwitchRow
             title="Confirmation prompts"
             subtitle="Before End job, TOR and clearing a phase"
-            icon="check-circle-outline"
+            icon={getRowIcon('check-circle-outline')}
             isOn={settings.confirmations}
             onChange={(confirmations) => applyChanges({ confirmations })}
           />

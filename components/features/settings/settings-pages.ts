@@ -70,7 +70,7 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
   watch: {
     title: 'Watch',
     icon: 'watch',
-    getSummary: () => 'Connection and quick drugs',
+    getSummary: () => 'Connection and drugs',
     Content: WatchSettingsPage,
   },
   guide: {

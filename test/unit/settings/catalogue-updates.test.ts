@@ -82,8 +82,18 @@ describe('during a job', () => {
         const settings = earlierItems.reduce(saveCatalogueItem, DEFAULT_SETTINGS);
         const before = getButtonCodes(settings);
         const after = getButtonCodes(saveCatalogueItemDuringJob(settings, item));
-        for (const pane of ['drugs', 'arrest', 'interventions'] as const)
+        for (const pane of ['drugs', 'interventions'] as const)
           expect(after[pane].slice(0, before[pane].length)).toEqual(before[pane]);
+      }),
+    );
+  });
+
+  test('no save changes the drugs on the Arrest pane', () => {
+    fc.assert(
+      fc.property(fc.array(itemArbitrary), itemArbitrary, (earlierItems, item) => {
+        const settings = earlierItems.reduce(saveCatalogueItem, DEFAULT_SETTINGS);
+        const { arrest } = getButtonCodes(saveCatalogueItemDuringJob(settings, item));
+        expect(arrest).toEqual(getButtonCodes(settings).arrest);
       }),
     );
   });

@@ -44,7 +44,7 @@ export const DEVICE_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'Printing',
-        text: 'Tap Print on a handover or report. It goes to the default printer. Open a saved printer’s options for Use as default, Rename and Remove printer.',
+        text: 'Tap Print on a handover or report. It goes to the default printer. Tap a saved printer for Use as default, Rename and Remove printer.',
       },
       {
         heading: 'If it does not print',
@@ -67,15 +67,15 @@ export const DEVICE_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'Out of range',
-        text: 'The watch keeps your taps and shows how many are waiting. When it reconnects, each reaches the job once, at the time you tapped it.',
+        text: 'The watch keeps your taps and shows how many are “waiting for phone”. When it reconnects, each reaches the job once, at the time you tapped it.',
       },
       {
         heading: 'Possible duplicates',
         text: 'The same drug logged on the watch and the phone within 30 seconds is kept twice and tagged “possible duplicate”. Remove one if it was a single dose.',
       },
       {
-        heading: 'Entries to review',
-        text: 'If an entry’s job is no longer on the phone, the Dashboard asks you to review the entry. It is never put into another job by itself.',
+        heading: 'Watch entries to review',
+        text: 'An entry tapped after its job ended, or whose job has been deleted, is never put into another job by itself. Tap the notice on the Dashboard, then Add to a job or Discard.',
       },
     ],
   },
@@ -114,7 +114,7 @@ export const DEVICE_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'Changing the lists during a job',
-        text: 'Buttons never move during a job. You can change a unit, and add or show an item: it goes last, and an intervention goes under Other. Hiding and reordering wait until the job has ended.',
+        text: 'Buttons never move during a job. You can change a unit, and add or show an item: it goes last, a drug with In Arrest off and an intervention under Other. Hiding and reordering wait until the job has ended.',
       },
       {
         heading: 'Completed jobs never change',

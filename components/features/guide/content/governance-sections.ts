@@ -16,7 +16,7 @@ export const GOVERNANCE_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'Sharing takes it off the device',
-        text: 'Anything that you share, export or print is outside the app’s control, and deleting the job does not delete those copies. Use only routes that your service has approved. A paired watch receives what it needs to show the running job.',
+        text: 'Anything that you share, export or print is outside the app’s control, and deleting the job does not delete those copies. Use only routes that your service has approved. A paired watch receives the running job’s phase times and its drug and shock counts, but no notes or vitals.',
       },
       {
         heading: 'Who can see it',

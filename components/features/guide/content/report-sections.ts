@@ -63,11 +63,11 @@ export const REPORT_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'It is always marked',
-        text: 'A simulation is labelled on its screens, reports, printouts, file names and spreadsheet rows. Audit never mixes simulations with real jobs.',
+        text: 'A simulation is labelled on its screens, reports, printouts, file names and spreadsheet rows. Audit leaves simulations out, unless you switch on Simulations only.',
       },
       {
         heading: 'Timeline',
-        text: 'For a debrief, open the report and tap Timeline. It draws the phases, CPR periods and entries to scale, with Zoom in, Zoom out, Earlier and Later. The list gives each entry a T+ time from the starting point that you choose.',
+        text: 'For a debrief, open the report and tap Timeline. It draws the phases, CPR periods and entries to scale, with Zoom in, Zoom out, Earlier and Later. The list gives each entry a T+ time from activation, on scene or the arrest.',
       },
       {
         heading: 'Debrief notes',
