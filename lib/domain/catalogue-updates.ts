@@ -48,8 +48,8 @@ export function saveCatalogueItem(settings: Settings, item: CatalogueItem): Sett
 
 /**
  * Saves as much of `item` as leaves every button in position. An item that has a button changes
- * only its unit. Any other item goes at the end of its pane, and stays off the Arrest pane, whose
- * layout depends on which drugs it has.
+ * only its unit. An added or shown item goes at the end of its pane, and stays off the Arrest
+ * pane, whose layout depends on which drugs it has.
  */
 export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueItem): Settings {
   const items = getCatalogueItems(settings);
@@ -59,6 +59,7 @@ export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueIt
       ? saveCatalogueItem(settings, { ...shownItem, unit: item.unit })
       : settings;
   }
+  if (item.isHidden) return saveCatalogueItem(settings, item);
   const lastItem =
     item.category === 'drug' ? { ...item, isArrestDrug: false } : { ...item, group: LAST_GROUP };
   return setCatalogueItems(settings, [...items.filter(({ code }) => code !== item.code), lastItem]);

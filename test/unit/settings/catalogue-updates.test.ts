@@ -98,6 +98,12 @@ describe('during a job', () => {
     );
   });
 
+  test('a drug that stays hidden keeps its index and In Arrest', () => {
+    const item = { ...getItem('amiodarone'), isHidden: true };
+    const settings = saveCatalogueItem(DEFAULT_SETTINGS, item);
+    expect(saveCatalogueItemDuringJob(settings, item)).toEqual(settings);
+  });
+
   test('a hidden drug that is shown becomes the last button', () => {
     const settings = saveCatalogueItem(DEFAULT_SETTINGS, { ...getItem('txa'), isHidden: true });
     const { drugs } = getButtonCodes(saveCatalogueItemDuringJob(settings, getItem('txa')));

@@ -43,7 +43,7 @@ export const CLINICAL_SECTIONS: GuideSection[] = [
     topics: [
       {
         heading: 'One tap',
-        text: 'Shock, ROSC, CPR start, mechanical CPR on and off, Re-arrest, TOR, the rhythms and the arrest drugs log the time at once. Hold a button to choose a time or add a dose. More drugs has the other arrest drugs. If TOR asks you to confirm, it keeps the time of your first tap.',
+        text: 'Shock, ROSC, CPR start, Mech. CPR on and off (mechanical CPR), Re-arrest, TOR, the rhythms and the arrest drugs log the time at once. Hold a button to choose a time or add a dose. More drugs has the other arrest drugs. If TOR asks you to confirm, it keeps the time of your first tap.',
       },
       {
         heading: 'Initial events',
