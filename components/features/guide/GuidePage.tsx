@@ -30,9 +30,6 @@ export function GuidePage(): ReactElement {
       <View className="gap-2 px-3 pb-2">
         <TextField
           label="Search the guide"
-          isLabelHidden
-          placeholder="Search the guide"
-          className="placeholder:text-muted"
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
