@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { ClockText } from '@/components/primitives/display/ClockText';
@@ -26,6 +26,7 @@ import { ArrestNotes } from './ArrestNotes';
 import { FigureWorkingSheet } from './FigureWorkingSheet';
 import { useArrestFigure } from './use-arrest-figure';
 
+const LARGE_FIGURES_MIN_WIDTH = 1080;
 const LEGEND_COLORS: Partial<Record<ArrestFigureKey, ColorToken>> = {
   noFlow: SEGMENT_APPEARANCE.noFlow.color,
   lowFlow: SEGMENT_APPEARANCE.cpr.color,
@@ -73,6 +74,7 @@ function FigureButton({
       </View>
       <ClockText
         testID={`arrest-figure-${figureKey}`}
+        maxFontSizeMultiplier={1.5}
         color={isNegative ? 'warning' : 'foreground'}
         className={`font-bold ${isNegative ? 'py-1 text-sm' : valueClasses}`}
         getText={formatValue}
@@ -90,6 +92,12 @@ export function ArrestFigures({ jobId }: { jobId: string }): ReactElement {
   const figureKeys = getArrestFigureKeys(job);
   const isWrapped = hasLargeText || isNarrow;
   const isFourAcross = figureKeys.length > 3 && !isWrapped;
+  const isWide = useWindowDimensions().width >= LARGE_FIGURES_MIN_WIDTH;
+
+  function getValueClasses(): string {
+    if (isWide) return isFourAcross ? 'text-3xl' : 'text-4xl';
+    return isFourAcross ? 'text-lg leading-[30px]' : 'text-2xl';
+  }
 
   function getColumnClasses(key: ArrestFigureKey): string {
     if (hasLargeText) return 'w-1/2 pb-2 pr-2';
@@ -106,7 +114,7 @@ export function ArrestFigures({ jobId }: { jobId: string }): ReactElement {
               key={key}
               job={job}
               figureKey={key}
-              valueClasses={isFourAcross ? 'text-lg leading-[30px]' : 'text-2xl'}
+              valueClasses={getValueClasses()}
               className={getColumnClasses(key)}
             />
           ))}

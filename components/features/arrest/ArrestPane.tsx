@@ -23,7 +23,7 @@ export function ArrestPane({ jobId }: { jobId: string }): ReactElement {
       </ScrollColumn>
       <View className={`px-3 ${isShort ? 'gap-1 py-1' : 'gap-1.5 py-1.5'}`}>
         {!hasLargeText && eventTiles}
-        <PrimaryArrestButtons jobId={jobId} isSingleRow={isShort} />
+        <PrimaryArrestButtons jobId={jobId} />
       </View>
     </>
   );

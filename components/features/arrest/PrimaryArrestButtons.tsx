@@ -9,6 +9,7 @@ import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import { getArrestDrugs } from '@/lib/domain/arrest-controls';
 import { ARREST_EVENTS } from '@/lib/domain/catalogue';
@@ -31,16 +32,14 @@ const APPEARANCES = {
   rosc: { icon: 'heart-pulse', color: 'success', fill: 'success-fill', border: 'success-border' },
 } satisfies Record<string, Appearance>;
 
-interface PrimaryArrestButtonsProps {
+interface LargeEventButtonProps {
   jobId: string;
-  isSingleRow: boolean;
-}
-
-interface LargeEventButtonProps extends PrimaryArrestButtonsProps {
   name: keyof typeof APPEARANCES;
+  /** Puts the icon above the label, for a row of three. */
+  isCompact: boolean;
 }
 
-function LargeEventButton({ jobId, name, isSingleRow }: LargeEventButtonProps): ReactElement {
+function LargeEventButton({ jobId, name, isCompact }: LargeEventButtonProps): ReactElement {
   const eventType = ARREST_EVENTS[name];
   const { icon, color, fill, border } = APPEARANCES[name];
   const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
@@ -49,18 +48,22 @@ function LargeEventButton({ jobId, name, isSingleRow }: LargeEventButtonProps): 
     isActiveJob: job.status === 'active',
   }));
   const handlers = useArrestLogging(jobId, eventType);
+  const { hasLargeText } = useWindowLayout();
+  const countText = count > 0 && `×${count}`;
   return (
     <PressTarget
       {...handlers}
-      label={joinParts([eventType.label, count > 0 && `×${count}`], ', ')}
+      label={joinParts([eventType.label, countText], ', ')}
       className={`min-h-[76px] flex-1 items-center justify-center rounded-xl border bg-${fill} border-${border}`}
     >
-      <View className={isSingleRow ? 'self-stretch' : 'flex-row items-center gap-1.5 pt-2'}>
-        <View className={isSingleRow ? 'pl-2' : ''}>
-          <Icon name={icon} color={color} />
-        </View>
+      <View className={isCompact ? 'self-stretch' : 'flex-row items-center gap-1.5 pt-2'}>
+        {!hasLargeText && (
+          <View className={isCompact ? 'pl-2' : ''}>
+            <Icon name={icon} color={color} />
+          </View>
+        )}
         <Text color={color} maxFontSizeMultiplier={1.2} className="text-center text-xl font-bold">
-          {eventType.label}
+          {joinParts([eventType.label, hasLargeText && countText], ' ')}
         </Text>
       </View>
       <View className="min-h-4">
@@ -77,7 +80,7 @@ function LargeEventButton({ jobId, name, isSingleRow }: LargeEventButtonProps): 
           />
         )}
       </View>
-      {count > 0 && (
+      {count > 0 && !hasLargeText && (
         <View className="absolute right-1 top-1">
           <CountBadge count={count} fill={color} color={fill} />
         </View>
@@ -86,20 +89,39 @@ function LargeEventButton({ jobId, name, isSingleRow }: LargeEventButtonProps): 
   );
 }
 
-/** Shock, ROSC and the leading arrest drugs. A single row has room for one drug. */
-export function PrimaryArrestButtons(props: PrimaryArrestButtonsProps): ReactElement {
-  const { jobId, isSingleRow } = props;
+/** Shock, ROSC and the leading arrest drugs. A short screen or large text has room for one drug. */
+export function PrimaryArrestButtons({ jobId }: { jobId: string }): ReactElement {
   const [firstDrug, secondDrug] = useSettings((settings) => getArrestDrugs(settings.drugs));
-  if (isSingleRow) {
+  const { isShort, hasLargeText } = useWindowLayout();
+  const isCompact = isShort && !hasLargeText;
+  const roscButton = <LargeEventButton jobId={jobId} name="rosc" isCompact={isCompact} />;
+  const shockButton = <LargeEventButton jobId={jobId} name="shock" isCompact={isCompact} />;
+
+  if (hasLargeText) {
+    return (
+      <>
+        {firstDrug && (
+          <View className="flex-row">
+            <ArrestDrugButton jobId={jobId} drug={firstDrug} className="min-h-24" />
+          </View>
+        )}
+        <TileGrid columnCount={2}>
+          {roscButton}
+          {shockButton}
+        </TileGrid>
+      </>
+    );
+  }
+  if (isCompact) {
     return (
       <View className="flex-row gap-1">
-        <LargeEventButton {...props} name="rosc" />
+        {roscButton}
         {firstDrug && (
           <View className="w-[45%] flex-row">
             <ArrestDrugButton jobId={jobId} drug={firstDrug} className="px-2" />
           </View>
         )}
-        <LargeEventButton {...props} name="shock" />
+        {shockButton}
       </View>
     );
   }
@@ -107,11 +129,11 @@ export function PrimaryArrestButtons(props: PrimaryArrestButtonsProps): ReactEle
     <>
       <TileGrid columnCount={secondDrug ? 2 : 1}>
         {secondDrug && <ArrestDrugButton jobId={jobId} drug={secondDrug} />}
-        <LargeEventButton {...props} name="rosc" />
+        {roscButton}
       </TileGrid>
       <TileGrid columnCount={firstDrug ? 2 : 1}>
         {firstDrug && <ArrestDrugButton jobId={jobId} drug={firstDrug} />}
-        <LargeEventButton {...props} name="shock" />
+        {shockButton}
       </TileGrid>
     </>
   );

@@ -5,6 +5,7 @@ import { Badge } from '@/components/primitives/display/Badge';
 import { Dot } from '@/components/primitives/display/Dot';
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getEntryDetail, getEntryTags, getNumberedLabel } from '@/lib/domain/entry-format';
 import type { Entry, Job } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
@@ -28,11 +29,15 @@ export function TimelineRow({ job, entry, originTime }: TimelineRowProps): React
   const detail = getEntryDetail(entry);
   const tags = getEntryTags(job, entry);
   const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
+  const { hasLargeText } = useWindowLayout();
+  const clockTime = (
+    <Text isTabular className="text-sm font-medium">
+      {formatClockTime(entry.time)}
+    </Text>
+  );
   return (
     <View accessible testID="timeline-row" className="flex-row gap-2 px-4">
-      <Text isTabular maxFontSizeMultiplier={1.5} className="min-w-[68px] py-2 text-sm font-medium">
-        {formatClockTime(entry.time)}
-      </Text>
+      {!hasLargeText && <View className="min-w-[68px] py-2">{clockTime}</View>}
       <View className="w-6 items-center pt-1.5">
         <View className="absolute bottom-0 top-0 w-px bg-outline opacity-40" />
         <View className="h-6 w-6 items-center justify-center">
@@ -46,10 +51,11 @@ export function TimelineRow({ job, entry, originTime }: TimelineRowProps): React
         </View>
       </View>
       <View className="flex-1 gap-0.5 py-2">
+        {hasLargeText && clockTime}
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text
             color={entry.kind === 'phase' ? 'success' : 'foreground'}
-            className="min-w-[55%] flex-1 font-semibold leading-[20px]"
+            className={`font-semibold leading-[20px] ${hasLargeText ? 'w-full' : 'flex-1'}`}
           >
             {getNumberedLabel(job, entry)}
           </Text>
