@@ -36,7 +36,7 @@ function useAlertToasts(): void {
     () =>
       alerts.subscribe((state, previous) => {
         if (state.lastAlert && state.lastAlert !== previous.lastAlert)
-          showToast('warning', formatAlertTitle(state.lastAlert), 'On-scene alert');
+          showToast('warning', formatAlertTitle(state.lastAlert));
         if (hasSchedulingFailed(state) && !hasSchedulingFailed(previous))
           showToast('error', 'The alert may not sound when locked', 'Keep SceneStamp on screen.');
       }),
