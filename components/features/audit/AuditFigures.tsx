@@ -53,7 +53,7 @@ function DurationTile({ label, statistics, remark }: DurationTileProps): ReactEl
         )}
       </View>
       <Text color="muted" className="text-xs">
-        {joinParts([formatBasis(jobCount, missingCount), remark])}
+        {joinParts([formatBasis(jobCount, missingCount), remark], '\n')}
       </Text>
     </Card>
   );

@@ -17,7 +17,7 @@ import { FORMAT_APPEARANCE } from './format-appearance';
 const CHOICES: { format: ExportFormat; description: string }[] = [
   { format: 'text', description: 'Full reports in one file' },
   { format: 'spreadsheet', description: 'One table for Excel (CSV)' },
-  { format: 'archive', description: 'A report and a table per job (zip)' },
+  { format: 'archive', description: 'Both, for each job (zip)' },
 ];
 
 export function ExportFormatSheet({ summaries }: { summaries: JobSummary[] }): ReactElement {

@@ -94,7 +94,7 @@ export function ExportProgressSheet({ format, summaries }: ExportProgressSheetPr
   return (
     <SheetLayout
       title={`Exporting ${label.toLowerCase()}`}
-      subtitle="Keep the app open until it finishes"
+      subtitle="Keep the app open"
       icon={icon}
       footer={<Button label="Cancel export" onPress={cancelExport} />}
     >

@@ -30,7 +30,8 @@ export function OutcomeFilterChips({ value, onChange }: OutcomeFilterChipsProps)
           haptic="selection"
           isSelected={filter.value === value}
           variant={filter.value === value ? 'primary' : 'secondary'}
-          className="grow"
+          // Only a label of two words can wrap without splitting a word.
+          className={filter.label.includes(' ') ? 'shrink grow' : 'grow'}
           onPress={() => onChange(filter.value)}
         />
       ))}
