@@ -60,10 +60,10 @@ export const printersTours: Record<string, Tour> = {
     await app.press(/^Bixolon SPP-R310/);
     await capture('printer-options');
     await app.press('Rename');
-    await app.getField('Printer name').fill('Zebra ZQ220 Plus');
+    await app.getField('Name').fill('Zebra ZQ220 Plus');
     await app.press('Save');
     await capture('printer-rename-error');
-    await app.getField('Printer name').fill('Critical care car 2, boot compartment');
+    await app.getField('Name').fill('Critical care car 2, boot compartment');
     await app.press('Save', /^Critical care car/, 'Use as default');
     await capture('printers-long-name');
     await app.press(/^Critical care car/, 'Remove printer');

@@ -3,7 +3,7 @@ import type { BluetoothDevice, Printer, PrinterStatus } from './printer';
 export type BluetoothProblem = 'bluetoothOff' | 'bluetoothDenied';
 export type PrinterProblem = BluetoothProblem | 'notFound' | 'paperOut' | 'coverOpen';
 
-export interface PrinterFailure {
+interface PrinterFailure {
   problem: PrinterProblem;
   /** True if part of the document may already be on paper. */
   isPartial: boolean;

@@ -11,8 +11,8 @@ import { formatReportLine, formatSectionTitle } from '@/lib/reports/report-text'
 import { MODEL_LABELS, type SavedPrinter } from '../printer';
 import { COLUMN_COUNT, wrapText } from './wrap-text';
 
-export const REPORT_END_LINE = 'End of report';
-export const TEST_PAGE_END_LINE = 'End of test page';
+const REPORT_END_LINE = 'End of report';
+const TEST_PAGE_END_LINE = 'End of test page';
 
 const DEFAULT_INDENT = 2;
 const MAX_TIME_INDENT = 'HH:mm:ss '.length;

@@ -144,7 +144,7 @@ describe('managing', () => {
   async function renameZebra(name: string) {
     await press(/^Zebra ZQ220 Plus, XXZ/);
     await press('Rename');
-    await typeText('Printer name', name);
+    await typeText('Name', name);
     await press('Save');
   }
 
