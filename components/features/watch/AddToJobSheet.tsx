@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { twMerge } from 'tailwind-merge';
+
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
+import { Icon } from '@/components/primitives/display/Icon';
+import { ListRow } from '@/components/primitives/display/ListRow';
+import { LoadingState } from '@/components/primitives/feedback/LoadingState';
+import { Notice } from '@/components/primitives/feedback/Notice';
+import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
+import { Button } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
+import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
+import type { EntryEvent } from '@/lib/watch-sync/protocol';
+
+import { PageIntro } from '../settings/PageIntro';
+import { describeEvent } from './review-text';
+import { useJobChoices } from './use-job-choices';
+
+/** No job is preselected, so that one stray tap cannot put an entry in another patient's record. */
+export function AddToJobSheet({ event }: { event: EntryEvent }): ReactElement {
+  const { addToJob } = useStores().watch;
+  const { choices, status } = useJobChoices(event);
+  const [jobId, setJobId] = useState<string | null>(null);
+  const { closeSheet } = useSheet();
+  const showToast = useToast();
+  const { label, timeText } = describeEvent(event);
+
+  async function addToChosenJob(): Promise<void> {
+    if (!jobId) return;
+    closeSheet();
+    if (await addToJob(event.id, jobId)) showToast('success', `Added: ${label}`, timeText);
+    else showToast('error', 'Not added yet', 'The job could not be saved. The entry is kept here.');
+  }
+
+  return (
+    <SheetLayout
+      title={`Add ${label} to a job`}
+      subtitle={timeText}
+      icon="watch-export"
+      footer={
+        <Button
+          label="Add to this job"
+          variant="primary"
+          isDisabled={!jobId}
+          onPress={() => void addToChosenJob()}
+        />
+      }
+    >
+      {event.type === 'phase' && (
+        <PageIntro>
+          If the job already has this phase, the earlier stamp counts unless the time was set by
+          hand. The other is kept as a correction.
+        </PageIntro>
+      )}
+      {choices.map(({ id, title, subtitle }) => (
+        <ListRow
+          key={id}
+          role="radio"
+          haptic="selection"
+          title={title}
+          subtitle={subtitle}
+          isSelected={id === jobId}
+          trailing={
+            id === jobId ? (
+              <Icon name="check-circle" color="primary" />
+            ) : (
+              <Icon name="circle-outline" color="outline" />
+            )
+          }
+          className={twMerge(CARD_CLASSES, id === jobId && 'border-2 border-primary')}
+          onPress={() => setJobId(id)}
+        />
+      ))}
+      {status === 'loading' && <LoadingState message="Loading jobs" />}
+      {status === 'failed' && (
+        <Notice
+          tone="warning"
+          title="Completed jobs could not be read"
+          message="Close this and try again. The entry is kept."
+        />
+      )}
+      {status === 'loaded' && choices.length === 0 && (
+        <Notice
+          tone="neutral"
+          icon="information-outline"
+          title="No jobs on this phone"
+          message="Start a job, then add the entry to it. It keeps its time."
+        />
+      )}
+    </SheetLayout>
+  );
+}

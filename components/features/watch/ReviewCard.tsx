@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/primitives/display/Card';
+import { IconTile } from '@/components/primitives/display/IconTile';
+import { Text } from '@/components/primitives/display/Text';
+import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { Notice } from '@/components/primitives/feedback/Notice';
+import { Button } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
+import { useSheet } from '@/hooks/use-sheet';
+import type { ReviewItem } from '@/lib/watch-sync/inbox';
+import { createWatchEntry } from '@/lib/watch-sync/merge';
+
+import { CATEGORY_APPEARANCE, getEntryTone, PHASE_ICONS } from '../job/appearance';
+import { AddToJobSheet } from './AddToJobSheet';
+import { describeEvent } from './review-text';
+
+const REASON_TEXT: Record<ReviewItem['reason'], string> = {
+  afterJobEnd: 'Tapped after the job on the watch had ended.',
+  unknownJob: 'The job on the watch is no longer on this phone.',
+};
+
+interface ReviewCardProps {
+  item: ReviewItem;
+  /** True once the user has chosen a job, until the entry is stored in it. */
+  isAssigned: boolean;
+}
+
+export function ReviewCard({ item: { event, reason }, isAssigned }: ReviewCardProps): ReactElement {
+  const { discardEvent } = useStores().watch;
+  const { openSheet } = useSheet();
+  const { label, timeText } = describeEvent(event);
+  const icon =
+    event.type === 'phase'
+      ? PHASE_ICONS[event.phase]
+      : CATEGORY_APPEARANCE[event.type === 'drug' ? 'drug' : 'arrest'].icon;
+
+  function confirmDiscard(): void {
+    openSheet(
+      <ConfirmSheet
+        title="Discard this entry?"
+        message={`${label}, ${timeText}, will not be in any job. This cannot be undone.`}
+        icon="delete-outline"
+        confirmLabel="Discard entry"
+        isDestructive
+        onConfirm={() => discardEvent(event.id)}
+      />,
+    );
+  }
+
+  return (
+    <Card className="gap-2 p-3">
+      <View accessible className="flex-row items-center gap-3">
+        <IconTile name={icon} tone={getEntryTone(createWatchEntry(event))} />
+        <View className="flex-1">
+          <Text className="text-lg font-semibold">{label}</Text>
+          <Text isTabular className="text-sm font-medium">
+            {timeText}
+          </Text>
+        </View>
+      </View>
+      <Text color="muted" className="text-sm">
+        {REASON_TEXT[reason]}
+      </Text>
+      {isAssigned ? (
+        <Notice
+          tone="warning"
+          icon="content-save-alert"
+          title="Waiting to be saved"
+          message="It joins the job you chose as soon as that job can be saved."
+        />
+      ) : (
+        <View className="flex-row gap-2">
+          <Button
+            label="Discard"
+            variant="destructiveOutline"
+            className="flex-1"
+            onPress={confirmDiscard}
+          />
+          <Button
+            label="Add to a job"
+            variant="primary"
+            className="flex-1"
+            onPress={() => openSheet(<AddToJobSheet event={event} />)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

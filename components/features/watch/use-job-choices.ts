@@ -1,0 +1,62 @@
+import { useEffect, useMemo } from 'react';
+
+import { useStores } from '@/hooks/use-app';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { getJobStartTime } from '@/lib/domain/job-index';
+import type { JobSummary } from '@/lib/domain/job-summary';
+import { joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
+import { formatTimestamp } from '@/lib/domain/time-format';
+import type { HistoryState } from '@/lib/stores/history-store';
+import type { EntryEvent } from '@/lib/watch-sync/protocol';
+
+const NEAREST_JOB_COUNT = 5;
+
+interface JobChoice {
+  id: string;
+  title: string;
+  subtitle: string;
+}
+
+function getNearestSummaries(summaries: JobSummary[], event: EntryEvent): JobSummary[] {
+  const getDistanceMs = ({ id, startedAt }: JobSummary): number =>
+    id === event.jobId ? 0 : Math.abs(startedAt.epochMs - event.time.epochMs);
+  return [...summaries]
+    .sort((a, b) => getDistanceMs(a) - getDistanceMs(b))
+    .slice(0, NEAREST_JOB_COUNT);
+}
+
+function createChoice(
+  title: string,
+  { id, startedAt, isSimulation }: Pick<JobSummary, 'id' | 'startedAt' | 'isSimulation'>,
+  event: EntryEvent,
+): JobChoice {
+  const subtitle = joinParts([
+    formatTimestamp(startedAt, 'EEE d MMM · HH:mm'),
+    isSimulation && 'Simulation',
+    id === event.jobId && 'the job on the watch',
+  ]);
+  return { id, title, subtitle };
+}
+
+/** Returns the active job, then the completed jobs that started nearest to `event`. */
+export function useJobChoices(event: EntryEvent): {
+  choices: JobChoice[];
+  status: HistoryState['status'];
+} {
+  const { jobs, history } = useStores();
+  const activeJob = useStoreSelector(jobs, ({ data }) => data.activeJob);
+  const { status, summaries, loadSummaries } = useStoreSelector(history, (state) => state);
+
+  useEffect(() => void loadSummaries(), [loadSummaries]);
+
+  const choices = useMemo(() => {
+    const completedChoices = getNearestSummaries(summaries, event).map((summary) =>
+      createChoice(OUTCOME_LABELS[summary.outcome], summary, event),
+    );
+    if (!activeJob) return completedChoices;
+    const activeSummary = { ...activeJob, startedAt: getJobStartTime(activeJob) };
+    return [createChoice('Current job', activeSummary, event), ...completedChoices];
+  }, [activeJob, summaries, event]);
+
+  return { choices, status };
+}

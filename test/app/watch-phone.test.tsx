@@ -1,0 +1,121 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { type PhoneMessage, serializeMessage, type WatchEvent } from '@/lib/watch-sync/protocol';
+
+import { createFakeServices, type FakeServices } from '../fakes/fake-services';
+import { advanceTime, launchApp, press, relaunchApp } from '../support/app-driver';
+import { buildCompletedJob, buildEvent, buildJob, parseTime } from '../support/job-builder';
+import { createStoredServices } from '../support/stored-services';
+
+/** Launches the phone app with a watch in range. `messages` collects what the watch receives. */
+async function launchWithWatch(services = createFakeServices()) {
+  const messages: PhoneMessage[] = [];
+  const { link, watchEnd } = services.watchTransport;
+  link.setState({ isPaired: true });
+  watchEnd.subscribe({ onMessage: (text) => messages.push(JSON.parse(text)), onStatus() {} });
+  await launchApp(services);
+  return { services, messages };
+}
+
+async function sendDose({ watchTransport }: FakeServices, jobId: string, time: string) {
+  const drug = { type: 'drug', code: 'fentanyl', label: 'Fentanyl' } as const;
+  const event: WatchEvent = { ...drug, id: 'dose', jobId, time: parseTime(time) };
+  watchTransport.watchEnd.sendMessage(serializeMessage({ knownRevision: 0, events: [event] }));
+  await advanceTime(0);
+}
+
+test('the idle Dashboard follows the state of the watch', async () => {
+  const { link } = (await launchApp()).watchTransport;
+  expect(screen.getByLabelText('Watch, No watch paired')).toBeOnTheScreen();
+  act(() => link.setState({ isPaired: true }));
+  expect(screen.getByLabelText('Watch, Connected')).toBeOnTheScreen();
+  act(() => link.setState({ isOutOfRange: true }));
+  expect(screen.getByLabelText('Watch, Out of range or asleep')).toBeOnTheScreen();
+});
+
+test('the same drug from both devices within 30 seconds is flagged, not merged', async () => {
+  const activeJob = buildJob([buildEvent('fentanyl', '09:55:00')]);
+  const { services } = await launchWithWatch(createStoredServices({ activeJob }));
+  await sendDose(services, activeJob.id, '09:55:20');
+  await press(/^Event log/);
+  expect(
+    screen.getByLabelText('Edit Fentanyl, dose 2, 09:55:20, watch, possible duplicate'),
+  ).toBeOnTheScreen();
+});
+
+describe('the drugs on the watch', () => {
+  async function tickDrugs(...labels: string[]) {
+    const { messages } = await launchWithWatch();
+    await press('Watch, Connected');
+    for (const label of labels) await press(label);
+    return messages.at(-1)?.snapshot.drugs.map(({ label }) => label);
+  }
+
+  test('follow the choice in Settings', async () => {
+    expect(await tickDrugs('Amiodarone', 'Ketamine', 'Rocuronium', 'Morphine')).toEqual([
+      'Adrenaline (arrest)',
+      'Fentanyl',
+      'TXA',
+      'Morphine',
+    ]);
+  });
+
+  test('are at most eight', async () => {
+    expect(await tickDrugs('Morphine', 'Midazolam', 'Propofol')).toHaveLength(8);
+    expect(screen.getByText('The watch holds 8 drugs')).toBeOnTheScreen();
+  });
+});
+
+describe('an entry timed after its job ended', () => {
+  const REVIEW_NOTICE = /^1 watch entry to review/;
+
+  async function receiveLateDose() {
+    const endedJob = buildCompletedJob([], '09:30');
+    const { services } = await launchWithWatch(
+      createStoredServices({ activeJob: buildJob(), completedJobs: [endedJob] }),
+    );
+    await sendDose(services, endedJob.id, '09:45');
+    return services;
+  }
+
+  test('still awaits review after a restart', async () => {
+    await relaunchApp(await receiveLateDose());
+    expect(screen.getByLabelText(REVIEW_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('has no job preselected', async () => {
+    await receiveLateDose();
+    await press(REVIEW_NOTICE);
+    await press('Add to a job');
+    expect(screen.getByLabelText('Add to this job')).toBeDisabled();
+  });
+
+  test("joins the chosen job at the watch's time", async () => {
+    await receiveLateDose();
+    await press(REVIEW_NOTICE);
+    await press('Add to a job');
+    await press(/^Current job/);
+    await press('Add to this job');
+    await press('Back');
+    await press(/^Event log/);
+    expect(screen.getByLabelText('Edit Fentanyl, dose 1, 09:45:00, watch')).toBeOnTheScreen();
+  });
+
+  test('stays listed while the chosen job cannot be saved', async () => {
+    const { storage } = await receiveLateDose();
+    await press(REVIEW_NOTICE);
+    await press('Add to a job');
+    await press(/the job on the watch$/);
+    storage.shouldFail = (operation) => operation === 'write';
+    await press('Add to this job');
+    expect(screen.getByText('Waiting to be saved')).toBeOnTheScreen();
+  });
+
+  test('is discarded after a confirmation', async () => {
+    await receiveLateDose();
+    await press(REVIEW_NOTICE);
+    await press('Discard');
+    await press('Discard entry');
+    expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+  });
+});
