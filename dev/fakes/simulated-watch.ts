@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { AlertService } from '@/lib/services/alerts';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import type {
   LinkStatus,
   TransportListener,
   WatchTransport,
 } from '@/lib/watch-sync/watch-transport';
+import type { WatchServices } from '@/watch/wear-os/app/WatchApp';
 
 export interface SimulatedLink {
   isPaired: boolean;
@@ -67,5 +69,33 @@ export function createSimulatedWatchTransport(): SimulatedWatchTransport {
     link,
     watchEnd: createLinkEnd(link, watchListeners, phoneListeners),
     watchStorage: createWatchStorage(),
+  };
+}
+
+// The simulated watch has no notification system. Its display still shows each alert.
+const silentAlerts: AlertService = {
+  playSound: async () => undefined,
+  getPermission: async () => 'granted',
+  requestPermission: async () => undefined,
+  openSystemSettings: async () => undefined,
+  setNotifications: async () => undefined,
+};
+
+/** Returns the services of the watch that is at the other end of the phone's `watchTransport`. */
+export function createSimulatedWatchServices({
+  watchTransport,
+  clock,
+  createId,
+  haptics,
+}: Pick<WatchServices, 'clock' | 'createId' | 'haptics'> & {
+  watchTransport: SimulatedWatchTransport;
+}): WatchServices {
+  return {
+    watchTransport: watchTransport.watchEnd,
+    storage: watchTransport.watchStorage,
+    alerts: silentAlerts,
+    clock,
+    createId,
+    haptics,
   };
 }

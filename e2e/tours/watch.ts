@@ -1,3 +1,68 @@
+import { expect } from '../support/app-page';
+import { WatchPage } from '../support/watch-page';
 import type { Tour } from './tour';
 
-export const watchTours: Record<string, Tour> = {};
+export const watchTours: Record<string, Tour> = {
+  async status(app, capture) {
+    await app.press(/^Watch, No watch paired/);
+    await capture('watch-not-paired');
+    await app.pressDevControls('Watch paired');
+    await capture('watch-connected');
+    await app.press('Back');
+    await capture('watch-dashboard-connected');
+    await app.pressDevControls('Out of range');
+    await capture('watch-dashboard-out-of-range');
+  },
+
+  async wrist(app, capture) {
+    const watch = new WatchPage(app);
+    await watch.openPanel();
+    await watch.press('Watch paired');
+    await capture('wrist-no-job');
+    await watch.closePanel();
+    await app.press(/^Simulation/, 'Start Job');
+    await watch.openPanel();
+    await watch.press(/^Activation/, /^Mobile/, /^On scene/, /^At patient/);
+    await app.page.clock.fastForward('08:00');
+    await capture('wrist-stopwatch');
+    await watch.press('Out of range');
+    await app.page.clock.fastForward('01:00');
+    await expect(async () => {
+      await app.page.clock.fastForward('00:05');
+      await expect(watch.getText('10 minutes on scene')).toBeVisible({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+    await capture('wrist-alert');
+    await app.page.clock.fastForward('04:00');
+    await watch.press('Drug', 'Adrenaline (arrest)');
+    await capture('wrist-drugs');
+    await watch.press('Back', 'Shock');
+    await watch.showPageOf(/^Shock/);
+    await capture('wrist-entries-waiting');
+    await watch.showPageOf('Phases');
+    await capture('wrist-undo');
+    await watch.press('Phases');
+    await capture('wrist-phases');
+  },
+
+  async review(app, capture) {
+    const watch = new WatchPage(app);
+    await app.press('Start Job');
+    await app.pressDevControls('Watch paired', 'Out of range');
+    await app.endJob('Stand down');
+    await app.page.clock.fastForward('20:00');
+    await app.press('Dashboard', 'Start Job');
+    await watch.openPanel();
+    await watch.press(/^Activation/, 'Drug', 'Fentanyl', 'Out of range');
+    await watch.closePanel();
+    await capture('watch-review-notice');
+    await app.press(/^2 watch entries to review/);
+    await capture('watch-review');
+    await app.getControl('Add to a job').first().click();
+    await app.press(/^Current job/);
+    await capture('watch-review-add');
+    await app.press('Add to this job', 'Discard');
+    await capture('watch-review-discard');
+    await app.press('Discard entry');
+    await capture('watch-review-empty');
+  },
+};

@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'SceneStamp',
+  slug: 'scenestamp-wear-os',
+  version: '1.0.0',
+  platforms: ['android'],
+  updates: { enabled: false },
+  android: {
+    // The data layer connects only apps with the same package name and signing key.
+    package: 'app.scenestamp',
+    // Google Play requires a version code that no build of the phone app uses.
+    versionCode: 1_000_001,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: '../../assets/images/adaptive-icon.png',
+      backgroundColor: '#0f172a',
+    },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
+    blockedPermissions: [
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.INTERNET',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [
+            {
+              name: 'notification_icon',
+              // A copy of the phone's icon: this plugin rejects a path outside the project.
+              path: './assets/notification-icon.png',
+              type: 'small',
+            },
+          ],
+        },
+      },
+    ],
+    [
+      '../../plugins/with-notification-sound',
+      { soundPath: '../../assets/sounds/on_scene_alert.wav' },
+    ],
+    '../../plugins/with-data-extraction-rules',
+    '../../plugins/with-debug-internet-permission',
+    '../../plugins/with-wear-os',
+  ],
+};
+
+export default config;

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ARREST_EVENTS } from '@/lib/domain/catalogue';
+import { PHASE_LABELS } from '@/lib/domain/labels';
+import { getNextPhase } from '@/lib/domain/phases';
+import { getDisplayedPhaseTimes } from '@/lib/watch-sync/outbox';
+import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+
+import { formatCountedLabel } from './counted-label';
+import { CompactHeader, StopwatchHeader } from './StopwatchHeader';
+import { useWatch } from './watch-context';
+import { WatchButton } from './WatchButton';
+
+// The last button runs to the display's edge. The padding keeps its label inside a round one.
+const EDGE_BUTTON_CLASSES = 'grow rounded-b-none pb-4';
+
+interface JobPagesProps {
+  job: JobSnapshot;
+  onOpenDrugs: () => void;
+  onOpenPhases: () => void;
+}
+
+/** The pages scroll vertically, because Wear OS reserves the sideways swipe for going back. */
+export function JobPages({ job, onOpenDrugs, onOpenPhases }: JobPagesProps): ReactElement {
+  const { screenSize, recordAction } = useWatch();
+  const nextPhase = getNextPhase(getDisplayedPhaseTimes(job));
+  const lastEntry = job.undoableEntries.at(-1);
+  const pageStyle = { minHeight: screenSize };
+  return (
+    <ScrollView
+      persistentScrollbar
+      snapToOffsets={[0, screenSize, 2 * screenSize]}
+      decelerationRate="fast"
+    >
+      <View className="gap-1 px-1" style={pageStyle}>
+        <StopwatchHeader job={job} />
+        <WatchButton
+          label={nextPhase ? PHASE_LABELS[nextPhase] : 'At hospital'}
+          caption={nextPhase ? 'Next phase' : 'End job on phone'}
+          variant={nextPhase ? 'primary' : 'stamped'}
+          isDisabled={!nextPhase}
+          className="grow rounded-b-none pb-6"
+          onPress={() => nextPhase && recordAction(job.id, { type: 'phase', phase: nextPhase })}
+        />
+      </View>
+      <View className="gap-1 px-1" style={pageStyle}>
+        <CompactHeader job={job} />
+        <WatchButton
+          label="Drug"
+          icon="needle"
+          variant="drug"
+          haptic="selection"
+          className="grow"
+          onPress={onOpenDrugs}
+        />
+        <WatchButton
+          label={formatCountedLabel(job, ARREST_EVENTS.shock)}
+          icon="flash"
+          variant="shock"
+          className={EDGE_BUTTON_CLASSES}
+          onPress={() => recordAction(job.id, { type: 'shock' })}
+        />
+      </View>
+      <View className="gap-1 px-1" style={pageStyle}>
+        <CompactHeader job={job} />
+        <WatchButton
+          label="Undo"
+          caption={lastEntry?.label ?? 'No watch entries'}
+          icon="undo-variant"
+          variant="neutral"
+          isDisabled={!lastEntry}
+          className={lastEntry ? 'grow' : 'grow opacity-40'}
+          onPress={() =>
+            lastEntry && recordAction(job.id, { type: 'undo', targetEventId: lastEntry.id })
+          }
+        />
+        <WatchButton
+          label="Phases"
+          icon="timer-outline"
+          variant="neutral"
+          haptic="selection"
+          className={EDGE_BUTTON_CLASSES}
+          onPress={onOpenPhases}
+        />
+      </View>
+    </ScrollView>
+  );
+}

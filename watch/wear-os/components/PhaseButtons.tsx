@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { PHASES } from '@/lib/domain/job';
+import { PHASE_LABELS } from '@/lib/domain/labels';
+import { formatClockTime } from '@/lib/domain/time-format';
+import { getDisplayedPhaseTimes } from '@/lib/watch-sync/outbox';
+import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+
+import { useWatch } from './watch-context';
+import { WatchButton } from './WatchButton';
+
+/** A stamped phase is disabled, because a tap must never overwrite a time. */
+export function PhaseButtons({ job }: { job: JobSnapshot }): ReactElement {
+  const { recordAction } = useWatch();
+  const phaseTimes = getDisplayedPhaseTimes(job);
+  return (
+    <>
+      {PHASES.map((phase) => {
+        const time = phaseTimes[phase];
+        return (
+          <WatchButton
+            key={phase}
+            label={PHASE_LABELS[phase]}
+            caption={time ? formatClockTime(time) : undefined}
+            variant={time ? 'stamped' : 'neutral'}
+            isDisabled={Boolean(time)}
+            onPress={() => recordAction(job.id, { type: 'phase', phase })}
+          />
+        );
+      })}
+    </>
+  );
+}
