@@ -1,5 +1,9 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import { type ConfigPlugin, withPlugins } from 'expo/config-plugins';
 
-const withWatch: ConfigPlugin = (config) => config;
+/** Adds the target in watch/apple to the Xcode project. modules/wear-link needs no plugin. */
+const withWatch: ConfigPlugin = (config) =>
+  withPlugins(config, [
+    ['@bacons/apple-targets', { root: './watch', appleTeamId: process.env.APPLE_TEAM_ID }],
+  ]);
 
 export default withWatch;
