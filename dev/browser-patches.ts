@@ -3,6 +3,13 @@ import { enableScreens } from 'react-native-screens';
 
 import { applyFontScale } from './browser-font-scale';
 
+const PHONE_LAYOUT_CSS = `
+  /* A multi-line field grows with its text. */
+  textarea { field-sizing: content; }
+  /* A hidden screen keeps its layout. Otherwise FlashList measures its rows as 0 high. */
+  div[style*="display: none"]:has(> [aria-hidden="true"]) { display: flex !important; visibility: hidden; }
+`;
+
 function returnThis(this: HTMLElement): HTMLElement {
   return this;
 }
@@ -22,6 +29,9 @@ export function patchBrowser(): void {
   Object.assign(HTMLElement.prototype, { getNativeScrollRef: returnThis });
   // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: PHONE_LAYOUT_CSS }),
+  );
   const fontScale = new URLSearchParams(location.search).get('fontScale');
   if (fontScale) applyFontScale(Number(fontScale));
 }

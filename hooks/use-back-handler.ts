@@ -1,11 +1,11 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { VisibilityContext } from './use-store-selector';
+import { useIsVisible } from './use-visibility';
 
 /** Calls `onBack` in place of Android's default back action while enabled and visible. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useContext(VisibilityContext) && isEnabled && Platform.OS === 'android';
+  const isActive = useIsVisible() && isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isActive) return;

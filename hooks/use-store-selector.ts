@@ -1,26 +1,37 @@
-import { createContext, useContext, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-/** False inside a screen that is mounted but not displayed. */
-export const VisibilityContext = createContext(true);
+import { VisibilityContext, type VisibilityStore } from './use-visibility';
 
-function skipSubscription(): () => void {
-  return () => undefined;
+function pauseWhileHidden<State>(
+  store: StoreApi<State>,
+  visibility: VisibilityStore,
+): StoreApi<State> {
+  return {
+    ...store,
+    subscribe(listener) {
+      function notifyIfVisible(): void {
+        if (visibility.getState().isVisible) listener(store.getState(), store.getState());
+      }
+      const stopFunctions = [
+        store.subscribe(notifyIfVisible),
+        visibility.subscribe(notifyIfVisible),
+      ];
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+  };
 }
 
 /**
  * Selects from `store` with a shallow comparison, so the result's own fields must be primitives or
- * stable references. A hidden screen is not subscribed, and catches up when it is shown.
+ * stable references. A hidden screen or pane is not notified, and catches up when it is shown.
  */
 export function useStoreSelector<State, Selection>(
   store: StoreApi<State>,
   selector: (state: State) => Selection,
 ): Selection {
-  const isVisible = useContext(VisibilityContext);
-  const source = useMemo(
-    () => (isVisible ? store : { ...store, subscribe: skipSubscription }),
-    [store, isVisible],
-  );
+  const visibility = useContext(VisibilityContext);
+  const source = useMemo(() => pauseWhileHidden(store, visibility), [store, visibility]);
   return useStore(source, useShallow(selector));
 }

@@ -15,7 +15,7 @@ export interface EndJobWarning {
 export function getEndJobWarnings(
   job: Job,
   outcome: Outcome,
-  requiredTimings: Phase[],
+  { requiredTimings, hasVitalsDraft }: { requiredTimings: Phase[]; hasVitalsDraft: boolean },
 ): EndJobWarning[] {
   const missingTimings = requiredTimings.filter((phase) => !getPhaseTime(job, phase));
   const missingNotes = job.notes.filter((note) => note.isRequired && !hasNoteText(note));
@@ -37,6 +37,10 @@ export function getEndJobWarnings(
     markers.length > 0 && {
       title: 'Markers without a label',
       detail: markers.map(({ time }) => formatClockTime(time)).join(', '),
+    },
+    hasVitalsDraft && {
+      title: 'Vitals not saved',
+      detail: 'A set of vitals was started and is not in the record.',
     },
     isArrestUnclosed(job) && {
       title: 'No ROSC or TOR closes the arrest',

@@ -93,3 +93,15 @@ export function formatRelativeTime(time: Timestamp, now: Timestamp): string {
   else if (hours >= 1) distance = `${hours} h ${minutes % 60} min`;
   return seconds < 0 ? `in ${distance}` : `${distance} ago`;
 }
+
+/** Returns `last 6:53 ago` in an active job, and `last at 10:19:15` in a completed one. */
+export function formatLastTime(
+  lastTime: Timestamp | null,
+  isActiveJob: boolean,
+  now: Timestamp,
+): string {
+  if (!lastTime) return NO_TIME_LABEL;
+  if (!isActiveJob) return `last at ${formatClockTime(lastTime)}`;
+  const seconds = getSecondsBetween(lastTime, now);
+  return seconds < 0 ? CHECK_TIMES_LABEL : `last ${formatDuration(seconds)} ago`;
+}

@@ -41,7 +41,6 @@ export function createStores(services: Services): Stores {
   const core = createCoreStores(services);
   const { storageStatus, history, jobs } = core;
   const features = {
-    vitalsDraft: createVitalsDraftStore(core, services),
     alerts: createAlertStore(core, services),
     exports: createExportStore(core, services),
     printers: createPrinterStore(core, services),
@@ -75,6 +74,7 @@ export function createStores(services: Services): Stores {
     ...core,
     ...features,
     nextJob: createNextJobStore(),
+    vitalsDraft: createVitalsDraftStore(),
     persistentStores,
     loadStores,
     retryWrites,

@@ -2,9 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { hasObservation } from '@/lib/domain/vitals-readings';
 import type { VitalsDraft } from '@/lib/domain/vitals-snapshots';
-import type { Services } from '@/lib/services/services';
-
-import type { CoreStores, FeatureStore } from './core-stores';
 
 interface VitalsDraftState {
   draftsByJobId: Record<string, VitalsDraft | undefined>;
@@ -13,10 +10,10 @@ interface VitalsDraftState {
   clearDraft: (jobId: string) => void;
 }
 
-export type VitalsDraftStore = StoreApi<VitalsDraftState> & FeatureStore;
+export type VitalsDraftStore = StoreApi<VitalsDraftState>;
 
 /** Not persisted, so storage holds no readings outside the job that they belong to. */
-export function createVitalsDraftStore(_core: CoreStores, _services: Services): VitalsDraftStore {
+export function createVitalsDraftStore(): VitalsDraftStore {
   return createStore<VitalsDraftState>()((set) => {
     function replaceDraft(jobId: string, draft: VitalsDraft | undefined): void {
       set(({ draftsByJobId }) => ({ draftsByJobId: { ...draftsByJobId, [jobId]: draft } }));

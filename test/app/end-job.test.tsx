@@ -78,6 +78,13 @@ test('End job points out a missing ROSC or TOR', async () => {
   expect(screen.getByText('No ROSC or TOR closes the arrest')).toBeOnTheScreen();
 });
 
+test('End job points out vitals that were typed and not saved', async () => {
+  await openEndJob(AT_PATIENT);
+  for (const name of ['Close', 'Vitals', 'New vitals', '9', /^Close/, 'End job', 'Stand down'])
+    await press(name);
+  expect(screen.getByText('Vitals not saved')).toBeOnTheScreen();
+});
+
 test('ending as a handover opens the handover', async () => {
   const services = await openEndJob(AT_PATIENT);
   await press('Hospital handover');

@@ -49,6 +49,7 @@ test.each([
   [['Job', 'Interventions']],
   [['Job', 'Arrest']],
   [['Job', 'Vitals']],
+  [['Job', 'Vitals', 'New vitals']],
   [['Job', 'Notes']],
   [['Job', 'Report']],
   [['Job', 'End job']],

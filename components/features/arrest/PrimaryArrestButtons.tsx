@@ -15,7 +15,7 @@ import { getArrestDrugs } from '@/lib/domain/arrest-controls';
 import { ARREST_EVENTS } from '@/lib/domain/catalogue';
 import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
-import { formatClockTime, formatRelativeTime } from '@/lib/domain/time-format';
+import { formatLastTime } from '@/lib/domain/time-format';
 
 import { ArrestDrugButton } from './ArrestDrugButton';
 import { useArrestLogging } from './use-arrest-logging';
@@ -72,11 +72,7 @@ function LargeEventButton({ jobId, name, isCompact }: LargeEventButtonProps): Re
             color={color}
             maxFontSizeMultiplier={1}
             className="text-xs font-medium"
-            getText={(now) =>
-              lastTime && isActiveJob
-                ? formatRelativeTime(lastTime, now)
-                : formatClockTime(lastTime)
-            }
+            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
           />
         )}
       </View>

@@ -1,9 +1,9 @@
-import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { useStores } from '@/hooks/use-app';
-import { VisibilityContext } from '@/hooks/use-store-selector';
+import { useIsVisible } from '@/hooks/use-visibility';
 import type { JobSummary } from '@/lib/domain/job-summary';
 import type { Audit } from '@/lib/reports/audit';
 
@@ -20,7 +20,7 @@ interface AuditState {
 /** Reads the jobs while the screen is visible, and never shows the figures of other jobs. */
 export function AuditLoader({ summaries }: { summaries: JobSummary[] }): ReactElement {
   const { auditJobs } = useStores().exports;
-  const isVisible = useContext(VisibilityContext);
+  const isVisible = useIsVisible();
   const [state, setState] = useState<AuditState | null>(null);
 
   useEffect(() => {

@@ -19,7 +19,7 @@ import { formatCount, OUTCOME_LABELS } from '@/lib/domain/labels';
 import { OUTCOME_ICONS } from '../job/appearance';
 
 export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
-  const { jobs } = useStores();
+  const { jobs, vitalsDraft } = useStores();
   const job = useJob(jobId);
   const { confirmations, requiredTimings } = useSettings((settings) => settings);
   const { openSheet, closeSheet } = useSheet();
@@ -33,7 +33,8 @@ export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
   }
 
   function selectOutcome(outcome: Outcome): void {
-    const warnings = getEndJobWarnings(job, outcome, requiredTimings);
+    const hasVitalsDraft = vitalsDraft.getState().draftsByJobId[jobId] !== undefined;
+    const warnings = getEndJobWarnings(job, outcome, { requiredTimings, hasVitalsDraft });
     if (!confirmations && warnings.length === 0) {
       closeSheet();
       endJob(outcome);

@@ -15,6 +15,7 @@ import {
 import type { Entry, Job } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
+import { keepUnitsTogether } from '@/lib/domain/line-breaks';
 import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
 
 import { getEntryTone } from '../job/appearance';
@@ -63,7 +64,7 @@ export function EntryRow({
         <Text className="font-semibold">{label}</Text>
         {detail ? (
           <Text color="muted" className="text-sm">
-            {detail}
+            {keepUnitsTogether(detail)}
           </Text>
         ) : null}
         {tags.length > 0 && (

@@ -6,12 +6,11 @@ import { Text } from '@/components/primitives/display/Text';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TextField } from '@/components/primitives/form/TextField';
-import { DOSE_UNITS } from '@/lib/domain/catalogue';
 import { ROUTES } from '@/lib/domain/job';
 
+import { UnitOptions } from './UnitOptions';
 import type { EventForm } from './use-event-form';
 
-const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
 const ROUTE_OPTIONS = ROUTES.map((route) => ({
   value: route,
   label: route === 'other' ? 'Other' : route,
@@ -51,13 +50,7 @@ export function DoseFields({ form: { control } }: { form: EventForm }): ReactEle
         }
       />
       {isChoosingUnit ? (
-        <OptionGroup
-          label="Unit"
-          options={UNIT_OPTIONS}
-          columnCount={3}
-          value={unit.value}
-          onSelect={selectUnit}
-        />
+        <UnitOptions value={unit.value} onSelect={selectUnit} />
       ) : (
         <OptionGroup
           label="Route"

@@ -10,8 +10,7 @@ import { useJobSelector } from '@/hooks/use-job';
 import type { EventType } from '@/lib/domain/catalogue';
 import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
-import { formatClockTime, formatDuration, NO_TIME_LABEL } from '@/lib/domain/time-format';
-import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
+import { formatLastTime } from '@/lib/domain/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 
@@ -21,13 +20,6 @@ interface EventButtonProps {
   onPress: () => void;
   onLongPress?: () => void;
   className?: string;
-}
-
-function formatLastTime(lastTime: Timestamp | null, isActiveJob: boolean, now: Timestamp): string {
-  if (!lastTime) return NO_TIME_LABEL;
-  if (!isActiveJob) return `last at ${formatClockTime(lastTime)}`;
-  const seconds = getSecondsBetween(lastTime, now);
-  return seconds < 0 ? formatDuration(seconds) : `last ${formatDuration(seconds)} ago`;
 }
 
 /** A grid button that shows, once used, its count and the time since its last timed entry. */

@@ -39,6 +39,7 @@ export function GuideSectionCard({
           subtitle={summary}
           icon={icon}
           tone={tone}
+          isExpanded={isExpanded}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />}
           onPress={onToggle}
         />

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { keepUnitsTogether } from '@/lib/domain/line-breaks';
 import type { ReportLine, ReportSection } from '@/lib/reports/report-model';
 
 import { News2Chip } from '../vitals/News2Chip';
@@ -14,7 +16,10 @@ interface ReportLineViewProps {
 }
 
 export function ReportLineView({ line, layout, isLarge }: ReportLineViewProps): ReactElement {
-  const { label, text, remark, news2 } = line;
+  const { label, remark, news2 } = line;
+  const text = keepUnitsTogether(line.text);
+  const { hasLargeText } = useWindowLayout();
+  const labelWidth = layout === 'times' ? 'w-[28%]' : 'w-[40%]';
   const remarkText = remark ? (
     <Text color="muted" className="text-sm">{` (${remark})`}</Text>
   ) : null;
@@ -27,17 +32,17 @@ export function ReportLineView({ line, layout, isLarge }: ReportLineViewProps): 
           {remarkText}
         </Text>
       ) : (
-        <View className="flex-row gap-3">
+        <View className={hasLargeText ? undefined : 'flex-row gap-2'}>
           {label ? (
             <Text
               isTabular={layout === 'times'}
               color="muted"
-              className={layout === 'times' ? 'w-[26%]' : 'w-[40%]'}
+              className={hasLargeText ? undefined : labelWidth}
             >
               {label}
             </Text>
           ) : null}
-          <Text className="flex-1 font-medium">
+          <Text className="shrink font-medium">
             {text}
             {remarkText}
           </Text>

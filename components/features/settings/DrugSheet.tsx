@@ -4,24 +4,20 @@ import { useController } from 'react-hook-form';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { FieldError } from '@/components/primitives/form/FieldError';
-import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
-import { useWindowLayout } from '@/hooks/use-window-layout';
-import { DOSE_UNITS, type Drug } from '@/lib/domain/catalogue';
+import type { Drug } from '@/lib/domain/catalogue';
 import { createDrugFormSchema } from '@/lib/validations/settings-forms';
 
+import { UnitOptions } from '../events/UnitOptions';
 import { ItemSheetLayout } from './ItemSheetLayout';
 import { NameField } from './NameField';
 import { useItemEditor } from './use-item-editor';
 import { useSettingsForm } from './use-settings-form';
 
-const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
-
 /** Edits `drug`, or adds one if it is absent. */
 export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
   const { code, otherItems, isJobActive, isLocked, canEditName, saveItem, announceSave } =
     useItemEditor(drug);
-  const { hasLargeText } = useWindowLayout();
   // A new drug has no default unit: one left unchanged could be wrong by a factor of 1,000.
   const { control, isDirty, submitForm } = useSettingsForm(
     createDrugFormSchema(otherItems),
@@ -46,13 +42,7 @@ export function DrugSheet({ drug }: { drug?: Drug }): ReactElement {
       {canEditName && <NameField control={control} name="label" />}
       <SectionLabel>Unit</SectionLabel>
       <FieldError message={unitState.error?.message} />
-      <OptionGroup
-        label="Unit"
-        options={UNIT_OPTIONS}
-        columnCount={hasLargeText ? 2 : 3}
-        value={unit.value}
-        onSelect={unit.onChange}
-      />
+      <UnitOptions value={unit.value} onSelect={unit.onChange} />
       {isJobActive && !isLocked && (
         <Notice
           tone="neutral"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
-import type { IconName } from '@/components/primitives/display/Icon';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
@@ -11,7 +10,6 @@ import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Settings, Theme } from '@/lib/domain/settings';
 import type { SettingsPageName } from '@/lib/navigation/routes';
 import packageJson from '@/package.json';
@@ -34,12 +32,6 @@ interface SettingsListProps {
 export function SettingsList({ selectedPage, onOpen }: SettingsListProps): ReactElement {
   const settings = useSettings((current) => current);
   const updateSettings = useUpdateSettings();
-  const { hasLargeText } = useWindowLayout();
-
-  function getRowIcon(icon: IconName): IconName | undefined {
-    // Large text needs the icon's width to keep each word on one line.
-    return hasLargeText ? undefined : icon;
-  }
 
   function applyChanges(changes: Partial<Settings>): void {
     updateSettings((current) => ({ ...current, ...changes }));
@@ -51,7 +43,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
       <ListRow
         title={title}
         subtitle={getSummary(settings)}
-        icon={getRowIcon(icon)}
+        icon={icon}
         className={page === selectedPage ? 'bg-neutral-fill' : undefined}
         onPress={() => onOpen(page)}
       />
@@ -75,7 +67,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           <SwitchRow
             title="Keep screen awake"
             subtitle="While a job is running"
-            icon={getRowIcon('cellphone')}
+            icon="cellphone"
             isOn={settings.keepAwake}
             onChange={(keepAwake) => applyChanges({ keepAwake })}
           />
@@ -83,7 +75,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           <SwitchRow
             title="Confirmation prompts"
             subtitle="Before End job, TOR and clearing a phase"
-            icon={getRowIcon('check-circle-outline')}
+            icon="check-circle-outline"
             isOn={settings.confirmations}
             onChange={(confirmations) => applyChanges({ confirmations })}
           />

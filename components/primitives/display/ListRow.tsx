@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Tone } from '@/lib/design/tokens';
 import { joinParts } from '@/lib/domain/labels';
 
@@ -28,13 +29,15 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps): ReactElement {
+  // Large text needs the icon's width to keep each word on one line.
+  const { hasLargeText } = useWindowLayout();
   return (
     <PressTarget
       label={joinParts([title, subtitle], ', ')}
       className={twMerge('flex-row items-center gap-3 px-4 py-2.5', className)}
       {...props}
     >
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
       <View className="flex-1">
         <Text className="font-semibold">{title}</Text>
         {subtitle ? (

@@ -18,6 +18,7 @@ export interface PressTargetProps {
   /** The selected state of a tab, or the checked state of a radio, checkbox or switch. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  isExpanded?: boolean;
   /** Set to false for keypads and steppers, where fast repeats are intended. */
   isDebounced?: boolean;
   haptic?: HapticType;
@@ -33,6 +34,7 @@ export function PressTarget({
   role = 'button',
   isSelected,
   isDisabled = false,
+  isExpanded,
   isDebounced = true,
   haptic = 'light',
   className,
@@ -63,6 +65,7 @@ export function PressTarget({
       aria-label={label}
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'tab' || role === 'button' ? undefined : isSelected}
+      aria-expanded={isExpanded}
       accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
       onAccessibilityAction={onLongPress && handleLongPress}
       disabled={isDisabled}
