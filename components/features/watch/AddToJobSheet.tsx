@@ -35,7 +35,7 @@ export function AddToJobSheet({ event }: { event: EntryEvent }): ReactElement {
 
   return (
     <SheetLayout
-      title={`Add ${label} to a job`}
+      title={`Add ${label}`}
       subtitle={timeText}
       icon="watch-export"
       footer={
