@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const ICON_BACKGROUND = '#0f172a';
 // The `background` tokens, so the splash screen matches the first frame.
 const LIGHT_BACKGROUND = '#f1f5f9';
@@ -20,7 +22,7 @@ const config: ExpoConfig = {
   name: 'SceneStamp',
   slug: 'scenestamp',
   description: 'Paramedic timing logger',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',

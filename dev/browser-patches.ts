@@ -10,10 +10,6 @@ const PHONE_LAYOUT_CSS = `
   div[style*="display: none"]:has(> [aria-hidden="true"]) { display: flex !important; visibility: hidden; }
 `;
 
-function returnThis(this: HTMLElement): HTMLElement {
-  return this;
-}
-
 function resetClippedScroll({ target }: Event): void {
   if (!(target instanceof HTMLDivElement)) return;
   const { overflowX, overflowY } = getComputedStyle(target);
@@ -24,9 +20,8 @@ function resetClippedScroll({ target }: Event): void {
 export function patchBrowser(): void {
   // Hides inactive tabs.
   enableScreens();
-  // BottomSheetTextInput calls these, and react-native-web does not have them.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  Object.assign(HTMLElement.prototype, { getNativeScrollRef: returnThis });
+  // react-native-web lacks this, and a browser has no keyboard that could cover a field.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
   document.head.append(

@@ -17,15 +17,16 @@ import { useServices, useStores } from './use-app';
 import { useGetNow } from './use-clock';
 import { useToast } from './use-toast';
 
+/** Each returns false, after showing the reason, if the store refused the change. */
 export interface JobActions {
-  updateJob: (getNextJob: (job: Job) => Job) => void;
-  addEntry: (content: EntryContent) => void;
-  editEntry: (entryId: string, content: EntryContent) => void;
-  removeEntry: (entryId: string) => void;
-  undoEntry: (entryId: string) => void;
-  restoreEntry: (entryId: string) => void;
-  stampPhaseNow: (phase: Phase) => void;
-  logEventNow: (eventType: EventType) => void;
+  updateJob: (getNextJob: (job: Job) => Job) => boolean;
+  addEntry: (content: EntryContent) => boolean;
+  editEntry: (entryId: string, content: EntryContent) => boolean;
+  removeEntry: (entryId: string) => boolean;
+  undoEntry: (entryId: string) => boolean;
+  restoreEntry: (entryId: string) => boolean;
+  stampPhaseNow: (phase: Phase) => boolean;
+  logEventNow: (eventType: EventType) => boolean;
 }
 
 /** Binds the job updates to the clock, the id generator and the job store. */
@@ -36,13 +37,14 @@ export function useJobActions(jobId: string): JobActions {
   const showToast = useToast();
 
   return useMemo(() => {
-    function updateJob(getNextJob: (job: Job) => Job): void {
-      if (jobs.updateJob(jobId, getNextJob)) return;
+    function updateJob(getNextJob: (job: Job) => Job): boolean {
+      if (jobs.updateJob(jobId, getNextJob)) return true;
       showToast(
         'error',
         'Not recorded',
         'This job cannot be changed until its saved data can be read.',
       );
+      return false;
     }
 
     function warnOfPhaseOrder(content: EntryContent): void {
@@ -57,9 +59,9 @@ export function useJobActions(jobId: string): JobActions {
       );
     }
 
-    function addContent(content: EntryContent): void {
-      updateJob((job) => addEntry(job, createEntry(content, createId(), getNow())));
+    function addContent(content: EntryContent): boolean {
       warnOfPhaseOrder(content);
+      return updateJob((job) => addEntry(job, createEntry(content, createId(), getNow())));
     }
 
     function getCurrentTime(): KnownTime {
@@ -70,8 +72,8 @@ export function useJobActions(jobId: string): JobActions {
       updateJob,
       addEntry: addContent,
       editEntry(entryId, content) {
-        updateJob((job) => editEntry(job, entryId, content, getNow()));
         warnOfPhaseOrder(content);
+        return updateJob((job) => editEntry(job, entryId, content, getNow()));
       },
       removeEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'removed', getNow())),
       undoEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'undone', getNow())),

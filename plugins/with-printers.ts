@@ -1,6 +1,15 @@
-import { type ConfigPlugin, withInfoPlist, withPlugins } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withAndroidManifest,
+  withInfoPlist,
+  withPlugins,
+} from 'expo/config-plugins';
 
 const BIXOLON_ACCESSORY_PROTOCOL = 'com.bixolon.protocol';
+const LOCATION_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_COARSE_LOCATION',
+];
 const BLUETOOTH_USAGE =
   'SceneStamp uses Bluetooth to find your printer, check it and print handovers and reports.';
 
@@ -11,6 +20,20 @@ const withAccessoryProtocol: ConfigPlugin = (config) =>
     return plistConfig;
   });
 
+/** Both libraries' manifests declare location for every Android version. Only 11 and older need it. */
+const withLocationLimit: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      ({ $ }) => !LOCATION_PERMISSIONS.includes($['android:name']),
+    );
+    const limitedPermissions = LOCATION_PERMISSIONS.map((name) => ({
+      $: { 'android:name': name, 'android:maxSdkVersion': '30', 'tools:node': 'replace' },
+    }));
+    manifest['uses-permission'] = [...otherPermissions, ...limitedPermissions];
+    return manifestConfig;
+  });
+
 /** react-native-ble-manager's plugin adds the permissions that both Bluetooth libraries need. */
 const withPrinters: ConfigPlugin = (config) =>
   withPlugins(config, [
@@ -19,6 +42,7 @@ const withPrinters: ConfigPlugin = (config) =>
       { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_USAGE },
     ],
     withAccessoryProtocol,
+    withLocationLimit,
   ]);
 
 export default withPrinters;

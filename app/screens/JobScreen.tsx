@@ -11,9 +11,7 @@ import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useActiveJobId } from '@/hooks/use-job';
 
-import type { ScreenProps } from './screen-props';
-
-export function JobScreen({ navigation }: ScreenProps<'Job'>): ReactElement {
+export function JobScreen(): ReactElement {
   const jobId = useActiveJobId();
   if (!jobId) {
     return (
@@ -25,8 +23,7 @@ export function JobScreen({ navigation }: ScreenProps<'Job'>): ReactElement {
             message="Start a job to stamp its phases and log drugs, interventions, vitals and notes."
           />
         </ScrollColumn>
-        {/* A double tap must not land on a phase row, so the new job opens on the Dashboard. */}
-        <StartJobControls onStarted={() => navigation.navigate('Dashboard')} />
+        <StartJobControls />
       </ReadingColumn>
     );
   }

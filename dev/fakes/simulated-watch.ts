@@ -9,7 +9,7 @@ import type {
 } from '@/lib/watch-sync/watch-transport';
 import type { WatchServices } from '@/watch/wear-os/app/WatchApp';
 
-export interface SimulatedLink {
+interface SimulatedLink {
   isPaired: boolean;
   isOutOfRange: boolean;
 }

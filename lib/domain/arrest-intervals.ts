@@ -1,5 +1,6 @@
 import {
   getCprPeriods,
+  type Interval,
   isArrestEvent,
   isBystanderCpr,
   isCprClosing,
@@ -10,12 +11,6 @@ import {
 } from './cpr-periods';
 import type { Entry, Job } from './job';
 import { getJobIndex } from './job-index';
-
-export interface Interval {
-  start: TimedEntry;
-  /** Null while nothing has closed the interval. */
-  end: TimedEntry | null;
-}
 
 /** The recorded inputs of one arrest figure, which is the sum of its intervals. */
 export interface FigureInputs {

@@ -1,11 +1,6 @@
-import {
-  type ArrestFigureKey,
-  type FigureInputs,
-  getArrestInputs,
-  type Interval,
-} from './arrest-intervals';
+import { type ArrestFigureKey, type FigureInputs, getArrestInputs } from './arrest-intervals';
 import { ARREST_EVENTS } from './catalogue';
-import { isCprOpening } from './cpr-periods';
+import { type Interval, isCprOpening } from './cpr-periods';
 import { getEntryLabel } from './entry-format';
 import type { Entry, Job } from './job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from './job-index';

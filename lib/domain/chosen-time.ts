@@ -42,13 +42,21 @@ export function resolveWallClock(
   return { wallClockMs, occurrences, selected: nearest ?? null };
 }
 
+function getTimeOfDayMs({ hour, minute }: TimeOfDay): number {
+  return (hour * 60 + minute) * MINUTE_MS;
+}
+
+export function replaceTimeOfDay(wallClockMs: number, timeOfDay: TimeOfDay): number {
+  return Math.floor(wallClockMs / DAY_MS) * DAY_MS + getTimeOfDayMs(timeOfDay);
+}
+
 /** Resolves an hour and minute on the day that puts them nearest to `reference`. */
 export function resolveTimeOfDay(
-  { hour, minute }: TimeOfDay,
+  timeOfDay: TimeOfDay,
   reference: Timestamp,
   getUtcOffsetMinutes: UtcOffsetLookup,
 ): ChosenTime {
-  const timeOfDayMs = (hour * 60 + minute) * MINUTE_MS;
+  const timeOfDayMs = getTimeOfDayMs(timeOfDay);
   const dayIndex = Math.round((getWallClockMs(reference) - timeOfDayMs) / DAY_MS);
   return resolveWallClock(dayIndex * DAY_MS + timeOfDayMs, reference, getUtcOffsetMinutes);
 }

@@ -5,9 +5,9 @@ import type { Timestamp } from './timestamp';
 
 export type TimedEntry = Entry & { time: Timestamp };
 
-export interface CprPeriod {
+export interface Interval {
   start: TimedEntry;
-  /** The ROSC or TOR that closed the period, or null while it is open. */
+  /** The entry that closed the interval, or null while it is open. */
   end: TimedEntry | null;
 }
 
@@ -38,8 +38,8 @@ export function isCprClosing(entry: Entry): boolean {
 }
 
 /** Returns the CPR periods that the timed entries describe, in time order. */
-export function getCprPeriods(job: Job): CprPeriod[] {
-  const periods: CprPeriod[] = [];
+export function getCprPeriods(job: Job): Interval[] {
+  const periods: Interval[] = [];
   for (const entry of getJobIndex(job).entries.filter(isTimed)) {
     const lastPeriod = periods.at(-1);
     if (!lastPeriod || lastPeriod.end) {

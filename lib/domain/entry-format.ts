@@ -1,7 +1,7 @@
 import { ARREST_EVENTS } from './catalogue';
 import { isPossibleDuplicate } from './duplicate-doses';
 import type { Correction, CorrectionType, Entry, EventDetails, Job, JobEnd } from './job';
-import { getEventsByCode } from './job-index';
+import { getEventsByCode, isEnteredAfterEnd } from './job-index';
 import {
   INITIAL_ANSWER_LABELS,
   INITIAL_EVENT_LABELS,
@@ -80,7 +80,8 @@ export function getEntryTags(job: Job, entry: Entry): string[] {
   return [
     isUnlabelledMarker(entry) && 'unlabelled',
     isCorrected && 'corrected',
-    !isCorrected && entry.timeMode === 'chosen' && 'entered afterwards',
+    (isEnteredAfterEnd(job, entry) || (!isCorrected && entry.timeMode === 'chosen')) &&
+      'entered afterwards',
     entry.source === 'watch' && 'watch',
     entry.isReceivedLate && 'received late',
     isPossibleDuplicate(job, entry) && 'possible duplicate',

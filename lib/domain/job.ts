@@ -25,7 +25,7 @@ export const CORRECTION_TYPES = ['edited', 'removed', 'undone', 'restored', 'sup
 export type Phase = (typeof PHASES)[number];
 export type Outcome = (typeof OUTCOMES)[number];
 export type EventCategory = (typeof EVENT_CATEGORIES)[number];
-export type Route = (typeof ROUTES)[number];
+type Route = (typeof ROUTES)[number];
 export type Acvpu = (typeof ACVPU_LEVELS)[number];
 export type AtmistSection = (typeof ATMIST_SECTIONS)[number];
 export type InitialEventCode = (typeof INITIAL_EVENT_CODES)[number];
@@ -40,7 +40,7 @@ export interface KnownTime {
 /** When an entry happened, and how the user supplied that time. */
 export type EntryTime = KnownTime | { timeMode: 'none'; time: null };
 
-export interface EntryMetadata {
+interface EntryMetadata {
   id: string;
   enteredAt: Timestamp;
   source: 'phone' | 'watch';
@@ -73,8 +73,8 @@ export interface Vitals {
 }
 
 export type PhaseContent = KnownTime & { kind: 'phase'; phase: Phase };
-export type EventContent = EntryTime & EventDetails & { kind: 'event' };
-export type VitalsContent = KnownTime & Vitals & { kind: 'vitals'; isInHandover: boolean };
+type EventContent = EntryTime & EventDetails & { kind: 'event' };
+type VitalsContent = KnownTime & Vitals & { kind: 'vitals'; isInHandover: boolean };
 export type InitialEventContent = EntryTime & {
   kind: 'initialEvent';
   code: InitialEventCode;
@@ -107,7 +107,7 @@ export interface EntryCorrection {
   newValue: Entry | null;
 }
 
-export interface JobEndCorrection {
+interface JobEndCorrection {
   kind: 'jobEnd';
   correctedAt: Timestamp;
   oldValue: JobEnd;

@@ -15,6 +15,11 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
   lifeExtinct: 'Life extinct',
 };
 
+export const SHORT_OUTCOME_LABELS: Record<Outcome, string> = {
+  ...OUTCOME_LABELS,
+  handover: 'Handover',
+};
+
 export const ATMIST_LABELS: Record<AtmistSection, string> = {
   A: 'Age',
   T: 'Time',

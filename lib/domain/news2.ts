@@ -1,14 +1,6 @@
 import type { Vitals } from './job';
 
-export const NEWS2_PARAMETERS = [
-  'rr',
-  'spo2',
-  'onOxygen',
-  'sbp',
-  'pulse',
-  'acvpu',
-  'tempC',
-] as const;
+const NEWS2_PARAMETERS = ['rr', 'spo2', 'onOxygen', 'sbp', 'pulse', 'acvpu', 'tempC'] as const;
 
 export type News2Parameter = (typeof NEWS2_PARAMETERS)[number];
 export type News2Band = 'green' | 'amber' | 'orange' | 'red';

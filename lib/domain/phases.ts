@@ -27,6 +27,18 @@ export function getPreviousPhaseTime(phaseTimes: PhaseTimes, phase: Phase): Time
   return (previousPhase && phaseTimes[previousPhase]) ?? null;
 }
 
+function findLaterPhase(
+  phaseTimes: PhaseTimes,
+  phases: readonly Phase[],
+  time: Timestamp,
+): Phase | undefined {
+  return phases.findLast((phase) => (phaseTimes[phase] ?? time).epochMs > time.epochMs);
+}
+
+function formatOrderWarning(order: 'Earlier' | 'Later', phase: Phase | undefined): string | null {
+  return phase ? `${order} than ${PHASE_LABELS[phase].toLowerCase()}` : null;
+}
+
 /** Names a stamped phase that `time` for `phase` is out of order with, or returns null. */
 export function getPhaseOrderWarning(
   phaseTimes: PhaseTimes,
@@ -34,9 +46,16 @@ export function getPhaseOrderWarning(
   time: Timestamp,
 ): string | null {
   const phaseIndex = PHASES.indexOf(phase);
-  const getOffsetMs = (other: Phase): number => (phaseTimes[other] ?? time).epochMs - time.epochMs;
-  const previousPhase = PHASES.slice(0, phaseIndex).findLast((other) => getOffsetMs(other) > 0);
-  if (previousPhase) return `Earlier than ${PHASE_LABELS[previousPhase].toLowerCase()}`;
-  const followingPhase = PHASES.slice(phaseIndex + 1).find((other) => getOffsetMs(other) < 0);
-  return followingPhase ? `Later than ${PHASE_LABELS[followingPhase].toLowerCase()}` : null;
+  const previousPhase = findLaterPhase(phaseTimes, PHASES.slice(0, phaseIndex), time);
+  const followingPhase = PHASES.slice(phaseIndex + 1).find(
+    (other) => (phaseTimes[other] ?? time).epochMs < time.epochMs,
+  );
+  return (
+    formatOrderWarning('Earlier', previousPhase) ?? formatOrderWarning('Later', followingPhase)
+  );
+}
+
+/** Names a phase that was stamped after `endedAt`, or returns null. */
+export function getJobEndWarning(phaseTimes: PhaseTimes, endedAt: Timestamp): string | null {
+  return formatOrderWarning('Earlier', findLaterPhase(phaseTimes, PHASES, endedAt));
 }

@@ -1,5 +1,6 @@
 import type { Job, KnownTime } from './job';
 import { getJobMidpoint } from './job-index';
+import { getRestorableEntries } from './job-updates';
 import { getSecondsBetween, type Timestamp } from './timestamp';
 import { createVitalsInput, type VitalsInput } from './vitals-readings';
 
@@ -13,9 +14,12 @@ export interface VitalsDraft {
   isTimeConfirmed: boolean;
 }
 
-/** Carries `scale2` over from the snapshot that was entered last, and no other value. */
+/** Carries `scale2` over from the snapshot that was entered last, even if it was removed. */
 export function createVitalsDraft(job: Job, now: Timestamp): VitalsDraft {
-  const scale2 = job.entries.findLast((entry) => entry.kind === 'vitals')?.scale2;
+  const scale2 = [...getRestorableEntries(job), ...job.entries]
+    .filter((entry) => entry.kind === 'vitals')
+    .sort((a, b) => a.enteredAt.epochMs - b.enteredAt.epochMs)
+    .at(-1)?.scale2;
   return {
     input: createVitalsInput({ scale2 }),
     entryTime:

@@ -4,7 +4,7 @@ import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
 
 export const PHEA_INDUCTION_CODE = 'phea-induction';
 
-export type EventCount = Pick<JobEvent, 'category' | 'code' | 'label'> & { count: number };
+type EventCount = Pick<JobEvent, 'category' | 'code' | 'label'> & { count: number };
 
 /** What the audit needs from one job. A duration is null if it is unknown or negative. */
 export interface AuditFacts {

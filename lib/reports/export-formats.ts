@@ -15,7 +15,7 @@ import { createZipWriter } from './zip-writer';
 export type ExportFormat = 'text' | 'spreadsheet' | 'archive' | 'audit';
 
 /** A job to export. If `job` is null it could not be read, and the file says so in its place. */
-export interface ExportItem {
+interface ExportItem {
   summary: JobSummary;
   job: CompletedJob | null;
 }

@@ -5,12 +5,6 @@ import {
   hasArrestRecord,
 } from '@/lib/domain/arrest-times';
 import {
-  DERIVED_TIME_KEYS,
-  DERIVED_TIME_LABELS,
-  getDerivedTimes,
-  getDurationSeconds,
-} from '@/lib/domain/derived-times';
-import {
   describeCorrection,
   getEntryDetail,
   getEntryTags,
@@ -21,17 +15,14 @@ import { getJobIndex } from '@/lib/domain/job-index';
 import { ATMIST_LABELS, joinParts, PHASE_LABELS } from '@/lib/domain/labels';
 import { hasNoteText } from '@/lib/domain/notes';
 import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import {
-  formatClockTime,
-  formatDuration,
-  getTimeStyle,
-  MISSING_VALUE,
-} from '@/lib/domain/time-format';
+import { formatClockTime, getTimeStyle, MISSING_VALUE } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
 
+import { getDerivedFigures } from './job-figures';
 import {
   buildArrestFigureLines,
+  buildFigureLine,
   buildHeaderLines,
   buildNoteLines,
   buildVitalsLine,
@@ -59,18 +50,7 @@ function buildTimingLines(job: Job): ReportLine[] {
 }
 
 function buildDurationLines(job: Job, now: Timestamp): ReportLine[] {
-  const derivedTimes = getDerivedTimes(job);
-  return DERIVED_TIME_KEYS.map((key) => {
-    const time = derivedTimes[key];
-    return {
-      label: DERIVED_TIME_LABELS[key],
-      text: formatDuration(getDurationSeconds(time, now)),
-      remark: joinParts([
-        time.isRunning && 'running',
-        time.missingInput && `needs ${time.missingInput}`,
-      ]),
-    };
-  });
+  return getDerivedFigures(job, now).map((figure) => buildFigureLine(figure, now));
 }
 
 function buildEventLines(job: Job): ReportLine[] {

@@ -14,7 +14,7 @@ import {
 } from '@/lib/domain/derived-times';
 import type { Job } from '@/lib/domain/job';
 import { joinParts } from '@/lib/domain/labels';
-import { CHECK_TIMES_LABEL } from '@/lib/domain/time-format';
+import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 
 export interface JobFigure {
@@ -22,21 +22,24 @@ export interface JobFigure {
   label: string;
   /** Never negative: null if an input is missing or the times are out of order. */
   seconds: number | null;
+  /** `qualifiers`, led by `Check times` if the times are out of order. */
   remarks: string;
+  qualifiers: string;
+  formatValue: (now: Timestamp) => string;
 }
 
 function createFigure(
-  key: JobFigure['key'],
-  label: string,
-  seconds: number | null,
-  qualifiers: (string | false | null)[],
+  fields: Pick<JobFigure, 'key' | 'label' | 'qualifiers'>,
+  getSeconds: (now: Timestamp) => number | null,
+  now: Timestamp,
 ): JobFigure {
+  const seconds = getSeconds(now);
   const isNegative = seconds !== null && seconds < 0;
   return {
-    key,
-    label,
+    ...fields,
     seconds: isNegative ? null : seconds,
-    remarks: joinParts([isNegative && CHECK_TIMES_LABEL, ...qualifiers], ', '),
+    remarks: joinParts([isNegative && CHECK_TIMES_LABEL, fields.qualifiers], ', '),
+    formatValue: (time) => formatDuration(getSeconds(time)),
   };
 }
 
@@ -44,17 +47,26 @@ export function getDerivedFigures(job: Job, now: Timestamp): JobFigure[] {
   const derivedTimes = getDerivedTimes(job);
   return DERIVED_TIME_KEYS.map((key) => {
     const time = derivedTimes[key];
-    return createFigure(key, DERIVED_TIME_LABELS[key], getDurationSeconds(time, now), [
+    const qualifiers = joinParts([
       time.isRunning && 'running',
       time.missingInput && `needs ${time.missingInput}`,
     ]);
+    return createFigure(
+      { key, label: DERIVED_TIME_LABELS[key], qualifiers },
+      (at) => getDurationSeconds(time, at),
+      now,
+    );
   });
 }
 
 export function getArrestFigures(job: Job, now: Timestamp): JobFigure[] {
   if (!hasArrestRecord(job)) return [];
   return getArrestFigureKeys(job).map((key) => {
-    const { seconds, qualifiers } = calculateArrestFigure(job, key, now);
-    return createFigure(key, ARREST_FIGURE_LABELS[key], seconds, qualifiers);
+    const qualifiers = calculateArrestFigure(job, key, now).qualifiers.join(', ');
+    return createFigure(
+      { key, label: ARREST_FIGURE_LABELS[key], qualifiers },
+      (at) => calculateArrestFigure(job, key, at).seconds,
+      now,
+    );
   });
 }

@@ -1,24 +1,14 @@
-import {
-  ARREST_FIGURE_LABELS,
-  calculateArrestFigure,
-  getArrestFigureKeys,
-  getArrestNotes,
-  hasArrestRecord,
-} from '@/lib/domain/arrest-times';
+import { getArrestNotes } from '@/lib/domain/arrest-times';
 import type { AtmistSection, Entry, Job, VitalSnapshot } from '@/lib/domain/job';
 import { getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
 import { getPatientReachedLabel, joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
 import { calculateNews2 } from '@/lib/domain/news2';
 import { hasNoteText } from '@/lib/domain/notes';
-import {
-  formatClockTime,
-  formatDuration,
-  formatTimestamp,
-  getTimeStyle,
-} from '@/lib/domain/time-format';
+import { formatClockTime, formatTimestamp, getTimeStyle } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatNews2, formatVitals } from '@/lib/domain/vitals-format';
 
+import { getArrestFigures, type JobFigure } from './job-figures';
 import { NOT_RECORDED, type ReportLine } from './report-model';
 
 export function buildHeaderLines(job: Job, now: Timestamp): string[] {
@@ -48,16 +38,15 @@ export function buildVitalsLine(snapshot: VitalSnapshot, label: string): ReportL
   };
 }
 
+export function buildFigureLine(
+  { label, qualifiers, formatValue }: JobFigure,
+  now: Timestamp,
+): ReportLine {
+  return { label, text: formatValue(now), remark: qualifiers, getLiveText: formatValue };
+}
+
 export function buildArrestFigureLines(job: Job, now: Timestamp): ReportLine[] {
-  if (!hasArrestRecord(job)) return [];
-  const figureLines = getArrestFigureKeys(job).map((key) => {
-    const { seconds, qualifiers } = calculateArrestFigure(job, key, now);
-    return {
-      label: ARREST_FIGURE_LABELS[key],
-      text: formatDuration(seconds),
-      remark: qualifiers.join(', '),
-    };
-  });
+  const figureLines = getArrestFigures(job, now).map((figure) => buildFigureLine(figure, now));
   return [...figureLines, ...getArrestNotes(job).map((text) => ({ text }))];
 }
 

@@ -1,10 +1,13 @@
 import type { News2Band } from '@/lib/domain/news2';
+import type { Timestamp } from '@/lib/domain/timestamp';
 
 export interface ReportLine {
   /** A clock time or a name that leads the line. */
   label?: string;
   /** May contain newlines. */
   text: string;
+  /** For a figure: its text at a later time, so that the screen can keep a running one current. */
+  getLiveText?: (now: Timestamp) => string;
   /** Secondary text, such as `running` or `corrected`. */
   remark?: string;
   news2?: { text: string; band: News2Band | undefined };

@@ -11,7 +11,7 @@ const END_RECORD = {
 };
 const MAX_ARCHIVE_BYTES = 0xffffffff;
 
-export interface ZipEntry {
+interface ZipEntry {
   name: string;
   bytes: Uint8Array;
 }

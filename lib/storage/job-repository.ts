@@ -16,7 +16,7 @@ import {
 
 export type JobReference = Pick<JobSummary, 'id' | 'createdAt'>;
 
-export interface JobListing {
+interface JobListing {
   summaries: JobSummary[];
   unreadableRecords: UnreadableRecord[];
 }

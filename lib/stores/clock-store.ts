@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { SECOND_MS, type Timestamp } from '@/lib/domain/timestamp';
 import { type Clock, getNow } from '@/lib/services/clock';
 
-export interface ClockState {
+interface ClockState {
   /** Only notifies subscribers. Times come from `getNow`, never from counted ticks. */
   tickCount: number;
   getNow: () => Timestamp;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface NextJobState {
+interface NextJobState {
   isSimulation: boolean;
   setIsSimulation: (isSimulation: boolean) => void;
 }

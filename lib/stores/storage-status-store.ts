@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import { QUARANTINE_KEY_PREFIX } from '@/lib/storage/keys';
 import type { UnreadableRecord } from '@/lib/storage/record';
 
-export interface StorageStatusState {
+interface StorageStatusState {
   /** Keys whose last write failed and will be retried. */
   failedKeys: string[];
   unreadableRecords: UnreadableRecord[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 40;
+import { createNameSchema } from './settings-forms';
 
 export interface PrinterNameForm {
   name: string;
@@ -9,15 +9,9 @@ export interface PrinterNameForm {
 export function createPrinterNameSchema(
   otherNames: string[],
 ): z.ZodType<PrinterNameForm, PrinterNameForm> {
-  return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter a name.')
-      .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`)
-      .refine(
-        (name) => !otherNames.some((other) => other.toLowerCase() === name.toLowerCase()),
-        'Another printer has this name.',
-      ),
-  });
+  const reservedNames = otherNames.map((name) => ({
+    name,
+    message: 'Another printer has this name.',
+  }));
+  return z.object({ name: createNameSchema(reservedNames) });
 }

@@ -47,7 +47,7 @@ function findNameError(name: string, reservedNames: ReservedName[]): string | un
   return reservedNames.find((reserved) => getComparisonKey(reserved.name) === key)?.message;
 }
 
-function createNameSchema(reservedNames: ReservedName[]): z.ZodType<string, string> {
+export function createNameSchema(reservedNames: ReservedName[]): z.ZodType<string, string> {
   return z
     .string()
     .overwrite((name) => name.replace(/\s+/g, ' ').trim())

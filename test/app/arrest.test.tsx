@@ -7,6 +7,7 @@ import type { Settings } from '@/lib/domain/settings';
 
 import {
   advanceTime,
+  doubleTap,
   launchApp,
   longPress,
   openPane,
@@ -143,9 +144,7 @@ describe('arrest drugs', () => {
 
   test('a double tap on More drugs logs nothing', async () => {
     await openArrestPane();
-    fireEvent.press(screen.getByLabelText('More drugs'));
-    await advanceTime(200);
-    await press('Lidocaine');
+    await doubleTap('More drugs', 'Lidocaine');
     expectControl('Lidocaine');
     await press('Close');
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();

@@ -42,6 +42,13 @@ test('a change of day is kept when another hour is picked', async () => {
   expect(screen.getByText(/^Yesterday 10:05/)).toBeOnTheScreen();
 });
 
+test('Day before and then 23:58, at 00:06, is yesterday', async () => {
+  await openChooseTimeAt('2027-01-11T00:06');
+  await press('Day before');
+  await pickTime('23:58');
+  expect(screen.getByText('Yesterday 23:58 · 8 min ago')).toBeOnTheScreen();
+});
+
 test('a future time warns', async () => {
   await openChooseTimeAt('10:30:00');
   await pickTime('10:45');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  doubleTap,
   getSharedText,
   launchApp,
   openPane,
@@ -79,6 +80,32 @@ test('changing the drug of an entry clears its dose', async () => {
   await press('Change what it was');
   await press('Ketamine');
   expect(screen.getByLabelText('Dose (optional)')).toHaveDisplayValue('');
+});
+
+test('a double tap on Back in the time step does not remove the entry', async () => {
+  await launchWithDose();
+  await press(/^Event log/);
+  await press(/^Edit Fentanyl/);
+  await press(/^Change time/);
+  await doubleTap('Back', 'Remove');
+  expect(screen.getByLabelText('Save changes')).toBeOnTheScreen();
+});
+
+test('a no-time dose added to a completed job is labelled in the report', async () => {
+  const services = await openCompletedJob();
+  await press('Drugs');
+  await press('Ketamine');
+  await press('No time');
+  await press('Back');
+  expect(await getSharedText(services)).toContain('No time Ketamine, dose 1 (entered afterwards)');
+});
+
+test('an end time before the last phase warns', async () => {
+  await openCompletedJob();
+  await press('Job end');
+  await press(/^Change end time/);
+  await pickTime('08:30');
+  expect(screen.getByText('Earlier than activation')).toBeOnTheScreen();
 });
 
 test('a marker turned into a drug keeps its time', async () => {

@@ -4,7 +4,14 @@ import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
 import type { EntryContent } from '@/lib/domain/job';
 import type { Settings } from '@/lib/domain/settings';
 
-import { endJob, getSharedText, launchApp, press, relaunchApp } from '../support/app-driver';
+import {
+  doubleTap,
+  endJob,
+  getSharedText,
+  launchApp,
+  press,
+  relaunchApp,
+} from '../support/app-driver';
 import { buildEvent, buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
@@ -94,6 +101,12 @@ test('ending as a handover opens the handover', async () => {
 test('discarding asks even when confirmations are off', async () => {
   await openEndJob([]);
   await press(/Discard/);
+  expect(screen.getByText('Discard this job?')).toBeOnTheScreen();
+});
+
+test('a double tap on Discard does not confirm it', async () => {
+  await openEndJob(AT_PATIENT);
+  await doubleTap(/Discard/, 'Discard job');
   expect(screen.getByText('Discard this job?')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import postcss from 'postcss';
 import { Platform, StyleSheet } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
@@ -66,6 +66,19 @@ test.each(['light', 'dark'] as const)('colour tokens resolve in the %s theme', a
   expect(screen.getByLabelText(/^Next phase/)).toHaveStyle({
     backgroundColor: PALETTES[theme].primary,
   });
+});
+
+test('a held control is scaled through its style, not through a prop', async () => {
+  await launchStyledApp();
+  const touch = {
+    nativeEvent: { touches: [] },
+    persist: () => undefined,
+    currentTarget: { measure: () => undefined },
+  };
+  fireEvent(screen.getByLabelText(/^Next phase/), 'responderGrant', touch);
+  const { props } = screen.getByLabelText(/^Next phase/);
+  expect(StyleSheet.flatten(props.style).transform).toEqual([{ scaleX: 0.97 }, { scaleY: 0.97 }]);
+  expect(props.transform).toBeUndefined();
 });
 
 test('the stopwatch resolves to bold tabular Inter', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  doubleTap,
   launchApp,
   openPane,
   pickTime,
@@ -25,9 +26,7 @@ test('Start Job stamps nothing', async () => {
 
 test('a double tap on Start Job does not stamp activation', async () => {
   await launchApp();
-  fireEvent.press(screen.getByLabelText('Start Job'));
-  await advanceTime(150);
-  await press('Next phase, Activation');
+  await doubleTap('Start Job', 'Next phase, Activation');
   expect(screen.getByText('No entries yet')).toBeOnTheScreen();
 });
 

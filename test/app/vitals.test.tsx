@@ -11,6 +11,7 @@ import {
   relaunchApp,
   setClock,
   setWindowSize,
+  doubleTap,
 } from '../support/app-driver';
 import { buildCompletedJob, buildJob, buildPhase, buildVitals } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
@@ -178,8 +179,7 @@ describe('the two-step form', () => {
 
   test('ignores a press that lands on the second step as it opens', async () => {
     await openNewForm();
-    fireEvent.press(screen.getByLabelText('Oxygen, ACVPU'));
-    fireEvent.press(screen.getByLabelText('U, unresponsive'));
+    await doubleTap('Oxygen, ACVPU', 'U, unresponsive');
     expect(screen.getByLabelText('U, unresponsive')).not.toBeChecked();
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createSimulatedWatchServices } from '@/dev/fakes/simulated-watch';
@@ -9,7 +9,7 @@ import { WatchApp } from '@/watch/wear-os/app/WatchApp';
 
 import { createFakeAlertService } from '../fakes/fake-alerts';
 import { createMemoryStorage } from '../fakes/memory-storage';
-import { advanceTime, press, pressAndroidBack, setClock } from '../support/app-driver';
+import { advanceTime, doubleTap, press, pressAndroidBack, setClock } from '../support/app-driver';
 import { buildEvent, buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
@@ -73,9 +73,7 @@ test("a drug's count includes the phone's doses and the unsent ones", async () =
 
 test('a double tap on Drug logs nothing', async () => {
   await launchWatch(buildJob());
-  fireEvent.press(screen.getByLabelText('Drug'));
-  await advanceTime(200);
-  await press('Adrenaline (arrest)');
+  await doubleTap('Drug', 'Adrenaline (arrest)');
   expect(screen.getByLabelText('Adrenaline (arrest)')).toBeOnTheScreen();
 });
 

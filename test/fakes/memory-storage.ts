@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
-export type StorageOperation = 'read' | 'write' | 'remove' | 'list';
+type StorageOperation = 'read' | 'write' | 'remove' | 'list';
 
 export interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>;

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, BackHandler, Dimensions, Platform } from 'react-native';
 
 import { App } from '@/app/App';
-import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/PressTarget';
+import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/double-tap';
 import { SystemTimePicker } from '@/components/primitives/form/SystemTimePicker';
 
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
@@ -75,6 +75,17 @@ export async function pressAndroidBack() {
 /** Presses the control whose screen-reader label is `name`, and waits out the debounce. */
 export async function press(name: Name) {
   await act(async () => fireEvent.press(screen.getByLabelText(name)));
+  await advanceTime(PRESS_DEBOUNCE_MS);
+}
+
+/** Taps `firstName`, then taps `secondName`, which has taken its position, 350 ms later. */
+export async function doubleTap(firstName: Name, secondName: Name) {
+  for (const name of [firstName, secondName]) {
+    await act(async () =>
+      fireEvent.press(screen.getByLabelText(name), { nativeEvent: { pageX: 200, pageY: 700 } }),
+    );
+    await advanceTime(350);
+  }
   await advanceTime(PRESS_DEBOUNCE_MS);
 }
 

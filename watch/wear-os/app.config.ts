@@ -19,6 +19,8 @@ const config: ExpoConfig = {
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      // From Android 14 the permission above is denied by default, which would make alerts late.
+      'android.permission.USE_EXACT_ALARM',
     ],
     blockedPermissions: [
       'android.permission.FOREGROUND_SERVICE',

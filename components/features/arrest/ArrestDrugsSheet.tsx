@@ -11,7 +11,6 @@ import { getArrestDrugs } from '@/lib/domain/arrest-controls';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ArrestDrugButton } from './ArrestDrugButton';
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 export function ArrestDrugsSheet({ jobId }: { jobId: string }): ReactElement {
   const drugs = useSettings((settings) => getArrestDrugs(settings.drugs));
@@ -25,18 +24,16 @@ export function ArrestDrugsSheet({ jobId }: { jobId: string }): ReactElement {
       subtitle={isActiveJob ? 'Hold for dose or time' : 'Tap to add a dose'}
     >
       {drugs.length > 0 ? (
-        <DoubleTapGuard>
-          <TileGrid columnCount={hasLargeText ? 1 : 2}>
-            {drugs.map((drug) => (
-              <ArrestDrugButton
-                key={drug.code}
-                jobId={jobId}
-                drug={drug}
-                onBeforePress={closeSheet}
-              />
-            ))}
-          </TileGrid>
-        </DoubleTapGuard>
+        <TileGrid columnCount={hasLargeText ? 1 : 2}>
+          {drugs.map((drug) => (
+            <ArrestDrugButton
+              key={drug.code}
+              jobId={jobId}
+              drug={drug}
+              onBeforePress={closeSheet}
+            />
+          ))}
+        </TileGrid>
       ) : (
         <EmptyState
           icon="needle"

@@ -10,7 +10,8 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useJob } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
-import type { ArrestFigureKey, Interval } from '@/lib/domain/arrest-intervals';
+import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
+import type { Interval } from '@/lib/domain/cpr-periods';
 import {
   ARREST_FIGURE_DEFINITIONS,
   ARREST_FIGURE_LABELS,

@@ -6,7 +6,6 @@ import { useSheet } from '@/hooks/use-sheet';
 import type { InitialEventCode } from '@/lib/domain/job';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { InitialEventChoices } from './InitialEventChoices';
 import { InitialEventTimeSheet } from './InitialEventTimeSheet';
 import { useInitialEvent } from './use-initial-event';
@@ -43,20 +42,18 @@ export function InitialEventSheet({ jobId, code }: InitialEventSheetProps): Reac
       title="Initial event"
       subtitle="Changes are kept as corrections"
     >
-      <DoubleTapGuard>
-        <InitialEventChoices
-          jobId={jobId}
-          code={code}
-          onChooseTime={() => setIsChoosingTime(true)}
-          onSaved={closeSheet}
-        />
-        <Button
-          label="Remove"
-          icon="trash-can-outline"
-          variant="destructiveOutline"
-          onPress={handleRemove}
-        />
-      </DoubleTapGuard>
+      <InitialEventChoices
+        jobId={jobId}
+        code={code}
+        onChooseTime={() => setIsChoosingTime(true)}
+        onSaved={closeSheet}
+      />
+      <Button
+        label="Remove"
+        icon="trash-can-outline"
+        variant="destructiveOutline"
+        onPress={handleRemove}
+      />
     </SheetLayout>
   );
 }

@@ -6,7 +6,6 @@ import { useSheet } from '@/hooks/use-sheet';
 import { INITIAL_EVENT_CODES, type InitialEventCode } from '@/lib/domain/job';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { InitialEventChoices } from './InitialEventChoices';
 import { InitialEventTimeSheet } from './InitialEventTimeSheet';
 
@@ -35,16 +34,14 @@ export function InitialEventsSheet({ jobId }: { jobId: string }): ReactElement {
       subtitle="Each tap is recorded at once"
       footer={<Button label="Done" variant="primary" onPress={closeSheet} />}
     >
-      <DoubleTapGuard>
-        {INITIAL_EVENT_CODES.map((code) => (
-          <InitialEventChoices
-            key={code}
-            jobId={jobId}
-            code={code}
-            onChooseTime={() => setCodeAwaitingTime(code)}
-          />
-        ))}
-      </DoubleTapGuard>
+      {INITIAL_EVENT_CODES.map((code) => (
+        <InitialEventChoices
+          key={code}
+          jobId={jobId}
+          code={code}
+          onChooseTime={() => setCodeAwaitingTime(code)}
+        />
+      ))}
     </SheetLayout>
   );
 }

@@ -8,19 +8,12 @@ import { Text } from '@/components/primitives/display/Text';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { Outcome } from '@/lib/domain/job';
-import { formatCount, joinParts } from '@/lib/domain/labels';
+import { formatCount, joinParts, SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
 import { formatDuration } from '@/lib/domain/time-format';
 import type { Audit, DurationStatistics, EventTotal } from '@/lib/reports/audit';
 
 import { type Bar, BarChart } from './BarChart';
 import { SceneTimeChart } from './SceneTimeChart';
-
-const SHORT_OUTCOME_LABELS: Record<Outcome, string> = {
-  handover: 'Handover',
-  standDown: 'Stand down',
-  lifeExtinct: 'Life extinct',
-};
 
 function formatBasis(jobCount: number, missingCount: number): string {
   return `From ${formatCount(jobCount, 'job')} · ${missingCount.toLocaleString('en-GB')} lacked the data`;

@@ -17,9 +17,9 @@ export function ActiveDashboard({ jobId }: { jobId: string }): ReactElement {
       <ScrollColumn className="pb-0">
         <StopwatchCard jobId={jobId} />
         <StorageNotice />
+        <WatchReviewNotice />
         <DerivedTimeTiles jobId={jobId} />
         <RecentEvents jobId={jobId} />
-        <WatchReviewNotice />
       </ScrollColumn>
       <ActionBar>
         <LastEntryBar jobId={jobId} />

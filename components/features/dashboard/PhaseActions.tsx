@@ -5,7 +5,6 @@ import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { Button } from '@/components/primitives/form/Button';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
@@ -17,15 +16,11 @@ import { getNextPhase, getPhaseTimes } from '@/lib/domain/phases';
 import { EndJobSheet } from '../end-job/EndJobSheet';
 import { PHASE_ICONS } from '../job/appearance';
 
-const DOUBLE_TAP_MS = 300;
-
 export function PhaseActions({ jobId }: { jobId: string }): ReactElement {
   const nextPhase = useJobSelector(jobId, (job) => getNextPhase(getPhaseTimes(job)));
   const { stampPhaseNow, logEventNow } = useJobActions(jobId);
   const { openSheet } = useSheet();
   const { isShort } = useWindowLayout();
-  // These buttons appear where Start Job was, and a double tap on it must stamp nothing.
-  const isPastDoubleTap = useHasElapsed(DOUBLE_TAP_MS);
   const title = nextPhase ? PHASE_LABELS[nextPhase] : 'End job';
 
   return (
@@ -34,13 +29,11 @@ export function PhaseActions({ jobId }: { jobId: string }): ReactElement {
         label="Mark"
         icon="flag"
         size="stacked"
-        className="w-20 rounded-2xl opacity-100"
-        isDisabled={!isPastDoubleTap}
+        className="w-20 rounded-2xl"
         onPress={() => logEventNow(MARKER)}
       />
       <PressTarget
         label={nextPhase ? `Next phase, ${title}` : title}
-        isDisabled={!isPastDoubleTap}
         className="flex-1 items-center justify-center rounded-2xl bg-primary p-2"
         onPress={() =>
           nextPhase ? stampPhaseNow(nextPhase) : openSheet(<EndJobSheet jobId={jobId} />)

@@ -13,7 +13,7 @@ import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { createJob } from '@/lib/domain/job-updates';
 
-export function StartJobControls({ onStarted }: { onStarted?: () => void }): ReactElement {
+export function StartJobControls(): ReactElement {
   const { createId } = useServices();
   const { jobs, settings, nextJob } = useStores();
   const { isSimulation, setIsSimulation } = useStoreSelector(nextJob, (state) => state);
@@ -29,7 +29,6 @@ export function StartJobControls({ onStarted }: { onStarted?: () => void }): Rea
     const { headings } = settings.getState().data;
     jobs.startJob(createJob({ id: createId(), createdAt: getNow(), isSimulation, headings }));
     setIsSimulation(false);
-    onStarted?.();
   }
 
   return (

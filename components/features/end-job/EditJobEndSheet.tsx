@@ -9,6 +9,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { type CompletedJob, OUTCOMES } from '@/lib/domain/job';
 import { correctJobEnd } from '@/lib/domain/job-updates';
 import { OUTCOME_LABELS } from '@/lib/domain/labels';
+import { getJobEndWarning, getPhaseTimes } from '@/lib/domain/phases';
 import { formatTimestamp } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 
@@ -52,6 +53,7 @@ export function EditJobEndSheet({ job }: { job: CompletedJob }): ReactElement {
         jobId={job.id}
         initialTime={endedAt}
         confirmVerb="Use"
+        getWarning={(time) => getJobEndWarning(getPhaseTimes(job), time)}
         onConfirm={changeTime}
         secondaryActions={
           <Button label="Back" icon="chevron-left" onPress={() => setIsChoosingTime(false)} />

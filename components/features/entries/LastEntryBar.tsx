@@ -12,6 +12,7 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { useToast } from '@/hooks/use-toast';
 import { getNumberedLabel } from '@/lib/domain/entry-format';
 import type { Entry, Job } from '@/lib/domain/job';
+import { isEnteredAfterEnd } from '@/lib/domain/job-index';
 import { formatClockTime } from '@/lib/domain/time-format';
 
 import { getEntryTone } from '../job/appearance';
@@ -28,7 +29,7 @@ function getLastEntry(job: Job): LastEntry {
   const entry = job.entries.at(-1);
   if (!entry) return { entry, label: 'No entries yet', canUndo: false };
   // In a completed job, Undo applies only to entries added since it ended.
-  const canUndo = !job.endedAt || entry.enteredAt.epochMs > job.endedAt.epochMs;
+  const canUndo = !job.endedAt || isEnteredAfterEnd(job, entry);
   return { entry, label: getNumberedLabel(job, entry), canUndo };
 }
 
@@ -42,8 +43,8 @@ export function LastEntryBar({ jobId }: { jobId: string }): ReactElement {
 
   function undoLastEntry(): void {
     if (!entry) return;
-    undoEntry(entry.id);
-    showToast('success', `Undone: ${label}`, 'You can restore it from the event log.');
+    if (undoEntry(entry.id))
+      showToast('success', `Undone: ${label}`, 'You can restore it from the event log.');
   }
 
   return (

@@ -5,6 +5,7 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
 import type { EventType } from '@/lib/domain/catalogue';
 import type { EntryTime, JobEvent } from '@/lib/domain/job';
 import { getEntryTime } from '@/lib/domain/job-updates';
@@ -26,6 +27,7 @@ interface EditEventSheetProps {
 export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElement {
   const { editEntry, removeEntry } = useJobActions(jobId);
   const { closeSheet } = useSheet();
+  const showToast = useToast();
   const { form, resetDose, submitDetails } = useEventForm(event);
   const [step, setStep] = useState<Step>('details');
   const [eventType, setEventType] = useState<EventType>(event);
@@ -61,7 +63,8 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
 
   function removeEvent(): void {
     closeSheet();
-    removeEntry(event.id);
+    if (removeEntry(event.id))
+      showToast('success', `Removed: ${event.label}`, 'You can restore it from the event log.');
   }
 
   if (step === 'type') {

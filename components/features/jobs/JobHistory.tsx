@@ -88,7 +88,7 @@ export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement
           icon={isSelecting ? 'check' : 'checkbox-multiple-marked-outline'}
           size="compact"
           isDisabled={!isSelecting && !hasJobs}
-          onPress={isSelecting ? selection.exitSelectMode : selection.selectNone}
+          onPress={isSelecting ? selection.exitSelectMode : selection.resetSelection}
         />
       </ScreenHeader>
       <StorageNotice className="mx-3 mb-2" />

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/primitives/form/Button';
-import type { Outcome } from '@/lib/domain/job';
+import { type Outcome, OUTCOMES } from '@/lib/domain/job';
+import { SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
 
 export type OutcomeFilter = Outcome | 'all';
 
 const FILTERS: { value: OutcomeFilter; label: string }[] = [
   { value: 'all', label: 'All' },
-  { value: 'handover', label: 'Handover' },
-  { value: 'standDown', label: 'Stand down' },
-  { value: 'lifeExtinct', label: 'Life extinct' },
+  ...OUTCOMES.map((value) => ({ value, label: SHORT_OUTCOME_LABELS[value] })),
 ];
 
 interface OutcomeFilterChipsProps {

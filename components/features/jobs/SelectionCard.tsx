@@ -20,7 +20,7 @@ interface SelectionCardProps {
 }
 
 export function SelectionCard({ selection, canSelectAll }: SelectionCardProps): ReactElement {
-  const { selectedJobs, isAllSelected, selectAll, selectNone, exitSelectMode } = selection;
+  const { selectedJobs, isAllSelected, selectAll, resetSelection, exitSelectMode } = selection;
   const { jobs } = useStores();
   const { openSheet } = useSheet();
   const showToast = useToast();
@@ -68,7 +68,7 @@ export function SelectionCard({ selection, canSelectAll }: SelectionCardProps): 
           size="stacked"
           className="flex-1"
           isDisabled={!canSelectAll || isDeleting}
-          onPress={isAllSelected ? selectNone : selectAll}
+          onPress={isAllSelected ? resetSelection : selectAll}
         />
         <Button
           label="Delete"

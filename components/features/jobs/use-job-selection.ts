@@ -9,13 +9,13 @@ export interface JobSelection {
   /** The checked jobs within the filter, so that no action reaches a job that is hidden. */
   selectedJobs: JobSummary[];
   isAllSelected: boolean;
-  selectNone: () => void;
+  resetSelection: () => void;
   selectAll: () => void;
   toggleJob: (jobId: string) => void;
   exitSelectMode: () => void;
 }
 
-/** `selectNone` also enters select mode. */
+/** `resetSelection` also enters select mode. */
 export function useJobSelection(listedJobs: JobSummary[]): JobSelection {
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null);
   const selectedJobs = useMemo(
@@ -41,7 +41,7 @@ export function useJobSelection(listedJobs: JobSummary[]): JobSelection {
     checkedIds,
     selectedJobs,
     isAllSelected: listedJobs.length > 0 && selectedJobs.length === listedJobs.length,
-    selectNone: () => setCheckedIds(new Set()),
+    resetSelection: () => setCheckedIds(new Set()),
     selectAll: () => setCheckedIds(new Set(listedJobs.map(({ id }) => id))),
     toggleJob,
     exitSelectMode,

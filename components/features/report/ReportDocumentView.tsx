@@ -15,6 +15,11 @@ interface ReportRow {
   isFirstInSection: boolean;
 }
 
+interface ReportDocumentViewProps {
+  document: ReportDocument;
+  footer: string;
+}
+
 function LetterTile({ letter }: { letter: string }): ReactElement {
   return (
     <View className="h-8 w-8 items-center justify-center rounded-lg bg-primary">
@@ -38,7 +43,7 @@ function ReportRowView({ section, line, isFirstInSection }: ReportRow): ReactEle
   );
 }
 
-export function ReportDocumentView({ document }: { document: ReportDocument }): ReactElement {
+export function ReportDocumentView({ document, footer }: ReportDocumentViewProps): ReactElement {
   const rows = document.sections.flatMap((section) =>
     section.lines.map((line, index): ReportRow => ({
       section,
@@ -53,8 +58,8 @@ export function ReportDocumentView({ document }: { document: ReportDocument }): 
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ReportRowView {...item} />}
         ListFooterComponent={
-          <Text color="muted" className="p-4 text-xs">
-            {document.headerLines.join('\n')}
+          <Text color="muted" className="px-4 pb-2 pt-4 text-xs">
+            {footer}
           </Text>
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { keepUnitsTogether } from '@/lib/domain/line-breaks';
@@ -16,8 +17,12 @@ interface ReportLineViewProps {
 }
 
 export function ReportLineView({ line, layout, isLarge }: ReportLineViewProps): ReactElement {
-  const { label, remark, news2 } = line;
-  const text = keepUnitsTogether(line.text);
+  const { label, remark, news2, getLiveText } = line;
+  const text = getLiveText ? (
+    <ClockText className={isLarge ? 'text-xl' : 'font-medium'} getText={getLiveText} />
+  ) : (
+    keepUnitsTogether(line.text)
+  );
   const { hasLargeText } = useWindowLayout();
   const labelWidth = layout === 'times' ? 'w-[28%]' : 'w-[40%]';
   const remarkText = remark ? (

@@ -78,7 +78,7 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
       {view === 'timeline' ? (
         <Timeline jobId={jobId} />
       ) : (
-        <ReportDocumentView key={view} document={buildDocument()} />
+        <ReportDocumentView key={view} document={buildDocument()} footer={`Job ID ${jobId}`} />
       )}
       <ActionBar>
         <SegmentedControl label="View" segments={SEGMENTS} value={view} onChange={onChangeView} />

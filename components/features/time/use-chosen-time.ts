@@ -6,6 +6,7 @@ import { useJobSelector } from '@/hooks/use-job';
 import {
   type ChosenTime,
   createChosenTime,
+  replaceTimeOfDay,
   resolveTimeOfDay,
   resolveWallClock,
   type TimeOfDay,
@@ -29,33 +30,33 @@ export function useChosenTime(jobId: string, initialTime: Timestamp | null): Cho
   const [chosen, setChosen] = useState(() =>
     createChosenTime(initialTime ?? jobMidpoint ?? getNow()),
   );
-  // Remembered so that picking another hour does not undo a change of day.
-  const [dayShift, setDayShift] = useState(0);
+  const [hasChosenDay, setHasChosenDay] = useState(false);
 
   function getReference(): Timestamp {
-    const reference = jobMidpoint ?? getNow();
-    return { ...reference, epochMs: reference.epochMs + dayShift * DAY_MS };
+    return jobMidpoint ?? getNow();
+  }
+
+  function selectWallClock(wallClockMs: number): void {
+    setChosen(resolveWallClock(wallClockMs, getReference(), getUtcOffsetMinutes));
   }
 
   return {
     chosen,
-    pickTimeOfDay: (timeOfDay) =>
-      setChosen(resolveTimeOfDay(timeOfDay, getReference(), getUtcOffsetMinutes)),
+    pickTimeOfDay(timeOfDay) {
+      // Once the user has chosen a day, picking an hour stays on the displayed day.
+      if (hasChosenDay) selectWallClock(replaceTimeOfDay(chosen.wallClockMs, timeOfDay));
+      else setChosen(resolveTimeOfDay(timeOfDay, getReference(), getUtcOffsetMinutes));
+    },
     subtractMinutes(minutes) {
       const deltaMs = minutes * MINUTE_MS;
+      if (!chosen.selected) return selectWallClock(chosen.wallClockMs - deltaMs);
       setChosen(
-        chosen.selected
-          ? createChosenTime(
-              createTimestamp(chosen.selected.epochMs - deltaMs, getUtcOffsetMinutes),
-            )
-          : resolveWallClock(chosen.wallClockMs - deltaMs, getReference(), getUtcOffsetMinutes),
+        createChosenTime(createTimestamp(chosen.selected.epochMs - deltaMs, getUtcOffsetMinutes)),
       );
     },
     addDays(days) {
-      setDayShift(dayShift + days);
-      setChosen(
-        resolveWallClock(chosen.wallClockMs + days * DAY_MS, getReference(), getUtcOffsetMinutes),
-      );
+      setHasChosenDay(true);
+      selectWallClock(chosen.wallClockMs + days * DAY_MS);
     },
     selectOccurrence: (selected) => setChosen({ ...chosen, selected }),
   };

@@ -3,7 +3,6 @@ import { shallow } from 'zustand/shallow';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { Button } from '@/components/primitives/form/Button';
-import { useStores } from '@/hooks/use-app';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
@@ -21,7 +20,6 @@ interface EditVitalsFormProps {
 }
 
 export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps): ReactElement {
-  const { jobs } = useStores();
   const { editEntry, removeEntry } = useJobActions(jobId);
   const { openSheet } = useSheet();
   const showToast = useToast();
@@ -45,15 +43,12 @@ export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps
     );
   }
 
-  // In both functions, a store that is not loaded has refused the change and shown the reason.
   function saveChanges(vitals: Vitals): void {
-    editEntry(id, { kind: 'vitals', ...vitals, ...entryTime, isInHandover });
-    if (jobs.getState().isLoaded) onClose();
+    if (editEntry(id, { kind: 'vitals', ...vitals, ...entryTime, isInHandover })) onClose();
   }
 
   function removeSnapshot(): void {
-    removeEntry(id);
-    if (!jobs.getState().isLoaded) return;
+    if (!removeEntry(id)) return;
     onClose();
     showToast('success', 'Vitals removed', 'You can restore them from the event log.');
   }

@@ -26,7 +26,7 @@ interface NewVitalsFormProps {
 
 /** Every change is copied to the job's draft, so closing the form loses nothing. */
 export function NewVitalsForm({ jobId, onClose }: NewVitalsFormProps): ReactElement {
-  const { jobs, vitalsDraft } = useStores();
+  const { vitalsDraft } = useStores();
   const job = useJob(jobId);
   const { addEntry } = useJobActions(jobId);
   const { openSheet } = useSheet();
@@ -47,9 +47,9 @@ export function NewVitalsForm({ jobId, onClose }: NewVitalsFormProps): ReactElem
   }
 
   function saveSnapshot(vitals: Vitals, entryTime: KnownTime): void {
-    addEntry({ kind: 'vitals', ...vitals, ...entryTime, isInHandover: true });
-    // The store refuses changes until it is loaded, and the draft is then the only copy.
-    if (jobs.getState().isLoaded) clearDraftAndClose();
+    // If the store refuses the entry, the draft is the only copy.
+    if (addEntry({ kind: 'vitals', ...vitals, ...entryTime, isInHandover: true }))
+      clearDraftAndClose();
   }
 
   function handleSubmit(vitals: Vitals): void {

@@ -10,7 +10,7 @@ import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals-readings
 
 import { News2Chip } from './News2Chip';
 
-const CARD_CLASSES = 'min-h-[60px] rounded-xl px-3 py-1';
+const STATUS_CLASSES = 'min-h-[60px] rounded-xl px-3 py-1';
 
 interface VitalsFormStatusProps {
   input: VitalsInput;
@@ -22,7 +22,7 @@ export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps)
   if (errorMessage) {
     return (
       <Card
-        className={`${CARD_CLASSES} mt-auto justify-center border-danger-border bg-danger-fill px-2`}
+        className={`${STATUS_CLASSES} mt-auto justify-center border-danger-border bg-danger-fill px-2`}
       >
         <FieldError message={errorMessage} />
       </Card>
@@ -33,7 +33,7 @@ export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps)
     <Card
       accessible
       testID="live-news2"
-      className={`${CARD_CLASSES} mb-auto flex-row items-center justify-between gap-3`}
+      className={`${STATUS_CLASSES} mb-auto flex-row items-center justify-between gap-3`}
     >
       <View className="shrink">
         {result.isComplete ? (

@@ -1,13 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/primitives/form/Button';
-import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/PressTarget';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { READINGS } from '@/lib/domain/vitals-readings';
 
@@ -25,16 +23,6 @@ function useIsTwoStep(): boolean {
   const { top, bottom } = useSafeAreaInsets();
   const { hasLargeText } = useWindowLayout();
   return hasLargeText || height - top - bottom < ONE_STEP_MIN_HEIGHT;
-}
-
-/** Ignores touches at first, so a double tap on the keypad cannot select an option or save. */
-function OptionsStep({ children }: { children: ReactNode }): ReactElement {
-  const isReady = useHasElapsed(PRESS_DEBOUNCE_MS);
-  return (
-    <View className="gap-2" style={{ pointerEvents: isReady ? 'auto' : 'none' }}>
-      {children}
-    </View>
-  );
 }
 
 export function VitalsFormView(options: VitalsFormOptions): ReactElement {
@@ -62,7 +50,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
       </ScrollColumn>
       <ActionBar>
         {isOptionsStep ? (
-          <OptionsStep>
+          <>
             {vitalsOptions}
             <Button
               label="Back to numbers"
@@ -70,7 +58,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
               onPress={() => form.setStep('readings')}
             />
             <Button label="Save" icon="check" variant="primary" onPress={form.submitForm} />
-          </OptionsStep>
+          </>
         ) : (
           <Keypad
             hasDecimalPoint={READINGS[cursor.field].decimalCount > 0}

@@ -1,15 +1,21 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { usePalette } from '@/hooks/use-theme';
 import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
 
-import { PRESS_DEBOUNCE_MS } from '../form/PressTarget';
+import { acceptTap } from '../form/double-tap';
 import { SheetFrameContext } from './sheet-frame-context';
 
 const HANDLE_HEIGHT = 14;
@@ -31,20 +37,30 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps):
   const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_ANIMATION_MS });
   const [isLocked, setIsLocked] = useState(false);
   const controls = useMemo(() => ({ setIsLocked }), []);
-  // The second tap of a double tap on the opening button lands on the backdrop.
-  const isPastDoubleTap = useHasElapsed(PRESS_DEBOUNCE_MS);
 
   useEffect(() => {
     if (isClosing) sheet.current?.close();
   }, [isClosing]);
 
+  function handleBackdropPress(event: GestureResponderEvent): void {
+    if (!acceptTap(event, true)) return;
+    if (isLocked) Keyboard.dismiss();
+    else onDismiss();
+  }
+
+  // A closing sheet lets touches through, so that the next entry need not wait for the animation.
   return (
-    <View className="absolute inset-0" aria-hidden={isClosing}>
+    <View
+      collapsable={false}
+      aria-hidden={isClosing}
+      pointerEvents={isClosing ? 'none' : 'auto'}
+      className="absolute inset-0"
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"
-        onPress={isPastDoubleTap && !isLocked ? onDismiss : Keyboard.dismiss}
+        onPress={handleBackdropPress}
         className={`absolute inset-0 bg-ink ${isClosing ? 'opacity-0' : 'opacity-60'}`}
       />
       <View pointerEvents="box-none" className="w-full max-w-[560px] flex-1 self-center">
@@ -60,7 +76,6 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps):
           enablePanDownToClose={!isLocked}
           // A gloved tap often slides, and must not become a drag.
           enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
           onClose={onDismiss}
           handleComponent={SheetHandle}
           backgroundComponent={null}
@@ -69,8 +84,9 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps):
           <BottomSheetView>
             <View
               style={{
-                maxHeight: height - insets.top - keyboardHeight - HANDLE_HEIGHT - TOP_CLEARANCE,
-                paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+                maxHeight: height - insets.top - HANDLE_HEIGHT - TOP_CLEARANCE,
+                // The library's own keyboard offset is wrong after a rotation.
+                paddingBottom: Math.max(keyboardHeight, insets.bottom),
               }}
             >
               <SheetFrameContext value={controls}>{children}</SheetFrameContext>
@@ -78,9 +94,6 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps):
           </BottomSheetView>
         </BottomSheet>
       </View>
-      {isClosing && (
-        <Pressable tabIndex={-1} testID="sheet-touch-blocker" className="absolute inset-0" />
-      )}
     </View>
   );
 }

@@ -51,7 +51,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetControlsContext value={controls}>
-      <View className="flex-1" aria-hidden={isOpen}>
+      {/* If this view could be flattened, each toggle would reattach the native screens. */}
+      <View collapsable={false} className="flex-1" aria-hidden={isOpen}>
         {children}
       </View>
       {sheet && (

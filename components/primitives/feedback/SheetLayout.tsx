@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useSheet } from '@/hooks/use-sheet';
@@ -11,6 +11,7 @@ import { Text } from '../display/Text';
 import { Button } from '../form/Button';
 import { Notice } from './Notice';
 import { SheetFrameContext } from './sheet-frame-context';
+import { SheetBody } from './SheetBody';
 
 export interface SheetLayoutProps {
   title: string;
@@ -85,16 +86,7 @@ export function SheetLayout({
           onPress={hasUnsavedInput ? () => setIsConfirmingDiscard(true) : closeSheet}
         />
       </View>
-      {children ? (
-        <ScrollView
-          className="shrink grow-0"
-          contentContainerClassName="gap-2 px-3"
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
-      ) : null}
+      {children ? <SheetBody>{children}</SheetBody> : null}
       {visibleFooter ? (
         <View testID="sheet-footer" className="gap-2 px-3 pt-2">
           {visibleFooter}

@@ -1,12 +1,14 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Pressable, type Role } from 'react-native';
+import { type GestureResponderEvent, Pressable, type Role } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
 
 import { useHaptics } from '@/hooks/use-haptics';
+import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { HapticType } from '@/lib/services/haptics';
 
-export const PRESS_DEBOUNCE_MS = 600;
+import { acceptTap, PRESS_DEBOUNCE_MS } from './double-tap';
+
 const LONG_PRESS_MS = 600;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 
@@ -44,11 +46,12 @@ export function PressTarget({
   const lastPressMs = useRef(-Infinity);
   const [isLongPressing, setIsLongPressing] = useState(false);
 
-  function handlePress(): void {
+  function handlePress(event?: GestureResponderEvent): void {
     if (isLongPressing) return;
     // A monotonic clock, so changing the device's time cannot disable a button.
     const pressMs = performance.now();
     if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
+    if (!acceptTap(event, isDebounced)) return;
     lastPressMs.current = pressMs;
     haptics.playHaptic(haptic);
     onPress();
@@ -59,6 +62,7 @@ export function PressTarget({
     onLongPress?.();
   }
 
+  // Two axes: NativeWind compiles a plain `scale()` to a prop that crashes Android.
   const pressable = (
     <Pressable
       role={role}
@@ -72,7 +76,7 @@ export function PressTarget({
       onPressIn={onLongPress && (() => setIsLongPressing(false))}
       onPress={handlePress}
       className={twMerge(
-        'min-h-16 min-w-16 active:opacity-70 active:[transform:scale(0.97)]',
+        'min-h-16 min-w-16 active:opacity-70 active:[transform:scaleX(0.97)_scaleY(0.97)]',
         className,
       )}
     >
@@ -84,6 +88,8 @@ export function PressTarget({
   const longPress = Gesture.LongPress()
     .enabled(!isDisabled)
     .minDuration(LONG_PRESS_MS)
+    // A gloved finger drifts, and a failed long-press would count as a press.
+    .maxDistance(MIN_TARGET_SIZE)
     .runOnJS(true)
     .onStart(() => {
       // Lifting the finger afterwards must not also count as a press.

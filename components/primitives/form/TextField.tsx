@@ -1,16 +1,11 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { cssInterop } from 'nativewind';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { usePalette } from '@/hooks/use-theme';
 
 import { Text } from '../display/Text';
-import { SheetFrameContext } from '../feedback/sheet-frame-context';
 import { FieldError } from './FieldError';
-
-cssInterop(BottomSheetTextInput, { className: 'style' });
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -28,8 +23,6 @@ export function TextField({
   className,
   ...props
 }: TextFieldProps): ReactElement {
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(SheetFrameContext) ? BottomSheetTextInput : TextInput;
   const palette = usePalette();
   return (
     <View className="gap-1">
@@ -41,7 +34,7 @@ export function TextField({
       <View
         className={`flex-row rounded-xl border bg-card ${error ? 'border-danger' : 'border-outline'}`}
       >
-        <Input
+        <TextInput
           aria-label={label}
           autoComplete="off"
           maxFontSizeMultiplier={2}

@@ -1,12 +1,14 @@
 import type { EventSubscription } from 'react-native';
 import BleManager from 'react-native-ble-manager';
 
+import { splitIntoChunks } from '../bytes';
 import { waitFor } from '../timers';
 import type { BluetoothAdapter } from './bluetooth';
 
 const ZEBRA_SERVICE_UUID = '38EB4A80-C570-11E3-9507-0002A5D5C51B';
 const ZEBRA_READ_UUID = '38EB4A81-C570-11E3-9507-0002A5D5C51B';
 const ZEBRA_WRITE_UUID = '38EB4A82-C570-11E3-9507-0002A5D5C51B';
+const DEFAULT_WRITE_SIZE = 20;
 const SCAN_DURATION_MS = 10_000;
 
 /** Zebra's printing service over Bluetooth Low Energy, on iOS. `BleManager` must be started. */
@@ -14,7 +16,7 @@ export function createBleAdapter(): BluetoothAdapter {
   let discoverySubscription: EventSubscription | undefined;
   let replySubscription: EventSubscription | undefined;
   let receivedBytes: number[] = [];
-  let maxWriteSize: number | undefined;
+  let maxWriteSize = DEFAULT_WRITE_SIZE;
   return {
     transport: 'ble',
 
@@ -48,9 +50,11 @@ export function createBleAdapter(): BluetoothAdapter {
       maxWriteSize = await BleManager.getMaximumWriteValueLengthForWithoutResponse(address);
     },
 
-    writeBytes(address, bytes) {
-      const data = Array.from(bytes);
-      return BleManager.write(address, ZEBRA_SERVICE_UUID, ZEBRA_WRITE_UUID, data, maxWriteSize);
+    // The library can split a write, but it sends an interrupted one's remainder on the next connection.
+    async writeBytes(address, bytes) {
+      for (const data of splitIntoChunks(Array.from(bytes), maxWriteSize)) {
+        await BleManager.write(address, ZEBRA_SERVICE_UUID, ZEBRA_WRITE_UUID, data, maxWriteSize);
+      }
     },
 
     async readBytes() {

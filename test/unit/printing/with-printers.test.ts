@@ -29,3 +29,14 @@ test('declares on Android that scanning is never for location', async () => {
     }),
   });
 });
+
+test.each(['FINE', 'COARSE'])('limits %s location to Android 11 and older', async (precision) => {
+  const { manifest } = (await introspectPlugin()).android.manifest;
+  expect(manifest['uses-permission']).toContainEqual({
+    $: {
+      'android:name': `android.permission.ACCESS_${precision}_LOCATION`,
+      'android:maxSdkVersion': '30',
+      'tools:node': 'replace',
+    },
+  });
+});
