@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   description: 'Paramedic timing logger',
   version,
   platforms: ['ios', 'android'],
+  experiments: { reactCompiler: true },
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   updates: { enabled: false },

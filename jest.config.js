@@ -27,6 +27,13 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: [platform === 'ios' ? '.android.test' : '.ios.test'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
     moduleNameMapper,
+    // Compiles components as Metro does, so that tests cover the memoised code.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   };
 }

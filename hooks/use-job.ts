@@ -1,4 +1,6 @@
-import type { Job } from '@/lib/domain/job';
+import { useMemo } from 'react';
+
+import type { Entry, Job } from '@/lib/domain/job';
 import { createJob } from '@/lib/domain/job-updates';
 import { selectJob } from '@/lib/stores/job-store';
 
@@ -22,6 +24,13 @@ export function useJobSelector<T>(jobId: string, selector: (job: Job) => T): T {
 /** Re-renders on every change to the job. Prefer `useJobSelector` where a tap must stay fast. */
 export function useJob(jobId: string): Job {
   return useJobSelector(jobId, (job) => job);
+}
+
+/** Returns the job with only the entries that match, so a change to any other causes no render. */
+export function useJobSubset(jobId: string, isIncluded: (entry: Entry) => boolean): Job {
+  const entries = useJobSelector(jobId, (job) => job.entries.filter(isIncluded));
+  const fields = useJobSelector(jobId, (job) => ({ ...job, entries: EMPTY_JOB.entries }));
+  return useMemo(() => ({ ...fields, entries }), [fields, entries]);
 }
 
 export function useActiveJobId(): string | null {

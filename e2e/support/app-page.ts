@@ -35,11 +35,18 @@ export class AppPage {
   }
 
   getText(text: Name) {
-    return this.page.getByTestId('app').getByText(text, { exact: true }).filter({ visible: true });
+    return this.filterDisplayed(this.page.getByTestId('app').getByText(text, { exact: true }));
   }
 
   getByTestId(testId: string) {
-    return this.page.getByTestId(testId).filter({ visible: true });
+    return this.filterDisplayed(this.page.getByTestId(testId));
+  }
+
+  /** A hidden pane is transparent, which Playwright counts as visible. */
+  private filterDisplayed(locator: Locator) {
+    return locator
+      .filter({ visible: true })
+      .and(this.page.locator(':not([data-testid="pane"][aria-hidden="true"] *)'));
   }
 
   /** Presses each control in turn, skipping the debounce after each. */

@@ -1,6 +1,6 @@
 import { type ArrestFigureKey, type FigureInputs, getArrestInputs } from './arrest-intervals';
 import { ARREST_EVENTS } from './catalogue';
-import { type Interval, isCprOpening } from './cpr-periods';
+import { type Interval, isCprClosing, isCprOpening } from './cpr-periods';
 import { getEntryLabel } from './entry-format';
 import type { Entry, Job } from './job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from './job-index';
@@ -37,6 +37,11 @@ export function hasArrestRecord(job: Job): boolean {
     (entry) =>
       entry.kind === 'initialEvent' || (entry.kind === 'event' && entry.category === 'arrest'),
   );
+}
+
+export function affectsArrestFigures(entry: Entry): boolean {
+  if (entry.kind === 'phase') return entry.phase === 'hospitalArrival';
+  return entry.kind === 'initialEvent' || isCprOpening(entry) || isCprClosing(entry);
 }
 
 /** Returns the time after which an open figure stops running and becomes unknown. */

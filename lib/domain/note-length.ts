@@ -1,4 +1,4 @@
-import { formatCount } from './labels';
+import { formatNumber, formatCount } from './labels';
 
 const MAX_NOTE_LENGTH = 10_000;
 const NEAR_LIMIT_LENGTH = 9_000;
@@ -12,7 +12,7 @@ function countCharacters(text: string): number {
 export function findNoteLengthError(nextText: string): string | null {
   const excessCount = countCharacters(nextText) - MAX_NOTE_LENGTH;
   if (excessCount <= 0) return null;
-  return `A note holds ${formatCount(MAX_NOTE_LENGTH, 'character')}, and that would be ${excessCount.toLocaleString('en-GB')} over. Nothing was added or cut.`;
+  return `A note holds ${formatCount(MAX_NOTE_LENGTH, 'character')}, and that would be ${formatNumber(excessCount)} over. Nothing was added or cut.`;
 }
 
 /** Returns, for example, `120 characters left`, or null while `text` is far from the limit. */

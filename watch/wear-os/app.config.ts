@@ -5,6 +5,7 @@ const config: ExpoConfig = {
   slug: 'scenestamp-wear-os',
   version: '1.0.0',
   platforms: ['android'],
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   android: {
     // The data layer connects only apps with the same package name and signing key.

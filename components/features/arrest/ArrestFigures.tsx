@@ -6,12 +6,13 @@ import { ClockText } from '@/components/primitives/display/ClockText';
 import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import { useJob } from '@/hooks/use-job';
+import { useJobSubset } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
 import {
+  affectsArrestFigures,
   ARREST_FIGURE_LABELS,
   type ArrestFigure,
   getArrestFigureKeys,
@@ -87,7 +88,7 @@ function FigureButton({
 }
 
 export function ArrestFigures({ jobId }: { jobId: string }): ReactElement {
-  const job = useJob(jobId);
+  const job = useJobSubset(jobId, affectsArrestFigures);
   const { hasLargeText, isNarrow } = useWindowLayout();
   const figureKeys = getArrestFigureKeys(job);
   const isWrapped = hasLargeText || isNarrow;

@@ -8,7 +8,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatCount, joinParts, SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
+import { formatNumber, formatCount, joinParts, SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
 import { formatDuration } from '@/lib/domain/time-format';
 import type { Audit, DurationStatistics, EventTotal } from '@/lib/reports/audit';
 
@@ -16,7 +16,7 @@ import { type Bar, BarChart } from './BarChart';
 import { SceneTimeChart } from './SceneTimeChart';
 
 function formatBasis(jobCount: number, missingCount: number): string {
-  return `From ${formatCount(jobCount, 'job')} · ${missingCount.toLocaleString('en-GB')} lacked the data`;
+  return `From ${formatCount(jobCount, 'job')} · ${formatNumber(missingCount)} lacked the data`;
 }
 
 function createEventBar({ code, label, eventCount, jobCount }: EventTotal, noun: string): Bar {
@@ -71,7 +71,7 @@ export function AuditFigures({ audit }: { audit: Audit }): ReactElement {
         {audit.outcomes.map((total) => (
           <FigureTile key={total.outcome} label={SHORT_OUTCOME_LABELS[total.outcome]}>
             <Text isTabular className={FIGURE_TEXT_CLASSES}>
-              {total.jobCount.toLocaleString('en-GB')}
+              {formatNumber(total.jobCount)}
             </Text>
           </FigureTile>
         ))}
@@ -86,7 +86,7 @@ export function AuditFigures({ audit }: { audit: Audit }): ReactElement {
         <DurationTile
           label="At patient to PHEA induction"
           statistics={patientToPhea}
-          remark={`${noPheaCount.toLocaleString('en-GB')} had no PHEA`}
+          remark={`${formatNumber(noPheaCount)} had no PHEA`}
         />
       </TileGrid>
       <SectionLabel>Scene time distribution</SectionLabel>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/labels';
 import type { SceneTimeBin } from '@/lib/reports/audit';
 
 import { type Bar, BarChart } from './BarChart';
@@ -51,7 +51,7 @@ export function SceneTimeChart({ bins, caption }: SceneTimeChartProps): ReactEle
                 maxFontSizeMultiplier={1.1}
                 className="text-center text-sm font-semibold"
               >
-                {bin.jobCount.toLocaleString('en-GB')}
+                {formatNumber(bin.jobCount)}
               </Text>
               <View
                 className="mx-1 rounded-t-md bg-primary"

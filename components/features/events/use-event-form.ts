@@ -48,15 +48,12 @@ export function useEventForm(initial: EventDetails): EventFormControls {
       form.setValue('route', null);
     },
     submitDetails(eventType, onValid) {
-      void form.handleSubmit(
-        (values) =>
-          onValid({
-            ...createEventDetails(eventType),
-            ...values,
-            unit: values.dose && values.unit,
-          }),
-        () => haptics.playHaptic('error'),
-      )();
+      // `handleSubmit` is asynchronous and re-renders the form first, so it runs only to show errors.
+      const { data } = eventFormSchema.safeParse(form.getValues());
+      if (data)
+        return onValid({ ...createEventDetails(eventType), ...data, unit: data.dose && data.unit });
+      haptics.playHaptic('error');
+      void form.handleSubmit(() => undefined)();
     },
   };
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { ProgressBar } from '@/components/primitives/feedback/ProgressBar';
-import { formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/labels';
 
 interface JobProgressProps {
   label: string;
@@ -18,7 +18,7 @@ export function JobProgress({ label, processedCount, jobCount }: JobProgressProp
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text isTabular className="text-3xl font-bold">{`${Math.round(fraction * 100)}%`}</Text>
         <Text color="muted" isTabular>
-          {`${processedCount.toLocaleString('en-GB')} of ${formatCount(jobCount, 'job')}`}
+          {`${formatNumber(processedCount)} of ${formatCount(jobCount, 'job')}`}
         </Text>
       </View>
       <ProgressBar label={label} fraction={fraction} />

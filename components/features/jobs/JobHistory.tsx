@@ -7,7 +7,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { useNavigator } from '@/hooks/use-navigator';
-import { OUTCOME_LABELS } from '@/lib/domain/labels';
+import { formatNumber, OUTCOME_LABELS } from '@/lib/domain/labels';
 
 import { StorageNotice } from '../storage/StorageNotice';
 import { HistoryFailure } from './HistoryFailure';
@@ -71,9 +71,7 @@ export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement
     <>
       <ScreenHeader
         title="Jobs"
-        subtitle={
-          status === 'loaded' ? `${summaries.length.toLocaleString('en-GB')} completed` : ' '
-        }
+        subtitle={status === 'loaded' ? `${formatNumber(summaries.length)} completed` : ' '}
       >
         {!isSelecting && (
           <Button

@@ -8,7 +8,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import { formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/labels';
 
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
 import type { JobSelection } from './use-job-selection';
@@ -57,9 +57,7 @@ export function SelectionCard({ selection, canSelectAll }: SelectionCardProps): 
   return (
     <Card className="gap-1.5 p-2">
       <Text isTabular aria-live="polite" className="px-1 font-semibold">
-        {isDeleting
-          ? `Deleting ${jobCountText}`
-          : `${selectedJobs.length.toLocaleString('en-GB')} selected`}
+        {isDeleting ? `Deleting ${jobCountText}` : `${formatNumber(selectedJobs.length)} selected`}
       </Text>
       <View className="flex-row gap-2">
         <Button

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import {
   type GestureResponderEvent,
   Keyboard,
@@ -22,14 +22,12 @@ const HANDLE_HEIGHT = 14;
 const TOP_CLEARANCE = 8;
 
 interface SheetFrameProps {
-  isClosing: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** The sliding panel and its backdrop. */
-export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps): ReactElement {
-  const sheet = useRef<BottomSheet>(null);
+export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -38,34 +36,23 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps):
   const [isLocked, setIsLocked] = useState(false);
   const controls = useMemo(() => ({ setIsLocked }), []);
 
-  useEffect(() => {
-    if (isClosing) sheet.current?.close();
-  }, [isClosing]);
-
   function handleBackdropPress(event: GestureResponderEvent): void {
     if (!acceptTap(event, true)) return;
     if (isLocked) Keyboard.dismiss();
     else onDismiss();
   }
 
-  // A closing sheet lets touches through, so that the next entry need not wait for the animation.
   return (
-    <View
-      collapsable={false}
-      aria-hidden={isClosing}
-      pointerEvents={isClosing ? 'none' : 'auto'}
-      className="absolute inset-0"
-    >
+    <View className="absolute inset-0">
       <Pressable
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"
         onPress={handleBackdropPress}
-        className={`absolute inset-0 bg-ink ${isClosing ? 'opacity-0' : 'opacity-60'}`}
+        className="absolute inset-0 bg-ink opacity-60"
       />
       <View pointerEvents="box-none" className="w-full max-w-[560px] flex-1 self-center">
         <BottomSheet
-          ref={sheet}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}

@@ -1,67 +1,40 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { type SheetControls, SheetControlsContext } from '@/hooks/use-sheet';
-import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
 
 import { SheetFrame } from './SheetFrame';
 
-interface OpenSheet {
+interface SheetState {
+  /** Identifies the open sheet, so that one replacing another starts afresh. */
   id: number;
-  content: ReactElement;
-  isClosing: boolean;
+  content: ReactElement | null;
 }
 
-function markClosing(sheet: OpenSheet): OpenSheet {
-  return sheet.isClosing ? sheet : { ...sheet, isClosing: true };
-}
-
-/** Shows one sheet at a time above `children`. */
+/** Shows one sheet at a time above `children`. It closes at once, so the result of a tap is not covered. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const isOpen = sheet !== null && !sheet.isClosing;
+  const [{ id, content }, setSheet] = useState<SheetState>({ id: 0, content: null });
 
-  const controls = useMemo<SheetControls>(
-    () => ({
-      openSheet(content) {
-        Keyboard.dismiss();
-        setSheet((current) => ({ id: (current?.id ?? 0) + 1, content, isClosing: false }));
-      },
-      closeSheet() {
-        Keyboard.dismiss();
-        setSheet((current) => current && markClosing(current));
-      },
-    }),
-    [],
-  );
+  const controls = useMemo<SheetControls>(() => {
+    function replaceSheet(nextContent: ReactElement | null): void {
+      Keyboard.dismiss();
+      setSheet((current) => ({ id: current.id + 1, content: nextContent }));
+    }
+    return { openSheet: replaceSheet, closeSheet: () => replaceSheet(null) };
+  }, []);
 
-  // A replaced sheet can report the end of its animation after the next sheet has opened.
-  function dismissSheet(id: number): void {
-    setSheet((current) => (current?.id === id ? markClosing(current) : current));
-  }
-
-  useBackHandler(isOpen, controls.closeSheet);
-
-  useEffect(() => {
-    if (!sheet?.isClosing) return;
-    const timeoutId = setTimeout(() => setSheet(null), SHEET_ANIMATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [sheet]);
+  useBackHandler(content !== null, controls.closeSheet);
 
   return (
     <SheetControlsContext value={controls}>
       {/* If this view could be flattened, each toggle would reattach the native screens. */}
-      <View collapsable={false} className="flex-1" aria-hidden={isOpen}>
+      <View collapsable={false} className="flex-1" aria-hidden={content !== null}>
         {children}
       </View>
-      {sheet && (
-        <SheetFrame
-          key={sheet.id}
-          isClosing={sheet.isClosing}
-          onDismiss={() => dismissSheet(sheet.id)}
-        >
-          {sheet.content}
+      {content && (
+        <SheetFrame key={id} onDismiss={controls.closeSheet}>
+          {content}
         </SheetFrame>
       )}
     </SheetControlsContext>

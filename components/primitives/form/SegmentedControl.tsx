@@ -20,6 +20,41 @@ interface SegmentedControlProps<T> {
   className?: string;
 }
 
+interface SegmentTabProps<T> {
+  segment: Segment<T>;
+  isSelected: boolean;
+  onChange: (value: T) => void;
+}
+
+function SegmentTab<T>({ segment, isSelected, onChange }: SegmentTabProps<T>): ReactElement {
+  const color = isSelected ? 'foreground' : 'muted';
+  return (
+    <PressTarget
+      role="tab"
+      label={segment.label}
+      isSelected={isSelected}
+      haptic="selection"
+      isDebounced={false}
+      onPress={() => onChange(segment.value)}
+      className={twMerge(
+        'grow items-center justify-center gap-0.5 border-t-[3px]',
+        isSelected ? 'border-primary bg-card' : 'border-transparent',
+      )}
+    >
+      {segment.icon && <Icon name={segment.icon} color={color} />}
+      <Text
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        className={
+          segment.icon ? 'text-xs font-medium tracking-[-0.5px]' : 'px-2 text-sm font-semibold'
+        }
+      >
+        {segment.label}
+      </Text>
+    </PressTarget>
+  );
+}
+
 /** Scrolls sideways rather than shrink a segment below the minimum target size. */
 export function SegmentedControl<T>({
   label,
@@ -39,38 +74,14 @@ export function SegmentedControl<T>({
       className={twMerge('shrink-0 grow-0 rounded-xl bg-border', className)}
       contentContainerClassName="grow"
     >
-      {segments.map((segment) => {
-        const isSelected = segment.value === value;
-        const color = isSelected ? 'foreground' : 'muted';
-        return (
-          <PressTarget
-            key={segment.label}
-            role="tab"
-            label={segment.label}
-            isSelected={isSelected}
-            haptic="selection"
-            isDebounced={false}
-            onPress={() => onChange(segment.value)}
-            className={twMerge(
-              'grow items-center justify-center gap-0.5 border-t-[3px]',
-              isSelected ? 'border-primary bg-card' : 'border-transparent',
-            )}
-          >
-            {segment.icon && <Icon name={segment.icon} color={color} />}
-            <Text
-              color={color}
-              maxFontSizeMultiplier={1.3}
-              className={
-                segment.icon
-                  ? 'text-xs font-medium tracking-[-0.5px]'
-                  : 'px-2 text-sm font-semibold'
-              }
-            >
-              {segment.label}
-            </Text>
-          </PressTarget>
-        );
-      })}
+      {segments.map((segment) => (
+        <SegmentTab
+          key={segment.label}
+          segment={segment}
+          isSelected={segment.value === value}
+          onChange={onChange}
+        />
+      ))}
     </ScrollView>
   );
 }
