@@ -1,0 +1,61 @@
+import {
+  ACTIVE_STATE_KEY,
+  JOB_KEY_PREFIX,
+  PRINTERS_KEY,
+  SETTINGS_KEY,
+  WATCH_KEY,
+} from '@/lib/storage/keys';
+import { createStores } from '@/lib/stores/create-stores';
+
+import { createFakeServices } from '../fakes/fake-services';
+import { createMemoryStorage } from '../fakes/memory-storage';
+import fixture from '../fixtures/storage-format-1.json';
+
+const LAUNCH_KEYS = [ACTIVE_STATE_KEY, SETTINGS_KEY, PRINTERS_KEY, WATCH_KEY];
+const SHARD_KEY = 'summaries:2026-10';
+const JOB_KEY = Object.keys(fixture.phone).find((key) => key.startsWith(JOB_KEY_PREFIX))!;
+const JOB_ID = JOB_KEY.slice(JOB_KEY_PREFIX.length);
+
+const DAMAGED_VALUES = {
+  truncated: '{"schemaVersion":1,"data":{"id":"',
+  empty: '',
+  'wrongly shaped': '{"schemaVersion":1,"data":42}',
+  newer: '{"schemaVersion":2,"data":{}}',
+};
+
+async function openWithValue(damagedKey: string, rawValue: string) {
+  const values = new Map(
+    Object.entries(fixture.phone).map(([key, record]) => [key, JSON.stringify(record)]),
+  );
+  values.set(damagedKey, rawValue);
+  const stores = createStores(createFakeServices(createMemoryStorage(values)));
+  await stores.loadStores();
+  await stores.history.getState().loadSummaries();
+  const jobResult = await stores.jobs.readJob(JOB_ID);
+  stores.retryWrites();
+  await stores.jobs.archivePendingJobs();
+  return { stores, values, jobResult };
+}
+
+describe.each(Object.entries(DAMAGED_VALUES))('a %s value', (_kind, rawValue) => {
+  test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is kept in storage', async (key) => {
+    const { values } = await openWithValue(key, rawValue);
+    expect([...values.values()]).toContain(rawValue);
+  });
+
+  test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is reported', async (key) => {
+    const { stores } = await openWithValue(key, rawValue);
+    expect(stores.storageStatus.getState().unreadableRecords).toContainEqual(
+      expect.objectContaining({ rawValue }),
+    );
+  });
+
+  test.each([...LAUNCH_KEYS, SHARD_KEY])(
+    'in %s leaves the completed job listed and readable',
+    async (key) => {
+      const { stores, jobResult } = await openWithValue(key, rawValue);
+      expect(stores.history.getState().summaries.map(({ id }) => id)).toContain(JOB_ID);
+      expect(jobResult.status).toBe('valid');
+    },
+  );
+});
