@@ -6,5 +6,10 @@ export default defineConfig({
   ...browserConfig,
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  // The audit takes several times as long as everything else, so it has its own command.
+  projects: [
+    { name: 'flows', testIgnore: 'screen-audit.spec.ts' },
+    { name: 'screens', testMatch: 'screen-audit.spec.ts' },
+  ],
   fullyParallel: true,
 });

@@ -103,5 +103,7 @@ export function formatLastTime(
   if (!lastTime) return NO_TIME_LABEL;
   if (!isActiveJob) return `last at ${formatClockTime(lastTime)}`;
   const seconds = getSecondsBetween(lastTime, now);
-  return seconds < 0 ? CHECK_TIMES_LABEL : `last ${formatDuration(seconds)} ago`;
+  if (seconds < 0) return CHECK_TIMES_LABEL;
+  // From one hour the prefix is dropped, so the text stays on one line in a narrow button.
+  return `${seconds < 3600 ? 'last ' : ''}${formatDuration(seconds)} ago`;
 }

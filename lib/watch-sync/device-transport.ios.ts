@@ -39,7 +39,7 @@ export function createDeviceWatchTransport(): WatchTransport {
 
       const appStateSubscription = AppState.addEventListener('change', refreshStatus);
       const unsubscribeFunctions = [
-        // First, because the library replays its early events as soon as it has any listener.
+        // First, because the library replays its early events as soon as it has a listener.
         watchEvents.addListener('message', handleDictionary),
         watchEvents.addListener('user-info', (items) => items.forEach(handleDictionary)),
         watchEvents.addListener('paired', refreshStatus),

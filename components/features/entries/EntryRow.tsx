@@ -6,6 +6,7 @@ import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import {
   getEntryDetail,
   getEntryLabel,
@@ -41,15 +42,16 @@ export function EntryRow({
   const label = job.entries.includes(entry) ? getNumberedLabel(job, entry) : getEntryLabel(entry);
   const detail = getEntryDetail(entry);
   const tags = getEntryTags(job, entry);
+  const { hasLargeText } = useWindowLayout();
   const clockTime = formatClockTime(entry.time);
   const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
   return (
     <PressTarget
       label={joinParts([`${actionLabel} ${label}`, clockTime, qualifier, detail, ...tags], ', ')}
-      className={`${CARD_CLASSES} flex-row items-center gap-2.5 rounded-xl px-3 py-2`}
+      className={`${CARD_CLASSES} rounded-xl px-3 py-2 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`}
       onPress={onPress}
     >
-      <View className="min-w-[68px] max-w-[40%]">
+      <View className="min-w-[68px]">
         <Text isTabular className="text-sm font-medium">
           {clockTime}
         </Text>
@@ -59,8 +61,8 @@ export function EntryRow({
           </Text>
         ) : null}
       </View>
-      <Dot color={getEntryTone(entry)} />
-      <View className="flex-1">
+      {!hasLargeText && <Dot color={getEntryTone(entry)} />}
+      <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
         <Text className="font-semibold">{label}</Text>
         {detail ? (
           <Text color="muted" className="text-sm">

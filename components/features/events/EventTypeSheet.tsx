@@ -5,6 +5,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { SegmentedControl } from '@/components/primitives/form/SegmentedControl';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useSettings } from '@/hooks/use-settings';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { ARREST_EVENTS, type EventType, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
 import type { EventCategory } from '@/lib/domain/job';
 
@@ -24,6 +25,7 @@ interface EventTypeSheetProps {
 
 export function EventTypeSheet({ current, onSelect, onBack }: EventTypeSheetProps): ReactElement {
   const { drugs, interventions } = useSettings((settings) => settings);
+  const { hasLargeText } = useWindowLayout();
   const [category, setCategory] = useState<ListedCategory>(
     current.category === 'marker' ? 'drug' : current.category,
   );
@@ -50,7 +52,7 @@ export function EventTypeSheet({ current, onSelect, onBack }: EventTypeSheetProp
         </>
       }
     >
-      <TileGrid columnCount={2}>
+      <TileGrid columnCount={hasLargeText ? 1 : 2}>
         {eventTypes[category].map((eventType) => (
           <Button
             key={eventType.code}

@@ -46,7 +46,7 @@ function ReadingTile({
     >
       <Text
         color={error ? 'danger' : 'muted'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={1.15}
         className="text-xs font-medium"
       >
         {label}

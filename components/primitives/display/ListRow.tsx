@@ -29,16 +29,21 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps): ReactElement {
-  // Large text needs the icon's width to keep each word on one line.
+  // Large text needs the whole row's width to keep each word on one line.
   const { hasLargeText } = useWindowLayout();
+  const isStacked = hasLargeText && trailing !== undefined;
   return (
     <PressTarget
       label={joinParts([title, subtitle], ', ')}
-      className={twMerge('flex-row items-center gap-3 px-4 py-2.5', className)}
+      className={twMerge(
+        'gap-3 px-4 py-2.5',
+        isStacked ? 'items-start' : 'flex-row items-center',
+        className,
+      )}
       {...props}
     >
       {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
-      <View className="flex-1">
+      <View className={isStacked ? 'self-stretch' : 'flex-1'}>
         <Text className="font-semibold">{title}</Text>
         {subtitle ? (
           <Text color="muted" className="text-sm">
