@@ -7,7 +7,7 @@ const PHONE_LAYOUT_CSS = `
   /* A multi-line field grows with its text. */
   textarea { field-sizing: content; }
   /* A hidden screen keeps its layout. Otherwise FlashList measures its rows as 0 high. */
-  div[style*="display: none"]:has(> [aria-hidden="true"]) { display: flex !important; visibility: hidden; }
+  div[style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 function resetClippedScroll({ target }: Event): void {

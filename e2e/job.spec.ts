@@ -97,3 +97,16 @@ test('a sheet opens with Reduce Motion on', async ({ app, page }) => {
   await app.press('Start Job', 'Job', 'Drugs', 'Fentanyl');
   await expect(app.getControl(/^Now/)).toBeInViewport({ ratio: 1 });
 });
+
+test('Jobs keeps adding rows as it is scrolled', async ({ app, page }) => {
+  await app.pressDevControls('40 past jobs', '40 past jobs');
+  await app.press('Jobs');
+  await app
+    .getControl(/^Hospital handover, Sun 10 Jan/)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getControl(/Sat 26 Dec/).first()).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

@@ -40,7 +40,7 @@ export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement
     if (listedJobs.length > 0) {
       return (
         <JobList
-          key={filter}
+          filter={filter}
           summaries={listedJobs}
           isSelectable={isSelecting}
           highlightedIds={selection.checkedIds ?? new Set(openJobId ? [openJobId] : [])}

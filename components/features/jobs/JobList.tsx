@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
@@ -8,6 +8,10 @@ import type { JobSummary } from '@/lib/domain/job-summary';
 import { formatTimestamp } from '@/lib/domain/time-format';
 
 import { JobRow } from './JobRow';
+import type { OutcomeFilter } from './OutcomeFilterChips';
+
+const PAGE_SIZE = 50;
+const DRAW_DISTANCE = 200;
 
 interface RowOptions {
   isSelectable: boolean;
@@ -17,6 +21,8 @@ interface RowOptions {
 
 interface JobListProps extends RowOptions {
   summaries: JobSummary[];
+  /** A change scrolls the list to its top. The rows are recycled, which is faster than a remount. */
+  filter: OutcomeFilter;
   highlightedIds: ReadonlySet<string>;
 }
 
@@ -42,10 +48,25 @@ const JobListItem = memo(function JobListItem({
   );
 });
 
-export function JobList({ summaries, highlightedIds, ...rowOptions }: JobListProps): ReactElement {
+export function JobList({
+  summaries,
+  filter,
+  highlightedIds,
+  ...rowOptions
+}: JobListProps): ReactElement {
+  const list = useRef<FlashListRef<JobSummary>>(null);
+  // FlashList lays out every item that it is given, so it gets only as many as have been reached.
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
   return (
     <FlashList
-      data={summaries}
+      ref={list}
+      data={summaries.slice(0, rowCount)}
+      drawDistance={DRAW_DISTANCE}
+      onEndReachedThreshold={2}
+      onEndReached={() => rowCount < summaries.length && setRowCount(rowCount + PAGE_SIZE)}
       keyExtractor={({ id }) => id}
       // A newly ended job must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
