@@ -6,6 +6,8 @@ import { applyFontScale } from './browser-font-scale';
 const PHONE_LAYOUT_CSS = `
   /* A multi-line field grows with its text. */
   textarea { field-sizing: content; }
+  /* A focused field has a caret and no focus ring. */
+  input:focus, textarea:focus { outline: none; }
   /* A hidden screen keeps its layout. Otherwise FlashList measures its rows as 0 high. */
   div[style*="display: none"] { display: flex !important; visibility: hidden; }
 `;

@@ -37,7 +37,7 @@ export function News2Chip({ text, band }: News2ChipProps): ReactElement {
       className={`max-w-full flex-row items-center gap-1.5 self-start rounded-xl px-2.5 py-1 ${band ? `bg-news2-${band}` : 'bg-border'}`}
     >
       {band && (
-        <Svg aria-hidden width={GLYPH_SIZE} height={GLYPH_SIZE}>
+        <Svg style={{ flexShrink: 0 }} aria-hidden width={GLYPH_SIZE} height={GLYPH_SIZE}>
           <Path d={GLYPH_PATHS[band]} fill={palette[color]} fillRule="evenodd" />
         </Svg>
       )}
