@@ -44,7 +44,9 @@ export function ListRow({
     >
       {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
       <View className={isStacked ? 'self-stretch' : 'flex-1'}>
-        <Text className="font-semibold">{title}</Text>
+        <Text maxFontSizeMultiplier={1.7} className="font-semibold">
+          {title}
+        </Text>
         {subtitle ? (
           <Text color="muted" className="text-sm">
             {subtitle}
