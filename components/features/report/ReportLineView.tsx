@@ -24,7 +24,7 @@ export function ReportLineView({ line, layout, isLarge }: ReportLineViewProps): 
     keepUnitsTogether(line.text)
   );
   const { hasLargeText } = useWindowLayout();
-  const labelWidth = layout === 'times' ? 'w-[28%]' : 'w-[40%]';
+  const labelWidth = layout === 'times' ? 'w-[28%] shrink-0' : 'w-[40%] shrink-0';
   const remarkText = remark ? (
     <Text color="muted" className="text-sm">{` (${remark})`}</Text>
   ) : null;
