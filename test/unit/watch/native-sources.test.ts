@@ -6,6 +6,7 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { z } from 'zod';
 
+import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/double-tap';
 import { PALETTES } from '@/lib/design/tokens';
 import { PHASE_LABELS } from '@/lib/domain/labels';
 import {
@@ -133,6 +134,10 @@ describe('the Apple Watch app matches the TypeScript', () => {
 
   test.each(Object.entries(PHASE_LABELS))('in the label of %s', (phase, label) => {
     expect(readSwift('JobTimes.swift')).toContain(`case .${phase}: return "${label}"`);
+  });
+
+  test('in its debounce interval', () => {
+    expect(readSwift('WatchButton.swift')).toContain(`.milliseconds(${PRESS_DEBOUNCE_MS})`);
   });
 
   test('in its colours', () => {
