@@ -29,12 +29,19 @@ export function createDeviceWatchTransport(): WatchTransport {
     },
 
     subscribe({ onMessage, onStatus }) {
-      function handleDictionary({ payload }: WatchPayload): void {
-        if (typeof payload === 'string') onMessage(payload);
-      }
+      let hasWatchApp = false;
 
       function refreshStatus(): void {
-        void getLinkStatus().then(onStatus);
+        void getLinkStatus().then((status) => {
+          hasWatchApp = status === 'connected' || status === 'unreachable';
+          onStatus(status);
+        });
+      }
+
+      function handleDictionary({ payload }: WatchPayload): void {
+        if (typeof payload === 'string') onMessage(payload);
+        // A status read before the session activated is wrong, and activation emits no event.
+        if (!hasWatchApp) refreshStatus();
       }
 
       const appStateSubscription = AppState.addEventListener('change', refreshStatus);

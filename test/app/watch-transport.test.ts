@@ -85,6 +85,25 @@ if (Platform.OS === 'ios') {
     expect(onMessage.mock.calls).toEqual([['live']]);
   });
 
+  test('a message corrects a status that was read before the session activated', async () => {
+    session.getIsPaired.mockResolvedValue(true).mockResolvedValueOnce(false);
+    session.getIsWatchAppInstalled.mockResolvedValue(true);
+    session.getReachability.mockResolvedValue(true);
+    const { onStatus } = await subscribeListener();
+    DeviceEventEmitter.emit('WatchReceiveMessage', { payload: 'live' });
+    await flushPromises();
+    expect(onStatus.mock.calls).toEqual([['notPaired'], ['connected']]);
+  });
+
+  test('a message does not repeat a correct status', async () => {
+    session.getIsPaired.mockResolvedValue(true);
+    session.getIsWatchAppInstalled.mockResolvedValue(true);
+    const { onStatus } = await subscribeListener();
+    DeviceEventEmitter.emit('WatchReceiveMessage', { payload: 'live' });
+    await flushPromises();
+    expect(onStatus).toHaveBeenCalledTimes(1);
+  });
+
   test('a transfer that arrived before launch is delivered', async () => {
     session.getQueuedUserInfo.mockResolvedValueOnce({ 1: { payload: 'queued' } });
     expect((await subscribeListener()).onMessage.mock.calls).toEqual([['queued']]);
