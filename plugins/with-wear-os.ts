@@ -7,8 +7,12 @@ import {
   withPlugins,
 } from 'expo/config-plugins';
 
-/** Wear OS 3. */
-const MIN_SDK_VERSION = '30';
+const SDK_VERSIONS = {
+  // Wear OS 3.
+  'android.minSdkVersion': '30',
+  // From 36 the app stays visible in ambient mode, where its stopwatch would fall behind.
+  'android.targetSdkVersion': '35',
+};
 
 const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
@@ -23,13 +27,10 @@ const withWatchManifest: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const withMinSdkVersion: ConfigPlugin = (config) =>
+const withSdkVersions: ConfigPlugin = (config) =>
   withGradleProperties(config, (modConfig) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      modConfig.modResults,
-      'android.minSdkVersion',
-      MIN_SDK_VERSION,
-    );
+    for (const [name, value] of Object.entries(SDK_VERSIONS))
+      AndroidConfig.BuildProperties.updateAndroidBuildProperty(modConfig.modResults, name, value);
     return modConfig;
   });
 
@@ -49,6 +50,6 @@ const withBlackWindow: ConfigPlugin = (config) =>
 
 /** Turns the Android project of watch/wear-os into a Wear OS app that needs its phone. */
 const withWearOs: ConfigPlugin = (config) =>
-  withPlugins(config, [withWatchManifest, withMinSdkVersion, withBlackWindow]);
+  withPlugins(config, [withWatchManifest, withSdkVersions, withBlackWindow]);
 
 export default withWearOs;
