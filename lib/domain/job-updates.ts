@@ -11,6 +11,7 @@ import type {
 } from './job';
 import { syncNotesWithHeadings } from './notes';
 import type { NoteHeading } from './settings';
+import { findFallbackStamp } from './superseded-stamps';
 import type { Timestamp } from './timestamp';
 
 interface NewJobOptions {
@@ -86,16 +87,36 @@ export function editEntry<T extends Job>(
   return addCorrection({ ...job, entries }, { type: 'edited', correctedAt, oldValue, newValue });
 }
 
+/** Inserts by `enteredAt`, because entry order decides the order of equal times. */
+function reinsertEntry<T extends Job>(job: T, entry: Entry, correctedAt: Timestamp): T {
+  const laterIndex = job.entries.findIndex(
+    ({ enteredAt }) => enteredAt.epochMs > entry.enteredAt.epochMs,
+  );
+  const entries = [...job.entries];
+  entries.splice(laterIndex === -1 ? entries.length : laterIndex, 0, entry);
+  return addCorrection(
+    { ...job, entries },
+    { type: 'restored', correctedAt, oldValue: entry, newValue: entry },
+  );
+}
+
+/** Undoing a phase stamp also restores the stamp that it superseded. Clearing one does not. */
 export function removeEntry<T extends Job>(
   job: T,
   entryId: string,
-  type: Exclude<CorrectionType, 'edited' | 'restored'>,
+  type: Extract<CorrectionType, 'removed' | 'undone'>,
   correctedAt: Timestamp,
 ): T {
   const oldValue = job.entries.find((entry) => entry.id === entryId);
   if (!oldValue) return job;
   const entries = job.entries.filter((entry) => entry !== oldValue);
-  return addCorrection({ ...job, entries }, { type, correctedAt, oldValue, newValue: null });
+  const nextJob = addCorrection(
+    { ...job, entries },
+    { type, correctedAt, oldValue, newValue: null },
+  );
+  const fallbackStamp =
+    type === 'undone' && oldValue.kind === 'phase' && findFallbackStamp(nextJob, oldValue.phase);
+  return fallbackStamp ? reinsertEntry(nextJob, fallbackStamp, correctedAt) : nextJob;
 }
 
 /** Returns the last value of each removed entry that nothing has replaced. */
@@ -112,13 +133,7 @@ export function getRestorableEntries(job: Job): Entry[] {
 
 export function restoreEntry<T extends Job>(job: T, entryId: string, correctedAt: Timestamp): T {
   const entry = getRestorableEntries(job).find(({ id }) => id === entryId);
-  if (!entry) return job;
-  return addCorrection(addEntry(job, entry), {
-    type: 'restored',
-    correctedAt,
-    oldValue: entry,
-    newValue: entry,
-  });
+  return entry ? reinsertEntry(job, entry, correctedAt) : job;
 }
 
 export function completeJob(job: ActiveJob, end: JobEnd): CompletedJob {

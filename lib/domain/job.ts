@@ -98,12 +98,12 @@ export interface JobEnd {
 
 export interface EntryCorrection {
   kind: 'entry';
-  /** `superseded` marks the losing value of a phase stamped on both phone and watch. */
+  /** `superseded` marks the unused value of a phase stamped on both phone and watch. */
   type: CorrectionType;
   correctedAt: Timestamp;
-  /** For `restored`, the entry that was put back. */
+  /** For `restored`, the restored entry. */
   oldValue: Entry;
-  /** Null if the entry left the job. */
+  /** Null if the entry was removed from the job. */
   newValue: Entry | null;
 }
 

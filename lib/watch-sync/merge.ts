@@ -1,7 +1,8 @@
 import { ARREST_EVENTS, createEventDetails } from '@/lib/domain/catalogue';
-import type { Entry, EntryCorrection, Job, Phase, PhaseStamp } from '@/lib/domain/job';
+import type { Entry, Job, PhaseStamp } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
 import { addCorrection, addEntry, removeEntry } from '@/lib/domain/job-updates';
+import { getSupersededStamps, isClearedAfter } from '@/lib/domain/superseded-stamps';
 import type { Timestamp } from '@/lib/domain/timestamp';
 
 import type { EntryEvent, UndoEvent } from './protocol';
@@ -26,57 +27,17 @@ export function createWatchEntry(event: EntryEvent, isReceivedLate = false): Ent
   return { ...fields, kind: 'event', ...details };
 }
 
-function getEntryCorrections(job: Job): EntryCorrection[] {
-  return job.corrections.filter((correction) => correction.kind === 'entry');
-}
-
-function isStampOf(entry: Entry, phase: Phase): entry is PhaseStamp {
-  return entry.kind === 'phase' && entry.phase === phase;
-}
-
-function isClearedAfter(job: Job, stamp: PhaseStamp): boolean {
-  return getEntryCorrections(job).some(
-    ({ type, oldValue, correctedAt }) =>
-      type === 'removed' &&
-      isStampOf(oldValue, stamp.phase) &&
-      correctedAt.epochMs > stamp.time.epochMs,
-  );
-}
-
-/** Returns the stamps that lost to another stamp and have had no correction since. */
-function getSupersededStamps(job: Job): PhaseStamp[] {
-  const lastCorrections = new Map(
-    getEntryCorrections(job).map((correction) => [correction.oldValue.id, correction]),
-  );
-  return [...lastCorrections.values()].flatMap(({ type, oldValue }) =>
-    type === 'superseded' && oldValue.kind === 'phase' ? [oldValue] : [],
-  );
-}
-
 function mergePhaseStamp(job: Job, stamp: PhaseStamp, correctedAt: Timestamp): Job {
   const current = getJobIndex(job).phases[stamp.phase] ?? null;
-  const isBeaten =
+  const isSuperseded =
     isClearedAfter(job, stamp) ||
     (current && (current.timeMode === 'chosen' || current.time.epochMs <= stamp.time.epochMs));
   const correction = { type: 'superseded', correctedAt } as const;
-  if (isBeaten) return addCorrection(job, { ...correction, oldValue: stamp, newValue: current });
+  if (isSuperseded)
+    return addCorrection(job, { ...correction, oldValue: stamp, newValue: current });
   if (!current) return addEntry(job, stamp);
   const entries = job.entries.map((entry) => (entry === current ? stamp : entry));
   return addCorrection({ ...job, entries }, { ...correction, oldValue: current, newValue: stamp });
-}
-
-/** Gives the result that the job would have had if the undone stamp of `phase` had never arrived. */
-function restoreSupersededStamp(job: Job, phase: Phase, correctedAt: Timestamp): Job {
-  const [stamp] = getSupersededStamps(job)
-    .filter((other) => other.phase === phase && !isClearedAfter(job, other))
-    .sort((a, b) => a.time.epochMs - b.time.epochMs);
-  if (!stamp) return job;
-  return addCorrection(addEntry(job, stamp), {
-    type: 'restored',
-    correctedAt,
-    oldValue: stamp,
-    newValue: stamp,
-  });
 }
 
 function addWatchEventIds(job: Job, eventIds: string[]): Job {
@@ -102,13 +63,8 @@ export function mergeEntryEvent(job: Job, event: EntryEvent, receivedAt: Timesta
 export function mergeUndoEvent(job: Job, { id, targetEventId, time }: UndoEvent): Job {
   if (job.watchEventIds.includes(id)) return job;
   const nextJob = addWatchEventIds(job, [targetEventId, id]);
-  const target = job.entries.find((entry) => entry.id === targetEventId);
-  if (target) {
-    const jobWithoutTarget = removeEntry(nextJob, target.id, 'undone', time);
-    return target.kind === 'phase'
-      ? restoreSupersededStamp(jobWithoutTarget, target.phase, time)
-      : jobWithoutTarget;
-  }
+  if (job.entries.some((entry) => entry.id === targetEventId))
+    return removeEntry(nextJob, targetEventId, 'undone', time);
   const oldValue = getSupersededStamps(job).find((stamp) => stamp.id === targetEventId);
   if (!oldValue) return nextJob;
   return addCorrection(nextJob, { type: 'undone', correctedAt: time, oldValue, newValue: null });

@@ -1,4 +1,8 @@
+import { isMechanicalCprOn } from '@/lib/domain/arrest-controls';
+import { calculateArrestFigure } from '@/lib/domain/arrest-times';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue';
 import { getEntryLabel } from '@/lib/domain/entry-format';
+import type { Job } from '@/lib/domain/job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-index';
 import {
   addEntry,
@@ -6,6 +10,7 @@ import {
   editEntry,
   getRestorableEntries,
   removeEntry,
+  restoreEntry,
 } from '@/lib/domain/job-updates';
 
 import { buildEvent, buildJob, buildPhase, parseTime } from '../support/job-builder';
@@ -72,4 +77,38 @@ test('a cleared phase cannot be restored over a later stamp', () => {
     createEntry(buildPhase('onScene', '10:20'), 'second', NOW),
   );
   expect(getRestorableEntries(restampedJob)).toEqual([]);
+});
+
+describe('a restored entry', () => {
+  function removeAndRestore(job: Job, entryIndex: number) {
+    const { id } = job.entries[entryIndex];
+    return restoreEntry(removeEntry(job, id, 'removed', NOW), id, NOW);
+  }
+
+  test('keeps its entry order against an equal time, so low-flow is unchanged', () => {
+    const contents = [
+      buildEvent(ARREST_EVENTS.cprStart, '10:00'),
+      buildEvent(ARREST_EVENTS.rosc, '10:10'),
+      buildEvent(ARREST_EVENTS.reArrest, '10:10'),
+      buildEvent(ARREST_EVENTS.tor, '10:25'),
+    ];
+    const entries = contents.map((content, index) =>
+      createEntry(content, `entry-${index}`, parseTime(`10:26:0${index}`)),
+    );
+    const job = removeAndRestore(buildJob([], { entries }), 1);
+    expect(calculateArrestFigure(job, 'lowFlow', NOW).seconds).toBe(25 * 60);
+  });
+
+  test('does not override a later mechanical CPR entry', () => {
+    const job = buildJob([
+      buildEvent(ARREST_EVENTS.mechanicalCprOn, '10:10'),
+      buildEvent(ARREST_EVENTS.mechanicalCprOff, '10:20'),
+    ]);
+    expect(isMechanicalCprOn(removeAndRestore(job, 0))).toBe(false);
+  });
+
+  test('is the last entry again if it was entered last', () => {
+    const job = buildJob([buildEvent('txa', '10:10'), buildEvent('fentanyl', '10:10')]);
+    expect(removeAndRestore(job, 1).entries).toEqual(job.entries);
+  });
 });

@@ -87,6 +87,12 @@ describe('a phase stamped on both devices', () => {
       expectedTime,
     );
   });
+
+  test('a clear does not restore the superseded stamp', () => {
+    const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', '10:14'));
+    const clearedJob = removeEntry(job, PHONE_STAMP_ID, 'removed', parseTime('11:05'));
+    expect(getPhaseTime(clearedJob, 'onScene')).toBeNull();
+  });
 });
 
 describe('undo', () => {
@@ -107,5 +113,21 @@ describe('undo', () => {
   test('does not bring back a stamp that was itself undone', () => {
     const stamps = [buildStamp('a', '10:10'), buildStamp('b', '10:11')];
     expect(mergeEvents(buildJob(), ...stamps, buildUndo('b'), buildUndo('a')).entries).toEqual([]);
+  });
+});
+
+describe('undo on the phone', () => {
+  const UNDONE_AT = parseTime('11:05');
+
+  test("of the watch's stamp restores the phone's superseded stamp", () => {
+    const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', '10:10'));
+    const updatedJob = removeEntry(job, 'a', 'undone', UNDONE_AT);
+    expect(getPhaseTime(updatedJob, 'onScene')).toEqual(parseTime('10:12'));
+  });
+
+  test("of the phone's stamp restores the watch's superseded stamp", () => {
+    const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', '10:14'));
+    const updatedJob = removeEntry(job, PHONE_STAMP_ID, 'undone', UNDONE_AT);
+    expect(getPhaseTime(updatedJob, 'onScene')).toEqual(parseTime('10:14'));
   });
 });
