@@ -27,7 +27,7 @@ const ARREST_TIME = 'time of arrest';
 const CPR_START = 'CPR start';
 const CLOSING_EVENT = 'ROSC or TOR';
 
-function getUntimed(entries: Entry[]): Entry[] {
+function getUntimedEntries(entries: Entry[]): Entry[] {
   return entries.filter((entry) => !isTimed(entry));
 }
 
@@ -40,7 +40,7 @@ function getNoFlowInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   if (bystanderCpr && isTimed(bystanderCpr)) {
     return { ...createMissingInputs(CPR_START), intervals: [{ start: arrest, end: bystanderCpr }] };
   }
-  const untimedEntries = getUntimed(entries).filter(
+  const untimedEntries = getUntimedEntries(entries).filter(
     (entry) => isBystanderCpr(entry) || isCrewCpr(entry),
   );
   // CPR after a ROSC or re-arrest belongs to a later arrest, so it cannot end the no-flow time.
@@ -53,7 +53,7 @@ function getNoFlowInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
 function getLowFlowInputs(job: Job, entries: Entry[]): FigureInputs {
   const intervals = getCprPeriods(job);
   const missingInput = intervals.length > 0 ? CLOSING_EVENT : CPR_START;
-  return { intervals, untimedEntries: getUntimed(entries), missingInput };
+  return { intervals, untimedEntries: getUntimedEntries(entries), missingInput };
 }
 
 function getDownTimeInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
@@ -61,7 +61,7 @@ function getDownTimeInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   const candidates = roscEvents.length > 0 ? roscEvents : entries.filter(isCprClosing);
   return {
     intervals: [{ start: arrest, end: candidates.find(isTimed) ?? null }],
-    untimedEntries: getUntimed(candidates),
+    untimedEntries: getUntimedEntries(candidates),
     missingInput: CLOSING_EVENT,
   };
 }
@@ -73,7 +73,7 @@ function getTotalInArrestInputs(job: Job, entries: Entry[], arrest: TimedEntry):
   );
   return {
     intervals: [{ start: arrest, end }, ...laterPeriods],
-    untimedEntries: getUntimed(entries).filter((entry) => !isBystanderCpr(entry)),
+    untimedEntries: getUntimedEntries(entries).filter((entry) => !isBystanderCpr(entry)),
     missingInput: CLOSING_EVENT,
   };
 }

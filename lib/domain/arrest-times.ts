@@ -59,6 +59,10 @@ function hasEvent(job: Job, name: keyof typeof ARREST_EVENTS): boolean {
   return getEventsByCode(job, ARREST_EVENTS[name].code).length > 0;
 }
 
+function hasOpenInterval(intervals: Interval[]): boolean {
+  return intervals.some(({ end }) => !end);
+}
+
 /** An open interval is measured to `openEnd`. One negative interval makes the result negative. */
 function sumIntervals(intervals: Interval[], openEnd: Timestamp | null): number | null {
   let totalSeconds = 0;
@@ -103,7 +107,7 @@ export function calculateArrestFigure(
   const inputs = getArrestInputs(job)[key];
   const openEnd = getArrestCutoff(job) ? null : now;
   const seconds = inputs.untimedEntries.length > 0 ? null : sumIntervals(inputs.intervals, openEnd);
-  const isRunning = seconds !== null && inputs.intervals.some(({ end }) => !end);
+  const isRunning = seconds !== null && hasOpenInterval(inputs.intervals);
   const figure = { ...inputs, key, seconds, isRunning };
   return { ...figure, qualifiers: getQualifiers(job, figure) };
 }
@@ -134,19 +138,42 @@ export function isArrestUnclosed(job: Job): boolean {
   if (!lowFlow.untimedEntries.every(isCprOpening)) return false;
   const hasClosingEvent = hasEvent(job, 'rosc') || hasEvent(job, 'tor');
   if (lowFlow.untimedEntries.length > 0 && !hasClosingEvent) return true;
-  return [...lowFlow.intervals, ...downTime.intervals].some(({ end }) => !end);
+  return hasOpenInterval([...lowFlow.intervals, ...downTime.intervals]);
+}
+
+/** Returns the intervals as they were at `time`: later ones are dropped, and later ends are open. */
+function clipIntervals(intervals: Interval[], time: Timestamp): Interval[] {
+  return intervals
+    .filter(({ start }) => start.time.epochMs <= time.epochMs)
+    .map(({ start, end }) => ({
+      start,
+      end: end && end.time.epochMs <= time.epochMs ? end : null,
+    }));
 }
 
 function getOpenAtHospitalNote(job: Job): string | null {
   const { intervals, untimedEntries } = getArrestInputs(job).lowFlow;
   const hospitalArrival = getPhaseTime(job, 'hospitalArrival');
-  const isOpen = intervals.some(({ end }) => !end) && untimedEntries.every(isCprOpening);
-  if (!hospitalArrival || !isOpen) return null;
-  const bound = formatBound('Low-flow at least', sumIntervals(intervals, hospitalArrival));
+  if (!hospitalArrival || !hasOpenInterval(intervals) || !untimedEntries.every(isCprOpening))
+    return null;
+  const arrivalIntervals = clipIntervals(intervals, hospitalArrival);
+  if (!hasOpenInterval(arrivalIntervals)) return null;
+  const bound = formatBound('Low-flow at least', sumIntervals(arrivalIntervals, hospitalArrival));
   return bound && `${bound} at hospital arrival`;
 }
 
-/** Returns the bounds that are known for figures that are not. */
+/** No-flow always ends at bystander CPR, so it overlaps any CPR period that opened earlier. */
+function getLateBystanderCprNote(job: Job): string | null {
+  const { noFlow, lowFlow } = getArrestInputs(job);
+  const noFlowEnd = noFlow.intervals[0]?.end;
+  const firstCpr = lowFlow.intervals[0]?.start;
+  if (!noFlowEnd || !firstCpr || noFlowEnd.time.epochMs <= firstCpr.time.epochMs) return null;
+  return `${getInputName(noFlowEnd)} is timed after ${getInputName(firstCpr)}: check times`;
+}
+
+/** Returns the known bounds of unknown figures, and a warning if no-flow overlaps low-flow. */
 export function getArrestNotes(job: Job): string[] {
-  return [getUntimedCprNote(job), getOpenAtHospitalNote(job)].filter((note) => note !== null);
+  return [getUntimedCprNote(job), getOpenAtHospitalNote(job), getLateBystanderCprNote(job)].filter(
+    (note) => note !== null,
+  );
 }

@@ -153,6 +153,18 @@ describe('no-flow', () => {
   });
 });
 
+describe('bystander CPR timed after crew CPR', () => {
+  const job = buildJob([...OPEN_CASE, buildBystanderCpr('10:12')]);
+
+  test('still ends no-flow', () => {
+    expect(formatFigures(job)[0]).toBe('12:00');
+  });
+
+  test('adds a note that names the earlier entry', () => {
+    expect(getArrestNotes(job)).toEqual(['Bystander CPR is timed after CPR start: check times']);
+  });
+});
+
 describe('an arrest with no ROSC or TOR', () => {
   const AT_HOSPITAL = [...OPEN_CASE, buildPhase('hospitalArrival', '10:50')];
 
@@ -170,6 +182,24 @@ describe('an arrest with no ROSC or TOR', () => {
     expect(getArrestNotes(buildJob(AT_HOSPITAL))).toEqual([
       'Low-flow at least 41:00 at hospital arrival',
     ]);
+  });
+
+  test('keeps the lower bound at hospital arrival after a later ROSC and re-arrest', () => {
+    const job = buildJob([
+      ...AT_HOSPITAL,
+      buildEvent(rosc, '10:55'),
+      buildEvent(reArrest, '10:58'),
+    ]);
+    expect(getArrestNotes(job)).toEqual(['Low-flow at least 41:00 at hospital arrival']);
+  });
+
+  test('has no lower bound if CPR was closed at hospital arrival', () => {
+    const job = buildJob([
+      ...AT_HOSPITAL,
+      buildEvent(rosc, '10:20'),
+      buildEvent(reArrest, '10:58'),
+    ]);
+    expect(getArrestNotes(job)).toEqual([]);
   });
 
   test('has no low-flow or down time after job end', () => {
