@@ -52,13 +52,26 @@ export const ARREST_EVENTS = {
   tor: defineArrestEvent('tor', 'TOR'),
 };
 
+function defineRhythmEvent(code: string, rhythmName: string): EventType & { rhythmName: string } {
+  return { ...defineArrestEvent(code, `Rhythm: ${rhythmName}`), rhythmName };
+}
+
 export const RHYTHM_EVENTS = {
-  vf: defineArrestEvent('rhythm-vf', 'Rhythm: VF'),
-  pvt: defineArrestEvent('rhythm-pvt', 'Rhythm: pVT'),
-  pea: defineArrestEvent('rhythm-pea', 'Rhythm: PEA'),
-  asystole: defineArrestEvent('rhythm-asystole', 'Rhythm: asystole'),
-  sinus: defineArrestEvent('rhythm-sinus', 'Rhythm: sinus'),
+  vf: defineRhythmEvent('rhythm-vf', 'VF'),
+  pvt: defineRhythmEvent('rhythm-pvt', 'pVT'),
+  pea: defineRhythmEvent('rhythm-pea', 'PEA'),
+  asystole: defineRhythmEvent('rhythm-asystole', 'asystole'),
+  sinus: defineRhythmEvent('rhythm-sinus', 'sinus'),
 };
+
+const RHYTHM_NAMES_BY_CODE = new Map(
+  Object.values(RHYTHM_EVENTS).map(({ code, rhythmName }) => [code, rhythmName]),
+);
+
+/** Returns, for example, `VF`, or undefined if `code` is not the code of a rhythm event. */
+export function getRhythmName(code: string): string | undefined {
+  return RHYTHM_NAMES_BY_CODE.get(code);
+}
 
 /** Returns the details of an event with no dose, route or detail. */
 export function createEventDetails({ category, code, label }: EventType): EventDetails {

@@ -1,4 +1,4 @@
-import { ARREST_EVENTS, RHYTHM_EVENTS } from './catalogue';
+import { ARREST_EVENTS, getRhythmName } from './catalogue';
 import type { Entry, Job, JobEvent } from './job';
 import { getJobIndex } from './job-index';
 import type { Timestamp } from './timestamp';
@@ -10,8 +10,6 @@ export interface Interval {
   /** The entry that closed the interval, or null while it is open. */
   end: TimedEntry | null;
 }
-
-const RHYTHM_CODES = new Set(Object.values(RHYTHM_EVENTS).map(({ code }) => code));
 
 export function isTimed(entry: Entry): entry is TimedEntry {
   return entry.time !== null;
@@ -53,5 +51,5 @@ export function getCprPeriods(job: Job): Interval[] {
 
 /** Returns the rhythm events in time order, with no-time ones last. */
 export function getRhythmEvents(job: Job): JobEvent[] {
-  return getJobIndex(job).events.filter(({ code }) => RHYTHM_CODES.has(code));
+  return getJobIndex(job).events.filter(({ code }) => getRhythmName(code) !== undefined);
 }

@@ -6,12 +6,16 @@ export const PHEA_INDUCTION_CODE = 'phea-induction';
 
 type EventCount = Pick<JobEvent, 'category' | 'code' | 'label'> & { count: number };
 
-/** What the audit needs from one job. A duration is null if it is unknown or negative. */
-export interface AuditFacts {
+/** A duration is null if an input is missing, and negative if its times are out of order. */
+interface AuditDurations {
   activationToSceneSeconds: number | null;
   sceneSeconds: number | null;
-  hasPhea: boolean;
   patientToPheaSeconds: number | null;
+}
+
+/** What the audit needs from one job. */
+export interface AuditFacts extends AuditDurations {
+  hasPhea: boolean;
   eventCounts: EventCount[];
 }
 
@@ -20,30 +24,41 @@ export function getFirstEvent(events: JobEvent[]): JobEvent | null {
   return events.every((event) => event.time) ? (events[0] ?? null) : null;
 }
 
+export function isValidDuration(seconds: number | null | undefined): seconds is number {
+  return typeof seconds === 'number' && seconds >= 0;
+}
+
 function measureSeconds(start: Timestamp | null, end: Timestamp | null): number | null {
-  const seconds = start && end && getSecondsBetween(start, end);
-  return seconds !== null && seconds >= 0 ? seconds : null;
+  return start && end && getSecondsBetween(start, end);
 }
 
-function countEvents(job: Job): EventCount[] {
-  return [...getJobIndex(job).eventsByCode.values()].flatMap((events) =>
-    events
-      .slice(0, 1)
-      .map(({ category, code, label }) => ({ category, code, label, count: events.length })),
-  );
-}
-
-export function getAuditFacts(job: Job): AuditFacts {
+export function getAuditDurations(job: Job): AuditDurations {
   const onScene = getPhaseTime(job, 'onScene');
-  const inductions = getEventsByCode(job, PHEA_INDUCTION_CODE);
+  const firstInduction = getFirstEvent(getEventsByCode(job, PHEA_INDUCTION_CODE));
   return {
     activationToSceneSeconds: measureSeconds(getPhaseTime(job, 'activation'), onScene),
     sceneSeconds: measureSeconds(onScene, getPhaseTime(job, 'leavingScene')),
-    hasPhea: inductions.length > 0,
     patientToPheaSeconds: measureSeconds(
       getPhaseTime(job, 'atPatient'),
-      getFirstEvent(inductions)?.time ?? null,
+      firstInduction?.time ?? null,
     ),
+  };
+}
+
+function countEvents(job: Job): EventCount[] {
+  const counts: EventCount[] = [];
+  for (const [code, events] of getJobIndex(job).eventsByCode) {
+    const [event] = events;
+    if (event)
+      counts.push({ category: event.category, code, label: event.label, count: events.length });
+  }
+  return counts;
+}
+
+export function getAuditFacts(job: Job): AuditFacts {
+  return {
+    ...getAuditDurations(job),
+    hasPhea: getEventsByCode(job, PHEA_INDUCTION_CODE).length > 0,
     eventCounts: countEvents(job),
   };
 }

@@ -1,14 +1,20 @@
 import { getArrestNotes, hasArrestRecord } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
+import { ARREST_EVENTS, getRhythmName } from '@/lib/domain/catalogue';
 import { getRhythmEvents } from '@/lib/domain/cpr-periods';
 import type { CompletedJob, JobEvent, VitalSnapshot } from '@/lib/domain/job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-index';
 import { type JobSummary, summarizeJob } from '@/lib/domain/job-summary';
 import { calculateNews2 } from '@/lib/domain/news2';
+import { CHECK_TIMES_LABEL } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatSpo2Scale } from '@/lib/domain/vitals-format';
 
-import { getAuditFacts, getFirstEvent, PHEA_INDUCTION_CODE } from './audit-facts';
+import {
+  getAuditDurations,
+  getFirstEvent,
+  isValidDuration,
+  PHEA_INDUCTION_CODE,
+} from './audit-facts';
 import type { CsvRow } from './csv';
 import { buildJobCells, formatIsoParts, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures, type JobFigure } from './job-figures';
@@ -61,6 +67,7 @@ export const AUDIT_COLUMNS = [
 
 type AuditColumn = (typeof AUDIT_COLUMNS)[number];
 type AuditRow = CsvRow<AuditColumn>;
+type AuditFigure = Pick<JobFigure, 'label' | 'seconds' | 'remarks'> & { column: AuditColumn };
 
 const FIGURE_COLUMNS: Record<JobFigure['key'], AuditColumn> = {
   sinceCall: 'time_since_call_seconds',
@@ -131,19 +138,46 @@ function buildArrestCells(job: CompletedJob): AuditRow {
   const hasOneRhythm = new Set(rhythms.map(({ code }) => code)).size === 1;
   const initialRhythm = hasOneRhythm ? rhythms[0] : getFirstEvent(rhythms);
   return {
-    initial_rhythm: initialRhythm?.label.replace('Rhythm: ', ''),
+    initial_rhythm: initialRhythm && getRhythmName(initialRhythm.code),
     shock_count: getEventsByCode(job, ARREST_EVENTS.shock.code).length,
   };
 }
 
+function createAuditFigure(
+  column: AuditColumn,
+  label: string,
+  seconds: number | null,
+): AuditFigure {
+  if (isValidDuration(seconds)) return { column, label, seconds, remarks: '' };
+  return { column, label, seconds: null, remarks: seconds === null ? '' : CHECK_TIMES_LABEL };
+}
+
+function getAuditFigures(job: CompletedJob): AuditFigure[] {
+  const { activationToSceneSeconds, patientToPheaSeconds } = getAuditDurations(job);
+  const jobFigures = [
+    ...getDerivedFigures(job, job.endedAt),
+    ...getArrestFigures(job, job.endedAt),
+  ];
+  return [
+    createAuditFigure(
+      'activation_to_on_scene_seconds',
+      'Activation to on scene',
+      activationToSceneSeconds,
+    ),
+    createAuditFigure(
+      'at_patient_to_phea_seconds',
+      'At patient to PHEA induction',
+      patientToPheaSeconds,
+    ),
+    ...jobFigures.map((figure) => ({ ...figure, column: FIGURE_COLUMNS[figure.key] })),
+  ];
+}
+
 function buildFigureCells(job: CompletedJob): AuditRow {
-  const figures = [...getDerivedFigures(job, job.endedAt), ...getArrestFigures(job, job.endedAt)];
+  const figures = getAuditFigures(job);
   const remarks = figures.flatMap(({ label, remarks }) => (remarks ? `${label}: ${remarks}` : []));
-  const facts = getAuditFacts(job);
   return {
-    ...Object.fromEntries(figures.map(({ key, seconds }) => [FIGURE_COLUMNS[key], seconds])),
-    activation_to_on_scene_seconds: facts.activationToSceneSeconds,
-    at_patient_to_phea_seconds: facts.patientToPheaSeconds,
+    ...Object.fromEntries(figures.map(({ column, seconds }) => [column, seconds])),
     remarks: [...remarks, ...getArrestNotes(job)].join('. '),
   };
 }
@@ -159,15 +193,17 @@ function buildNews2Cells(position: 'first' | 'last', snapshot?: VitalSnapshot): 
 }
 
 export function buildAuditRow(job: CompletedJob): AuditRow {
-  const scored = getJobIndex(job).vitals.filter((snapshot) => calculateNews2(snapshot).isComplete);
+  const scoredSnapshots = getJobIndex(job).vitals.filter(
+    (snapshot) => calculateNews2(snapshot).isComplete,
+  );
   return {
     ...buildJobCells(summarizeJob(job)),
     ...buildPhaseCells(job),
     ...buildTreatmentCells(job),
     ...buildArrestCells(job),
     ...buildFigureCells(job),
-    ...buildNews2Cells('first', scored[0]),
-    ...buildNews2Cells('last', scored.at(-1)),
+    ...buildNews2Cells('first', scoredSnapshots[0]),
+    ...buildNews2Cells('last', scoredSnapshots.at(-1)),
     correction_count: job.corrections.length,
   };
 }

@@ -3,7 +3,7 @@ import { quantileSorted } from 'simple-statistics';
 import { type Outcome, OUTCOMES } from '@/lib/domain/job';
 import type { JobSummary } from '@/lib/domain/job-summary';
 
-import type { AuditFacts } from './audit-facts';
+import { type AuditFacts, isValidDuration } from './audit-facts';
 
 const SCENE_BIN_MINUTES = 10;
 const SCENE_BIN_COUNT = 7;
@@ -49,22 +49,24 @@ export interface Audit {
 }
 
 function calculateStatistics(durations: (number | null | undefined)[]): DurationStatistics {
-  const known = durations.filter((seconds) => typeof seconds === 'number').sort((a, b) => a - b);
-  const getQuantile = (fraction: number): number => Math.round(quantileSorted(known, fraction));
+  const sortedSeconds = durations.filter(isValidDuration).sort((a, b) => a - b);
+  const getQuantile = (fraction: number): number =>
+    Math.round(quantileSorted(sortedSeconds, fraction));
   return {
     quartiles:
-      known.length > 0
+      sortedSeconds.length > 0
         ? { lower: getQuantile(0.25), median: getQuantile(0.5), upper: getQuantile(0.75) }
         : null,
-    jobCount: known.length,
-    missingCount: durations.length - known.length,
+    jobCount: sortedSeconds.length,
+    missingCount: durations.length - sortedSeconds.length,
   };
 }
 
 function countSceneTimes(facts: AuditFacts[]): SceneTimeBin[] {
   const lastIndex = SCENE_BIN_COUNT - 1;
   const binIndexes = facts
-    .flatMap(({ sceneSeconds }) => sceneSeconds ?? [])
+    .map(({ sceneSeconds }) => sceneSeconds)
+    .filter(isValidDuration)
     .map((seconds) => Math.min(Math.floor(seconds / 60 / SCENE_BIN_MINUTES), lastIndex));
   return Array.from({ length: SCENE_BIN_COUNT }, (_, index) => ({
     fromMinutes: index * SCENE_BIN_MINUTES,

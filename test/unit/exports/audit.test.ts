@@ -88,6 +88,35 @@ describe('audit sheet row', () => {
     });
   });
 
+  test.each([
+    {
+      column: 'activation_to_on_scene_seconds',
+      contents: [buildPhase('activation', '10:12'), buildPhase('onScene', '10:00')],
+      remark: 'Activation to on scene: Check times',
+    },
+    {
+      column: 'at_patient_to_phea_seconds',
+      contents: [buildPhase('atPatient', '10:12'), buildEvent('phea-induction', '10:00')],
+      remark: 'At patient to PHEA induction: Check times',
+    },
+  ])('a negative $column is blank and has a remark', ({ column, contents, remark }) => {
+    expect(buildAuditRow(createJob(contents))).toMatchObject({
+      [column]: null,
+      remarks: expect.stringContaining(remark),
+    });
+  });
+
+  test.each([
+    ['vf', 'VF'],
+    ['pvt', 'pVT'],
+    ['pea', 'PEA'],
+    ['asystole', 'asystole'],
+    ['sinus', 'sinus'],
+  ] as const)('initial_rhythm for %s is "%s", whatever its stored label', (name, expected) => {
+    const job = createJob([buildEvent(RHYTHM_EVENTS[name], '10:00', { label: 'Other label' })]);
+    expect(buildAuditRow(job).initial_rhythm).toBe(expected);
+  });
+
   test('arrest figures, initial rhythm and shock count', () => {
     const job = createJob([
       buildInitialEvent('arrestTime', null, '10:00'),
