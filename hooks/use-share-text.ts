@@ -1,12 +1,10 @@
 import { useServices } from './use-app';
-import { useToast } from './use-toast';
+import { useShareFailureToast } from './use-share-failure-toast';
 
 export function useShareText(): (title: string, text: string) => void {
   const { textSharing } = useServices();
-  const showToast = useToast();
+  const showShareFailure = useShareFailureToast();
   return (title, text) => {
-    textSharing
-      .shareText(title, text)
-      .catch(() => showToast('error', 'Could not share', 'Nothing was shared. Try again.'));
+    textSharing.shareText(title, text).catch(showShareFailure);
   };
 }

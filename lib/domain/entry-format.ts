@@ -10,7 +10,7 @@ import {
   PHASE_LABELS,
 } from './labels';
 import { formatClockTime, type TimeStyle } from './time-format';
-import { formatVitals } from './vitals-format';
+import { formatSpo2Scale, formatVitals } from './vitals-format';
 
 const CORRECTION_LABELS: Record<CorrectionType, string> = {
   edited: 'Edited',
@@ -26,6 +26,12 @@ export interface CorrectionText {
   newValue: string | null;
 }
 
+export interface EntryTag {
+  label: string;
+  /** True if the user should review the entry. */
+  isWarning: boolean;
+}
+
 /** Returns, for example, `50 micrograms IV`, or an empty string. */
 export function formatDose({
   dose,
@@ -33,6 +39,12 @@ export function formatDose({
   route,
 }: Pick<EventDetails, 'dose' | 'unit' | 'route'>): string {
   return joinParts([dose, dose && unit, route === 'other' ? 'other route' : route], ' ');
+}
+
+/** Returns the identifier of the type of `entry`, such as `onScene` or `fentanyl`. */
+export function getEntryCode(entry: Entry): string {
+  if (entry.kind === 'vitals') return 'vitals';
+  return entry.kind === 'phase' ? entry.phase : entry.code;
 }
 
 export function getEntryLabel(entry: Entry): string {
@@ -69,27 +81,33 @@ export function isUnlabelledMarker(entry: Entry): boolean {
   return entry.kind === 'event' && entry.category === 'marker' && !entry.detail;
 }
 
-/** Returns the user-facing tags that say how `entry` got into the record. */
-export function getEntryTags(job: Job, entry: Entry): string[] {
+/** Returns the tags that describe how `entry` was recorded. */
+export function findEntryTags(job: Job, entry: Entry): EntryTag[] {
   const isCorrected = job.corrections.some(
     (correction) =>
       correction.kind === 'entry' &&
       correction.type === 'edited' &&
       correction.oldValue.id === entry.id,
   );
+  const isEnteredAfterwards =
+    isEnteredAfterEnd(job, entry) || (!isCorrected && entry.timeMode === 'chosen');
   return [
-    isUnlabelledMarker(entry) && 'unlabelled',
-    isCorrected && 'corrected',
-    (isEnteredAfterEnd(job, entry) || (!isCorrected && entry.timeMode === 'chosen')) &&
-      'entered afterwards',
-    entry.source === 'watch' && 'watch',
-    entry.isReceivedLate && 'received late',
-    isPossibleDuplicate(job, entry) && 'possible duplicate',
+    isUnlabelledMarker(entry) && { label: 'unlabelled', isWarning: true },
+    isCorrected && { label: 'corrected', isWarning: false },
+    isEnteredAfterwards && { label: 'entered afterwards', isWarning: false },
+    entry.source === 'watch' && { label: 'watch', isWarning: false },
+    entry.isReceivedLate && { label: 'received late', isWarning: false },
+    isPossibleDuplicate(job, entry) && { label: 'possible duplicate', isWarning: true },
   ].filter((tag) => tag !== false);
 }
 
+/** As `findEntryTags`, as text for a report. */
+export function getEntryTags(job: Job, entry: Entry): string[] {
+  return findEntryTags(job, entry).map(({ label }) => label);
+}
+
 function formatEntryValue(entry: Entry, style: TimeStyle): string {
-  const scale = entry.kind === 'vitals' && entry.scale2 && 'Scale 2';
+  const scale = entry.kind === 'vitals' && entry.scale2 && formatSpo2Scale(entry);
   return joinParts(
     [getEntryLabel(entry), getEntryDetail(entry), scale, formatClockTime(entry.time, style)],
     ', ',

@@ -1,5 +1,5 @@
 import { ARREST_EVENTS, type Drug } from '@/lib/domain/catalogue';
-import { getEntryLabel } from '@/lib/domain/entry-format';
+import { getEntryCode, getEntryLabel } from '@/lib/domain/entry-format';
 import type { Entry, Job } from '@/lib/domain/job';
 import { getEventsByCode, getJobIndex } from '@/lib/domain/job-index';
 import type { Settings } from '@/lib/domain/settings';
@@ -23,8 +23,7 @@ export function getWatchDrugs({
 }
 
 export function createUndoableEntry(entry: Entry): UndoableEntry {
-  const code = 'phase' in entry ? entry.phase : 'code' in entry ? entry.code : entry.kind;
-  return { id: entry.id, code, label: getEntryLabel(entry) };
+  return { id: entry.id, code: getEntryCode(entry), label: getEntryLabel(entry) };
 }
 
 function createJobSnapshot(job: Job, drugs: Drug[]): JobSnapshot {

@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/primitives/display/Badge';
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import {
+  findEntryTags,
   getEntryDetail,
   getEntryLabel,
-  getEntryTags,
   getNumberedLabel,
 } from '@/lib/domain/entry-format';
 import type { Entry, Job } from '@/lib/domain/job';
@@ -20,8 +19,7 @@ import { keepUnitsTogether } from '@/lib/domain/line-breaks';
 import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
 
 import { getEntryTone } from '../job/appearance';
-
-const WARNING_TAGS = ['unlabelled', 'possible duplicate'];
+import { EntryTags } from './EntryTags';
 
 interface EntryRowProps {
   job: Job;
@@ -30,6 +28,16 @@ interface EntryRowProps {
   actionLabel: string;
   trailing: ReactNode;
   onPress: () => void;
+}
+
+/** Returns the date and the UTC offset separately, each only if the job's times need it. */
+function getTimeQualifiers(job: Job, { time }: Entry): string[] {
+  if (!time) return [];
+  const { timeStyle } = getJobIndex(job);
+  return [
+    formatTimeQualifier(time, { ...timeStyle, showsOffset: false }),
+    formatTimeQualifier(time, { ...timeStyle, showsDate: false }),
+  ].filter(Boolean);
 }
 
 export function EntryRow({
@@ -41,13 +49,17 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const label = job.entries.includes(entry) ? getNumberedLabel(job, entry) : getEntryLabel(entry);
   const detail = getEntryDetail(entry);
-  const tags = getEntryTags(job, entry);
+  const tags = findEntryTags(job, entry);
   const { hasLargeText } = useWindowLayout();
   const clockTime = formatClockTime(entry.time);
-  const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
+  const qualifiers = getTimeQualifiers(job, entry);
+  const tagLabels = tags.map((tag) => tag.label);
   return (
     <PressTarget
-      label={joinParts([`${actionLabel} ${label}`, clockTime, qualifier, detail, ...tags], ', ')}
+      label={joinParts(
+        [`${actionLabel} ${label}`, clockTime, qualifiers.join(' '), detail, ...tagLabels],
+        ', ',
+      )}
       className={`${CARD_CLASSES} rounded-xl px-3 py-2 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`}
       onPress={onPress}
     >
@@ -55,11 +67,11 @@ export function EntryRow({
         <Text isTabular className="text-sm font-medium">
           {clockTime}
         </Text>
-        {qualifier ? (
+        {qualifiers.length > 0 && (
           <Text color="muted" className="text-xs">
-            {qualifier.replace(' UTC', '\nUTC')}
+            {qualifiers.join('\n')}
           </Text>
-        ) : null}
+        )}
       </View>
       {!hasLargeText && <Dot color={getEntryTone(entry)} />}
       <View className={hasLargeText ? 'self-stretch' : 'flex-1'}>
@@ -69,17 +81,7 @@ export function EntryRow({
             {keepUnitsTogether(detail)}
           </Text>
         ) : null}
-        {tags.length > 0 && (
-          <View className="mt-1 flex-row flex-wrap gap-1">
-            {tags.map((tag) => (
-              <Badge
-                key={tag}
-                label={tag}
-                tone={WARNING_TAGS.includes(tag) ? 'warning' : 'neutral'}
-              />
-            ))}
-          </View>
-        )}
+        <EntryTags tags={tags} className="mt-1" />
       </View>
       {trailing}
     </PressTarget>

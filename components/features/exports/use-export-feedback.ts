@@ -1,3 +1,4 @@
+import { useShareFailureToast } from '@/hooks/use-share-failure-toast';
 import { useToast } from '@/hooks/use-toast';
 import type { WrittenExport } from '@/lib/stores/export-store';
 
@@ -8,9 +9,10 @@ interface ExportFeedback {
 
 export function useExportFeedback(): ExportFeedback {
   const showToast = useToast();
+  const showShareFailure = useShareFailureToast();
   return {
     shareExport({ share }) {
-      share().catch(() => showToast('error', 'Could not share', 'Nothing was shared. Try again.'));
+      share().catch(showShareFailure);
     },
     reportWriteFailure() {
       showToast(

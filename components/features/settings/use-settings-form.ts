@@ -31,7 +31,7 @@ export function useSettingsForm<Values extends FieldValues>(
     defaultValues,
   });
 
-  function revealErrors(): void {
+  function handleInvalidInput(): void {
     haptics.playHaptic('error');
     Keyboard.dismiss();
   }
@@ -44,7 +44,7 @@ export function useSettingsForm<Values extends FieldValues>(
         if (!updateSettings((settings) => applyValues(settings, values))) return;
         closeSheet();
         onSaved?.(values);
-      }, revealErrors)();
+      }, handleInvalidInput)();
     },
   };
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/primitives/display/Badge';
 import { Dot } from '@/components/primitives/display/Dot';
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getEntryDetail, getEntryTags, getNumberedLabel } from '@/lib/domain/entry-format';
+import { findEntryTags, getEntryDetail, getNumberedLabel } from '@/lib/domain/entry-format';
 import type { Entry, Job } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
@@ -16,6 +15,7 @@ import { formatOriginOffset } from '@/lib/domain/timeline';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatNews2 } from '@/lib/domain/vitals-format';
 
+import { EntryTags } from '../entries/EntryTags';
 import { getEntryTone, PHASE_ICONS } from '../job/appearance';
 import { News2Chip } from '../vitals/News2Chip';
 
@@ -27,7 +27,6 @@ interface TimelineRowProps {
 
 export function TimelineRow({ job, entry, originTime }: TimelineRowProps): ReactElement {
   const detail = getEntryDetail(entry);
-  const tags = getEntryTags(job, entry);
   const qualifier = entry.time && formatTimeQualifier(entry.time, getJobIndex(job).timeStyle);
   const { hasLargeText } = useWindowLayout();
   const clockTime = (
@@ -71,13 +70,7 @@ export function TimelineRow({ job, entry, originTime }: TimelineRowProps): React
         {entry.kind === 'vitals' && (
           <News2Chip text={formatNews2(entry)} band={calculateNews2(entry).band} />
         )}
-        {tags.length > 0 && (
-          <View className="flex-row flex-wrap gap-1">
-            {tags.map((tag) => (
-              <Badge key={tag} label={tag} />
-            ))}
-          </View>
-        )}
+        <EntryTags tags={findEntryTags(job, entry)} />
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ import { PageIntro } from '../settings/PageIntro';
 import { describeEvent } from './review-text';
 import { useJobChoices } from './use-job-choices';
 
-/** No job is preselected, so that one stray tap cannot put an entry in another patient's record. */
+/** No job is preselected, so that one accidental tap cannot add the entry to the wrong job. */
 export function AddToJobSheet({ event }: { event: EntryEvent }): ReactElement {
   const { addToJob } = useStores().watch;
   const { choices, status } = useJobChoices(event);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useStores } from '@/hooks/use-app';
 import { useStoreSelector } from '@/hooks/use-store-selector';
@@ -8,6 +8,8 @@ import { joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
 import { formatTimestamp } from '@/lib/domain/time-format';
 import type { HistoryState } from '@/lib/stores/history-store';
 import type { EntryEvent } from '@/lib/watch-sync/protocol';
+
+import { useHistory } from '../jobs/use-history';
 
 const NEAREST_JOB_COUNT = 5;
 
@@ -43,11 +45,8 @@ export function useJobChoices(event: EntryEvent): {
   choices: JobChoice[];
   status: HistoryState['status'];
 } {
-  const { jobs, history } = useStores();
-  const activeJob = useStoreSelector(jobs, ({ data }) => data.activeJob);
-  const { status, summaries, loadSummaries } = useStoreSelector(history, (state) => state);
-
-  useEffect(() => void loadSummaries(), [loadSummaries]);
+  const activeJob = useStoreSelector(useStores().jobs, ({ data }) => data.activeJob);
+  const { status, summaries } = useHistory();
 
   const choices = useMemo(() => {
     const completedChoices = getNearestSummaries(summaries, event).map((summary) =>
