@@ -6,9 +6,12 @@ import {
 } from '@/dev/fakes/printer/simulated-session';
 import { createSimulatorStore } from '@/dev/fakes/printer/simulator-state';
 import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
+import { waitFor } from '@/lib/printing/timers';
 
-// Stand-ins for the two libraries' native modules, written from their Swift and Java sources.
-// The libraries' own JavaScript runs unchanged above them.
+// Stand-ins for the three native modules, written from their Swift and Java sources.
+// The JavaScript above them runs unchanged.
+
+const BLE_DISCONNECTION_DELAY_MS = 100;
 
 type Callback = (...values: unknown[]) => void;
 
@@ -18,8 +21,11 @@ export const ZEBRA_UUIDS = {
   write: '38EB4A82-C570-11E3-9507-0002A5D5C51B',
 };
 
+/** `spaceCounts` is how many bytes each coming write accepts; `defaultSpaceCount` applies after. */
+export const accessoryStream = { spaceCounts: [] as number[], defaultSpaceCount: Infinity };
 export const simulator = createSimulatorStore();
 export const classicModule = {} as ReturnType<typeof createClassicModule>;
+export const accessoryModule = {} as ReturnType<typeof createAccessoryModule>;
 export const bleModule = {} as ReturnType<typeof createBleModule>;
 
 function openSession(address: string) {
@@ -31,6 +37,7 @@ function openSession(address: string) {
 function createClassicModule() {
   const { address, deviceName } = SIMULATED_PRINTERS['SPP-R310'];
   let session: SimulatedSession;
+  let connectedAddress: string | undefined;
   return {
     addListener: jest.fn(),
     removeListener: jest.fn(),
@@ -40,25 +47,52 @@ function createClassicModule() {
     cancelDiscovery: jest.fn(async () => true),
     connectToDevice: jest.fn(async (deviceAddress: string, _options: object) => {
       session = openSession(deviceAddress);
+      connectedAddress = deviceAddress;
       return { address: deviceAddress };
     }),
     writeToDevice: jest.fn(async (_address: string, base64: string) => {
       session.receiveBytes(Buffer.from(base64, 'base64'));
       return true;
     }),
-    readFromDevice: jest.fn(async (_address: string) => {
-      const reply = Buffer.from(session.takeReplyBytes());
-      if (Platform.OS === 'ios') return reply.toString('latin1');
-      return reply.length > 0 ? `${reply.toString('base64')}\n` : '';
-    }),
-    disconnectFromDevice: jest.fn(async (_address: string) => {
+    readFromDevice: jest.fn(async (_address: string) =>
+      Buffer.from(session.takeReplyBytes()).toString('latin1'),
+    ),
+    disconnectFromDevice: jest.fn(async (deviceAddress: string) => {
+      if (deviceAddress !== connectedAddress) throw new Error('NOT_CURRENTLY_CONNECTED');
       session.closeSession();
       return true;
     }),
   };
 }
 
+function createAccessoryModule() {
+  const { address, deviceName } = SIMULATED_PRINTERS['SPP-R310'];
+  let session: SimulatedSession | undefined;
+  function getSession() {
+    if (!session) throw new Error('No session is open');
+    return session;
+  }
+  return {
+    getAccessories: jest.fn(async () => [{ serialNumber: address, name: deviceName }]),
+    openSession: jest.fn(async (serialNumber: string) => {
+      session = openSession(serialNumber);
+    }),
+    writeBytes: jest.fn(async (bytes: number[]) => {
+      const spaceCount = accessoryStream.spaceCounts.shift() ?? accessoryStream.defaultSpaceCount;
+      const acceptedBytes = Uint8Array.from(bytes.slice(0, spaceCount));
+      getSession().receiveBytes(acceptedBytes);
+      return acceptedBytes.length;
+    }),
+    takeReceivedBytes: jest.fn(async () => Array.from(getSession().takeReplyBytes())),
+    closeSession: jest.fn(async () => {
+      session?.closeSession();
+      session = undefined;
+    }),
+  };
+}
+
 function createBleModule() {
+  let pendingDisconnection: Promise<void> | undefined;
   let session: SimulatedSession | undefined;
   let isStarted = false;
   const respond = (...values: unknown[]) =>
@@ -76,6 +110,10 @@ function createBleModule() {
     startNotification: respond(),
     getMaximumWriteValueLengthForWithoutResponse: respond(null, 182),
     connect: jest.fn((id: string, _options: object, callback: Callback) => {
+      if (pendingDisconnection) {
+        void pendingDisconnection.then(() => callback(`Peripheral did disconnect: ${id}`));
+        return;
+      }
       session = openSession(id);
       callback();
     }),
@@ -95,10 +133,17 @@ function createBleModule() {
         done();
       },
     ),
-    disconnect: jest.fn((_id: string, _force: boolean, callback: Callback) => {
+    disconnect: jest.fn((id: string, _force: boolean, callback: Callback) => {
       session?.closeSession();
+      pendingDisconnection = waitFor(BLE_DISCONNECTION_DELAY_MS).then(() => {
+        pendingDisconnection = undefined;
+        DeviceEventEmitter.emit('bleDisconnection', { peripheral: id });
+      });
       callback();
     }),
+    onDisconnectPeripheral: jest.fn((listener: Callback) =>
+      DeviceEventEmitter.addListener('bleDisconnection', listener),
+    ),
     onDiscoverPeripheral: jest.fn((listener: Callback) =>
       DeviceEventEmitter.addListener('bleDiscovery', listener),
     ),
@@ -111,14 +156,20 @@ function createBleModule() {
 export function resetNativeBluetooth() {
   simulator.setState(simulator.getInitialState());
   Object.assign(classicModule, createClassicModule());
+  Object.assign(accessoryStream, { spaceCounts: [], defaultSpaceCount: Infinity });
+  Object.assign(accessoryModule, createAccessoryModule());
   Object.assign(bleModule, createBleModule());
 }
 
 export function getCalledNativeMethods() {
-  return [...Object.entries(classicModule), ...Object.entries(bleModule)]
+  return [classicModule, accessoryModule, bleModule]
+    .flatMap((nativeModule) => Object.entries<jest.Mock>(nativeModule))
     .filter(([, method]) => method.mock.calls.length > 0)
     .map(([name]) => name);
 }
 
 resetNativeBluetooth();
-Object.assign(NativeModules, { RNBluetoothClassic: classicModule, BleManager: bleModule });
+Object.assign(NativeModules, { BleManager: bleModule });
+if (Platform.OS === 'ios')
+  Object.assign(globalThis.expo.modules, { AccessoryLink: accessoryModule });
+else Object.assign(NativeModules, { RNBluetoothClassic: classicModule });

@@ -17,11 +17,14 @@ export function getDeviceStatus(printer: Printer) {
   return runToCompletion(createDeviceService().getStatus(printer));
 }
 
+export function getPrintedLines() {
+  return simulator.getState().receipts.flatMap(({ lines }) => lines.filter(Boolean));
+}
+
 export async function printOnDevice(printer: Printer) {
   const service = createDeviceService();
   const result = await runToCompletion(service.printText(printer, LINES, jest.fn()));
-  const printedLines = simulator.getState().receipts.flatMap(({ lines }) => lines.filter(Boolean));
-  return { result, printedLines };
+  return { result, printedLines: getPrintedLines() };
 }
 
 export async function scanOnDevice() {

@@ -2,7 +2,7 @@ import type { EventSubscription } from 'react-native';
 import BleManager from 'react-native-ble-manager';
 
 import { splitIntoChunks } from '../bytes';
-import { waitFor } from '../timers';
+import { pollForValue, waitFor } from '../timers';
 import type { BluetoothAdapter } from './bluetooth';
 
 const ZEBRA_SERVICE_UUID = '38EB4A80-C570-11E3-9507-0002A5D5C51B';
@@ -10,11 +10,14 @@ const ZEBRA_READ_UUID = '38EB4A81-C570-11E3-9507-0002A5D5C51B';
 const ZEBRA_WRITE_UUID = '38EB4A82-C570-11E3-9507-0002A5D5C51B';
 const DEFAULT_WRITE_SIZE = 20;
 const SCAN_DURATION_MS = 10_000;
+const DISCONNECTION_TIMEOUT_MS = 1500;
 
 /** Zebra's printing service over Bluetooth Low Energy, on iOS. `BleManager` must be started. */
 export function createBleAdapter(): BluetoothAdapter {
   let discoverySubscription: EventSubscription | undefined;
   let replySubscription: EventSubscription | undefined;
+  let disconnectionSubscription: EventSubscription | undefined;
+  let hasDisconnected = false;
   let receivedBytes: number[] = [];
   let maxWriteSize = DEFAULT_WRITE_SIZE;
   return {
@@ -37,6 +40,10 @@ export function createBleAdapter(): BluetoothAdapter {
 
     async connectDevice(address) {
       receivedBytes = [];
+      hasDisconnected = false;
+      disconnectionSubscription = BleManager.onDisconnectPeripheral(({ peripheral }) => {
+        if (peripheral === address) hasDisconnected = true;
+      });
       replySubscription = BleManager.onDidUpdateValueForCharacteristic(
         ({ peripheral, characteristic, value }) => {
           if (peripheral === address && characteristic.toUpperCase() === ZEBRA_READ_UUID)
@@ -64,7 +71,13 @@ export function createBleAdapter(): BluetoothAdapter {
     // This also cancels a pending connection, which iOS would otherwise never time out.
     async disconnectDevice(address) {
       replySubscription?.remove();
-      await BleManager.disconnect(address);
+      try {
+        await BleManager.disconnect(address);
+        // When iOS reports the disconnection, the library rejects any connection started since.
+        await pollForValue(async () => hasDisconnected || null, DISCONNECTION_TIMEOUT_MS);
+      } finally {
+        disconnectionSubscription?.remove();
+      }
     },
   };
 }

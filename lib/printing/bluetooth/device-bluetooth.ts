@@ -4,9 +4,10 @@ import BluetoothClassic from 'react-native-bluetooth-classic';
 
 import type { BluetoothProblem } from '../printer-service';
 import { pollForValue } from '../timers';
+import { createAccessoryAdapter } from './accessory-adapter';
 import { createBleAdapter } from './ble-adapter';
 import type { Bluetooth } from './bluetooth';
-import { createAccessoryAdapter, createSppAdapter } from './classic-adapters';
+import { createSppAdapter } from './spp-adapter';
 
 const ANDROID_12_API_LEVEL = 31;
 const IOS_PROMPT_TIMEOUT_MS = 60_000;

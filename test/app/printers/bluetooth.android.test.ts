@@ -4,7 +4,14 @@ import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
 import { waitFor } from '@/lib/printing/timers';
 
 import { classicModule } from '../../fakes/native-bluetooth';
-import { getDeviceStatus, LINES, printOnDevice, scanOnDevice } from '../../support/device-printer';
+import {
+  createDeviceService,
+  getDeviceStatus,
+  LINES,
+  printOnDevice,
+  scanOnDevice,
+} from '../../support/device-printer';
+import { runToCompletion } from '../../support/run-timers';
 
 const { 'SPP-R310': bixolon, ZQ220Plus: zebra } = SIMULATED_PRINTERS;
 
@@ -75,10 +82,45 @@ test.each([bixolon, zebra])('prints to the $model over SPP', async (printer) => 
   });
 });
 
-test('opens a binary connection', async () => {
+test('opens the connection type whose buffer has a lock, with every byte kept', async () => {
   await getDeviceStatus(zebra);
   expect(classicModule.connectToDevice).toHaveBeenCalledWith(zebra.address, {
-    connectionType: 'binary',
+    connectionType: 'delimited',
+    delimiter: '',
+    charset: 'ISO-8859-1',
+  });
+});
+
+test('adds no read listener, which crashes the app if the connection has dropped', async () => {
+  await getDeviceStatus(zebra);
+  expect(classicModule.addListener).not.toHaveBeenCalled();
+});
+
+describe('while a timed-out connection attempt is still running', () => {
+  async function getStatusAfterTimeout(nextPrinter: typeof zebra, attemptDurationMs: number) {
+    const connectToDevice = classicModule.connectToDevice.getMockImplementation();
+    let isConnecting = true;
+    classicModule.connectToDevice
+      .mockImplementationOnce(async () => {
+        await waitFor(attemptDurationMs);
+        isConnecting = false;
+        throw new Error('Connection failed');
+      })
+      .mockImplementationOnce(async (address, options) => {
+        if (isConnecting && address === zebra.address) throw new Error('ALREADY_CONNECTING');
+        return connectToDevice!(address, options);
+      });
+    const service = createDeviceService();
+    void service.getStatus(zebra);
+    return runToCompletion(service.getStatus(nextPrinter));
+  }
+
+  test('a retry waits for it to end', async () => {
+    expect(await getStatusAfterTimeout(zebra, 20_000)).toMatchObject({ isOk: true });
+  });
+
+  test('another printer does not wait', async () => {
+    expect(await getStatusAfterTimeout(bixolon, 60_000)).toMatchObject({ isOk: true });
   });
 });
 

@@ -1,9 +1,24 @@
+import fc from 'fast-check';
 import { DeviceEventEmitter } from 'react-native';
 
 import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
 
-import { bleModule, classicModule, ZEBRA_UUIDS } from '../../fakes/native-bluetooth';
-import { getDeviceStatus, LINES, printOnDevice, scanOnDevice } from '../../support/device-printer';
+import {
+  accessoryModule,
+  accessoryStream,
+  bleModule,
+  resetNativeBluetooth,
+  ZEBRA_UUIDS,
+} from '../../fakes/native-bluetooth';
+import {
+  createDeviceService,
+  getDeviceStatus,
+  getPrintedLines,
+  LINES,
+  printOnDevice,
+  scanOnDevice,
+} from '../../support/device-printer';
+import { runToCompletion } from '../../support/run-timers';
 
 const bixolon = { ...SIMULATED_PRINTERS['SPP-R310'], transport: 'accessory' } as const;
 const zebra = { ...SIMULATED_PRINTERS.ZQ220Plus, transport: 'ble' } as const;
@@ -70,34 +85,60 @@ test.each([bixolon, zebra])('prints to the $model over $transport', async (print
   });
 });
 
-describe('ExternalAccessory', () => {
-  test('connects with a numeric charset and no read listener', async () => {
-    await getDeviceStatus(bixolon);
-    expect(classicModule.connectToDevice).toHaveBeenCalledWith(bixolon.address, {
-      delimiter: '',
-      charset: 0x0201,
-    });
-    expect(classicModule.addListener).not.toHaveBeenCalled();
-  });
+test.each([bixolon, zebra])('runs two queued operations over $transport', async (printer) => {
+  const service = createDeviceService();
+  const results = Promise.all([service.getStatus(printer), service.getStatus(printer)]);
+  expect(await runToCompletion(results)).toMatchObject([{ isOk: true }, { isOk: true }]);
+});
 
-  test('waits out a first report that Bluetooth is off', async () => {
-    classicModule.isBluetoothEnabled.mockResolvedValueOnce(false);
-    await getDeviceStatus(bixolon);
-    const [, secondCheckOrder] = classicModule.isBluetoothEnabled.mock.invocationCallOrder;
-    expect(classicModule.connectToDevice.mock.invocationCallOrder[0]).toBeGreaterThan(
-      secondCheckOrder,
+describe('ExternalAccessory', () => {
+  /** How many bytes the stream accepts in each of the three status queries before a document. */
+  const STATUS_SPACE_COUNTS = [3, 3, 4];
+
+  test('prints every line, however few bytes the stream accepts in each write', async () => {
+    const spaceCountArbitrary = fc.oneof(fc.constant(0), fc.nat(4), fc.nat(300));
+    await fc.assert(
+      fc.asyncProperty(fc.array(spaceCountArbitrary, { minLength: 20 }), async (spaceCounts) => {
+        resetNativeBluetooth();
+        accessoryStream.spaceCounts = [...spaceCounts];
+        expect(await printOnDevice(bixolon)).toMatchObject({
+          result: { isOk: true, value: { isConfirmed: true } },
+          printedLines: LINES,
+        });
+      }),
+      { numRuns: 30 },
     );
   });
 
-  test('writes at most 64 bytes at a time', async () => {
-    await printOnDevice(bixolon);
-    const sizes = classicModule.writeToDevice.mock.calls.map(([, data]) => atob(data).length);
-    expect(Math.max(...sizes)).toBe(64);
+  test('reports a partial printout if the stream stays full', async () => {
+    accessoryStream.spaceCounts = [...STATUS_SPACE_COUNTS, 100];
+    accessoryStream.defaultSpaceCount = 0;
+    expect(await printOnDevice(bixolon)).toEqual({
+      result: { isOk: false, problem: 'notFound', isPartial: true },
+      printedLines: LINES.slice(0, 4),
+    });
   });
 
-  test('treats a write that returns false as a failure', async () => {
-    classicModule.writeToDevice.mockResolvedValue(false);
+  test('sends none of a timed-out document in the next session', async () => {
+    accessoryStream.spaceCounts = [...STATUS_SPACE_COUNTS];
+    accessoryStream.defaultSpaceCount = 0;
+    const service = createDeviceService();
+    const print = service.printText(bixolon, LINES, jest.fn()).then(() => {
+      accessoryStream.defaultSpaceCount = Infinity;
+    });
+    const nextPrint = service.printText(bixolon, ['Next'], jest.fn());
+    await runToCompletion(Promise.all([print, nextPrint]));
+    expect(getPrintedLines()).toEqual(['Next']);
+  });
+
+  test('treats a rejected write as a failure', async () => {
+    accessoryModule.writeBytes.mockRejectedValue(new Error('The accessory disconnected'));
     expect(await getDeviceStatus(bixolon)).toMatchObject({ isOk: false, problem: 'notFound' });
+  });
+
+  test('closes its session', async () => {
+    await getDeviceStatus(bixolon);
+    expect(accessoryModule.closeSession).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -127,8 +168,11 @@ describe('BLE', () => {
     expect(bleModule.disconnect).toHaveBeenCalledWith(zebra.address, true, anyCallback);
   });
 
-  test('removes its reply listener on disconnecting', async () => {
-    await getDeviceStatus(zebra);
-    expect(DeviceEventEmitter.listenerCount('bleValue')).toBe(0);
-  });
+  test.each(['bleValue', 'bleDisconnection'])(
+    'removes its %s listener on disconnecting',
+    async (eventName) => {
+      await getDeviceStatus(zebra);
+      expect(DeviceEventEmitter.listenerCount(eventName)).toBe(0);
+    },
+  );
 });
