@@ -9,5 +9,7 @@ export async function playAlertSound(): Promise<void> {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   if (player) await player.seekTo(0);
   else player = createAudioPlayer(ALERT_SOUND);
+  // The library halves the volume during an interruption, and does not always restore it.
+  player.volume = 1;
   player.play();
 }

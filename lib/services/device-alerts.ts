@@ -13,6 +13,7 @@ import notifee, {
 
 import { type Alert, formatAlertTitle } from '@/lib/domain/alert-schedule';
 import { MINUTE_MS } from '@/lib/domain/timestamp';
+import { getIntervalNotifications } from '@/modules/interval-notifications';
 
 import { playAlertSound } from './alert-sound';
 import type { AlertPermission, AlertService } from './alerts';
@@ -72,18 +73,34 @@ function getNotificationId({ epochMs, minutesOnScene }: Alert): string {
   return `alert-${epochMs}-${minutesOnScene}`;
 }
 
-async function createAlertNotification(alert: Alert): Promise<void> {
+function getAlertContent(alert: Alert): { id: string; title: string; body: string } {
+  return { id: getNotificationId(alert), title: formatAlertTitle(alert), body: 'On-scene alert' };
+}
+
+/**
+ * On iOS the library turns a timestamp into a local date and time, which names another instant once
+ * the UTC offset changes. It still cancels these notifications, by their ids.
+ */
+function createIosNotification(alert: Alert): Promise<void> {
+  return getIntervalNotifications().scheduleNotification({
+    ...getAlertContent(alert),
+    soundFileName: `${SOUND_NAME}.wav`,
+    epochMs: alert.epochMs,
+  });
+}
+
+async function createAndroidNotification(alert: Alert): Promise<void> {
   await notifee.createTriggerNotification(
     {
-      id: getNotificationId(alert),
-      title: formatAlertTitle(alert),
-      body: 'On-scene alert',
-      ios: { sound: `${SOUND_NAME}.wav`, interruptionLevel: 'timeSensitive' },
+      ...getAlertContent(alert),
       android: {
         channelId: ALERT_CHANNEL.id,
         category: AndroidCategory.ALARM,
         smallIcon: ICON_NAME,
         visibility: AndroidVisibility.PUBLIC,
+        // After a reboot, or without exact alarms, the notification can appear later than this.
+        timestamp: alert.epochMs,
+        showTimestamp: true,
         timeoutAfter: ALERT_TIMEOUT_MS,
         // Android 7 has no channels.
         importance: AndroidImportance.HIGH,
@@ -144,7 +161,9 @@ export function createDeviceAlertService(): AlertService {
       const id = getNotificationId(alert);
       // The library rejects a past trigger, and time has passed since `alerts` was computed.
       if (scheduledIds.has(id) || alert.epochMs <= Date.now()) continue;
-      await createAlertNotification(alert);
+      await (Platform.OS === 'ios'
+        ? createIosNotification(alert)
+        : createAndroidNotification(alert));
       scheduledIds.add(id);
     }
   }

@@ -4,7 +4,7 @@ type Id = string | undefined;
 
 /** The native side of react-native-notify-kit, after its `NativeNotifeeModule` spec. */
 export function createFakeNotifeeModule() {
-  const pending = new Map<Id, { notification: Notification; trigger: Trigger }>();
+  const pending = new Map<Id, { notification: Notification; trigger?: Trigger }>();
   const displayed = new Map<Id, Notification>();
   const channels = new Map<Id, NativeAndroidChannel>();
   const settings = { authorizationStatus: 1, android: { alarm: 1 }, ios: { sound: 1 } };
