@@ -28,6 +28,12 @@ export function formatTimestamp(time: Timestamp, pattern: string): string {
   return format(new UTCDateMini(getWallClockMs(time)), pattern);
 }
 
+/** Returns `2027-01-10` and `10:12:00`. Lists and exports have too many times for date-fns' `format`. */
+export function formatIsoParts(timestamp: Timestamp): { date: string; time: string } {
+  const isoString = new Date(getWallClockMs(timestamp)).toISOString();
+  return { date: isoString.slice(0, 10), time: isoString.slice(11, 19) };
+}
+
 /** Returns, for example, `+01:00`. */
 export function formatUtcOffset(utcOffsetMinutes: number): string {
   const minutes = Math.abs(utcOffsetMinutes);
@@ -57,7 +63,7 @@ export function formatClockTime(
 ): string {
   if (!time) return NO_TIME_LABEL;
   const qualifier = style ? formatTimeQualifier(time, style) : '';
-  const clockTime = formatTimestamp(time, pattern);
+  const clockTime = formatIsoParts(time).time.slice(0, pattern.length);
   return qualifier ? `${clockTime} (${qualifier})` : clockTime;
 }
 

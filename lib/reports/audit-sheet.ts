@@ -6,6 +6,7 @@ import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-ind
 import { type JobSummary, summarizeJob } from '@/lib/domain/job-summary';
 import { calculateNews2 } from '@/lib/domain/news2';
 import { CHECK_TIMES_LABEL } from '@/lib/domain/time-format';
+import { formatIsoParts } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatSpo2Scale } from '@/lib/domain/vitals-format';
 
@@ -16,7 +17,7 @@ import {
   PHEA_INDUCTION_CODE,
 } from './audit-facts';
 import type { CsvRow } from './csv';
-import { buildJobCells, formatIsoParts, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
+import { buildJobCells, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures, type JobFigure } from './job-figures';
 
 const TIME_NAMES = [

@@ -1,7 +1,7 @@
 import type { Outcome } from '@/lib/domain/job';
 import type { JobSummary } from '@/lib/domain/job-summary';
 import { OUTCOME_LABELS } from '@/lib/domain/labels';
-import { getWallClockMs, type Timestamp } from '@/lib/domain/timestamp';
+import { formatIsoParts } from '@/lib/domain/time-format';
 
 import type { CsvRow } from './csv';
 
@@ -22,12 +22,6 @@ type JobFields = Pick<JobSummary, 'id' | 'isSimulation' | 'startedAt' | 'isPatie
 
 export function formatYesNo(value: boolean): string {
   return value ? 'yes' : 'no';
-}
-
-/** Returns `2027-01-10` and `10:12:00`. An export has too many rows for date-fns' slower `format`. */
-export function formatIsoParts(timestamp: Timestamp): { date: string; time: string } {
-  const isoString = new Date(getWallClockMs(timestamp)).toISOString();
-  return { date: isoString.slice(0, 10), time: isoString.slice(11, 19) };
 }
 
 export function buildJobCells(job: JobFields): CsvRow<(typeof JOB_COLUMNS)[number]> {

@@ -1,7 +1,6 @@
 import type { JobSummary } from '@/lib/domain/job-summary';
 import { joinParts } from '@/lib/domain/labels';
-
-import { formatIsoParts } from './csv-cells';
+import { formatIsoParts } from '@/lib/domain/time-format';
 
 const SIMULATION_MARK = 'SIMULATION';
 const EXPORT_ID_LENGTH = 8;

@@ -7,18 +7,12 @@ import { joinParts, PHASE_LABELS } from '@/lib/domain/labels';
 import { calculateNews2 } from '@/lib/domain/news2';
 import { hasNoteText } from '@/lib/domain/notes';
 import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time-format';
+import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time-format';
 import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
 import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals-format';
 
 import { type CsvRow, escapeUserText } from './csv';
-import {
-  buildJobCells,
-  formatIsoParts,
-  formatYesNo,
-  JOB_COLUMNS,
-  UNREADABLE_JOB_REMARK,
-} from './csv-cells';
+import { buildJobCells, formatYesNo, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures } from './job-figures';
 import { NOT_RECORDED } from './report-model';
 
