@@ -7,16 +7,14 @@ import { Icon, type IconName } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
-import { useJobSelector } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import { getArrestDrugs } from '@/lib/domain/arrest-controls';
 import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
-import { formatLastTime } from '@/lib/domain/time-format';
 
+import { useEventUsage } from '../events/use-event-usage';
 import { ArrestDrugButton } from './ArrestDrugButton';
 import { useArrestLogging } from './use-arrest-logging';
 
@@ -42,11 +40,7 @@ interface LargeEventButtonProps {
 function LargeEventButton({ jobId, name, isCompact }: LargeEventButtonProps): ReactElement {
   const eventType = ARREST_EVENTS[name];
   const { icon, color, fill, border } = APPEARANCES[name];
-  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
-    count: getEventsByCode(job, eventType.code).length,
-    lastTime: getLastEventTime(job, eventType.code),
-    isActiveJob: job.status === 'active',
-  }));
+  const { count, getLastTimeText } = useEventUsage(jobId, eventType.code);
   const handlers = useArrestLogging(jobId, eventType);
   const { hasLargeText } = useWindowLayout();
   const countText = count > 0 && `×${count}`;
@@ -72,7 +66,7 @@ function LargeEventButton({ jobId, name, isCompact }: LargeEventButtonProps): Re
             color={color}
             maxFontSizeMultiplier={1}
             className="text-xs font-medium"
-            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
+            getText={getLastTimeText}
           />
         )}
       </View>

@@ -6,13 +6,11 @@ import { ClockText } from '@/components/primitives/display/ClockText';
 import { CountBadge } from '@/components/primitives/display/CountBadge';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import { useJobSelector } from '@/hooks/use-job';
 import type { EventType } from '@/lib/domain/catalogue';
-import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
 import { joinParts } from '@/lib/domain/labels';
-import { formatLastTime } from '@/lib/domain/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
+import { useEventUsage } from './use-event-usage';
 
 interface EventButtonProps {
   jobId: string;
@@ -30,11 +28,7 @@ export function EventButton({
   onLongPress,
   className,
 }: EventButtonProps): ReactElement {
-  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
-    count: getEventsByCode(job, eventType.code).length,
-    lastTime: getLastEventTime(job, eventType.code),
-    isActiveJob: job.status === 'active',
-  }));
+  const { count, getLastTimeText } = useEventUsage(jobId, eventType.code);
   const { tone } = CATEGORY_APPEARANCE[eventType.category];
   const isUsed = count > 0;
 
@@ -55,11 +49,7 @@ export function EventButton({
       </Text>
       {isUsed && (
         <View className="flex-row flex-wrap items-center justify-between">
-          <ClockText
-            color={tone}
-            className="text-xs font-medium"
-            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
-          />
+          <ClockText color={tone} className="text-xs font-medium" getText={getLastTimeText} />
           <CountBadge count={count} fill={tone} />
         </View>
       )}
