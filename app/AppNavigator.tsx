@@ -30,7 +30,7 @@ export function AppNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Job" component={JobScreen} />
+      <Tab.Screen name="Job" component={JobScreen} options={{ lazy: false }} />
       <Tab.Screen name="Jobs" component={JobsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="Report" component={ReportScreen} />

@@ -34,7 +34,7 @@ export function AppShell(): ReactElement {
     <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ErrorBoundary
-        renderFallback={(reset) => (
+        renderFallback={({ reset }) => (
           <View className="flex-1" style={{ paddingBottom: bottom }}>
             <RecoveryScreen onContinue={reset} />
           </View>

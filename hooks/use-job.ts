@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Entry, Job } from '@/lib/domain/job';
 import { createJob } from '@/lib/domain/job-updates';
-import { selectJob } from '@/lib/stores/job-store';
+import { selectActiveJobId, selectJob } from '@/lib/stores/job-store';
 
 import { useStores } from './use-app';
 import { useStoreSelector } from './use-store-selector';
@@ -34,5 +34,5 @@ export function useJobSubset(jobId: string, isIncluded: (entry: Entry) => boolea
 }
 
 export function useActiveJobId(): string | null {
-  return useStoreSelector(useStores().jobs, ({ data }) => data.activeJob?.id ?? null);
+  return useStoreSelector(useStores().jobs, selectActiveJobId);
 }

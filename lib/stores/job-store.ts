@@ -46,6 +46,10 @@ function findOpenJob({ activeJob, pendingJobs }: ActiveState, jobId: string): Jo
   return activeJob?.id === jobId ? activeJob : pendingJobs.find(({ id }) => id === jobId);
 }
 
+export function selectActiveJobId(state: JobState): string | null {
+  return state.data.activeJob?.id ?? null;
+}
+
 export function selectJob(state: JobState, jobId: string): Job | undefined {
   return findOpenJob(state.data, jobId) ?? state.cachedJobs[jobId];
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
@@ -28,7 +28,8 @@ export function AuditLoader({ summaries }: { summaries: JobSummary[] }): ReactEl
     const controller = new AbortController();
     const { signal } = controller;
     function reportState(processedCount: number, audit: Audit | null = null): void {
-      if (!signal.aborted) setState({ summaries, processedCount, audit });
+      // A transition, because rendering the charts in one task would delay a tap.
+      if (!signal.aborted) startTransition(() => setState({ summaries, processedCount, audit }));
     }
     void auditJobs(summaries, { signal, onProgress: reportState }).then((audit) =>
       reportState(summaries.length, audit),

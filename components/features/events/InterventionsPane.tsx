@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useDeferredValue } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
@@ -16,13 +16,11 @@ export function InterventionsPane({ jobId }: { jobId: string }): ReactElement {
     name,
     items: interventions.filter(({ group }) => group === name),
   })).filter(({ items }) => items.length > 0);
-  // The first group is drawn first, and the rest straight afterwards.
-  const drawnGroupCount = useDeferredValue(groups.length, 1);
 
   return (
     <ScrollColumn className="pt-0">
       {groups.length === 0 && <EmptyCatalogue category="intervention" />}
-      {groups.slice(0, drawnGroupCount).map(({ name, items }) => (
+      {groups.map(({ name, items }) => (
         <Fragment key={name}>
           <SectionLabel>{name}</SectionLabel>
           <EventGrid jobId={jobId} eventTypes={items} />

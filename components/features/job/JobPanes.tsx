@@ -1,8 +1,8 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
-import { VisibilityScope } from '@/components/primitives/layout/VisibilityScope';
+import { PaneStack } from '@/components/primitives/layout/PaneStack';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { ArrestPane } from '../arrest/ArrestPane';
@@ -32,48 +32,25 @@ const SEGMENTS: Segment<PaneName>[] = [
   { value: 'notes', label: 'Notes', icon: 'note-text-outline' },
 ];
 
-interface PaneLayerProps {
-  jobId: string;
-  name: PaneName;
-  isShown: boolean;
-}
-
-/** A hidden pane keeps its layout and scroll position, so returning to it costs no render. */
-function PaneLayer({ jobId, name, isShown }: PaneLayerProps): ReactElement {
-  const Pane = PANES[name];
-  return (
-    <View
-      testID="pane"
-      collapsable={false}
-      aria-hidden={!isShown}
-      pointerEvents={isShown ? 'auto' : 'none'}
-      className={`absolute inset-0 ${isShown ? 'opacity-100' : 'opacity-0'}`}
-    >
-      <VisibilityScope isShown={isShown}>
-        <Pane jobId={jobId} />
-      </VisibilityScope>
-    </View>
-  );
-}
+const PANE_NAMES = SEGMENTS.map(({ value }) => value);
 
 export function JobPanes({ jobId }: { jobId: string }): ReactElement {
   const [paneName, setPaneName] = useState<PaneName>('timings');
-  const [openedNames, setOpenedNames] = useState<PaneName[]>(['timings']);
   const { isTablet } = useWindowLayout();
+
+  function renderPane(name: PaneName): ReactElement {
+    const Pane = PANES[name];
+    return <Pane jobId={jobId} />;
+  }
 
   function openPane(name: PaneName): void {
     Keyboard.dismiss();
     setPaneName(name);
-    if (!openedNames.includes(name)) setOpenedNames([...openedNames, name]);
   }
 
   return (
     <>
-      <View className="flex-1">
-        {openedNames.map((name) => (
-          <PaneLayer key={name} jobId={jobId} name={name} isShown={name === paneName} />
-        ))}
-      </View>
+      <PaneStack preloadsPanes names={PANE_NAMES} shownName={paneName} renderPane={renderPane} />
       <SegmentedControl
         label="Job panes"
         segments={SEGMENTS}

@@ -5,9 +5,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
-import type { ReportDocument, ReportLine, ReportSection } from '@/lib/reports/report-model';
+import { useGetNow } from '@/hooks/use-clock';
+import { useJob } from '@/hooks/use-job';
+import type { ReportView } from '@/lib/navigation/routes';
+import type { ReportLine, ReportSection } from '@/lib/reports/report-model';
 
 import { ReportLineView } from './ReportLineView';
+import { buildViewDocument } from './view-document';
 
 interface ReportRow {
   section: ReportSection;
@@ -16,8 +20,8 @@ interface ReportRow {
 }
 
 interface ReportDocumentViewProps {
-  document: ReportDocument;
-  footer: string;
+  jobId: string;
+  view: ReportView;
 }
 
 function LetterTile({ letter }: { letter: string }): ReactElement {
@@ -43,8 +47,10 @@ function ReportRowView({ section, line, isFirstInSection }: ReportRow): ReactEle
   );
 }
 
-export function ReportDocumentView({ document, footer }: ReportDocumentViewProps): ReactElement {
-  const rows = document.sections.flatMap((section) =>
+export function ReportDocumentView({ jobId, view }: ReportDocumentViewProps): ReactElement {
+  const job = useJob(jobId);
+  const getNow = useGetNow();
+  const rows = buildViewDocument(view, job, getNow()).sections.flatMap((section) =>
     section.lines.map((line, index): ReportRow => ({
       section,
       line,
@@ -59,7 +65,7 @@ export function ReportDocumentView({ document, footer }: ReportDocumentViewProps
         renderItem={({ item }) => <ReportRowView {...item} />}
         ListFooterComponent={
           <Text color="muted" className="px-4 pb-2 pt-4 text-xs">
-            {footer}
+            {`Job ID ${jobId}`}
           </Text>
         }
       />

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/primitives/form/Button';
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
+import { PaneStack } from '@/components/primitives/layout/PaneStack';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
@@ -13,8 +14,6 @@ import { getJobStartTime } from '@/lib/domain/job-index';
 import { joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
 import { formatTimestamp } from '@/lib/domain/time-format';
 import type { ReportView } from '@/lib/navigation/routes';
-import { buildFullReport } from '@/lib/reports/full-report';
-import { buildHandover } from '@/lib/reports/handover';
 import type { ReportDocument } from '@/lib/reports/report-model';
 import { formatReportText } from '@/lib/reports/report-text';
 
@@ -22,18 +21,18 @@ import { ExportSpreadsheetButton } from '../exports/ExportSpreadsheetButton';
 import { PrintButton } from '../printers/PrintButton';
 import { Timeline } from '../timeline/Timeline';
 import { ReportDocumentView } from './ReportDocumentView';
+import { buildViewDocument } from './view-document';
 
 const VIEW_LABELS: Record<ReportView, string> = {
   handover: 'Handover',
   report: 'Report',
   timeline: 'Timeline',
 };
-const SEGMENTS: Segment<ReportView>[] = (['handover', 'report', 'timeline'] as const).map(
-  (value) => ({
-    value,
-    label: VIEW_LABELS[value],
-  }),
-);
+const VIEWS: ReportView[] = ['handover', 'report', 'timeline'];
+const SEGMENTS: Segment<ReportView>[] = VIEWS.map((value) => ({
+  value,
+  label: VIEW_LABELS[value],
+}));
 
 interface ReportPanelProps {
   jobId: string;
@@ -49,14 +48,20 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
   const navigator = useNavigator();
   const status = job.outcome ? OUTCOME_LABELS[job.outcome] : 'job running';
 
-  // Called again by each action, so that running figures are current when they leave the app.
+  // Called by each action, so that running figures are current when they leave the app.
   function buildDocument(): ReportDocument {
-    return view === 'handover' ? buildHandover(job, getNow()) : buildFullReport(job, getNow());
+    return buildViewDocument(view, job, getNow());
   }
 
   function shareDocument(): void {
     const document = buildDocument();
     shareText(document.title, formatReportText(document));
+  }
+
+  function renderView(name: ReportView): ReactNode {
+    if (name !== 'timeline') return <ReportDocumentView jobId={jobId} view={name} />;
+    // The chart of a running job ends at the time of its render, so each visit draws it again.
+    return view === 'timeline' && <Timeline jobId={jobId} />;
   }
 
   return (
@@ -75,11 +80,7 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
           />
         )}
       </ScreenHeader>
-      {view === 'timeline' ? (
-        <Timeline jobId={jobId} />
-      ) : (
-        <ReportDocumentView key={view} document={buildDocument()} footer={`Job ID ${jobId}`} />
-      )}
+      <PaneStack names={VIEWS} shownName={view} renderPane={renderView} />
       <ActionBar>
         <SegmentedControl label="View" segments={SEGMENTS} value={view} onChange={onChangeView} />
         <View className="flex-row gap-2">

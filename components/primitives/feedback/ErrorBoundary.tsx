@@ -1,24 +1,31 @@
 import { Component, type ReactNode } from 'react';
 
+export interface Failure {
+  error: unknown;
+  /** Remounts the children. */
+  reset: () => void;
+}
+
 interface ErrorBoundaryProps {
-  /** `reset` remounts the children. */
-  renderFallback: (reset: () => void) => ReactNode;
+  renderFallback: (failure: Failure) => ReactNode;
   children: ReactNode;
 }
 
 interface ErrorBoundaryState {
   hasError: boolean;
+  error?: unknown;
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { hasError: true, error };
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return this.props.renderFallback(() => this.setState({ hasError: false }));
+    const { hasError, error } = this.state;
+    if (!hasError) return this.props.children;
+    return this.props.renderFallback({ error, reset: () => this.setState({ hasError: false }) });
   }
 }
