@@ -28,6 +28,7 @@ import { FigureWorkingSheet } from './FigureWorkingSheet';
 import { useArrestFigure } from './use-arrest-figure';
 
 const LARGE_FIGURES_MIN_WIDTH = 1080;
+const STACKED_FIGURES_MIN_HEIGHT = 1000;
 const LEGEND_COLORS: Partial<Record<ArrestFigureKey, ColorToken>> = {
   noFlow: SEGMENT_APPEARANCE.noFlow.color,
   lowFlow: SEGMENT_APPEARANCE.cpr.color,
@@ -89,18 +90,23 @@ function FigureButton({
 
 export function ArrestFigures({ jobId }: { jobId: string }): ReactElement {
   const job = useJobSubset(jobId, affectsArrestFigures);
-  const { hasLargeText, isNarrow } = useWindowLayout();
+  const { hasLargeText, isNarrow, isTablet } = useWindowLayout();
+  const { width, height } = useWindowDimensions();
   const figureKeys = getArrestFigureKeys(job);
   const isWrapped = hasLargeText || isNarrow;
-  const isFourAcross = figureKeys.length > 3 && !isWrapped;
-  const isWide = useWindowDimensions().width >= LARGE_FIGURES_MIN_WIDTH;
+  const hasFourFigures = figureKeys.length > 3;
+  const isFourAcross = hasFourFigures && !isWrapped;
+  const isWide = width >= LARGE_FIGURES_MIN_WIDTH;
+  const isStacked = isTablet && height >= STACKED_FIGURES_MIN_HEIGHT && !hasLargeText;
 
   function getValueClasses(): string {
+    if (isStacked) return hasFourFigures ? 'text-4xl' : 'text-7xl';
     if (isWide) return isFourAcross ? 'text-3xl' : 'text-4xl';
     return isFourAcross ? 'text-lg leading-[30px]' : 'text-2xl';
   }
 
   function getColumnClasses(key: ArrestFigureKey): string {
+    if (isStacked) return 'grow items-center justify-center';
     if (hasLargeText) return 'w-1/2 pb-2 pr-2';
     if (key === 'totalInArrest') return isNarrow ? 'w-full' : 'flex-[1.5]';
     return isFourAcross ? 'flex-1 pr-1' : 'w-[33%] pr-2';
@@ -109,7 +115,7 @@ export function ArrestFigures({ jobId }: { jobId: string }): ReactElement {
   return (
     <>
       <Card className="grow justify-center gap-1 px-2.5 pb-2.5 pt-1.5">
-        <View className={`flex-row ${isWrapped ? 'flex-wrap' : ''}`}>
+        <View className={isStacked ? 'grow' : `flex-row ${isWrapped ? 'flex-wrap' : ''}`}>
           {figureKeys.map((key) => (
             <FigureButton
               key={key}
