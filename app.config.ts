@@ -61,6 +61,8 @@ const config: ExpoConfig = {
       : [...UNUSED_ANDROID_PERMISSIONS, 'android.permission.INTERNET'],
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle does not launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     '@react-native-community/datetimepicker',
     [

@@ -13,7 +13,7 @@ const LOCATION_PERMISSIONS = [
 const BLUETOOTH_USAGE =
   'SceneStamp uses Bluetooth to find your printer, check it and print handovers and reports.';
 
-/** react-native-bluetooth-classic crashes on iOS if this key is missing. */
+/** iOS opens a session only for a protocol that is listed under this key. */
 const withAccessoryProtocol: ConfigPlugin = (config) =>
   withInfoPlist(config, (plistConfig) => {
     plistConfig.modResults.UISupportedExternalAccessoryProtocols = [BIXOLON_ACCESSORY_PROTOCOL];

@@ -86,6 +86,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('the app uses the scene life cycle, which iOS 27 requires', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toBeDefined();
+  });
+
   test('stored data is excluded from iCloud backup', () => {
     expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
