@@ -65,7 +65,7 @@ export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueIt
   return setCatalogueItems(settings, [...items.filter(({ code }) => code !== item.code), lastItem]);
 }
 
-/** Moves an item within its section, passing over hidden items and other groups. */
+/** Moves an item within its section, skipping hidden items and other groups. */
 export function moveCatalogueItem(
   settings: Settings,
   code: string,

@@ -19,8 +19,8 @@ const JOB_ID = JOB_KEY.slice(JOB_KEY_PREFIX.length);
 const DAMAGED_VALUES = {
   truncated: '{"schemaVersion":1,"data":{"id":"',
   empty: '',
-  'wrongly shaped': '{"schemaVersion":1,"data":42}',
-  newer: '{"schemaVersion":2,"data":{}}',
+  'schema-violating': '{"schemaVersion":1,"data":42}',
+  'newer-version': '{"schemaVersion":2,"data":{}}',
 };
 
 async function openWithValue(damagedKey: string, rawValue: string) {
@@ -37,7 +37,7 @@ async function openWithValue(damagedKey: string, rawValue: string) {
   return { stores, values, jobResult };
 }
 
-describe.each(Object.entries(DAMAGED_VALUES))('a %s value', (_kind, rawValue) => {
+describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {
   test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is kept in storage', async (key) => {
     const { values } = await openWithValue(key, rawValue);
     expect([...values.values()]).toContain(rawValue);

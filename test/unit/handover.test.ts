@@ -67,11 +67,11 @@ test('a note names its heading where two headings share a section', () => {
   expect(getLines(job, 'Injuries')).toEqual(['History and allergies: None']);
 });
 
-test('an unmapped note is left out', () => {
+test('an unmapped note is omitted', () => {
   expect(getText(addNotes(buildJob(), { debrief: 'Slow kit dump' }))).not.toContain('Slow kit');
 });
 
-test('Signs leaves out a snapshot whose isInHandover is false', () => {
+test('Signs omits a snapshot whose isInHandover is false', () => {
   const job = buildJob([buildVitals('10:10', { isInHandover: false }), buildVitals('10:20')]);
   expect(getLines(job, 'Signs')).toEqual([expect.stringMatching(/^10:20 RR 16/)]);
 });
@@ -94,7 +94,7 @@ test('Treatment is in time order, with no-time entries last', () => {
   ]);
 });
 
-test('Treatment leaves out markers', () => {
+test('Treatment omits markers', () => {
   expect(getLines(buildJob([buildEvent(MARKER, '10:20')]), 'Treatment')).toEqual(['Not recorded']);
 });
 
@@ -132,7 +132,7 @@ test('a dose logged on both phone and watch is marked as a possible duplicate', 
   expect(getLines(job, 'Treatment')).toEqual(Array(2).fill('10:20 Fentanyl (possible duplicate)'));
 });
 
-test('a removed entry and its correction are left out', () => {
+test('a removed entry and its correction are omitted', () => {
   const job = addEntry(buildJob(), createEntry(buildEvent('fentanyl', '10:20'), 'dose', NOW));
   expect(getText(removeEntry(job, 'dose', 'removed', NOW))).not.toContain('Fentanyl');
 });

@@ -33,22 +33,22 @@ async function readStoredJob() {
   return result.data;
 }
 
-test('the active job opens whole', async () => {
+test('the active job loads with every field unchanged', async () => {
   const { jobs } = await openFixture();
   expect(jobs.getState().data.activeJob).toEqual(fixture.phone['active-state'].data.activeJob);
 });
 
-test('the pending job opens whole', async () => {
+test('the pending job loads with every field unchanged', async () => {
   const [pendingJob] = fixture.phone['active-state'].data.pendingJobs;
   const { jobs } = await openFixture();
   expect(await jobs.readJob(pendingJob.id)).toEqual({ status: 'valid', data: pendingJob });
 });
 
-test('the completed job opens whole', async () => {
+test('the completed job loads with every field unchanged', async () => {
   expect(await readStoredJob()).toEqual(jobRecord.data);
 });
 
-test('the completed job gives the same figures', async () => {
+test('the completed job gives the figures of version 1.0.0', async () => {
   const lines = formatReportText(buildFullReport(await readStoredJob(), parseTime('10:00'))).split(
     '\n',
   );
@@ -72,17 +72,17 @@ test('Jobs lists the pending and the completed job', async () => {
   ]);
 });
 
-test('the settings open whole', async () => {
+test('the settings load with every field unchanged', async () => {
   expect((await openFixture()).settings.getState().data).toEqual(fixture.phone.settings.data);
 });
 
-test('the printers open whole', async () => {
+test('the printers load with every field unchanged', async () => {
   expect((await openFixture()).printers.persistence.getState().data).toEqual(
     fixture.phone.printers.data,
   );
 });
 
-test('the watch review list opens whole', async () => {
+test('the watch review list loads with every field unchanged', async () => {
   expect((await openFixture()).watch.persistence.getState().data).toEqual(fixture.phone.watch.data);
 });
 
@@ -93,7 +93,7 @@ test('only the quarantined record is reported as unreadable', async () => {
   ]);
 });
 
-test('the Wear OS outbox opens whole', async () => {
+test('the Wear OS outbox loads with every field unchanged', async () => {
   const { outbox } = createOutboxStore(createFixtureServices(fixture.watch));
   await outbox.load();
   expect(outbox.getState().data).toEqual(fixture.watch.outbox.data);

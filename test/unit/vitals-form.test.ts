@@ -61,6 +61,6 @@ test.each([{ onOxygen: false }, { acvpu: 'U' as const }])('%o alone is accepted'
   expect(parseForm(input).success).toBe(true);
 });
 
-test('saved vitals pass through the form unchanged', () => {
+test('saved vitals round-trip through the form', () => {
   expect(parseForm(createVitalsInput(NORMAL_VITALS)).data).toEqual(NORMAL_VITALS);
 });

@@ -46,7 +46,7 @@ test('digits typed after a rejected value change no field', () => {
   expect(pressKeys('pulse', '310105').input).toMatchObject({ pulse: '310', sbp: '' });
 });
 
-test('Next does not leave an out-of-range value', () => {
+test('Next does not advance the cursor from an out-of-range value', () => {
   expect(pressKeys('rr', '95>')).toMatchObject({ cursor: { field: 'rr' }, outcome: 'rejected' });
 });
 

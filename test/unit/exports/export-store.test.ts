@@ -25,7 +25,7 @@ function createJob(date: string, isSimulation = false) {
   return buildCompletedJob(contents, `${date}T10:00`, 'handover', { isSimulation });
 }
 
-async function setUp(completedJobs: CompletedJob[]) {
+async function createTestContext(completedJobs: CompletedJob[]) {
   const services = createStoredServices({ completedJobs });
   const core = createCoreStores(services);
   const store = createExportStore(core, services);
@@ -54,7 +54,7 @@ async function setUp(completedJobs: CompletedJob[]) {
 describe('archive', () => {
   test('holds a text file and a spreadsheet per job, named by date and simulation', async () => {
     const [later, earlier] = [createJob('2027-01-09', true), createJob('2026-12-31')];
-    const { shareExport } = await setUp([later, earlier]);
+    const { shareExport } = await createTestContext([later, earlier]);
     const entries = await readZip((await shareExport('archive')).bytes);
     expect([...entries.keys()]).toEqual([
       `2026-12-31_0905_${earlier.id}.txt`,
@@ -66,7 +66,7 @@ describe('archive', () => {
 
   test('keeps jobs with the same start time in separate, intact files', async () => {
     const jobs = Array.from({ length: 150 }, () => createJob('2027-01-09'));
-    const { shareExport } = await setUp(jobs);
+    const { shareExport } = await createTestContext(jobs);
     const entries = await readZip((await shareExport('archive')).bytes);
     expect(entries.size).toBe(300);
     for (const { id } of jobs) {
@@ -81,27 +81,27 @@ describe('combined file', () => {
   const jobIds = jobs.map(({ id }) => id);
 
   test('a spreadsheet has one header and every job, oldest first', async () => {
-    const rows = parseCsv((await (await setUp(jobs)).shareExport('spreadsheet')).bytes);
+    const rows = parseCsv((await (await createTestContext(jobs)).shareExport('spreadsheet')).bytes);
     expect([...new Set(rows.map((row) => row.job_id))]).toEqual(jobIds);
   });
 
   test('a text file has every report, oldest first', async () => {
-    const text = (await (await setUp(jobs)).shareExport('text')).bytes.toString();
+    const text = (await (await createTestContext(jobs)).shareExport('text')).bytes.toString();
     expect(text.match(/(?<=Job ID ).+/g)).toEqual(jobIds);
   });
 
   test('an audit sheet has one row per job', async () => {
-    const rows = parseCsv((await (await setUp(jobs)).shareExport('audit')).bytes);
+    const rows = parseCsv((await (await createTestContext(jobs)).shareExport('audit')).bytes);
     expect(rows.map((row) => row.job_id)).toEqual(jobIds);
   });
 
   test('the name gives the dates and says that it includes a simulation', async () => {
-    const { fileName } = await (await setUp(jobs)).shareExport('text');
+    const { fileName } = await (await createTestContext(jobs)).shareExport('text');
     expect(fileName).toMatch(/^2027-01-03_to_2027-01-09_includes-SIMULATION_jobs_\w{8}\.txt$/);
   });
 
   test('two exports of the same dates have different names', async () => {
-    const { shareExport } = await setUp(jobs);
+    const { shareExport } = await createTestContext(jobs);
     expect((await shareExport('text')).fileName).not.toBe((await shareExport('text')).fileName);
   });
 });
@@ -110,31 +110,46 @@ describe.each(FORMATS)('%s export', (format) => {
   const jobs = [createJob('2027-01-03'), createJob('2027-01-04'), createJob('2027-01-05')];
 
   test('includes NEWS2 with its band and scale', async () => {
-    const { bytes } = await (await setUp(jobs)).shareExport(format);
+    const { bytes } = await (await createTestContext(jobs)).shareExport(format);
     expect(bytes.toString()).toMatch(/3( · |,)amber( · |,)Scale 2/);
   });
 
-  test('reports an unreadable job and names it in the file', async () => {
-    const { storage, writeExport, shareExport } = await setUp(jobs);
-    storage.values.set(getJobKey(jobs[1]!.id), '{');
+  async function createContextWithUnreadableJob() {
+    const context = await createTestContext(jobs);
+    context.storage.values.set(getJobKey(jobs[1]!.id), '{');
+    return context;
+  }
+
+  test('returns an unreadable job in unreadableJobs', async () => {
+    const { writeExport } = await createContextWithUnreadableJob();
     expect((await writeExport(format))?.unreadableJobs).toMatchObject([{ id: jobs[1]!.id }]);
+  });
+
+  test('names an unreadable job in the file', async () => {
+    const { shareExport } = await createContextWithUnreadableJob();
     expect((await shareExport(format)).bytes.toString()).toMatch(
       new RegExp(`${jobs[1]!.id}.*\\n?This job could not be read`),
     );
   });
 
-  test('stops reading jobs and leaves no file when cancelled', async () => {
-    const { controller, options, writeExport, fileSharing } = await setUp(jobs);
+  test('stops reading jobs when aborted', async () => {
+    const { controller, options, writeExport } = await createTestContext(jobs);
+    options.onProgress.mockImplementation(() => controller.abort());
+    await writeExport(format);
+    expect(options.onProgress.mock.calls).toEqual([[1]]);
+  });
+
+  test('produces no file when aborted', async () => {
+    const { controller, options, writeExport, fileSharing } = await createTestContext(jobs);
     options.onProgress.mockImplementation(() => controller.abort());
     expect(await writeExport(format)).toBeNull();
-    expect(options.onProgress.mock.calls).toEqual([[1]]);
     expect(fileSharing.cachedFiles.size).toBe(0);
   });
 
   test.each(['create', 'append', 'close'] as const)(
     'rejects and leaves no file when %s fails',
     async (operation) => {
-      const { writeExport, fileSharing } = await setUp(jobs);
+      const { writeExport, fileSharing } = await createTestContext(jobs);
       fileSharing.failingOperation = operation;
       await expect(writeExport(format)).rejects.toThrow(`Injected ${operation} failure`);
       expect(fileSharing.cachedFiles.size).toBe(0);
@@ -144,7 +159,7 @@ describe.each(FORMATS)('%s export', (format) => {
 
 describe('cache', () => {
   test('is cleared when an active job is discarded', async () => {
-    const { jobs, store, fileSharing } = await setUp([]);
+    const { jobs, store, fileSharing } = await createTestContext([]);
     const job = buildJob();
     jobs.startJob(job);
     await store.writeJobSpreadsheet(job);
@@ -153,7 +168,7 @@ describe('cache', () => {
   });
 
   test('is kept when a job ends, since another app may be reading the file', async () => {
-    const { jobs, store, fileSharing } = await setUp([]);
+    const { jobs, store, fileSharing } = await createTestContext([]);
     const job = buildJob();
     jobs.startJob(job);
     await store.writeJobSpreadsheet(job);
@@ -163,7 +178,7 @@ describe('cache', () => {
 
   test('a failure to clear it does not fail a deletion', async () => {
     const job = createJob('2027-01-03');
-    const { jobs, fileSharing } = await setUp([job]);
+    const { jobs, fileSharing } = await createTestContext([job]);
     fileSharing.failingOperation = 'delete';
     expect(await jobs.deleteJobs([job])).toBe(true);
   });
@@ -171,7 +186,7 @@ describe('cache', () => {
 
 test('an audit reflects a correction made since the last audit', async () => {
   const job = createJob('2027-01-03');
-  const { jobs, auditJobs } = await setUp([job]);
+  const { jobs, auditJobs } = await createTestContext([job]);
   await auditJobs();
   await jobs.loadJob(job.id);
   jobs.updateJob(job.id, (current) =>

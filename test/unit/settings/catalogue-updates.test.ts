@@ -36,7 +36,7 @@ test.each([
   expect(getButtonCodes(settings).drugs.slice(0, 4)).toEqual(expected);
 });
 
-test('a move passes over a hidden drug', () => {
+test('a move skips a hidden drug', () => {
   const settings = saveCatalogueItem(DEFAULT_SETTINGS, { ...getItem('ketamine'), isHidden: true });
   const { drugs } = getButtonCodes(moveCatalogueItem(settings, 'rocuronium', 'up'));
   expect(drugs.slice(0, 2)).toEqual(['rocuronium', 'fentanyl']);
@@ -98,7 +98,7 @@ describe('during a job', () => {
     );
   });
 
-  test('a drug that stays hidden keeps its index and In Arrest', () => {
+  test('a drug that stays hidden keeps its index and isArrestDrug', () => {
     const item = { ...getItem('amiodarone'), isHidden: true };
     const settings = saveCatalogueItem(DEFAULT_SETTINGS, item);
     expect(saveCatalogueItemDuringJob(settings, item)).toEqual(settings);

@@ -63,15 +63,18 @@ describe('a phase stamped on both devices', () => {
   test.each([
     ['10:10', '10:10', '10:12'],
     ['10:14', '10:12', '10:14'],
-  ])('a watch stamp at %s gives %s, with %s as a correction', (stampTime, winner, loser) => {
-    const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', stampTime));
-    expect(getPhaseTime(job, 'onScene')).toEqual(parseTime(winner));
-    expect(job.corrections).toMatchObject([
-      { type: 'superseded', oldValue: { time: parseTime(loser) } },
-    ]);
-  });
+  ])(
+    'a watch stamp at %s gives %s, with %s as a correction',
+    (stampTime, expectedTime, supersededTime) => {
+      const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', stampTime));
+      expect(getPhaseTime(job, 'onScene')).toEqual(parseTime(expectedTime));
+      expect(job.corrections).toMatchObject([
+        { type: 'superseded', oldValue: { time: parseTime(supersededTime) } },
+      ]);
+    },
+  );
 
-  test('a manual edit beats an earlier stamp', () => {
+  test('a manual edit supersedes an earlier stamp', () => {
     const time = parseTime('10:15');
     const content = { kind: 'phase', phase: 'onScene', timeMode: 'chosen', time } as const;
     const job = editEntry(PHONE_STAMPED_JOB, PHONE_STAMP_ID, content, parseTime('10:16'));
@@ -81,7 +84,7 @@ describe('a phase stamped on both devices', () => {
   test.each([
     ['10:14', null],
     ['10:16', parseTime('10:16')],
-  ])('a clear at 10:15 beats only earlier stamps: %s', (stampTime, expectedTime) => {
+  ])('a clear at 10:15 supersedes only earlier stamps: %s', (stampTime, expectedTime) => {
     const job = removeEntry(PHONE_STAMPED_JOB, PHONE_STAMP_ID, 'removed', parseTime('10:15'));
     expect(getPhaseTime(mergeEvents(job, buildStamp('a', stampTime)), 'onScene')).toEqual(
       expectedTime,
@@ -95,7 +98,7 @@ describe('a phase stamped on both devices', () => {
   });
 });
 
-describe('undo', () => {
+describe('undo on the watch', () => {
   test('removes its target and records a correction', () => {
     const job = mergeEvents(buildJob(), buildDose('a', '10:05'), buildUndo('a'));
     expect(job).toMatchObject({ entries: [], corrections: [{ type: 'undone' }] });
@@ -105,12 +108,12 @@ describe('undo', () => {
     expect(mergeEvents(buildJob(), buildUndo('a'), buildDose('a', '10:05')).entries).toEqual([]);
   });
 
-  test("brings back the phone's stamp that its target had beaten", () => {
+  test("restores the phone's stamp that its target superseded", () => {
     const job = mergeEvents(PHONE_STAMPED_JOB, buildStamp('a', '10:10'), buildUndo('a'));
     expect(getPhaseTime(job, 'onScene')).toEqual(parseTime('10:12'));
   });
 
-  test('does not bring back a stamp that was itself undone', () => {
+  test('does not restore a stamp that was itself undone', () => {
     const stamps = [buildStamp('a', '10:10'), buildStamp('b', '10:11')];
     expect(mergeEvents(buildJob(), ...stamps, buildUndo('b'), buildUndo('a')).entries).toEqual([]);
   });

@@ -41,7 +41,7 @@ function getActiveJob(rig: WatchRig) {
 }
 
 /** Calls `onSaved` only if the write finished before the app was killed. */
-function whenSaved(write: Promise<boolean>, isAlive: () => boolean, onSaved: () => void) {
+function runWhenSaved(write: Promise<boolean>, isAlive: () => boolean, onSaved: () => void) {
   void write.then((isSaved) => isSaved && isAlive() && onSaved());
 }
 
@@ -53,7 +53,7 @@ function tapWatch(rig: WatchRig, model: Model, action: WatchAction) {
   const event = rig.getPendingEvents().at(-1)!;
   model.events.set(event.id, event);
   if (event.type === 'undo') model.maybeRemovedIds.add(event.targetEventId);
-  whenSaved(
+  runWhenSaved(
     write,
     () => rig.watch === watch,
     () =>
@@ -66,7 +66,7 @@ function tapWatch(rig: WatchRig, model: Model, action: WatchAction) {
 function trackRemoval(rig: WatchRig, model: Model, eventId: string, write: Promise<boolean>) {
   const { phone } = rig;
   model.maybeRemovedIds.add(eventId);
-  whenSaved(
+  runWhenSaved(
     write,
     () => rig.phone === phone,
     () => model.removedIds.add(eventId),
@@ -103,7 +103,7 @@ const STEPS: Record<string, Step> = {
     const prefix = pickItem(['', 'active-state', 'watch', 'job:'], choice)!;
     rig.phone.storage.shouldFail = (_operation, key) => key.startsWith(prefix);
   },
-  repairPhoneStorage: (rig) => (rig.phone.storage.shouldFail = () => false),
+  restorePhoneStorage: (rig) => (rig.phone.storage.shouldFail = () => false),
   startOrEndJob(rig, model) {
     const job = getActiveJob(rig);
     if (job) rig.endJob(job.id);

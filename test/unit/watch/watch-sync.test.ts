@@ -56,15 +56,18 @@ describe('acknowledgement', () => {
     expect(rig.getDisplayedJob()?.counts.shock).toBe(1);
   });
 
-  test.each(['job', 'active-state'])('an unreadable %s is not an unknown job', async (record) => {
-    await tapShock();
-    rig.endJob(jobId);
-    await flushPromises();
-    await rig.restartPhone({ failedReadKey: record === 'job' ? getJobKey(jobId) : record });
-    await rig.synchronize();
-    expect(rig.getReviewItems()).toEqual([]);
-    expect(rig.getPendingEvents()).toHaveLength(1);
-  });
+  test.each(['job', 'active-state'])(
+    'is withheld, with no review item, if %s is unreadable',
+    async (record) => {
+      await tapShock();
+      rig.endJob(jobId);
+      await flushPromises();
+      await rig.restartPhone({ failedReadKey: record === 'job' ? getJobKey(jobId) : record });
+      await rig.synchronize();
+      expect(rig.getReviewItems()).toEqual([]);
+      expect(rig.getPendingEvents()).toHaveLength(1);
+    },
+  );
 });
 
 describe('the outbox', () => {
@@ -97,9 +100,14 @@ describe('the outbox', () => {
     expect(await getEntries()).toHaveLength(60);
   });
 
-  test('reports a failed write and still sends the event', async () => {
+  test('reports a failed write', async () => {
     rig.watch.storage.shouldFail = (operation) => operation === 'write';
     expect(await rig.watch.recordEvent(jobId, { type: 'shock' })).toBe(false);
+  });
+
+  test('sends an event whose write failed', async () => {
+    rig.watch.storage.shouldFail = (operation) => operation === 'write';
+    await tapShock();
     await rig.synchronize();
     expect(await getEntries()).toHaveLength(1);
   });
@@ -124,13 +132,21 @@ describe('snapshots', () => {
     expect(rig.getDisplayedJob()).toBeNull();
   });
 
-  test('a change on the phone is sent with no extra write', async () => {
-    rig.phone.storage.calls.length = 0;
+  async function changeJobOnPhone() {
     rig.phone.jobs.updateJob(jobId, (job) => ({ ...job, isSimulation: true }));
     await jest.advanceTimersByTimeAsync(100);
     rig.toWatch.splice(0).forEach(rig.watch.receive);
     await flushPromises();
+  }
+
+  test('one is sent after a change on the phone', async () => {
+    await changeJobOnPhone();
     expect(rig.getDisplayedJob()?.isSimulation).toBe(true);
+  });
+
+  test('sending one adds no storage call', async () => {
+    rig.phone.storage.calls.length = 0;
+    await changeJobOnPhone();
     expect(rig.phone.storage.calls).toEqual([{ operation: 'write', key: 'active-state' }]);
   });
 });

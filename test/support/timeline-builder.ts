@@ -1,0 +1,16 @@
+import type { Job } from '@/lib/domain/job';
+import { buildTimelineModel, type TimeRange } from '@/lib/domain/timeline';
+
+import { parseTime } from './job-builder';
+
+export const NOW = parseTime('11:00');
+
+export function buildModel(job: Job) {
+  const model = buildTimelineModel(job, NOW);
+  if (!model) throw new Error('Expected job to have a timed entry');
+  return model;
+}
+
+export function buildRange(start: string, end: string): TimeRange {
+  return { startMs: parseTime(start).epochMs, endMs: parseTime(end).epochMs };
+}
