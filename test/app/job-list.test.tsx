@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { getJobKey } from '@/lib/storage/keys';
+
+import { press, pressAndroidBack, relaunchApp, setWindowSize } from '../support/app-driver';
+import {
+  getSharedJobIds,
+  HANDOVER_JOB,
+  LAST_YEAR_JOB,
+  openJobs,
+  pressInOrder,
+  STAND_DOWN_JOB,
+} from '../support/job-list-driver';
+
+describe('select mode', () => {
+  test('a pressed row is checked and counted', async () => {
+    await openJobs();
+    await pressInOrder('Select', /^Hospital handover/);
+    expect(screen.getByLabelText(/^Hospital handover/)).toBeChecked();
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('Export and Delete are disabled with nothing selected', async () => {
+    await openJobs();
+    await pressInOrder('Select', 'Select all', 'Select none');
+    expect(screen.getByLabelText('Export')).toBeDisabled();
+    expect(screen.getByLabelText('Delete')).toBeDisabled();
+  });
+
+  test('Select all selects only the jobs that match the filter', async () => {
+    const services = await openJobs();
+    await pressInOrder('Stand down', 'Select', 'Select all', 'All', 'Export', /^Spreadsheet/);
+    expect(getSharedJobIds(services)).toEqual([LAST_YEAR_JOB.id, STAND_DOWN_JOB.id]);
+  });
+
+  test('a checked job that the filter hides is not deleted', async () => {
+    const { storage } = await openJobs();
+    await pressInOrder('Select', 'Select all', 'Handover', 'Delete', 'Delete 1 job');
+    expect(storage.values.has(getJobKey(STAND_DOWN_JOB.id))).toBe(true);
+  });
+
+  if (Platform.OS === 'android') {
+    test('back closes a sheet, then leaves select mode', async () => {
+      await openJobs();
+      await pressInOrder('Select', 'Select all', 'Export');
+      await pressAndroidBack();
+      expect(screen.getByText('4 selected')).toBeOnTheScreen();
+      await pressAndroidBack();
+      expect(screen.getByLabelText('Select')).toBeOnTheScreen();
+    });
+  }
+});
+
+describe('delete', () => {
+  test('removes the jobs from storage and from the export cache', async () => {
+    const services = await openJobs([HANDOVER_JOB, STAND_DOWN_JOB]);
+    await pressInOrder('Select', 'Select all', 'Export', /^Text/, 'Delete', 'Delete 2 jobs');
+    expect(JSON.stringify([...services.storage.values])).not.toMatch(
+      new RegExp(`${HANDOVER_JOB.id}|${STAND_DOWN_JOB.id}`),
+    );
+    expect(services.fileSharing.cachedFiles.size).toBe(0);
+  });
+
+  test('Cancel keeps the jobs', async () => {
+    const services = await openJobs();
+    await pressInOrder('Select', 'Select all', 'Delete', 'Cancel');
+    await relaunchApp(services);
+    await press('Jobs');
+    expect(screen.getByText('4 completed')).toBeOnTheScreen();
+  });
+
+  test('a failure is reported and keeps the selection', async () => {
+    const { storage } = await openJobs();
+    storage.shouldFail = (operation) => operation === 'remove';
+    await pressInOrder('Select', 'Select all', 'Delete', 'Delete 4 jobs');
+    expect(screen.getByText('Could not finish deleting')).toBeOnTheScreen();
+    expect(screen.getByText('4 selected')).toBeOnTheScreen();
+  });
+});
+
+describe('tablet', () => {
+  beforeEach(() => setWindowSize(1180, 820));
+
+  test('a job opens beside the list', async () => {
+    await openJobs();
+    await press(/^Hospital handover/);
+    expect(screen.getByTestId('report-document')).toHaveTextContent(new RegExp(HANDOVER_JOB.id));
+    expect(screen.getByText('4 completed')).toBeOnTheScreen();
+  });
+
+  test('deleting the open job restores the placeholder', async () => {
+    await openJobs();
+    await pressInOrder(/^Hospital handover/, 'Select', 'Select all', 'Delete', 'Delete 4 jobs');
+    expect(screen.getByText('No job open')).toBeOnTheScreen();
+  });
+});
