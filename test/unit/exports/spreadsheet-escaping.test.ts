@@ -1,25 +1,17 @@
 import fc from 'fast-check';
 
-import type { Job } from '@/lib/domain/job';
 import { setNoteText } from '@/lib/domain/notes';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 import { buildSpreadsheetRows, SPREADSHEET_COLUMNS } from '@/lib/reports/spreadsheet';
 
-import { parseCsv } from '../../support/export-files';
 import {
   buildCompletedJob,
   buildEvent,
   buildJob,
   buildPhase,
   buildVitals,
-  parseTime,
 } from '../../support/job-builder';
-
-const NOW = parseTime('12:00');
-
-function exportRows(job: Job) {
-  return parseCsv(encodeJobSpreadsheet(job, NOW));
-}
+import { exportRows, NOW } from './spreadsheet-rows';
 
 function exportNote(text: string) {
   const rows = exportRows(setNoteText(buildJob(), 'mechanism', text));

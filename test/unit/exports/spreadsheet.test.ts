@@ -1,10 +1,9 @@
 import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent, Job } from '@/lib/domain/job';
+import type { EntryContent } from '@/lib/domain/job';
 import { correctJobEnd, removeEntry } from '@/lib/domain/job-updates';
 import { setNoteText } from '@/lib/domain/notes';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 
-import { parseCsv } from '../../support/export-files';
 import {
   buildCompletedJob,
   buildEvent,
@@ -14,12 +13,7 @@ import {
   buildVitals,
   parseTime,
 } from '../../support/job-builder';
-
-const NOW = parseTime('12:00');
-
-function exportRows(job: Job) {
-  return parseCsv(encodeJobSpreadsheet(job, NOW));
-}
+import { exportRows, NOW } from './spreadsheet-rows';
 
 function exportRow(contents: EntryContent[], code: string) {
   return exportRows(buildCompletedJob(contents, '11:00')).find((row) => row.code === code);
