@@ -5,8 +5,7 @@ import type { CompletedJob, JobEvent, VitalSnapshot } from '@/lib/domain/job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-index';
 import { type JobSummary, summarizeJob } from '@/lib/domain/job-summary';
 import { calculateNews2 } from '@/lib/domain/news2';
-import { CHECK_TIMES_LABEL } from '@/lib/domain/time-format';
-import { formatIsoParts } from '@/lib/domain/time-format';
+import { CHECK_TIMES_LABEL, formatIsoParts } from '@/lib/domain/time-format';
 import type { Timestamp } from '@/lib/domain/timestamp';
 import { formatSpo2Scale } from '@/lib/domain/vitals-format';
 

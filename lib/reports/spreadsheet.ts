@@ -1,5 +1,10 @@
 import { getArrestNotes } from '@/lib/domain/arrest-times';
-import { describeCorrection, getEntryLabel, getEntryTags } from '@/lib/domain/entry-format';
+import {
+  describeCorrection,
+  getEntryCode,
+  getEntryLabel,
+  getEntryTags,
+} from '@/lib/domain/entry-format';
 import { type Entry, type Job, PHASES, type VitalSnapshot } from '@/lib/domain/job';
 import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
 import type { JobSummary } from '@/lib/domain/job-summary';
@@ -14,6 +19,7 @@ import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals-forma
 import { type CsvRow, escapeUserText } from './csv';
 import { buildJobCells, formatYesNo, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures } from './job-figures';
+import { hasTimeLabel } from './report-lines';
 import { NOT_RECORDED } from './report-model';
 
 /** Users build their own sheets on these names and this order. See docs/exports.md. */
@@ -82,11 +88,6 @@ function buildVitalsCells(snapshot: VitalSnapshot): SpreadsheetRow {
   };
 }
 
-function getEntryCode(entry: Entry): string {
-  if (entry.kind === 'vitals') return 'vitals';
-  return entry.kind === 'phase' ? entry.phase : entry.code;
-}
-
 function buildContentCells(entry: Entry): SpreadsheetRow {
   switch (entry.kind) {
     case 'phase':
@@ -117,7 +118,11 @@ function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
     code: getEntryCode(entry),
     label: escapeUserText(getEntryLabel(entry)),
     remarks: joinParts(
-      [!entry.time && NO_TIME_LABEL, orderWarning, ...getEntryTags(job, entry)],
+      [
+        !entry.time && hasTimeLabel(entry) && NO_TIME_LABEL,
+        orderWarning,
+        ...getEntryTags(job, entry),
+      ],
       ', ',
     ),
     time_mode: entry.timeMode,

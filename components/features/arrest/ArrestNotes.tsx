@@ -4,7 +4,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { getArrestNotes } from '@/lib/domain/arrest-times';
 import type { Job } from '@/lib/domain/job';
 
-/** The bounds that are known for figures that are not. */
+/** Known bounds of unknown figures, and warnings about their inputs. */
 export function ArrestNotes({ job }: { job: Job }): ReactElement[] {
   return getArrestNotes(job).map((note) => (
     <Text

@@ -26,11 +26,7 @@ export function UndoButton({ jobId }: { jobId: string }): ReactElement {
     const job = selectJob(jobs.getState(), jobId);
     const entry = job && getUndoableEntry(job);
     if (!job || !entry || !undoEntry(entry.id)) return;
-    showToast(
-      'success',
-      `Undone: ${getNumberedLabel(job, entry)}`,
-      'You can restore it from the event log.',
-    );
+    showToast('success', `Undone: ${getNumberedLabel(job, entry)}`, 'It is kept in the event log.');
   }
 
   return (

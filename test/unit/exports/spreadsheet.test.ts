@@ -59,6 +59,11 @@ test('a no-time event has blank time cells and is labelled', () => {
   });
 });
 
+test('an answer that takes no time is not marked No time', () => {
+  const row = exportRow([buildInitialEvent('bystanderAed', 'no', null)], 'bystanderAed');
+  expect(row).toMatchObject({ text: 'no', remarks: '' });
+});
+
 describe('across a clock change', () => {
   const phases = [
     buildPhase('onScene', '2027-10-31T01:50+01:00'),
