@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openPane, press, pressAndroidBack, setWindowSize } from '../support/app-driver';
-import { buildJob, buildVitals } from '../support/job-builder';
-import { createStoredServices } from '../support/stored-services';
-
-async function openEditForm() {
-  await launchApp(createStoredServices({ activeJob: buildJob([buildVitals('09:55')]) }));
-  await openPane('Vitals');
-  await press(/^Edit vitals/);
-}
+import { press, pressAndroidBack, setWindowSize } from '../support/app-driver';
+import { openEditForm } from '../support/vitals-driver';
 
 test('back returns from the second step of the vitals form to the keypad', async () => {
   setWindowSize(360, 640);

@@ -43,7 +43,7 @@ export function installRigTimers() {
 }
 
 /** The real stores of a phone and a watch, joined by two queues that the test delivers from. */
-export async function createWatchRig() {
+export async function createWatchHarness() {
   let idCount = 0;
   const createId = () => `id-${++idCount}`;
   const time = { epochMs: START_EPOCH_MS };
@@ -69,7 +69,7 @@ export async function createWatchRig() {
     return { ...app, ...store, stop };
   }
 
-  const rig = {
+  const harness = {
     time,
     toPhone,
     toWatch,
@@ -77,55 +77,55 @@ export async function createWatchRig() {
     phone: await launchPhone(new Map()),
     watch: await launchWatch(new Map()),
     getNow: () => getNow(clock),
-    getDisplayedJob: () => getDisplayedJob(rig.watch.outbox.getState().data),
-    getPendingEvents: () => rig.watch.outbox.getState().data.events,
-    getReviewItems: () => rig.phone.watch.persistence.getState().data.reviewItems,
+    getDisplayedJob: () => getDisplayedJob(harness.watch.outbox.getState().data),
+    getPendingEvents: () => harness.watch.outbox.getState().data.events,
+    getReviewItems: () => harness.phone.watch.persistence.getState().data.reviewItems,
 
     startJob() {
-      const fields = { id: createId(), createdAt: rig.getNow(), isSimulation: false };
-      rig.phone.jobs.startJob(createJob({ ...fields, headings: [] }));
+      const fields = { id: createId(), createdAt: harness.getNow(), isSimulation: false };
+      harness.phone.jobs.startJob(createJob({ ...fields, headings: [] }));
       return fields.id;
     },
 
     endJob(jobId: string) {
-      rig.phone.jobs.endJob(jobId, { outcome: 'handover', endedAt: rig.getNow() });
+      harness.phone.jobs.endJob(jobId, { outcome: 'handover', endedAt: harness.getNow() });
     },
 
     async readJob(jobId: string): Promise<Job | null> {
-      const result = await rig.phone.jobs.readJob(jobId);
+      const result = await harness.phone.jobs.readJob(jobId);
       return result.status === 'valid' ? result.data : null;
     },
 
     async restartPhone(options: { isReinstall?: boolean; failedReadKey?: string } = {}) {
-      rig.phone.kill();
-      rig.phone.stop?.();
-      const values = options.isReinstall ? new Map() : rig.phone.storage.values;
-      rig.phone = await launchPhone(values, options.failedReadKey);
+      harness.phone.kill();
+      harness.phone.stop?.();
+      const values = options.isReinstall ? new Map() : harness.phone.storage.values;
+      harness.phone = await launchPhone(values, options.failedReadKey);
     },
 
     async restartWatch() {
-      rig.watch.kill();
-      rig.watch.stop();
-      rig.watch = await launchWatch(rig.watch.storage.values);
+      harness.watch.kill();
+      harness.watch.stop();
+      harness.watch = await launchWatch(harness.watch.storage.values);
     },
 
     async deliverToPhone() {
       await flushPromises();
-      toPhone.splice(0).forEach(rig.phone.receive);
+      toPhone.splice(0).forEach(harness.phone.receive);
       await flushPromises();
     },
 
     /** Has the watch retry, then delivers in both directions until no message is left. */
     async synchronize() {
-      await rig.watch.synchronize();
+      await harness.watch.synchronize();
       while (toPhone.length + toWatch.length > 0) {
-        await rig.deliverToPhone();
-        toWatch.splice(0).forEach(rig.watch.receive);
+        await harness.deliverToPhone();
+        toWatch.splice(0).forEach(harness.watch.receive);
         await flushPromises();
       }
     },
   };
-  return rig;
+  return harness;
 }
 
-export type WatchRig = Awaited<ReturnType<typeof createWatchRig>>;
+export type WatchHarness = Awaited<ReturnType<typeof createWatchHarness>>;

@@ -6,11 +6,11 @@ import type { WatchAction } from '@/lib/stores/outbox-store';
 import type { WatchEvent } from '@/lib/watch-sync/protocol';
 
 import {
-  createWatchRig,
+  createWatchHarness,
   flushPromises,
   installRigTimers,
-  type WatchRig,
-} from '../../support/watch-rig';
+  type WatchHarness,
+} from '../../support/watch-harness';
 
 installRigTimers();
 
@@ -26,7 +26,7 @@ interface Model {
   deletedJobIds: Set<string>;
 }
 
-type Step = (rig: WatchRig, model: Model, choice: number) => unknown;
+type Step = (harness: WatchHarness, model: Model, choice: number) => unknown;
 
 function pickItem<T>(items: readonly T[], choice: number): T | undefined {
   return items[choice % items.length];
@@ -36,8 +36,8 @@ function takeMessage(queue: string[], choice: number) {
   return queue.splice(choice % queue.length, 1);
 }
 
-function getActiveJob(rig: WatchRig) {
-  return rig.phone.activeState.getState().data.activeJob;
+function getActiveJob(harness: WatchHarness) {
+  return harness.phone.activeState.getState().data.activeJob;
 }
 
 /** Calls `onSaved` only if the write finished before the app was killed. */
@@ -45,17 +45,17 @@ function runWhenSaved(write: Promise<boolean>, isAlive: () => boolean, onSaved: 
   void write.then((isSaved) => isSaved && isAlive() && onSaved());
 }
 
-function tapWatch(rig: WatchRig, model: Model, action: WatchAction) {
-  const { watch } = rig;
-  const job = rig.getDisplayedJob();
+function tapWatch(harness: WatchHarness, model: Model, action: WatchAction) {
+  const { watch } = harness;
+  const job = harness.getDisplayedJob();
   if (!job) return;
   const write = watch.recordEvent(job.id, action);
-  const event = rig.getPendingEvents().at(-1)!;
+  const event = harness.getPendingEvents().at(-1)!;
   model.events.set(event.id, event);
   if (event.type === 'undo') model.maybeRemovedIds.add(event.targetEventId);
   runWhenSaved(
     write,
-    () => rig.watch === watch,
+    () => harness.watch === watch,
     () =>
       event.type === 'undo'
         ? model.removedIds.add(event.targetEventId)
@@ -63,86 +63,94 @@ function tapWatch(rig: WatchRig, model: Model, action: WatchAction) {
   );
 }
 
-function trackRemoval(rig: WatchRig, model: Model, eventId: string, write: Promise<boolean>) {
-  const { phone } = rig;
+function trackRemoval(
+  harness: WatchHarness,
+  model: Model,
+  eventId: string,
+  write: Promise<boolean>,
+) {
+  const { phone } = harness;
   model.maybeRemovedIds.add(eventId);
   runWhenSaved(
     write,
-    () => rig.phone === phone,
+    () => harness.phone === phone,
     () => model.removedIds.add(eventId),
   );
 }
 
-function getUnassignedEvents(rig: WatchRig) {
-  const { reviewItems, assignedJobIds } = rig.phone.watch.persistence.getState().data;
+function getUnassignedEvents(harness: WatchHarness) {
+  const { reviewItems, assignedJobIds } = harness.phone.watch.persistence.getState().data;
   return reviewItems.map(({ event }) => event).filter(({ id }) => !(id in assignedJobIds));
 }
 
 const STEPS: Record<string, Step> = {
-  tapDrug: (rig, model) => tapWatch(rig, model, { type: 'drug', code: 'txa', label: 'TXA' }),
-  tapShock: (rig, model) => tapWatch(rig, model, { type: 'shock' }),
-  tapPhase: (rig, model, choice) =>
-    tapWatch(rig, model, { type: 'phase', phase: PHASES[choice % 2] }),
-  tapUndo(rig, model) {
-    const target = rig.getDisplayedJob()?.undoableEntries.at(-1);
-    if (target) tapWatch(rig, model, { type: 'undo', targetEventId: target.id });
+  tapDrug: (harness, model) =>
+    tapWatch(harness, model, { type: 'drug', code: 'txa', label: 'TXA' }),
+  tapShock: (harness, model) => tapWatch(harness, model, { type: 'shock' }),
+  tapPhase: (harness, model, choice) =>
+    tapWatch(harness, model, { type: 'phase', phase: PHASES[choice % 2] }),
+  tapUndo(harness, model) {
+    const target = harness.getDisplayedJob()?.undoableEntries.at(-1);
+    if (target) tapWatch(harness, model, { type: 'undo', targetEventId: target.id });
   },
-  deliverToPhone: (rig, _model, choice) =>
-    takeMessage(rig.toPhone, choice).forEach(rig.phone.receive),
-  deliverToWatch: (rig, _model, choice) =>
-    takeMessage(rig.toWatch, choice).forEach(rig.watch.receive),
-  duplicateToPhone: (rig, _model, choice) => rig.phone.receive(pickItem(rig.toPhone, choice) ?? ''),
-  duplicateToWatch: (rig, _model, choice) => rig.watch.receive(pickItem(rig.toWatch, choice) ?? ''),
-  dropToPhone: (rig, _model, choice) => takeMessage(rig.toPhone, choice),
-  dropToWatch: (rig) => rig.toWatch.splice(0),
-  synchronize: (rig) => rig.synchronize(),
+  deliverToPhone: (harness, _model, choice) =>
+    takeMessage(harness.toPhone, choice).forEach(harness.phone.receive),
+  deliverToWatch: (harness, _model, choice) =>
+    takeMessage(harness.toWatch, choice).forEach(harness.watch.receive),
+  duplicateToPhone: (harness, _model, choice) =>
+    harness.phone.receive(pickItem(harness.toPhone, choice) ?? ''),
+  duplicateToWatch: (harness, _model, choice) =>
+    harness.watch.receive(pickItem(harness.toWatch, choice) ?? ''),
+  dropToPhone: (harness, _model, choice) => takeMessage(harness.toPhone, choice),
+  dropToWatch: (harness) => harness.toWatch.splice(0),
+  synchronize: (harness) => harness.synchronize(),
   runTimers: () => jest.advanceTimersByTime(2000),
-  killPhone: (rig) => rig.restartPhone(),
-  killWatch: (rig) => rig.restartWatch(),
-  failPhoneStorage(rig, _model, choice) {
+  killPhone: (harness) => harness.restartPhone(),
+  killWatch: (harness) => harness.restartWatch(),
+  failPhoneStorage(harness, _model, choice) {
     const prefix = pickItem(['', 'active-state', 'watch', 'job:'], choice)!;
-    rig.phone.storage.shouldFail = (_operation, key) => key.startsWith(prefix);
+    harness.phone.storage.shouldFail = (_operation, key) => key.startsWith(prefix);
   },
-  restorePhoneStorage: (rig) => (rig.phone.storage.shouldFail = () => false),
-  startOrEndJob(rig, model) {
-    const job = getActiveJob(rig);
-    if (job) rig.endJob(job.id);
-    else model.jobIds.push(rig.startJob());
+  restorePhoneStorage: (harness) => (harness.phone.storage.shouldFail = () => false),
+  startOrEndJob(harness, model) {
+    const job = getActiveJob(harness);
+    if (job) harness.endJob(job.id);
+    else model.jobIds.push(harness.startJob());
   },
-  stampOnPhone(rig, _model, choice) {
-    const time = rig.getNow();
+  stampOnPhone(harness, _model, choice) {
+    const time = harness.getNow();
     const content = { kind: 'phase', phase: PHASES[choice % 2], timeMode: 'now', time } as const;
-    rig.phone.jobs.updateJob(getActiveJob(rig)?.id ?? '', (job) =>
-      addEntry(job, createEntry(content, rig.createId(), time)),
+    harness.phone.jobs.updateJob(getActiveJob(harness)?.id ?? '', (job) =>
+      addEntry(job, createEntry(content, harness.createId(), time)),
     );
   },
-  removeOnPhone(rig, model, choice) {
-    const job = getActiveJob(rig);
+  removeOnPhone(harness, model, choice) {
+    const job = getActiveJob(harness);
     const entry = pickItem(job?.entries ?? [], choice);
     if (!job || !entry) return;
-    rig.phone.jobs.updateJob(job.id, (current) =>
-      removeEntry(current, entry.id, 'removed', rig.getNow()),
+    harness.phone.jobs.updateJob(job.id, (current) =>
+      removeEntry(current, entry.id, 'removed', harness.getNow()),
     );
-    trackRemoval(rig, model, entry.id, rig.phone.activeState.flush());
+    trackRemoval(harness, model, entry.id, harness.phone.activeState.flush());
   },
-  async deleteJob(rig, model, choice) {
-    const job = await rig.readJob(pickItem(model.jobIds, choice)!);
+  async deleteJob(harness, model, choice) {
+    const job = await harness.readJob(pickItem(model.jobIds, choice)!);
     if (job?.status !== 'completed') return;
     model.deletedJobIds.add(job.id);
-    void rig.phone.jobs.deleteJobs([job]);
+    void harness.phone.jobs.deleteJobs([job]);
   },
-  addReviewedEvent(rig, model, choice) {
-    const event = pickItem(getUnassignedEvents(rig), choice);
+  addReviewedEvent(harness, model, choice) {
+    const event = pickItem(getUnassignedEvents(harness), choice);
     if (!event) return;
     const jobId = pickItem(model.jobIds, choice)!;
     model.chosenJobIds.set(event.id, [...(model.chosenJobIds.get(event.id) ?? []), jobId]);
-    void rig.phone.watch.addToJob(event.id, jobId);
+    void harness.phone.watch.addToJob(event.id, jobId);
   },
-  discardReviewedEvent(rig, model, choice) {
-    const event = pickItem(getUnassignedEvents(rig), choice);
+  discardReviewedEvent(harness, model, choice) {
+    const event = pickItem(getUnassignedEvents(harness), choice);
     if (!event || model.chosenJobIds.has(event.id)) return;
-    rig.phone.watch.discardEvent(event.id);
-    trackRemoval(rig, model, event.id, rig.phone.watch.persistence.flush());
+    harness.phone.watch.discardEvent(event.id);
+    trackRemoval(harness, model, event.id, harness.phone.watch.persistence.flush());
   },
 };
 
@@ -164,20 +172,20 @@ function isKeptAsCorrection(job: Job, eventId: string) {
 }
 
 /** Returns the id of each job that holds `event`, and `review` if it is on the review list. */
-function findLocations(rig: WatchRig, jobs: Job[], event: WatchEvent) {
+function findLocations(harness: WatchHarness, jobs: Job[], event: WatchEvent) {
   const locations = jobs.flatMap((job) => {
     const entries = job.entries.filter(({ id }) => id === event.id);
     entries.forEach(({ time }) => expect(time).toEqual(event.time));
     return isKeptAsCorrection(job, event.id) ? [job.id] : entries.map(() => job.id);
   });
-  const reviewItems = rig.getReviewItems().filter((item) => item.event.id === event.id);
+  const reviewItems = harness.getReviewItems().filter((item) => item.event.id === event.id);
   return [...locations, ...reviewItems.map(() => 'review')];
 }
 
-async function expectConsistentRecord(rig: WatchRig, model: Model) {
-  const jobs = (await Promise.all(model.jobIds.map(rig.readJob))).filter((job) => job !== null);
+async function expectConsistentRecord(harness: WatchHarness, model: Model) {
+  const jobs = (await Promise.all(model.jobIds.map(harness.readJob))).filter((job) => job !== null);
   for (const event of model.events.values()) {
-    const locations = findLocations(rig, jobs, event);
+    const locations = findLocations(harness, jobs, event);
     const allowedJobIds = [event.jobId, ...(model.chosenJobIds.get(event.id) ?? [])];
     const mayBeAbsent =
       !model.savedEventIds.has(event.id) ||
@@ -194,9 +202,9 @@ async function expectConsistentRecord(rig: WatchRig, model: Model) {
 
 test('no entry is lost, duplicated, restored after removal or put in another job', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const rig = await createWatchRig();
+    const harness = await createWatchHarness();
     const model: Model = {
-      jobIds: [rig.startJob()],
+      jobIds: [harness.startJob()],
       events: new Map(),
       savedEventIds: new Set(),
       maybeRemovedIds: new Set(),
@@ -204,23 +212,23 @@ test('no entry is lost, duplicated, restored after removal or put in another job
       chosenJobIds: new Map(),
       deletedJobIds: new Set(),
     };
-    await rig.synchronize();
+    await harness.synchronize();
 
     for (const { name, choice, microtaskCount } of steps) {
-      rig.time.epochMs += (choice % 3) * 1000;
-      await STEPS[name](rig, model, choice);
+      harness.time.epochMs += (choice % 3) * 1000;
+      await STEPS[name](harness, model, choice);
       if (microtaskCount === null) await flushPromises();
       for (let index = 0; index < (microtaskCount ?? 0); index++) await Promise.resolve();
     }
 
-    await rig.restartPhone();
-    await rig.synchronize();
-    expect(rig.getPendingEvents()).toEqual([]);
-    expect(rig.getDisplayedJob()?.id).toBe(getActiveJob(rig)?.id);
+    await harness.restartPhone();
+    await harness.synchronize();
+    expect(harness.getPendingEvents()).toEqual([]);
+    expect(harness.getDisplayedJob()?.id).toBe(getActiveJob(harness)?.id);
     // Only what is in storage counts.
-    await rig.restartPhone();
+    await harness.restartPhone();
     await flushPromises();
-    await expectConsistentRecord(rig, model);
+    await expectConsistentRecord(harness, model);
     jest.clearAllTimers();
   });
   await fc.assert(property, { numRuns: 1000 });
