@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const TOOLING = ['dev', 'test', 'e2e', 'bench'];
 
@@ -31,7 +31,10 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/android/', 'ios/', 'test-results/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     rules: {
       'import/no-restricted-paths': [
         'error',
@@ -40,6 +43,13 @@ module.exports = defineConfig([
             ...layerZones,
             { target: ['index.ts', 'watch', 'modules', 'plugins'], from: TOOLING },
           ],
+        },
+      ],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
       // These parse every imported module, and the type checker covers them.

@@ -11,13 +11,13 @@ import { Button } from '@/components/primitives/form/Button';
 import { useJob } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
 import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
-import type { Interval } from '@/lib/domain/cpr-periods';
 import {
   ARREST_FIGURE_DEFINITIONS,
   ARREST_FIGURE_LABELS,
   type ArrestFigure,
   getInputName,
 } from '@/lib/domain/arrest-times';
+import type { Interval } from '@/lib/domain/cpr-periods';
 import type { Job } from '@/lib/domain/job';
 import { getJobIndex } from '@/lib/domain/job-index';
 import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time-format';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/primitives/display/IconTile';
 import type { IconName } from '@/components/primitives/display/Icon';
+import { IconTile } from '@/components/primitives/display/IconTile';
 
 import { WatchText } from '../components/WatchText';
 
