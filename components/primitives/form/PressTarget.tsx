@@ -1,13 +1,15 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, type Role } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
 
 import { useHaptics } from '@/hooks/use-haptics';
+import { VisibilityContext } from '@/hooks/use-visibility';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { HapticType } from '@/lib/services/haptics';
 
 import { acceptTap, PRESS_DEBOUNCE_MS } from './double-tap';
+import { createLongPressGuard } from './long-press-guard';
 
 const LONG_PRESS_MS = 600;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
@@ -43,11 +45,13 @@ export function PressTarget({
   children,
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
+  const visibility = useContext(VisibilityContext);
   const lastPressMs = useRef(-Infinity);
-  const [isLongPressing, setIsLongPressing] = useState(false);
+  const [longPressGuard] = useState(createLongPressGuard);
 
   function handlePress(event?: GestureResponderEvent): void {
-    if (isLongPressing) return;
+    // A hardware keyboard can focus and activate a control in a transparent pane.
+    if (!visibility.getState().isVisible || longPressGuard.isActive()) return;
     // A monotonic clock, so changing the device's time cannot disable a button.
     const pressMs = performance.now();
     if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
@@ -73,7 +77,7 @@ export function PressTarget({
       accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
       onAccessibilityAction={onLongPress && handleLongPress}
       disabled={isDisabled}
-      onPressIn={onLongPress && (() => setIsLongPressing(false))}
+      onPressIn={onLongPress && (() => longPressGuard.setIsActive(false))}
       onPress={handlePress}
       className={twMerge(
         'min-h-16 min-w-16 active:opacity-70 active:[transform:scaleX(0.97)_scaleY(0.97)]',
@@ -92,8 +96,7 @@ export function PressTarget({
     .maxDistance(MIN_TARGET_SIZE)
     .runOnJS(true)
     .onStart(() => {
-      // Lifting the finger afterwards must not also count as a press.
-      setIsLongPressing(true);
+      longPressGuard.setIsActive(true);
       handleLongPress();
     });
   return (
