@@ -33,6 +33,8 @@ const SEGMENTS: Segment<PaneName>[] = [
 ];
 
 const PANE_NAMES = SEGMENTS.map(({ value }) => value);
+// The notes' scroll view reads its position in the window once, and a hidden tab has no window.
+const PRELOAD_NAMES = PANE_NAMES.filter((name) => name !== 'notes');
 
 export function JobPanes({ jobId }: { jobId: string }): ReactElement {
   const [paneName, setPaneName] = useState<PaneName>('timings');
@@ -50,7 +52,12 @@ export function JobPanes({ jobId }: { jobId: string }): ReactElement {
 
   return (
     <>
-      <PaneStack preloadsPanes names={PANE_NAMES} shownName={paneName} renderPane={renderPane} />
+      <PaneStack
+        names={PANE_NAMES}
+        preloadNames={PRELOAD_NAMES}
+        shownName={paneName}
+        renderPane={renderPane}
+      />
       <SegmentedControl
         label="Job panes"
         segments={SEGMENTS}

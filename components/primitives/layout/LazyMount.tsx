@@ -17,10 +17,10 @@ export function LazyMount({ isPreloaded, children }: LazyMountProps): ReactNode 
   if (!wasVisible && !isPreloaded) return null;
 
   // An error in hidden content must not replace the screen that is in use.
-  function rethrowIfVisible({ error }: Failure): null {
+  function rethrowErrorIfVisible({ error }: Failure): null {
     if (isVisible) throw error;
     return null;
   }
 
-  return <ErrorBoundary renderFallback={rethrowIfVisible}>{children}</ErrorBoundary>;
+  return <ErrorBoundary renderFallback={rethrowErrorIfVisible}>{children}</ErrorBoundary>;
 }

@@ -16,8 +16,8 @@ interface PaneProps<Name> {
 interface PaneStackProps<Name> extends Pick<PaneProps<Name>, 'renderPane'> {
   names: readonly Name[];
   shownName: Name;
-  /** Mounts the panes in the background, in order, so that a first visit costs no render either. */
-  preloadsPanes?: boolean;
+  /** These mount in the background, in order, so that a first visit costs no render either. */
+  preloadNames?: readonly Name[];
 }
 
 function Pane<Name>({ name, isShown, isPreloaded, renderPane }: PaneProps<Name>): ReactElement {
@@ -40,18 +40,18 @@ function Pane<Name>({ name, isShown, isPreloaded, renderPane }: PaneProps<Name>)
 export function PaneStack<Name extends string>({
   names,
   shownName,
-  preloadsPanes = false,
+  preloadNames = [],
   renderPane,
 }: PaneStackProps<Name>): ReactElement {
-  const preloadCount = usePreloadCount(preloadsPanes ? names.length : 0);
+  const preloadedNames = preloadNames.slice(0, usePreloadCount(preloadNames.length));
   return (
     <View className="flex-1">
-      {names.map((name, index) => (
+      {names.map((name) => (
         <Pane
           key={name}
           name={name}
           isShown={name === shownName}
-          isPreloaded={index < preloadCount}
+          isPreloaded={preloadedNames.includes(name)}
           renderPane={renderPane}
         />
       ))}
