@@ -17,7 +17,8 @@ export const ARREST_FIGURE_LABELS: Record<ArrestFigureKey, string> = {
 
 export const ARREST_FIGURE_DEFINITIONS: Record<ArrestFigureKey, string> = {
   noFlow: 'From the time of arrest to bystander CPR or, if there was none, to the first crew CPR.',
-  lowFlow: 'The sum of CPR periods, each from CPR start or re-arrest to ROSC or TOR.',
+  lowFlow:
+    'The sum of CPR periods, each from bystander CPR, CPR start, mechanical CPR on or re-arrest to ROSC or TOR.',
   downTime: 'From the time of arrest to the first ROSC or, if there was none, to TOR.',
   totalInArrest:
     'From the time of arrest to the first ROSC, plus each later period to ROSC or TOR.',

@@ -96,6 +96,12 @@ test('Definitions defines each arrest figure that is printed', () => {
   expect(labels).toEqual(['No-flow', 'Low-flow', 'Down time', 'Total time in arrest']);
 });
 
+test('the definition of low-flow names every event that opens a CPR period', () => {
+  expect(getLines(RE_ARREST_JOB, 'Definitions')).toContainEqual(
+    expect.stringContaining('from bystander CPR, CPR start, mechanical CPR on or re-arrest'),
+  );
+});
+
 test('Definitions gives the limits of NEWS2 if the job has vitals', () => {
   expect(getLines(buildJob([buildVitals('10:15')]), 'Definitions')).toEqual([
     expect.stringContaining('NEWS2 is not for under-16s or pregnancy.'),

@@ -31,7 +31,7 @@ export function HeadingsPage(): ReactElement {
         ) : (
           <PageIntro>
             Each heading is a field in Notes. A running job follows your changes and keeps its text.
-            Completed jobs never change.
+            Completed jobs keep their own headings.
           </PageIntro>
         )}
         {headings.map((heading, index) => (

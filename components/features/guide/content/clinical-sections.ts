@@ -51,11 +51,11 @@ export const CLINICAL_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'No-flow',
-        text: `${ARREST_FIGURE_DEFINITIONS.noFlow}`,
+        text: ARREST_FIGURE_DEFINITIONS.noFlow,
       },
       {
         heading: 'Low-flow',
-        text: `${ARREST_FIGURE_DEFINITIONS.lowFlow} Timed bystander CPR and mechanical CPR on also start a period. Mechanical CPR off and a sinus rhythm do not end one.`,
+        text: `${ARREST_FIGURE_DEFINITIONS.lowFlow} Mechanical CPR off and a sinus rhythm do not end a period.`,
       },
       {
         heading: 'Down time',

@@ -94,7 +94,7 @@ export const DEVICE_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'Confirmation prompts',
-        text: 'When on, End job, TOR and clearing a phase ask first. Deleting or discarding a job, and ending one with something required missing, always ask.',
+        text: 'When on, End job, TOR and clearing a phase ask first. Deleting or discarding a job, and ending one that has a warning, always ask.',
       },
       {
         heading: 'Required timings',
@@ -117,7 +117,7 @@ export const DEVICE_SECTIONS: GuideSection[] = [
         text: 'Buttons never move during a job. You can change a unit, and add or show an item: it goes last, a drug with In Arrest off and an intervention under Other. Hiding and reordering wait until the job has ended.',
       },
       {
-        heading: 'Completed jobs never change',
+        heading: 'Settings never change a completed job',
         text: 'Each job keeps the names, units, headings and mapping that it was recorded with.',
       },
     ],

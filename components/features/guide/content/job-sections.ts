@@ -25,7 +25,7 @@ export const JOB_SECTIONS: GuideSection[] = [
       },
       {
         heading: 'End job',
-        text: 'Tap End job at the top of the Job tab, then choose Hospital handover, Stand down or Life extinct. You are told about missing required timings and notes, markers without a label, and an arrest with no ROSC or TOR. End job anyway ends it as it is.',
+        text: 'Tap End job at the top of the Job tab, then choose Hospital handover, Stand down or Life extinct. You are told about missing required timings and notes, at patient not stamped, markers without a label, unsaved vitals, and an arrest with no ROSC or TOR. End job anyway ends it as it is.',
       },
       {
         heading: 'Started by accident',
