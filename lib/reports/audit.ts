@@ -8,7 +8,7 @@ import { type AuditFacts, isValidDuration } from './audit-facts';
 const SCENE_BIN_MINUTES = 10;
 const SCENE_BIN_COUNT = 7;
 
-export interface AuditedJob {
+interface AuditedJob {
   summary: JobSummary;
   /** Null if the job could not be read. */
   facts: AuditFacts | null;
@@ -48,6 +48,14 @@ export interface Audit {
   interventions: EventTotal[];
 }
 
+interface AuditBuilder {
+  /** Add jobs newest first, so that an item that was renamed takes its latest label. */
+  addJob(job: AuditedJob): void;
+  buildAudit(): Audit;
+}
+
+type EventTotals = Record<'drug' | 'intervention', Map<string, EventTotal>>;
+
 function calculateStatistics(durations: (number | null | undefined)[]): DurationStatistics {
   const sortedSeconds = durations.filter(isValidDuration).sort((a, b) => a - b);
   const getQuantile = (fraction: number): number =>
@@ -75,25 +83,23 @@ function countSceneTimes(facts: AuditFacts[]): SceneTimeBin[] {
   }));
 }
 
-function sumEvents(facts: AuditFacts[], category: 'drug' | 'intervention'): EventTotal[] {
-  const totals = new Map<string, EventTotal>();
-  for (const { eventCounts } of facts) {
-    for (const event of eventCounts) {
-      if (event.category !== category) continue;
-      const { code, label } = event;
-      const total = totals.get(code) ?? { code, label, eventCount: 0, jobCount: 0 };
-      total.eventCount += event.count;
-      total.jobCount += 1;
-      totals.set(code, total);
-    }
+function addEventCounts(totals: EventTotals, { eventCounts }: AuditFacts): void {
+  for (const { category, code, label, count } of eventCounts) {
+    if (category !== 'drug' && category !== 'intervention') continue;
+    const total = totals[category].get(code) ?? { code, label, eventCount: 0, jobCount: 0 };
+    total.eventCount += count;
+    total.jobCount += 1;
+    totals[category].set(code, total);
   }
+}
+
+function sortTotals(totals: Map<string, EventTotal>): EventTotal[] {
   return [...totals.values()].sort(
     (a, b) => b.eventCount - a.eventCount || a.label.localeCompare(b.label),
   );
 }
 
-/** `jobs` are newest first, so an item that was renamed takes its latest label. */
-export function calculateAudit(jobs: AuditedJob[]): Audit {
+function calculateAudit(jobs: AuditedJob[], totals: EventTotals): Audit {
   const allFacts = jobs.map(({ facts }) => facts);
   const readableFacts = allFacts.filter((facts) => facts !== null);
   const possiblePheaFacts = allFacts.filter((facts) => !facts || facts.hasPhea);
@@ -112,7 +118,20 @@ export function calculateAudit(jobs: AuditedJob[]): Audit {
       possiblePheaFacts.map((facts) => facts?.patientToPheaSeconds),
     ),
     sceneTimeBins: countSceneTimes(readableFacts),
-    drugs: sumEvents(readableFacts, 'drug'),
-    interventions: sumEvents(readableFacts, 'intervention'),
+    drugs: sortTotals(totals.drug),
+    interventions: sortTotals(totals.intervention),
+  };
+}
+
+/** Sums events job by job, because summing a long history in one call would block the JS thread. */
+export function createAuditBuilder(): AuditBuilder {
+  const jobs: AuditedJob[] = [];
+  const totals: EventTotals = { drug: new Map(), intervention: new Map() };
+  return {
+    addJob(job) {
+      jobs.push(job);
+      if (job.facts) addEventCounts(totals, job.facts);
+    },
+    buildAudit: () => calculateAudit(jobs, totals),
   };
 }

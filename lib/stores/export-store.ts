@@ -1,7 +1,7 @@
 import type { CompletedJob, Job } from '@/lib/domain/job';
 import { getJobStartTime } from '@/lib/domain/job-index';
 import type { JobSummary } from '@/lib/domain/job-summary';
-import { type Audit, type AuditedJob, calculateAudit } from '@/lib/reports/audit';
+import { type Audit, createAuditBuilder } from '@/lib/reports/audit';
 import { type AuditFacts, getAuditFacts } from '@/lib/reports/audit-facts';
 import { getCombinedFileStem, getJobFileStem } from '@/lib/reports/export-file-names';
 import {
@@ -123,12 +123,12 @@ export function createExportStore(
     },
 
     async auditJobs(summaries, options) {
-      const auditedJobs: AuditedJob[] = [];
+      const builder = createAuditBuilder();
       async function addJob(summary: JobSummary): Promise<void> {
-        auditedJobs.push({ summary, facts: factsCache.get(summary) ?? (await readFacts(summary)) });
+        builder.addJob({ summary, facts: factsCache.get(summary) ?? (await readFacts(summary)) });
       }
       await processInTimeSlices(summaries, addJob, options);
-      return options.signal.aborted ? null : calculateAudit(auditedJobs);
+      return options.signal.aborted ? null : builder.buildAudit();
     },
 
     // An exported file may hold a job that has since been deleted or discarded.

@@ -1,7 +1,7 @@
 import { MARKER } from '@/lib/domain/catalogue';
 import type { CompletedJob, EntryContent, Outcome } from '@/lib/domain/job';
 import { summarizeJob } from '@/lib/domain/job-summary';
-import { calculateAudit } from '@/lib/reports/audit';
+import { createAuditBuilder } from '@/lib/reports/audit';
 import { getAuditFacts } from '@/lib/reports/audit-facts';
 
 import { buildCompletedJob, buildEvent, buildPhase } from '../../support/job-builder';
@@ -15,9 +15,9 @@ function createSceneJob(leavingTime: string) {
 }
 
 function auditJobs(jobs: CompletedJob[]) {
-  return calculateAudit(
-    jobs.map((job) => ({ summary: summarizeJob(job), facts: getAuditFacts(job) })),
-  );
+  const builder = createAuditBuilder();
+  for (const job of jobs) builder.addJob({ summary: summarizeJob(job), facts: getAuditFacts(job) });
+  return builder.buildAudit();
 }
 
 test('jobs are counted by outcome', () => {
@@ -64,7 +64,9 @@ test('drugs are counted by dose and by job, including no-time doses', () => {
 });
 
 test('an unreadable job is in the missingCount of every duration', () => {
-  const audit = calculateAudit([{ summary: summarizeJob(createSceneJob('10:20')), facts: null }]);
+  const builder = createAuditBuilder();
+  builder.addJob({ summary: summarizeJob(createSceneJob('10:20')), facts: null });
+  const audit = builder.buildAudit();
   const missing = { quartiles: null, jobCount: 0, missingCount: 1 };
   expect([audit.activationToScene, audit.scene, audit.patientToPhea]).toEqual(
     Array(3).fill(missing),
