@@ -12,7 +12,7 @@ export function AddPrinterScreen({ navigation }: ScreenProps<'AddPrinter'>): Rea
   const { isLoaded } = useSavedPrinters();
 
   // Pairing is slow, and the user may have moved to another screen by the time it ends.
-  function leaveIfFocused(): void {
+  function closeScreenIfFocused(): void {
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -23,7 +23,7 @@ export function AddPrinterScreen({ navigation }: ScreenProps<'AddPrinter'>): Rea
         subtitle="Bixolon SPP-R310 or Zebra ZQ220 Plus"
         onBack={navigation.goBack}
       />
-      {isLoaded ? <PrinterScanner onAdded={leaveIfFocused} /> : <UnreadablePrinters />}
+      {isLoaded ? <PrinterScanner onAdded={closeScreenIfFocused} /> : <UnreadablePrinters />}
     </ReadingColumn>
   );
 }

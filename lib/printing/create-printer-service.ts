@@ -118,10 +118,13 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
     onDevice: (device: BluetoothDevice) => void,
     signal: AbortSignal,
   ): Promise<void> {
-    const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    const abortPromise = new Promise((resolve) => signal.addEventListener('abort', resolve));
     await Promise.allSettled(
       adapters.map((adapter) =>
-        rejectOnTimeout(Promise.race([adapter.scanDevices(onDevice), abortion]), SCAN_TIMEOUT_MS),
+        rejectOnTimeout(
+          Promise.race([adapter.scanDevices(onDevice), abortPromise]),
+          SCAN_TIMEOUT_MS,
+        ),
       ),
     );
     await Promise.all(adapters.map((adapter) => settleCleanUp(adapter.stopScan())));

@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { TextField } from '@/components/primitives/form/TextField';
-import { useHaptics } from '@/hooks/use-haptics';
+import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import {
   ALERT_INTERVAL_RANGE,
@@ -23,7 +23,7 @@ export function AlertIntervalSheet({
   onSave,
 }: AlertIntervalSheetProps): ReactElement {
   const { closeSheet } = useSheet();
-  const haptics = useHaptics();
+  const handleInvalidInput = useInvalidInputHandler();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(alertIntervalFormSchema),
     shouldFocusError: false,
@@ -32,12 +32,9 @@ export function AlertIntervalSheet({
   const { field, fieldState } = useController({ control, name: 'minutes' });
 
   function submitInterval(): void {
-    void handleSubmit(
-      ({ minutes }) => {
-        if (onSave(minutes)) closeSheet();
-      },
-      () => haptics.playHaptic('error'),
-    )();
+    void handleSubmit(({ minutes }) => {
+      if (onSave(minutes)) closeSheet();
+    }, handleInvalidInput)();
   }
 
   return (

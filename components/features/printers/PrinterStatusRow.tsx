@@ -8,11 +8,12 @@ import { formatCheckSummary, getCheckTone } from './printer-text';
 import { useSavedPrinters } from './use-printers';
 
 export function PrinterStatusRow(): ReactElement {
-  const { defaultPrinter } = useSavedPrinters();
+  const { defaultPrinter, isLoaded } = useSavedPrinters();
   const navigator = useNavigator();
   const check = defaultPrinter?.lastCheck;
+  const noPrinterText = isLoaded ? 'None added' : 'Cannot be read';
   const subtitle = useClockSelector((now) =>
-    check ? formatCheckSummary(check, now) : 'None added',
+    check ? formatCheckSummary(check, now) : noPrinterText,
   );
   const tone = useClockSelector((now) => (check ? getCheckTone(check, now) : 'neutral'));
   return (

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
+import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import type { SavedPrinter } from '@/lib/printing/printer';
 import { createPrinterNameSchema } from '@/lib/validations/printer-name';
@@ -16,6 +17,7 @@ export function RenamePrinterSheet({ printer }: { printer: SavedPrinter }): Reac
   const store = useStores().printers;
   const { printers } = useSavedPrinters();
   const { closeSheet } = useSheet();
+  const handleInvalidInput = useInvalidInputHandler();
   const otherNames = printers.filter(({ id }) => id !== printer.id).map(({ name }) => name);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createPrinterNameSchema(otherNames)),
@@ -27,7 +29,7 @@ export function RenamePrinterSheet({ printer }: { printer: SavedPrinter }): Reac
     void handleSubmit(({ name }) => {
       store.renamePrinter(printer.id, name);
       closeSheet();
-    })();
+    }, handleInvalidInput)();
   }
 
   return (

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
-import { useHaptics } from '@/hooks/use-haptics';
+import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import type { Settings } from '@/lib/domain/settings';
@@ -24,17 +23,12 @@ export function useSettingsForm<Values extends FieldValues>(
 ): SettingsForm<Values> {
   const updateSettings = useUpdateSettings();
   const { closeSheet } = useSheet();
-  const haptics = useHaptics();
+  const handleInvalidInput = useInvalidInputHandler();
   const { control, formState, handleSubmit } = useForm<Values>({
     resolver: zodResolver(schema),
     shouldFocusError: false,
     defaultValues,
   });
-
-  function handleInvalidInput(): void {
-    haptics.playHaptic('error');
-    Keyboard.dismiss();
-  }
 
   return {
     control,

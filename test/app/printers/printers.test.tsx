@@ -101,7 +101,8 @@ describe('adding', () => {
   test('is not offered while the saved printers are unreadable', async () => {
     const services = createFakeServices();
     services.storage.values.set(PRINTERS_KEY, JSON.stringify({ schemaVersion: 99, data: {} }));
-    await openPrinters(services);
+    await launchApp(services);
+    await press('Printer, Cannot be read');
     expect(screen.getByText('Saved printers cannot be read')).toBeVisible();
     expect(screen.queryByLabelText('Add printer')).toBeNull();
   });
