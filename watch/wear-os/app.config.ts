@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'SceneStamp',
   slug: 'scenestamp-wear-os',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['android'],
   experiments: { reactCompiler: true },
   updates: { enabled: false },
