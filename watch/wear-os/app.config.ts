@@ -11,7 +11,7 @@ const config: ExpoConfig = {
     // The data layer connects only apps with the same package name and signing key.
     package: 'app.scenestamp',
     // Google Play requires a version code that no build of the phone app uses.
-    versionCode: 1_000_001,
+    versionCode: 1_000_002,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: '../../assets/images/adaptive-icon.png',
