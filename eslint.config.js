@@ -74,6 +74,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['test/**'],
+    ignores: ['test/support/native-parser.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@ast-grep/napi', message: 'Import test/support/native-parser.ts instead.' },
+      ],
+    },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },

@@ -1,9 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import kotlin from '@ast-grep/lang-kotlin';
-import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { z } from 'zod';
 
 import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/double-tap';
@@ -16,43 +13,13 @@ import {
 } from '@/lib/watch-sync/protocol';
 import targetConfig from '@/watch/apple/expo-target.config.json';
 
-registerDynamicLanguage({ swift, kotlin });
+import { parseNativeSource, type SgNode } from '../../support/native-parser';
 
 const SWIFT_DIRECTORY = 'watch/apple';
-const KOTLIN_DIRECTORY = 'modules/wear-link/android/src/main/java/app/scenestamp/wearlink';
-
-function listSources(directory: string, extension: string) {
-  return readdirSync(directory)
-    .filter((name) => name.endsWith(extension))
-    .map((name) => path.join(directory, name));
-}
 
 function readSwift(fileName: string) {
   return readFileSync(path.join(SWIFT_DIRECTORY, fileName), 'utf8');
 }
-
-/** The parser marks text that it cannot use as `ERROR`, and inserts a missing token with no text. */
-function findSyntaxErrors(node: SgNode): string[] {
-  if (node.kind() === 'ERROR' || (node.isLeaf() && node.text() === ''))
-    return [`line ${node.range().start.line + 1}: ${node.kind()} ${node.text()}`];
-  return node.children().flatMap(findSyntaxErrors);
-}
-
-describe('syntax', () => {
-  test.each([
-    ...listSources(SWIFT_DIRECTORY, '.swift').map((file) => [file, 'swift']),
-    ...listSources(KOTLIN_DIRECTORY, '.kt').map((file) => [file, 'kotlin']),
-  ])('%s parses', (file, language) => {
-    expect(findSyntaxErrors(parse(language, readFileSync(file, 'utf8')).root())).toEqual([]);
-  });
-
-  test.each([
-    ['swift', 'func run() { start(1 }'],
-    ['kotlin', 'fun run() { start(1 }'],
-  ])('broken %s is reported', (language, source) => {
-    expect(findSyntaxErrors(parse(language, source).root())).not.toEqual([]);
-  });
-});
 
 /** A type in a form that both languages reduce to. An optional field's name ends in `?`. */
 type Shape = string | { [key: string]: Shape };
@@ -124,7 +91,7 @@ describe('the Apple Watch app matches the TypeScript', () => {
     ['PhoneMessage', phoneMessageSchema],
     ['WatchMessage', watchMessageSchema],
   ])('in the fields, types and cases of %s', (typeName, schema) => {
-    const root = parse('swift', readSwift('Messages.swift')).root();
+    const root = parseNativeSource('swift', readSwift('Messages.swift'));
     expect(getSwiftShape(root, typeName)).toEqual(getSchemaShape(z.toJSONSchema(schema)));
   });
 
