@@ -19,6 +19,17 @@ export const arrestTours: Record<string, Tour> = {
     await capture('arrest-initial-event-edit');
   },
 
+  async lateBystanderCpr(app, capture) {
+    await app.setClock('10:00:00');
+    await app.press('Start Job', 'Job', 'Arrest', /^Initial events/, 'Time of arrest: Now', 'Done');
+    await app.setClock('10:02:00');
+    await app.press('CPR start');
+    await app.setClock('10:05:00');
+    await app.press(/^Initial events/, 'Bystander CPR: Yes, now', 'Done');
+    await app.getText(/check times$/).scrollIntoViewIfNeeded();
+    await capture('arrest-late-bystander-cpr');
+  },
+
   async resuscitation(app, capture) {
     await app.pressDevControls('Running arrest');
     await app.press('Job', 'Arrest');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { AppPage } from '../support/app-page';
-import { damageStoredJob, delayStorageReads } from '../support/stored-jobs';
+import { damageStoredJob, delayStorageReads } from '../support/storage-faults';
 import type { Tour } from './tour';
 
 async function scrollToChart(app: AppPage, subject: string) {

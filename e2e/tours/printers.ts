@@ -7,6 +7,7 @@ import {
   openPrinters,
   ZEBRA_DEVICE,
 } from '../support/printer-steps';
+import { storeUnreadablePrinters } from '../support/storage-faults';
 import type { Tour } from './tour';
 
 const TOAST_DURATION_MS = 5000;
@@ -24,6 +25,14 @@ async function runShiftCheck(app: AppPage, devControls: string[], toastTitle: st
 }
 
 export const printersTours: Record<string, Tour> = {
+  async unreadablePrinters(app, capture) {
+    await storeUnreadablePrinters(app.page);
+    await app.getControl('Printer, Cannot be read').scrollIntoViewIfNeeded();
+    await capture('printer-row-unreadable');
+    await app.press('Printer, Cannot be read');
+    await capture('printers-unreadable');
+  },
+
   async scan(app, capture) {
     await openPrinters(app);
     await capture('printers-empty');

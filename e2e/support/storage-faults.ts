@@ -31,3 +31,17 @@ export async function damageStoredJob(page: Page) {
     await waitForResult(store.put('{', `job:${job.id}`));
   });
 }
+
+/** Stores the printers as a later version would, and relaunches the app. */
+export async function storeUnreadablePrinters(page: Page) {
+  await page.evaluate(async () => {
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('keyval', 'readwrite');
+    transaction
+      .objectStore('keyval')
+      .put(JSON.stringify({ schemaVersion: 99, data: {} }), 'printers');
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await page.reload();
+}
