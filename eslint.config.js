@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -9,13 +11,13 @@ const LAYERS = [
   ['components/features'],
   ['components/primitives'],
   ['hooks'],
-  ['lib/stores'],
+  ['lib/stores', 'lib/watch/phone', 'lib/watch/wrist'],
   [
     'lib/reports',
     'lib/storage',
     'lib/services',
     'lib/printing',
-    'lib/watch-sync',
+    'lib/watch/protocol',
     'lib/validations',
   ],
   ['lib/domain', 'lib/design', 'lib/navigation'],
@@ -25,6 +27,36 @@ const layerZones = LAYERS.map((layer, index) => ({
   target: layer,
   from: [...TOOLING, ...LAYERS.slice(0, index).flat()],
   message: 'Imports point one way; see docs/architecture.md.',
+}));
+
+/**
+ * The features that other features import, from the top down. Each may import only later ones, and
+ * an unlisted feature may import only these, so no two features import each other.
+ */
+const SHARED_FEATURES = [
+  'watch',
+  'jobs',
+  'report',
+  'timeline',
+  'vitals',
+  'entries',
+  'end-job',
+  'arrest',
+  'timings',
+  'events',
+  'printers',
+  'exports',
+  'alerts',
+  'storage',
+  'time',
+  'job',
+];
+
+const featureZones = readdirSync(`${__dirname}/components/features`).map((feature) => ({
+  target: `components/features/${feature}`,
+  from: 'components/features',
+  except: [feature, ...SHARED_FEATURES.slice(SHARED_FEATURES.indexOf(feature) + 1)],
+  message: 'Features import one way (SHARED_FEATURES). Compose them in app/screens instead.',
 }));
 
 module.exports = defineConfig([
@@ -41,6 +73,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...featureZones,
             { target: ['index.ts', 'watch', 'modules', 'plugins'], from: TOOLING },
           ],
         },

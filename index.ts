@@ -5,7 +5,7 @@ import { App } from '@/app/App';
 import { createPhoneServices } from '@/app/device-services';
 import { createDevicePrinterService } from '@/lib/printing/device-printer';
 import type { Services } from '@/lib/services/services';
-import { createDeviceWatchTransport } from '@/lib/watch-sync/device-transport';
+import { createDeviceWatchTransport } from '@/lib/watch/protocol/device-transport';
 
 const services: Services = {
   ...createPhoneServices(),

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import type { ClockStore } from '@/lib/stores/clock-store';
 
 import { useRequiredContext } from './use-required-context';

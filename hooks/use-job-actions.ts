@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
 
-import { createEventDetails, type EventType } from '@/lib/domain/catalogue';
-import type { EntryContent, Job, KnownTime, Phase } from '@/lib/domain/job';
+import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent, KnownTime, Phase } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
 import {
   addEntry,
   createEntry,
   editEntry,
   removeEntry,
   restoreEntry,
-} from '@/lib/domain/job-updates';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
+} from '@/lib/domain/job/job-updates';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
 import { selectJob } from '@/lib/stores/job-store';
 
 import { useServices, useStores } from './use-app';

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
-import type { Entry, Job } from '@/lib/domain/job';
-import { createJob } from '@/lib/domain/job-updates';
+import type { Entry } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { createJob } from '@/lib/domain/job/job-updates';
 import { selectActiveJobId, selectJob } from '@/lib/stores/job-store';
 
 import { useStores } from './use-app';

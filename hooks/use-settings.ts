@@ -1,4 +1,4 @@
-import type { Settings } from '@/lib/domain/settings';
+import type { Settings } from '@/lib/domain/settings/settings';
 
 import { useStores } from './use-app';
 import { useStoreSelector } from './use-store-selector';

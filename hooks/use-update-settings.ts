@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { Settings } from '@/lib/domain/settings';
+import type { Settings } from '@/lib/domain/settings/settings';
 
 import { useStores } from './use-app';
 import { useToast } from './use-toast';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CompletedJobHeader } from '@/components/features/job/CompletedJobHeader';
 import { JobLoader } from '@/components/features/job/JobLoader';
-import { JobPanes } from '@/components/features/job/JobPanes';
 import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
+import { CompletedJobHeader } from './job/CompletedJobHeader';
+import { JobPanes } from './job/JobPanes';
 
 import type { ScreenProps } from './screen-props';
 

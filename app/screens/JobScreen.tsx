@@ -3,8 +3,6 @@ import { useStore } from 'zustand';
 
 import { ActiveDashboard } from '@/components/features/dashboard/ActiveDashboard';
 import { StartJobControls } from '@/components/features/dashboard/StartJobControls';
-import { ActiveJobHeader } from '@/components/features/job/ActiveJobHeader';
-import { JobPanes } from '@/components/features/job/JobPanes';
 import { SimulationBanner } from '@/components/features/job/SimulationBanner';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { LazyMount } from '@/components/primitives/layout/LazyMount';
@@ -14,6 +12,8 @@ import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useStores } from '@/hooks/use-app';
 import { usePreloadCount } from '@/hooks/use-preload-count';
 import { selectActiveJobId } from '@/lib/stores/job-store';
+import { ActiveJobHeader } from './job/ActiveJobHeader';
+import { JobPanes } from './job/JobPanes';
 
 function NoActiveJob(): ReactElement {
   return (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SettingsPageView } from '@/components/features/settings/SettingsPageView';
-
 import type { ScreenProps } from './screen-props';
+import { SettingsPageView } from './settings/SettingsPageView';
 
 export function SettingsPageScreen({
   route,

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { SettingsList } from '@/components/features/settings/SettingsList';
-import { SettingsPageView } from '@/components/features/settings/SettingsPageView';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { SettingsPageName } from '@/lib/navigation/routes';
 
 import type { ScreenProps } from './screen-props';
+import { SettingsList } from './settings/SettingsList';
+import { SettingsPageView } from './settings/SettingsPageView';
 
 const DEFAULT_DETAIL_PAGE = 'requiredTimings';
 

@@ -6,7 +6,7 @@ import type {
   LinkStatus,
   TransportListener,
   WatchTransport,
-} from '@/lib/watch-sync/watch-transport';
+} from '@/lib/watch/protocol/watch-transport';
 import type { WatchServices } from '@/watch/wear-os/app/WatchApp';
 
 interface SimulatedLink {

@@ -1,8 +1,8 @@
-import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/default-catalogue';
-import type { ActiveJob, CompletedJob } from '@/lib/domain/job';
-import { completeJob, createEntry, createJob } from '@/lib/domain/job-updates';
-import { DEFAULT_SETTINGS } from '@/lib/domain/settings';
-import { createTimestamp, MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/timestamp';
+import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/catalogue/default-catalogue';
+import type { ActiveJob, CompletedJob } from '@/lib/domain/job/job';
+import { completeJob, createEntry, createJob } from '@/lib/domain/job/job-updates';
+import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
+import { createTimestamp, MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import type { Services } from '@/lib/services/services';
 
 import { logEvent, type Scenario, SCRIPTS, type ScriptStep } from './sample-scripts';

@@ -3,17 +3,17 @@ import {
   createEventDetails,
   type EventType,
   RHYTHM_EVENTS,
-} from '@/lib/domain/catalogue';
-import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/default-catalogue';
+} from '@/lib/domain/catalogue/catalogue';
+import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/catalogue/default-catalogue';
 import type {
   EntryContent,
   InitialEventAnswer,
   InitialEventCode,
   KnownTime,
-  Outcome,
   Phase,
-  Vitals,
-} from '@/lib/domain/job';
+} from '@/lib/domain/job/entry';
+import type { Outcome } from '@/lib/domain/job/job';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
 
 export type Scenario = 'trauma' | 'arrest' | 'standDown';
 type CreateContent = (time: KnownTime) => EntryContent;

@@ -1,9 +1,9 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 import type { Services } from '@/lib/services/services';
+import type { ActiveState } from '@/lib/storage/active-state';
 import { createJobRepository } from '@/lib/storage/job-repository';
 import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
-import type { ActiveState } from '@/lib/validations/stored-job';
 
 import {
   createPastJob,

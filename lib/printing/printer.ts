@@ -1,4 +1,4 @@
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 export const PRINTER_MODELS = ['SPP-R310', 'ZQ220Plus'] as const;
 /** Bluetooth Classic on Android, ExternalAccessory on iOS, and Bluetooth Low Energy on iOS. */

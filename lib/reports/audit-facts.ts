@@ -1,6 +1,7 @@
-import type { Job, JobEvent } from '@/lib/domain/job';
-import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-index';
-import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
+import type { JobEvent } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job/job-index';
+import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
 
 export const PHEA_INDUCTION_CODE = 'phea-induction';
 

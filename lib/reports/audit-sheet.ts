@@ -1,13 +1,14 @@
-import { getArrestNotes, hasArrestRecord } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS, getRhythmName } from '@/lib/domain/catalogue';
-import { getRhythmEvents } from '@/lib/domain/cpr-periods';
-import type { CompletedJob, JobEvent, VitalSnapshot } from '@/lib/domain/job';
-import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job-index';
-import { type JobSummary, summarizeJob } from '@/lib/domain/job-summary';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { CHECK_TIMES_LABEL, formatIsoParts } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
-import { formatSpo2Scale } from '@/lib/domain/vitals-format';
+import { getArrestNotes, hasArrestRecord } from '@/lib/domain/arrest/arrest-times';
+import { getRhythmEvents } from '@/lib/domain/arrest/cpr-periods';
+import { ARREST_EVENTS, getRhythmName } from '@/lib/domain/catalogue/catalogue';
+import type { JobEvent, VitalSnapshot } from '@/lib/domain/job/entry';
+import type { CompletedJob } from '@/lib/domain/job/job';
+import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job/job-index';
+import { type JobSummary, summarizeJob } from '@/lib/domain/job/job-summary';
+import { CHECK_TIMES_LABEL, formatIsoParts } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
 
 import {
   getAuditDurations,

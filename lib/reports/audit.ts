@@ -1,7 +1,7 @@
 import { quantileSorted } from 'simple-statistics';
 
-import { type Outcome, OUTCOMES } from '@/lib/domain/job';
-import type { JobSummary } from '@/lib/domain/job-summary';
+import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
 
 import { type AuditFacts, isValidDuration } from './audit-facts';
 

@@ -1,7 +1,7 @@
-import type { Outcome } from '@/lib/domain/job';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { OUTCOME_LABELS } from '@/lib/domain/labels';
-import { formatIsoParts } from '@/lib/domain/time-format';
+import type { Outcome } from '@/lib/domain/job/job';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { formatIsoParts } from '@/lib/domain/time/time-format';
 
 import type { CsvRow } from './csv';
 

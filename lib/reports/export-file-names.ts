@@ -1,6 +1,6 @@
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { joinParts } from '@/lib/domain/labels';
-import { formatIsoParts } from '@/lib/domain/time-format';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatIsoParts } from '@/lib/domain/time/time-format';
 
 const SIMULATION_MARK = 'SIMULATION';
 const EXPORT_ID_LENGTH = 8;

@@ -1,7 +1,7 @@
-import type { CompletedJob, Job } from '@/lib/domain/job';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { formatTimestamp } from '@/lib/domain/time-format';
-import { getWallClockMs, type Timestamp } from '@/lib/domain/timestamp';
+import type { CompletedJob, Job } from '@/lib/domain/job/job';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import { getWallClockMs, type Timestamp } from '@/lib/domain/time/timestamp';
 
 import { AUDIT_COLUMNS, buildAuditRow, buildUnreadableAuditRow } from './audit-sheet';
 import { formatCsvHeader, formatCsvRows } from './csv';

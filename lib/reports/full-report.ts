@@ -3,21 +3,24 @@ import {
   ARREST_FIGURE_LABELS,
   getArrestFigureKeys,
   hasArrestRecord,
-} from '@/lib/domain/arrest-times';
+} from '@/lib/domain/arrest/arrest-times';
+import { PHASES } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryDetail,
   getEntryTags,
   getNumberedLabel,
-} from '@/lib/domain/entry-format';
-import { ATMIST_SECTIONS, type Job, PHASES } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { ATMIST_LABELS, joinParts, PHASE_LABELS } from '@/lib/domain/labels';
-import { hasNoteText } from '@/lib/domain/notes';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatClockTime, getTimeStyle, MISSING_VALUE } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
-import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
+} from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { ATMIST_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
+import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
+import { hasNoteText } from '@/lib/domain/job/notes';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, getTimeStyle, MISSING_VALUE } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
 
 import { getDerivedFigures } from './job-figures';
 import {

@@ -1,10 +1,13 @@
-import { isPossibleDuplicate } from '@/lib/domain/duplicate-doses';
-import { getEntryDetail, getEntryLabel } from '@/lib/domain/entry-format';
-import { ATMIST_SECTIONS, type AtmistSection, type Entry, type Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { ATMIST_LABELS, joinParts } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { isPossibleDuplicate } from '@/lib/domain/job/duplicate-doses';
+import type { Entry } from '@/lib/domain/job/entry';
+import { getEntryDetail, getEntryLabel } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { ATMIST_LABELS } from '@/lib/domain/job/labels';
+import { ATMIST_SECTIONS, type AtmistSection } from '@/lib/domain/job/note-entry';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import {
   buildArrestFigureLines,

@@ -1,21 +1,21 @@
-import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
+import type { ArrestFigureKey } from '@/lib/domain/arrest/arrest-intervals';
 import {
   ARREST_FIGURE_LABELS,
   calculateArrestFigure,
   getArrestFigureKeys,
   hasArrestRecord,
-} from '@/lib/domain/arrest-times';
+} from '@/lib/domain/arrest/arrest-times';
+import type { Job } from '@/lib/domain/job/job';
+import { joinParts } from '@/lib/domain/text/text-format';
 import {
   DERIVED_TIME_KEYS,
   DERIVED_TIME_LABELS,
   type DerivedTimeKey,
   getDerivedTimes,
   getDurationSeconds,
-} from '@/lib/domain/derived-times';
-import type { Job } from '@/lib/domain/job';
-import { joinParts } from '@/lib/domain/labels';
-import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+} from '@/lib/domain/time/derived-times';
+import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 export interface JobFigure {
   key: DerivedTimeKey | ArrestFigureKey;

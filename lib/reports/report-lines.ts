@@ -1,12 +1,15 @@
-import { getArrestNotes } from '@/lib/domain/arrest-times';
-import type { AtmistSection, Entry, Job, VitalSnapshot } from '@/lib/domain/job';
-import { getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
-import { getPatientReachedLabel, joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { hasNoteText } from '@/lib/domain/notes';
-import { formatClockTime, formatTimestamp, getTimeStyle } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
-import { formatNews2, formatVitals } from '@/lib/domain/vitals-format';
+import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
+import type { Entry, VitalSnapshot } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobStartTime, isPatientReached } from '@/lib/domain/job/job-index';
+import { getPatientReachedLabel, OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import type { AtmistSection } from '@/lib/domain/job/note-entry';
+import { hasNoteText } from '@/lib/domain/job/notes';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, formatTimestamp, getTimeStyle } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatNews2, formatVitals } from '@/lib/domain/vitals/vitals-format';
 
 import { getArrestFigures, type JobFigure } from './job-figures';
 import { NOT_RECORDED, type ReportLine } from './report-model';

@@ -1,5 +1,5 @@
-import type { News2Band } from '@/lib/domain/news2';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import type { News2Band } from '@/lib/domain/vitals/news2';
 
 export interface ReportLine {
   /** A clock time or a name that leads the line. */

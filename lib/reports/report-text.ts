@@ -1,4 +1,4 @@
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import {
   type ReportDocument,

@@ -1,20 +1,22 @@
-import { getArrestNotes } from '@/lib/domain/arrest-times';
+import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
+import { type Entry, PHASES, type VitalSnapshot } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryCode,
   getEntryLabel,
   getEntryTags,
-} from '@/lib/domain/entry-format';
-import { type Entry, type Job, PHASES, type VitalSnapshot } from '@/lib/domain/job';
-import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job-index';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { joinParts, PHASE_LABELS } from '@/lib/domain/labels';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { hasNoteText } from '@/lib/domain/notes';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time-format';
-import { getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
-import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals-format';
+} from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job/job-index';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { hasNoteText } from '@/lib/domain/job/notes';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time/time-format';
+import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
 
 import { type CsvRow, escapeUserText } from './csv';
 import { buildJobCells, formatYesNo, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';

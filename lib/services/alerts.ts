@@ -1,4 +1,4 @@
-import type { Alert } from '@/lib/domain/alert-schedule';
+import type { Alert } from '@/lib/domain/time/alert-schedule';
 
 /** Whether the system lets an alert sound on time with the device locked, or what prevents it. */
 export type AlertPermission = 'granted' | 'notAsked' | 'denied' | 'muted' | 'exactAlarmsOff';

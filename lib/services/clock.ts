@@ -1,4 +1,4 @@
-import { createTimestamp, type Timestamp, type UtcOffsetLookup } from '@/lib/domain/timestamp';
+import { createTimestamp, type Timestamp, type UtcOffsetLookup } from '@/lib/domain/time/timestamp';
 
 export interface Clock {
   getEpochMs(): number;

@@ -11,8 +11,8 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
-import { type Alert, formatAlertTitle } from '@/lib/domain/alert-schedule';
-import { MINUTE_MS } from '@/lib/domain/timestamp';
+import { type Alert, formatAlertTitle } from '@/lib/domain/time/alert-schedule';
+import { MINUTE_MS } from '@/lib/domain/time/timestamp';
 import { getIntervalNotifications } from '@/modules/interval-notifications';
 
 import { playAlertSound } from './alert-sound';

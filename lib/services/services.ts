@@ -1,6 +1,6 @@
 import type { PrinterService } from '@/lib/printing/printer-service';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
-import type { WatchTransport } from '@/lib/watch-sync/watch-transport';
+import type { WatchTransport } from '@/lib/watch/protocol/watch-transport';
 
 import type { AlertService } from './alerts';
 import type { Clock } from './clock';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { TimeOfDay } from '@/lib/domain/chosen-time';
+import type { TimeOfDay } from '@/lib/domain/time/chosen-time';
 
 export interface TimePickerProps {
   value: TimeOfDay;

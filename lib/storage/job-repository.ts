@@ -1,8 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import type { CompletedJob } from '@/lib/domain/job';
-import { type JobSummary, mergeSummaries, summarizeJob } from '@/lib/domain/job-summary';
-import { completedJobSchema, summaryShardSchema } from '@/lib/validations/stored-job';
+import { type CompletedJob, completedJobSchema } from '@/lib/domain/job/job';
+import {
+  type JobSummary,
+  jobSummarySchema,
+  mergeSummaries,
+  summarizeJob,
+} from '@/lib/domain/job/job-summary';
 
 import type { KeyValueStorage } from './key-value-storage';
 import { getJobKey, getShardKey, JOB_KEY_PREFIX, SHARD_KEY_PREFIX } from './keys';
@@ -13,6 +17,8 @@ import {
   serializeRecord,
   type UnreadableRecord,
 } from './record';
+
+const summaryShardSchema = jobSummarySchema.array();
 
 export type JobReference = Pick<JobSummary, 'id' | 'createdAt'>;
 

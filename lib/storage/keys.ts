@@ -1,5 +1,5 @@
-import { formatTimestamp } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 export const ACTIVE_STATE_KEY = 'active-state';
 export const SETTINGS_KEY = 'settings';

@@ -1,5 +1,5 @@
+import { type ActiveState, activeStateSchema } from '@/lib/storage/active-state';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
-import { type ActiveState, activeStateSchema } from '@/lib/validations/stored-job';
 
 import {
   createPersistentStore,

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { getPhaseTimes, type PhaseTimes } from '@/lib/domain/job/phases';
 import {
   type Alert,
   type AlertSchedule,
@@ -9,9 +10,8 @@ import {
   getNextAlert,
   getRunningOnSceneEpochMs,
   getUpcomingAlerts,
-} from '@/lib/domain/alert-schedule';
-import { getPhaseTimes, type PhaseTimes } from '@/lib/domain/phases';
-import { SECOND_MS } from '@/lib/domain/timestamp';
+} from '@/lib/domain/time/alert-schedule';
+import { SECOND_MS } from '@/lib/domain/time/timestamp';
 import type { AlertPermission, NotificationPlan } from '@/lib/services/alerts';
 import type { Services } from '@/lib/services/services';
 

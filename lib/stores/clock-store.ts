@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { SECOND_MS, type Timestamp } from '@/lib/domain/timestamp';
+import { SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import { type Clock, getNow } from '@/lib/services/clock';
 
 interface ClockState {

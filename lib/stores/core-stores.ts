@@ -1,7 +1,7 @@
-import { syncNotesWithHeadings } from '@/lib/domain/notes';
+import { syncNotesWithHeadings } from '@/lib/domain/job/notes';
 import type { Services } from '@/lib/services/services';
+import type { ActiveState } from '@/lib/storage/active-state';
 import { createJobRepository } from '@/lib/storage/job-repository';
-import type { ActiveState } from '@/lib/validations/stored-job';
 
 import { createActiveStateStore } from './active-state-store';
 import { type ClockStore, createClockStore } from './clock-store';

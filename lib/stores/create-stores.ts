@@ -1,6 +1,7 @@
 import type { Services } from '@/lib/services/services';
 import { JOB_KEY_PREFIX } from '@/lib/storage/keys';
 
+import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
 import {
   type CoreStores,
@@ -12,7 +13,6 @@ import { createExportStore, type ExportStore } from './export-store';
 import { createNextJobStore, type NextJobStore } from './next-job-store';
 import { createPrinterStore, type PrinterStore } from './printer-store';
 import { createVitalsDraftStore, type VitalsDraftStore } from './vitals-draft-store';
-import { createWatchStore, type WatchStore } from './watch-store';
 
 export interface Stores extends CoreStores {
   nextJob: NextJobStore;

@@ -1,6 +1,6 @@
-import type { CompletedJob, Job } from '@/lib/domain/job';
-import { getJobStartTime } from '@/lib/domain/job-index';
-import type { JobSummary } from '@/lib/domain/job-summary';
+import type { CompletedJob, Job } from '@/lib/domain/job/job';
+import { getJobStartTime } from '@/lib/domain/job/job-index';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { type Audit, createAuditBuilder } from '@/lib/reports/audit';
 import { type AuditFacts, getAuditFacts } from '@/lib/reports/audit-facts';
 import { getCombinedFileStem, getJobFileStem } from '@/lib/reports/export-file-names';

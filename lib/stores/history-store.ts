@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { type JobSummary, mergeSummaries } from '@/lib/domain/job-summary';
+import { type JobSummary, mergeSummaries } from '@/lib/domain/job/job-summary';
 import { yieldToEventLoop } from '@/lib/services/yield-to-event-loop';
 import type { JobRepository } from '@/lib/storage/job-repository';
 

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { ActiveJob, CompletedJob, Job, JobEnd } from '@/lib/domain/job';
-import { summarizeJob } from '@/lib/domain/job-summary';
-import { completeJob } from '@/lib/domain/job-updates';
+import type { ActiveJob, CompletedJob, Job, JobEnd } from '@/lib/domain/job/job';
+import { summarizeJob } from '@/lib/domain/job/job-summary';
+import { completeJob } from '@/lib/domain/job/job-updates';
+import type { ActiveState } from '@/lib/storage/active-state';
 import type { JobReference, JobRepository } from '@/lib/storage/job-repository';
 import { getJobKey, JOB_KEY_PREFIX } from '@/lib/storage/keys';
 import { isUnreadable, type ReadResult } from '@/lib/storage/record';
-import type { ActiveState } from '@/lib/validations/stored-job';
 
 import type { HistoryStore } from './history-store';
 import type { PersistentState, PersistentStore } from './persistent-store';

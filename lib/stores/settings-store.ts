@@ -1,6 +1,5 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/lib/domain/settings/settings';
 import { SETTINGS_KEY } from '@/lib/storage/keys';
-import { settingsSchema } from '@/lib/validations/stored-settings';
 
 import {
   createPersistentStore,

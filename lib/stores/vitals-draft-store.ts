@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { hasObservation } from '@/lib/domain/vitals-readings';
-import type { VitalsDraft } from '@/lib/domain/vitals-snapshots';
+import { hasObservation } from '@/lib/domain/vitals/vitals-readings';
+import type { VitalsDraft } from '@/lib/domain/vitals/vitals-snapshots';
 
 interface VitalsDraftState {
   draftsByJobId: Record<string, VitalsDraft | undefined>;

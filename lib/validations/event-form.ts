@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ROUTES } from '@/lib/domain/job';
+import { ROUTES } from '@/lib/domain/catalogue/event-details';
 
 const MAX_DETAIL_LENGTH = 500;
 const MAX_DOSE_LENGTH = 10;

@@ -9,10 +9,10 @@ import {
   INTERVENTION_GROUPS,
   MARKER,
   RHYTHM_EVENTS,
-} from '@/lib/domain/catalogue';
-import { ATMIST_SECTIONS } from '@/lib/domain/job';
-import { INITIAL_EVENT_LABELS } from '@/lib/domain/labels';
-import type { NoteHeading } from '@/lib/domain/settings';
+} from '@/lib/domain/catalogue/catalogue';
+import { INITIAL_EVENT_LABELS } from '@/lib/domain/job/labels';
+import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
+import type { NoteHeading } from '@/lib/domain/settings/settings';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { timestampSchema } from '@/lib/domain/time/timestamp';
 import {
   BATTERY_LEVELS,
   PAPER_STATES,
@@ -7,8 +8,6 @@ import {
   type SavedPrinter,
   TRANSPORTS,
 } from '@/lib/printing/printer';
-
-import { timestampSchema } from './stored-job';
 
 const statusSchema = z.object({
   paper: z.enum(PAPER_STATES),

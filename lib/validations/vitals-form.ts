@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { ACVPU_LEVELS } from '@/lib/domain/job';
+import { ACVPU_LEVELS } from '@/lib/domain/vitals/vitals';
 import {
   findReadingError,
   hasObservation,
   parseVitalsInput,
   READING_FIELDS,
-} from '@/lib/domain/vitals-readings';
+} from '@/lib/domain/vitals/vitals-readings';
 
 export const EMPTY_VITALS_MESSAGE = 'Enter at least one reading to save.';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 
 import { advanceTime, press } from '../support/app-driver';
 import { ARREST, CPR_START, expectControl, openArrestPane } from '../support/arrest-driver';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import { DEFAULT_DRUGS } from '@/lib/domain/default-catalogue';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import { DEFAULT_DRUGS } from '@/lib/domain/catalogue/default-catalogue';
 
 import {
   doubleTap,

@@ -7,7 +7,7 @@ import {
   TriggerType,
 } from 'react-native-notify-kit';
 
-import { getUpcomingAlerts } from '@/lib/domain/alert-schedule';
+import { getUpcomingAlerts } from '@/lib/domain/time/alert-schedule';
 import { createDeviceAlertService } from '@/lib/services/device-alerts';
 import type { IntervalNotification } from '@/modules/interval-notifications';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
-import type { EntryContent } from '@/lib/domain/job';
-import type { Settings } from '@/lib/domain/settings';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import type { Settings } from '@/lib/domain/settings/settings';
 
 import {
   doubleTap,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { summarizeJob } from '@/lib/domain/job-summary';
+import { summarizeJob } from '@/lib/domain/job/job-summary';
 import { getJobKey, getShardKey } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
 import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { SETTINGS_PAGES } from '@/app/screens/settings/settings-pages';
 import { searchGuide } from '@/components/features/guide/guide-sections';
-import { SETTINGS_PAGES } from '@/components/features/settings/settings-pages';
-import { ARREST_FIGURE_LABELS } from '@/lib/domain/arrest-times';
-import { DERIVED_TIME_LABELS } from '@/lib/domain/derived-times';
-import { parseSearchTerms } from '@/lib/domain/text-search';
+import { ARREST_FIGURE_LABELS } from '@/lib/domain/arrest/arrest-times';
+import { parseSearchTerms } from '@/lib/domain/text/text-search';
+import { DERIVED_TIME_LABELS } from '@/lib/domain/time/derived-times';
 
 import { launchApp, press, typeText } from '../support/app-driver';
 import { openSettingsPage } from '../support/settings-driver';

@@ -8,7 +8,7 @@ import tailwind from 'tailwindcss';
 
 import { createRunningJob } from '@/dev/samples/sample-jobs';
 import { FONT_FAMILIES, MIN_TARGET_SIZE, PALETTES } from '@/lib/design/tokens';
-import type { Theme } from '@/lib/domain/settings';
+import type { Theme } from '@/lib/domain/settings/settings';
 
 import { createFakeServices } from '../fakes/fake-services';
 import { launchApp, press } from '../support/app-driver';

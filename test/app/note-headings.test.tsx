@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setNoteText } from '@/lib/domain/notes';
+import { setNoteText } from '@/lib/domain/job/notes';
 import { SETTINGS_KEY } from '@/lib/storage/keys';
 
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 
 import {
   getSharedText,

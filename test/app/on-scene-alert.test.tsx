@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { formatTimestamp } from '@/lib/domain/time-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 
 import type { FakeServices } from '../fakes/fake-services';
 import {

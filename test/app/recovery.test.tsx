@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as arrestTimes from '@/lib/domain/arrest-times';
+import * as arrestTimes from '@/lib/domain/arrest/arrest-times';
 import * as fullReport from '@/lib/reports/full-report';
 
 import { openPane, press, startJob } from '../support/app-driver';

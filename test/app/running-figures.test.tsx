@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 
 import { advanceTime, launchApp, press, setClock } from '../support/app-driver';
 import { buildEvent, buildJob } from '../support/job-builder';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
-import type { ActiveJob } from '@/lib/domain/job';
-import { editEntry } from '@/lib/domain/job-updates';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { ActiveJob } from '@/lib/domain/job/job';
+import { editEntry } from '@/lib/domain/job/job-updates';
 
 import { launchApp, press, setClock } from '../support/app-driver';
 import {

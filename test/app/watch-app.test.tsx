@@ -2,8 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createSimulatedWatchServices } from '@/dev/fakes/simulated-watch';
-import type { ActiveJob } from '@/lib/domain/job';
-import type { Settings } from '@/lib/domain/settings';
+import type { ActiveJob } from '@/lib/domain/job/job';
+import type { Settings } from '@/lib/domain/settings/settings';
 import { createStores } from '@/lib/stores/create-stores';
 import { WatchApp } from '@/watch/wear-os/app/WatchApp';
 

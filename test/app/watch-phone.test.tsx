@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { type PhoneMessage, serializeMessage, type WatchEvent } from '@/lib/watch-sync/protocol';
+import {
+  type PhoneMessage,
+  serializeMessage,
+  type WatchEvent,
+} from '@/lib/watch/protocol/protocol';
 
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 import { advanceTime, launchApp, press, relaunchApp } from '../support/app-driver';

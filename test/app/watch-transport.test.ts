@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { createDeviceWatchTransport } from '@/lib/watch-sync/device-transport';
+import { createDeviceWatchTransport } from '@/lib/watch/protocol/device-transport';
 import { wearLink } from '@/modules/wear-link';
 
 // Only the native modules are replaced. react-native-watch-connectivity's JavaScript runs unchanged.

@@ -1,21 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { createEventDetails, type EventType } from '@/lib/domain/catalogue';
-import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/default-catalogue';
+import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
+import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/catalogue/default-catalogue';
+import type { EventDetails } from '@/lib/domain/catalogue/event-details';
 import type {
-  ActiveJob,
   EntryContent,
   EntryTime,
-  EventDetails,
   InitialEventAnswer,
   InitialEventCode,
-  Outcome,
   Phase,
-  Vitals,
-} from '@/lib/domain/job';
-import { addEntry, completeJob, createEntry, createJob } from '@/lib/domain/job-updates';
-import { DEFAULT_SETTINGS } from '@/lib/domain/settings';
-import { createTimestamp } from '@/lib/domain/timestamp';
+} from '@/lib/domain/job/entry';
+import type { ActiveJob, Outcome } from '@/lib/domain/job/job';
+import { addEntry, completeJob, createEntry, createJob } from '@/lib/domain/job/job-updates';
+import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
+import { createTimestamp } from '@/lib/domain/time/timestamp';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
 import { systemClock } from '@/lib/services/clock';
 
 /** Accepts `HH:mm[:ss]` on 10 January 2027, or an ISO time. The offset is British time's. */

@@ -1,5 +1,5 @@
-import type { Job } from '@/lib/domain/job';
-import { setNoteText } from '@/lib/domain/notes';
+import type { Job } from '@/lib/domain/job/job';
+import { setNoteText } from '@/lib/domain/job/notes';
 import type { ReportDocument } from '@/lib/reports/report-model';
 import { formatReportLine } from '@/lib/reports/report-text';
 

@@ -1,5 +1,5 @@
-import type { ActiveJob, CompletedJob } from '@/lib/domain/job';
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+import type { ActiveJob, CompletedJob } from '@/lib/domain/job/job';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
 

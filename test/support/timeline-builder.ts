@@ -1,5 +1,5 @@
-import type { Job } from '@/lib/domain/job';
-import { buildTimelineModel, type TimeRange } from '@/lib/domain/timeline';
+import { buildTimelineModel, type TimeRange } from '@/components/features/timeline/timeline-model';
+import type { Job } from '@/lib/domain/job/job';
 
 import { parseTime } from './job-builder';
 

@@ -1,11 +1,11 @@
-import type { Job } from '@/lib/domain/job';
-import { createJob } from '@/lib/domain/job-updates';
+import type { Job } from '@/lib/domain/job/job';
+import { createJob } from '@/lib/domain/job/job-updates';
 import { type Clock, getNow } from '@/lib/services/clock';
 import { createCoreStores } from '@/lib/stores/core-stores';
-import { createOutboxStore } from '@/lib/stores/outbox-store';
-import { createWatchStore } from '@/lib/stores/watch-store';
-import { getDisplayedJob } from '@/lib/watch-sync/outbox';
-import type { TransportListener, WatchTransport } from '@/lib/watch-sync/watch-transport';
+import { createWatchStore } from '@/lib/watch/phone/watch-store';
+import type { TransportListener, WatchTransport } from '@/lib/watch/protocol/watch-transport';
+import { getDisplayedJob } from '@/lib/watch/wrist/outbox';
+import { createOutboxStore } from '@/lib/watch/wrist/outbox-store';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
 

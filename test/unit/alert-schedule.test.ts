@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
-import { getAlertSchedule, getNextAlert, getUpcomingAlerts } from '@/lib/domain/alert-schedule';
-import { MINUTE_MS } from '@/lib/domain/timestamp';
+import {
+  getAlertSchedule,
+  getNextAlert,
+  getUpcomingAlerts,
+} from '@/lib/domain/time/alert-schedule';
+import { MINUTE_MS } from '@/lib/domain/time/timestamp';
 
 import { parseTime } from '../support/job-builder';
 

@@ -1,4 +1,4 @@
-import { resolveTimeOfDay } from '@/lib/domain/chosen-time';
+import { resolveTimeOfDay } from '@/lib/domain/time/chosen-time';
 import { systemClock } from '@/lib/services/clock';
 
 import { parseTime } from '../support/job-builder';

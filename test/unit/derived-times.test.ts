@@ -1,12 +1,12 @@
+import type { Job } from '@/lib/domain/job/job';
+import { getPhaseTimes } from '@/lib/domain/job/phases';
 import {
   type DerivedTimeKey,
   getDerivedTimes,
   getDurationSeconds,
   getStopwatch,
-} from '@/lib/domain/derived-times';
-import type { Job } from '@/lib/domain/job';
-import { getPhaseTimes } from '@/lib/domain/phases';
-import { formatDuration } from '@/lib/domain/time-format';
+} from '@/lib/domain/time/derived-times';
+import { formatDuration } from '@/lib/domain/time/time-format';
 
 import { buildCompletedJob, buildJob, buildPhase, parseTime } from '../support/job-builder';
 

@@ -1,6 +1,6 @@
-import { MARKER } from '@/lib/domain/catalogue';
-import { findEntryTags } from '@/lib/domain/entry-format';
-import { addEntry } from '@/lib/domain/job-updates';
+import { MARKER } from '@/lib/domain/catalogue/catalogue';
+import { findEntryTags } from '@/lib/domain/job/entry-format';
+import { addEntry } from '@/lib/domain/job/job-updates';
 
 import { buildEvent, buildJob } from '../support/job-builder';
 

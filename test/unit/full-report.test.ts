@@ -1,6 +1,6 @@
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
-import type { Job } from '@/lib/domain/job';
-import { addEntry, createEntry, editEntry } from '@/lib/domain/job-updates';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { Job } from '@/lib/domain/job/job';
+import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
 import { buildFullReport } from '@/lib/reports/full-report';
 
 import {

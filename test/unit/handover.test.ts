@@ -1,6 +1,6 @@
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
-import type { Job } from '@/lib/domain/job';
-import { addEntry, createEntry, removeEntry } from '@/lib/domain/job-updates';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { Job } from '@/lib/domain/job/job';
+import { addEntry, createEntry, removeEntry } from '@/lib/domain/job/job-updates';
 import { buildHandover } from '@/lib/reports/handover';
 import { formatReportText } from '@/lib/reports/report-text';
 

@@ -1,5 +1,5 @@
-import { getEntryLabel } from '@/lib/domain/entry-format';
-import { getEventsByCode, getJobIndex } from '@/lib/domain/job-index';
+import { getEntryLabel } from '@/lib/domain/job/entry-format';
+import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
 
 import { buildEvent, buildJob } from '../support/job-builder';
 

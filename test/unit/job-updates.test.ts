@@ -1,8 +1,8 @@
-import { isMechanicalCprOn } from '@/lib/domain/arrest-controls';
-import { calculateArrestFigure } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { Job } from '@/lib/domain/job';
-import { getPhaseTime } from '@/lib/domain/job-index';
+import { isMechanicalCprOn } from '@/lib/domain/arrest/arrest-controls';
+import { calculateArrestFigure } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { Job } from '@/lib/domain/job/job';
+import { getPhaseTime } from '@/lib/domain/job/job-index';
 import {
   addEntry,
   createEntry,
@@ -10,7 +10,7 @@ import {
   getRestorableEntries,
   removeEntry,
   restoreEntry,
-} from '@/lib/domain/job-updates';
+} from '@/lib/domain/job/job-updates';
 
 import { buildEvent, buildJob, buildPhase, parseTime } from '../support/job-builder';
 

@@ -1,5 +1,5 @@
-import { calculateNews2 } from '@/lib/domain/news2';
-import { formatNews2 } from '@/lib/domain/vitals-format';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatNews2 } from '@/lib/domain/vitals/vitals-format';
 
 import { NORMAL_VITALS } from '../support/job-builder';
 

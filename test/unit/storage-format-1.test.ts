@@ -2,7 +2,7 @@ import { buildFullReport } from '@/lib/reports/full-report';
 import { formatReportText } from '@/lib/reports/report-text';
 import { JOB_KEY_PREFIX } from '@/lib/storage/keys';
 import { createStores } from '@/lib/stores/create-stores';
-import { createOutboxStore } from '@/lib/stores/outbox-store';
+import { createOutboxStore } from '@/lib/watch/wrist/outbox-store';
 
 import { createFakeServices } from '../fakes/fake-services';
 import { createMemoryStorage } from '../fakes/memory-storage';

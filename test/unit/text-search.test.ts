@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { containsAllTerms, parseSearchTerms, splitByMatches } from '@/lib/domain/text-search';
+import { containsAllTerms, parseSearchTerms, splitByMatches } from '@/lib/domain/text/text-search';
 
 function getMatches(text: string, query: string) {
   return splitByMatches(text, parseSearchTerms(query))

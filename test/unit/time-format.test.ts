@@ -5,8 +5,8 @@ import {
   formatRelativeTime,
   formatStopwatch,
   getTimeStyle,
-} from '@/lib/domain/time-format';
-import { createTimestamp } from '@/lib/domain/timestamp';
+} from '@/lib/domain/time/time-format';
+import { createTimestamp } from '@/lib/domain/time/timestamp';
 
 import { parseTime } from '../support/job-builder';
 

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { formatClockTime } from '@/lib/domain/time-format';
 import {
   CLUSTER_SPACING,
   clusterEntries,
@@ -8,7 +7,8 @@ import {
   getChartTimestamp,
   getExtent,
   getViewport,
-} from '@/lib/domain/timeline-layout';
+} from '@/components/features/timeline/timeline-layout';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { buildEvent, buildJob, buildPhase } from '../support/job-builder';
 import { buildModel, buildRange } from '../support/timeline-builder';

@@ -1,5 +1,8 @@
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue';
-import { buildTimelineModel, formatOriginOffset } from '@/lib/domain/timeline';
+import {
+  buildTimelineModel,
+  formatOriginOffset,
+} from '@/components/features/timeline/timeline-model';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
 
 import {
   buildCompletedJob,

@@ -1,5 +1,5 @@
-import { formatDuration } from '@/lib/domain/time-format';
-import { getSecondsBetween } from '@/lib/domain/timestamp';
+import { formatDuration } from '@/lib/domain/time/time-format';
+import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
 import { parseTime } from '../support/job-builder';
 

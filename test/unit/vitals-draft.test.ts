@@ -1,5 +1,5 @@
-import { removeEntry, restoreEntry } from '@/lib/domain/job-updates';
-import { createVitalsDraft } from '@/lib/domain/vitals-snapshots';
+import { removeEntry, restoreEntry } from '@/lib/domain/job/job-updates';
+import { createVitalsDraft } from '@/lib/domain/vitals/vitals-snapshots';
 
 import { buildJob, buildVitals, parseTime } from '../support/job-builder';
 

@@ -1,4 +1,4 @@
-import { formatNews2, formatVitals } from '@/lib/domain/vitals-format';
+import { formatNews2, formatVitals } from '@/lib/domain/vitals/vitals-format';
 
 import { NORMAL_VITALS } from '../support/job-builder';
 

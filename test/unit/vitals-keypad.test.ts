@@ -4,8 +4,8 @@ import {
   type KeypadKey,
   type KeyResult,
   selectField,
-} from '@/lib/domain/vitals-keypad';
-import { createVitalsInput, type ReadingField } from '@/lib/domain/vitals-readings';
+} from '@/components/features/vitals/vitals-keypad';
+import { createVitalsInput, type ReadingField } from '@/lib/domain/vitals/vitals-readings';
 
 const NAMED_KEYS: Record<string, KeypadKey> = { '>': 'next', '<': 'backspace' };
 

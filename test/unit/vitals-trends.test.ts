@@ -1,6 +1,6 @@
-import type { EntryContent } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { buildTrend, type TrendKey } from '@/lib/domain/vitals-trends';
+import { buildTrend, type TrendKey } from '@/components/features/vitals/vitals-trends';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
 
 import { buildJob, buildVitals } from '../support/job-builder';
 

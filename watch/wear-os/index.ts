@@ -7,7 +7,7 @@ import { useWindowDimensions } from 'react-native';
 import { systemClock } from '@/lib/services/clock';
 import { createDeviceAlertService } from '@/lib/services/device-alerts';
 import { deviceHaptics } from '@/lib/services/haptics';
-import { createDeviceWatchTransport } from '@/lib/watch-sync/device-transport';
+import { createDeviceWatchTransport } from '@/lib/watch/protocol/device-transport';
 
 import { WatchApp, type WatchServices } from './app/WatchApp';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSettings } from '@/hooks/use-settings';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { NOTIFICATION_STATUS_TEXT } from './notification-status-text';
 import { useNotificationStatus } from './use-notification-status';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
-import { getAlertSchedule, getNextAlert } from '@/lib/domain/alert-schedule';
-import { getPhaseTimes } from '@/lib/domain/phases';
-import { formatDuration } from '@/lib/domain/time-format';
-import { SECOND_MS } from '@/lib/domain/timestamp';
+import { getPhaseTimes } from '@/lib/domain/job/phases';
+import { getAlertSchedule, getNextAlert } from '@/lib/domain/time/alert-schedule';
+import { formatDuration } from '@/lib/domain/time/time-format';
+import { SECOND_MS } from '@/lib/domain/time/timestamp';
 
 export function NextAlertText({ jobId }: { jobId: string }): ReactElement | null {
   const intervalMinutes = useSettings(({ alertMinutes }) => alertMinutes);

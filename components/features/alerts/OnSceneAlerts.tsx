@@ -6,7 +6,7 @@ import { useStores } from '@/hooks/use-app';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useToast } from '@/hooks/use-toast';
-import { formatAlertTitle } from '@/lib/domain/alert-schedule';
+import { formatAlertTitle } from '@/lib/domain/time/alert-schedule';
 import type { AlertState } from '@/lib/stores/alert-store';
 
 function useForegroundTracking(): void {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useClockSelector } from '@/hooks/use-clock';
 import type { ColorToken } from '@/lib/design/tokens';
-import { type ArrestSegmentType, getArrestSegments } from '@/lib/domain/arrest-segments';
-import type { Job } from '@/lib/domain/job';
-import { SECOND_MS } from '@/lib/domain/timestamp';
+import { type ArrestSegmentType, getArrestSegments } from '@/lib/domain/arrest/arrest-segments';
+import type { Job } from '@/lib/domain/job/job';
+import { SECOND_MS } from '@/lib/domain/time/timestamp';
 
 const REDRAW_INTERVAL_MS = 10 * SECOND_MS;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Drug } from '@/lib/domain/catalogue';
+import type { Drug } from '@/lib/domain/catalogue/catalogue';
 
 import { EventButton } from '../events/EventButton';
 import { useArrestLogging } from './use-arrest-logging';

@@ -7,7 +7,7 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getArrestDrugs } from '@/lib/domain/arrest-controls';
+import { getArrestDrugs } from '@/lib/domain/arrest/arrest-controls';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ArrestDrugButton } from './ArrestDrugButton';

@@ -8,16 +8,16 @@ import { useJobActions } from '@/hooks/use-job-actions';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getLatestRhythmCode, isMechanicalCprOn } from '@/lib/domain/arrest-controls';
+import { getLatestRhythmCode, isMechanicalCprOn } from '@/lib/domain/arrest/arrest-controls';
 import {
   ARREST_EVENTS,
   createEventDetails,
   type EventType,
   RHYTHM_EVENTS,
-} from '@/lib/domain/catalogue';
-import { getEventsByCode } from '@/lib/domain/job-index';
-import { joinParts } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
+} from '@/lib/domain/catalogue/catalogue';
+import { getEventsByCode } from '@/lib/domain/job/job-index';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { ArrestDrugsSheet } from './ArrestDrugsSheet';
 import { ArrestTile, type ArrestTileProps } from './ArrestTile';

@@ -10,17 +10,17 @@ import { useJobSubset } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
-import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
+import type { ArrestFigureKey } from '@/lib/domain/arrest/arrest-intervals';
 import {
   affectsArrestFigures,
   ARREST_FIGURE_LABELS,
   type ArrestFigure,
   getArrestFigureKeys,
-} from '@/lib/domain/arrest-times';
-import { isArrestEvent, isBystanderCpr, isCprClosing } from '@/lib/domain/cpr-periods';
-import type { Job } from '@/lib/domain/job';
-import { joinParts } from '@/lib/domain/labels';
-import { formatDuration } from '@/lib/domain/time-format';
+} from '@/lib/domain/arrest/arrest-times';
+import { isArrestEvent, isBystanderCpr, isCprClosing } from '@/lib/domain/arrest/cpr-periods';
+import type { Job } from '@/lib/domain/job/job';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatDuration } from '@/lib/domain/time/time-format';
 
 import { ArrestBar, SEGMENT_APPEARANCE } from './ArrestBar';
 import { ArrestNotes } from './ArrestNotes';

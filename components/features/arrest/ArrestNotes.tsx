@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/primitives/display/Text';
-import { getArrestNotes } from '@/lib/domain/arrest-times';
-import type { Job } from '@/lib/domain/job';
+import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
+import type { Job } from '@/lib/domain/job/job';
 
 /** Known bounds of unknown figures, and warnings about their inputs. */
 export function ArrestNotes({ job }: { job: Job }): ReactElement[] {

@@ -10,18 +10,18 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useJob } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
-import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
+import type { ArrestFigureKey } from '@/lib/domain/arrest/arrest-intervals';
 import {
   ARREST_FIGURE_DEFINITIONS,
   ARREST_FIGURE_LABELS,
   type ArrestFigure,
   getInputName,
-} from '@/lib/domain/arrest-times';
-import type { Interval } from '@/lib/domain/cpr-periods';
-import type { Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time-format';
-import { getSecondsBetween } from '@/lib/domain/timestamp';
+} from '@/lib/domain/arrest/arrest-times';
+import type { Interval } from '@/lib/domain/arrest/cpr-periods';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
+import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
 import { ArrestBar, SEGMENT_APPEARANCE } from './ArrestBar';
 import { ArrestNotes } from './ArrestNotes';

@@ -7,10 +7,10 @@ import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { EntryTime, InitialEventAnswer, InitialEventCode } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { INITIAL_EVENT_LABELS } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
+import type { EntryTime, InitialEventAnswer, InitialEventCode } from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { INITIAL_EVENT_LABELS } from '@/lib/domain/job/labels';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { ArrestTile } from './ArrestTile';
 import { useInitialEvent } from './use-initial-event';

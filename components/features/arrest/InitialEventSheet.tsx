@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useSheet } from '@/hooks/use-sheet';
-import type { InitialEventCode } from '@/lib/domain/job';
+import type { InitialEventCode } from '@/lib/domain/job/entry';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { InitialEventChoices } from './InitialEventChoices';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/primitives/form/Button';
-import type { InitialEventCode } from '@/lib/domain/job';
-import { INITIAL_EVENT_LABELS } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { InitialEventCode } from '@/lib/domain/job/entry';
+import { INITIAL_EVENT_LABELS } from '@/lib/domain/job/labels';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';

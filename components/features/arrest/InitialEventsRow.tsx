@@ -7,10 +7,11 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
-import { INITIAL_EVENT_CODES, type InitialEvent, type Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { joinParts } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
+import { INITIAL_EVENT_CODES, type InitialEvent } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { InitialEventsSheet } from './InitialEventsSheet';
 

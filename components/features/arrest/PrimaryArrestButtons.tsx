@@ -10,9 +10,9 @@ import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
-import { getArrestDrugs } from '@/lib/domain/arrest-controls';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import { joinParts } from '@/lib/domain/labels';
+import { getArrestDrugs } from '@/lib/domain/arrest/arrest-controls';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { useEventUsage } from '../events/use-event-usage';
 import { ArrestDrugButton } from './ArrestDrugButton';

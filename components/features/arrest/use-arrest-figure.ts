@@ -1,9 +1,9 @@
 import { useClockSelector, useGetNow } from '@/hooks/use-clock';
-import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
-import { type ArrestFigure, calculateArrestFigure } from '@/lib/domain/arrest-times';
-import type { Job } from '@/lib/domain/job';
-import { formatDuration } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { ArrestFigureKey } from '@/lib/domain/arrest/arrest-intervals';
+import { type ArrestFigure, calculateArrestFigure } from '@/lib/domain/arrest/arrest-times';
+import type { Job } from '@/lib/domain/job/job';
+import { formatDuration } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 interface ArrestFigureState {
   /** As at the last render. A running value must be displayed through `formatValue`. */

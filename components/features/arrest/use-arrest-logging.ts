@@ -1,6 +1,6 @@
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
-import type { EventType } from '@/lib/domain/catalogue';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
 
 import { useOpenLogSheet } from '../events/use-open-log-sheet';
 

@@ -6,8 +6,8 @@ import type {
   InitialEventAnswer,
   InitialEventCode,
   InitialEventContent,
-} from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
+} from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
 
 interface InitialEventControls {
   entry: InitialEvent | undefined;

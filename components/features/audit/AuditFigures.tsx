@@ -8,8 +8,9 @@ import { Text } from '@/components/primitives/display/Text';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatNumber, formatCount, joinParts, SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
-import { formatDuration } from '@/lib/domain/time-format';
+import { SHORT_OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { formatNumber, formatCount, joinParts } from '@/lib/domain/text/text-format';
+import { formatDuration } from '@/lib/domain/time/time-format';
 import type { Audit, DurationStatistics, EventTotal } from '@/lib/reports/audit';
 
 import { type Bar, BarChart } from './BarChart';

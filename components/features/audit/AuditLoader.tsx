@@ -4,7 +4,7 @@ import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { useStores } from '@/hooks/use-app';
 import { useIsVisible } from '@/hooks/use-visibility';
-import type { JobSummary } from '@/lib/domain/job-summary';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
 import type { Audit } from '@/lib/reports/audit';
 
 import { JobProgress } from '../exports/JobProgress';

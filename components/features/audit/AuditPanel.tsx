@@ -9,13 +9,13 @@ import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useGetNow } from '@/hooks/use-clock';
+import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import {
   type AuditPeriod,
   formatPeriod,
   getMonthIndex,
   isInPeriod,
-} from '@/lib/domain/audit-period';
-import { formatCount, joinParts } from '@/lib/domain/labels';
+} from '@/lib/domain/time/audit-period';
 
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
 import { HistoryFailure } from '../jobs/HistoryFailure';

@@ -13,7 +13,7 @@ import {
   isInPeriod,
   type PeriodUnit,
   shiftPeriod,
-} from '@/lib/domain/audit-period';
+} from '@/lib/domain/time/audit-period';
 
 const UNIT_OPTIONS: Option<PeriodUnit>[] = [
   { value: 'month', label: 'Month' },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { formatNumber, formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/text/text-format';
 import type { SceneTimeBin } from '@/lib/reports/audit';
 
 import { type Bar, BarChart } from './BarChart';

@@ -11,8 +11,8 @@ import {
   type DerivedTimeKey,
   getDerivedTimes,
   getDurationSeconds,
-} from '@/lib/domain/derived-times';
-import { formatDuration } from '@/lib/domain/time-format';
+} from '@/lib/domain/time/derived-times';
+import { formatDuration } from '@/lib/domain/time/time-format';
 
 function DerivedTimeTile({
   jobId,

@@ -9,7 +9,7 @@ import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 
 import { AlertStatusRow } from '../alerts/AlertStatusRow';
 import { JobRow } from '../jobs/JobRow';

@@ -9,9 +9,9 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { MARKER } from '@/lib/domain/catalogue';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { getNextPhase, getPhaseTimes } from '@/lib/domain/phases';
+import { MARKER } from '@/lib/domain/catalogue/catalogue';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getNextPhase, getPhaseTimes } from '@/lib/domain/job/phases';
 
 import { EndJobSheet } from '../end-job/EndJobSheet';
 import { PHASE_ICONS } from '../job/appearance';

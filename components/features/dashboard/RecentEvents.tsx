@@ -8,9 +8,10 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
-import { getEntryDetail, getNumberedLabel } from '@/lib/domain/entry-format';
-import type { Entry, Job } from '@/lib/domain/job';
-import { formatClockTime } from '@/lib/domain/time-format';
+import type { Entry } from '@/lib/domain/job/entry';
+import { getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { getEntryTone } from '../job/appearance';
 

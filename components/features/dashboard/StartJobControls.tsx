@@ -11,7 +11,7 @@ import { useGetNow } from '@/hooks/use-clock';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { createJob } from '@/lib/domain/job-updates';
+import { createJob } from '@/lib/domain/job/job-updates';
 
 export function StartJobControls(): ReactElement {
   const { createId } = useServices();

@@ -6,8 +6,8 @@ import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
-import { PHASES } from '@/lib/domain/job';
-import { getPhaseTimes } from '@/lib/domain/phases';
+import { PHASES } from '@/lib/domain/job/entry';
+import { getPhaseTimes } from '@/lib/domain/job/phases';
 
 import { NextAlertText } from '../alerts/NextAlertText';
 import { useStopwatch } from '../job/use-stopwatch';

@@ -6,12 +6,12 @@ import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import { type CompletedJob, OUTCOMES } from '@/lib/domain/job';
-import { correctJobEnd } from '@/lib/domain/job-updates';
-import { OUTCOME_LABELS } from '@/lib/domain/labels';
-import { getJobEndWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatTimestamp } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { type CompletedJob, OUTCOMES } from '@/lib/domain/job/job';
+import { correctJobEnd } from '@/lib/domain/job/job-updates';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { getJobEndWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { OUTCOME_ICONS } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';

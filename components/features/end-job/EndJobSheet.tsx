@@ -12,9 +12,10 @@ import { useJob } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { getEndJobWarnings } from '@/lib/domain/end-job-checks';
-import { type Outcome, OUTCOMES } from '@/lib/domain/job';
-import { formatCount, OUTCOME_LABELS } from '@/lib/domain/labels';
+import { getEndJobWarnings } from '@/lib/domain/job/end-job-checks';
+import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { formatCount } from '@/lib/domain/text/text-format';
 
 import { OUTCOME_ICONS } from '../job/appearance';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
-import { describeCorrection } from '@/lib/domain/entry-format';
-import type { Correction } from '@/lib/domain/job';
-import { formatClockTime, type TimeStyle } from '@/lib/domain/time-format';
+import { describeCorrection } from '@/lib/domain/job/entry-format';
+import type { Correction } from '@/lib/domain/job/job';
+import { formatClockTime, type TimeStyle } from '@/lib/domain/time/time-format';
 
 interface CorrectionCardProps {
   correction: Correction;

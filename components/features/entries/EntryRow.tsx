@@ -6,17 +6,18 @@ import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { Entry } from '@/lib/domain/job/entry';
 import {
   findEntryTags,
   getEntryDetail,
   getEntryLabel,
   getNumberedLabel,
-} from '@/lib/domain/entry-format';
-import type { Entry, Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { joinParts } from '@/lib/domain/labels';
-import { keepUnitsTogether } from '@/lib/domain/line-breaks';
-import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
+} from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time/time-format';
 
 import { getEntryTone } from '../job/appearance';
 import { EntryTags } from './EntryTags';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Badge } from '@/components/primitives/display/Badge';
-import type { EntryTag } from '@/lib/domain/entry-format';
+import type { EntryTag } from '@/lib/domain/job/entry-format';
 
 interface EntryTagsProps {
   tags: EntryTag[];

@@ -8,9 +8,10 @@ import { Text } from '@/components/primitives/display/Text';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
-import type { Correction, Entry, Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { getRestorableEntries } from '@/lib/domain/job-updates';
+import type { Entry } from '@/lib/domain/job/entry';
+import type { Correction, Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { getRestorableEntries } from '@/lib/domain/job/job-updates';
 
 import { CorrectionCard } from './CorrectionCard';
 import { EntryRow } from './EntryRow';

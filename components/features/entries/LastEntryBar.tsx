@@ -8,9 +8,9 @@ import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import type { ColorToken } from '@/lib/design/tokens';
-import { getNumberedLabel } from '@/lib/domain/entry-format';
-import type { Job } from '@/lib/domain/job';
-import { formatClockTime } from '@/lib/domain/time-format';
+import { getNumberedLabel } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { getEntryTone } from '../job/appearance';
 import { formatSaveState, SaveStatus } from './SaveStatus';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/primitives/display/Text';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import type { SaveState } from './use-save-state';
 

@@ -5,9 +5,10 @@ import { useStores } from '@/hooks/use-app';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useToast } from '@/hooks/use-toast';
-import { getNumberedLabel } from '@/lib/domain/entry-format';
-import type { Entry, Job } from '@/lib/domain/job';
-import { isEnteredAfterEnd } from '@/lib/domain/job-index';
+import type { Entry } from '@/lib/domain/job/entry';
+import { getNumberedLabel } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { isEnteredAfterEnd } from '@/lib/domain/job/job-index';
 import { selectJob } from '@/lib/stores/job-store';
 
 /** In a completed job, Undo applies only to entries added since it ended. */

@@ -1,6 +1,6 @@
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSheet } from '@/hooks/use-sheet';
-import type { Entry } from '@/lib/domain/job';
+import type { Entry } from '@/lib/domain/job/entry';
 
 import { InitialEventSheet } from '../arrest/InitialEventSheet';
 import { EditEventSheet } from '../events/EditEventSheet';

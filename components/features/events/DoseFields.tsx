@@ -6,7 +6,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TextField } from '@/components/primitives/form/TextField';
-import { ROUTES } from '@/lib/domain/job';
+import { ROUTES } from '@/lib/domain/catalogue/event-details';
 
 import { UnitOptions } from './UnitOptions';
 import type { EventForm } from './use-event-form';

@@ -6,10 +6,10 @@ import { Button } from '@/components/primitives/form/Button';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import type { EventType } from '@/lib/domain/catalogue';
-import type { EntryTime, JobEvent } from '@/lib/domain/job';
-import { getEntryTime } from '@/lib/domain/job-updates';
-import { formatClockTime } from '@/lib/domain/time-format';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import type { EntryTime, JobEvent } from '@/lib/domain/job/entry';
+import { getEntryTime } from '@/lib/domain/job/job-updates';
+import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';

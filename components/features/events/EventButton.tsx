@@ -6,8 +6,8 @@ import { ClockText } from '@/components/primitives/display/ClockText';
 import { CountBadge } from '@/components/primitives/display/CountBadge';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import type { EventType } from '@/lib/domain/catalogue';
-import { joinParts } from '@/lib/domain/labels';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { useEventUsage } from './use-event-usage';

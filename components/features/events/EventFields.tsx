@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { TextField } from '@/components/primitives/form/TextField';
-import type { EventCategory } from '@/lib/domain/job';
+import type { EventCategory } from '@/lib/domain/catalogue/event-details';
 
 import { DoseFields } from './DoseFields';
 import type { EventForm } from './use-event-form';

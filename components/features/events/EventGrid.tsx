@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { EventType } from '@/lib/domain/catalogue';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
 
 import { EventButton } from './EventButton';
 import { useOpenLogSheet } from './use-open-log-sheet';

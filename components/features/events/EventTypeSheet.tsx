@@ -6,8 +6,8 @@ import { SegmentedControl } from '@/components/primitives/form/SegmentedControl'
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { ARREST_EVENTS, type EventType, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
-import type { EventCategory } from '@/lib/domain/job';
+import { ARREST_EVENTS, type EventType, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EventCategory } from '@/lib/domain/catalogue/event-details';
 
 type ListedCategory = Exclude<EventCategory, 'marker'>;
 

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
-import { INTERVENTION_GROUPS } from '@/lib/domain/catalogue';
+import { INTERVENTION_GROUPS } from '@/lib/domain/catalogue/catalogue';
 
 import { EmptyCatalogue } from './EmptyCatalogue';
 import { EventGrid } from './EventGrid';

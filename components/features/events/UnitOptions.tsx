@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { DOSE_UNITS } from '@/lib/domain/catalogue';
+import { DOSE_UNITS } from '@/lib/domain/catalogue/catalogue';
 
 const OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
 

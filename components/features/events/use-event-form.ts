@@ -3,8 +3,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useHaptics } from '@/hooks/use-haptics';
 import { useSettings } from '@/hooks/use-settings';
-import { createEventDetails, type EventType } from '@/lib/domain/catalogue';
-import type { EventDetails } from '@/lib/domain/job';
+import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
+import type { EventDetails } from '@/lib/domain/catalogue/event-details';
 import {
   type EventFormInput,
   type EventFormOutput,

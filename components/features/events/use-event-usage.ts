@@ -1,7 +1,7 @@
 import { useJobSelector } from '@/hooks/use-job';
-import { getEventsByCode, getLastEventTime } from '@/lib/domain/job-index';
-import { formatLastTime } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { getEventsByCode, getLastEventTime } from '@/lib/domain/job/job-index';
+import { formatLastTime } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 interface EventUsage {
   count: number;

@@ -1,6 +1,6 @@
 import { useGetNow } from '@/hooks/use-clock';
 import { useSheet } from '@/hooks/use-sheet';
-import type { EventType } from '@/lib/domain/catalogue';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
 
 import { LogEventSheet } from './LogEventSheet';
 

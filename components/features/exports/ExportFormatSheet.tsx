@@ -6,8 +6,8 @@ import { Text } from '@/components/primitives/display/Text';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { useSheet } from '@/hooks/use-sheet';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { formatCount } from '@/lib/domain/labels';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { formatCount } from '@/lib/domain/text/text-format';
 import type { ExportFormat } from '@/lib/reports/export-formats';
 import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
 

@@ -7,9 +7,10 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { formatCount, OUTCOME_LABELS } from '@/lib/domain/labels';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { formatCount } from '@/lib/domain/text/text-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 import type { ExportFormat } from '@/lib/reports/export-formats';
 import type { WrittenExport } from '@/lib/stores/export-store';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { ProgressBar } from '@/components/primitives/feedback/ProgressBar';
-import { formatNumber, formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/text/text-format';
 
 interface JobProgressProps {
   label: string;

@@ -1,7 +1,7 @@
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { formatCount } from '@/lib/domain/labels';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { formatCount } from '@/lib/domain/text/text-format';
 import type { ExportFormat } from '@/lib/reports/export-formats';
 import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
 

@@ -7,8 +7,8 @@ import { Text } from '@/components/primitives/display/Text';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
 import { TextField } from '@/components/primitives/form/TextField';
-import { formatCount } from '@/lib/domain/labels';
-import { parseSearchTerms } from '@/lib/domain/text-search';
+import { formatCount } from '@/lib/domain/text/text-format';
+import { parseSearchTerms } from '@/lib/domain/text/text-search';
 
 import { searchGuide } from './guide-sections';
 import { GuideSectionCard } from './GuideSectionCard';

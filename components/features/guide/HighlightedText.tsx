@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text, type TextProps } from '@/components/primitives/display/Text';
-import { splitByMatches } from '@/lib/domain/text-search';
+import { splitByMatches } from '@/lib/domain/text/text-search';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string;

@@ -1,6 +1,8 @@
 import type { IconName } from '@/components/primitives/display/Icon';
 import type { Tone } from '@/lib/design/tokens';
-import type { Entry, EventCategory, Outcome, Phase } from '@/lib/domain/job';
+import type { EventCategory } from '@/lib/domain/catalogue/event-details';
+import type { Entry, Phase } from '@/lib/domain/job/entry';
+import type { Outcome } from '@/lib/domain/job/job';
 
 export const PHASE_ICONS: Record<Phase, IconName> = {
   activation: 'phone-ring',

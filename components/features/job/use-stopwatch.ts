@@ -1,9 +1,9 @@
 import { useJobSelector } from '@/hooks/use-job';
-import { getDurationSeconds, getStopwatch } from '@/lib/domain/derived-times';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { getCurrentPhase, getPhaseTimes } from '@/lib/domain/phases';
-import { formatStopwatch } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getCurrentPhase, getPhaseTimes } from '@/lib/domain/job/phases';
+import { getDurationSeconds, getStopwatch } from '@/lib/domain/time/derived-times';
+import { formatStopwatch } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 interface StopwatchDisplay {
   phaseLabel: string;

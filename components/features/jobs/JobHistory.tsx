@@ -7,7 +7,8 @@ import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { useNavigator } from '@/hooks/use-navigator';
-import { formatNumber, OUTCOME_LABELS } from '@/lib/domain/labels';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { formatNumber } from '@/lib/domain/text/text-format';
 
 import { StorageNotice } from '../storage/StorageNotice';
 import { HistoryFailure } from './HistoryFailure';

@@ -3,9 +3,9 @@ import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
-import { getMonthIndex } from '@/lib/domain/audit-period';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { getMonthIndex } from '@/lib/domain/time/audit-period';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 
 import { JobRow } from './JobRow';
 import type { OutcomeFilter } from './OutcomeFilterChips';

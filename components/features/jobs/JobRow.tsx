@@ -7,9 +7,10 @@ import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { getPatientReachedLabel, joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
-import { formatDuration, formatTimestamp } from '@/lib/domain/time-format';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { getPatientReachedLabel, OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatDuration, formatTimestamp } from '@/lib/domain/time/time-format';
 
 interface JobRowProps {
   summary: JobSummary;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/primitives/form/Button';
-import { type Outcome, OUTCOMES } from '@/lib/domain/job';
-import { SHORT_OUTCOME_LABELS } from '@/lib/domain/labels';
+import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
+import { SHORT_OUTCOME_LABELS } from '@/lib/domain/job/labels';
 
 export type OutcomeFilter = Outcome | 'all';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import { formatNumber, formatCount } from '@/lib/domain/labels';
+import { formatNumber, formatCount } from '@/lib/domain/text/text-format';
 
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
 import type { JobSelection } from './use-job-selection';

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
-import type { JobSummary } from '@/lib/domain/job-summary';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
 
 export interface JobSelection {
   /** Null outside select mode. */

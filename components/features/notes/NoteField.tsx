@@ -7,10 +7,10 @@ import { Button } from '@/components/primitives/form/Button';
 import { TextField } from '@/components/primitives/form/TextField';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useToast } from '@/hooks/use-toast';
-import type { AtmistSection, NoteEntry } from '@/lib/domain/job';
-import { ATMIST_LABELS } from '@/lib/domain/labels';
-import { findNoteLengthError, formatRemainingLength } from '@/lib/domain/note-length';
-import { hasNoteText, setNoteText } from '@/lib/domain/notes';
+import { ATMIST_LABELS } from '@/lib/domain/job/labels';
+import type { AtmistSection, NoteEntry } from '@/lib/domain/job/note-entry';
+import { findNoteLengthError, formatRemainingLength } from '@/lib/domain/job/note-length';
+import { hasNoteText, setNoteText } from '@/lib/domain/job/notes';
 
 import { SaveStatus } from '../entries/SaveStatus';
 import { useSaveState } from '../entries/use-save-state';

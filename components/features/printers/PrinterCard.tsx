@@ -8,7 +8,7 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { Button } from '@/components/primitives/form/Button';
 import { useClockSelector, useGetNow } from '@/hooks/use-clock';
 import { useSheet } from '@/hooks/use-sheet';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 import { layOutTestPage } from '@/lib/printing/layout/printout';
 import { isSameDevice, MODEL_LABELS, type SavedPrinter } from '@/lib/printing/printer';
 

@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
+import { NameField } from '@/components/primitives/form/NameField';
 import { useStores } from '@/hooks/use-app';
 import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import type { SavedPrinter } from '@/lib/printing/printer';
 import { createPrinterNameSchema } from '@/lib/validations/printer-name';
 
-import { NameField } from '../settings/NameField';
 import { useSavedPrinters } from './use-printers';
 
 export function RenamePrinterSheet({ printer }: { printer: SavedPrinter }): ReactElement {

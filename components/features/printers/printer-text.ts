@@ -1,7 +1,7 @@
 import type { Tone } from '@/lib/design/tokens';
-import { joinParts } from '@/lib/domain/labels';
-import { formatRelativeDay, formatTimestamp } from '@/lib/domain/time-format';
-import { getDayIndex, getSecondsBetween, type Timestamp } from '@/lib/domain/timestamp';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatRelativeDay, formatTimestamp } from '@/lib/domain/time/time-format';
+import { getDayIndex, getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
 import {
   type BatteryLevel,
   getPaperFault,

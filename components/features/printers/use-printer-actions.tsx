@@ -2,7 +2,7 @@ import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 import {
   getPaperFault,
   isBatteryLow,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { keepUnitsTogether } from '@/lib/domain/line-breaks';
+import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
 import type { ReportLine, ReportSection } from '@/lib/reports/report-model';
 
 import { News2Chip } from '../vitals/News2Chip';

@@ -1,5 +1,5 @@
-import type { Job } from '@/lib/domain/job';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Job } from '@/lib/domain/job/job';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import type { ReportView } from '@/lib/navigation/routes';
 import { buildFullReport } from '@/lib/reports/full-report';
 import { buildHandover } from '@/lib/reports/handover';

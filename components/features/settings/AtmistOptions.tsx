@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/primitives/display/Icon';
 import { type Option, OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { ATMIST_SECTIONS, type AtmistSection } from '@/lib/domain/job';
-import { ATMIST_LABELS } from '@/lib/domain/labels';
+import { ATMIST_LABELS } from '@/lib/domain/job/labels';
+import { ATMIST_SECTIONS, type AtmistSection } from '@/lib/domain/job/note-entry';
 
 const LETTER_ICONS: Record<AtmistSection, IconName> = {
   A: 'alpha-a-box',

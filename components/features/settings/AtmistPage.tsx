@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
 import { ListRow } from '@/components/primitives/display/ListRow';
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
@@ -9,13 +10,12 @@ import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import type { AtmistSection } from '@/lib/domain/job';
-import type { NoteHeading } from '@/lib/domain/settings';
-import { saveHeading } from '@/lib/domain/settings-updates';
+import type { AtmistSection } from '@/lib/domain/job/note-entry';
+import type { NoteHeading } from '@/lib/domain/settings/settings';
+import { saveHeading } from '@/lib/domain/settings/settings-updates';
 
 import { AtmistOptions, formatAtmistMapping, getAtmistIcon } from './AtmistOptions';
 import { HeadingSheet } from './HeadingSheet';
-import { PageIntro } from './PageIntro';
 
 function MappingSheet({ heading }: { heading: NoteHeading }): ReactElement {
   const updateSettings = useUpdateSettings();

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { Button } from '@/components/primitives/form/Button';
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
@@ -8,13 +9,16 @@ import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import type { CatalogueItem } from '@/lib/domain/catalogue';
-import { getCatalogueItems, getSectionTitle, SECTION_TITLES } from '@/lib/domain/catalogue-updates';
+import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
+import {
+  getCatalogueItems,
+  getSectionTitle,
+  SECTION_TITLES,
+} from '@/lib/domain/catalogue/catalogue-updates';
 
 import { CatalogueSection } from './CatalogueSection';
 import { DrugSheet } from './DrugSheet';
 import { InterventionSheet } from './InterventionSheet';
-import { PageIntro } from './PageIntro';
 
 type Category = CatalogueItem['category'];
 

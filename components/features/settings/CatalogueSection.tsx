@@ -6,9 +6,9 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import type { CatalogueItem } from '@/lib/domain/catalogue';
-import { moveCatalogueItem } from '@/lib/domain/catalogue-updates';
-import { joinParts } from '@/lib/domain/labels';
+import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
+import { moveCatalogueItem } from '@/lib/domain/catalogue/catalogue-updates';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { DrugSheet } from './DrugSheet';
 import { InterventionSheet } from './InterventionSheet';

@@ -4,13 +4,13 @@ import { useController } from 'react-hook-form';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { FieldError } from '@/components/primitives/form/FieldError';
+import { NameField } from '@/components/primitives/form/NameField';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
-import type { Drug } from '@/lib/domain/catalogue';
+import type { Drug } from '@/lib/domain/catalogue/catalogue';
 import { createDrugFormSchema } from '@/lib/validations/settings-forms';
 
 import { UnitOptions } from '../events/UnitOptions';
 import { ItemSheetLayout } from './ItemSheetLayout';
-import { NameField } from './NameField';
 import { useItemEditor } from './use-item-editor';
 import { useSettingsForm } from './use-settings-form';
 

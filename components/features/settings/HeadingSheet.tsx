@@ -6,17 +6,17 @@ import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
+import { NameField } from '@/components/primitives/form/NameField';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { useServices } from '@/hooks/use-app';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import type { NoteHeading } from '@/lib/domain/settings';
-import { deleteHeading, saveHeading } from '@/lib/domain/settings-updates';
+import type { NoteHeading } from '@/lib/domain/settings/settings';
+import { deleteHeading, saveHeading } from '@/lib/domain/settings/settings-updates';
 import { createHeadingFormSchema } from '@/lib/validations/settings-forms';
 
 import { AtmistOptions } from './AtmistOptions';
-import { NameField } from './NameField';
 import { useSettingsForm } from './use-settings-form';
 
 function DeleteHeadingSheet({ heading }: { heading: NoteHeading }): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
@@ -7,12 +8,11 @@ import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import { joinParts } from '@/lib/domain/labels';
-import { moveHeading } from '@/lib/domain/settings-updates';
+import { moveHeading } from '@/lib/domain/settings/settings-updates';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { formatAtmistMapping } from './AtmistOptions';
 import { HeadingSheet } from './HeadingSheet';
-import { PageIntro } from './PageIntro';
 import { ReorderableRow } from './ReorderableRow';
 
 export function HeadingsPage(): ReactElement {

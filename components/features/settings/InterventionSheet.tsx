@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Notice } from '@/components/primitives/feedback/Notice';
+import { NameField } from '@/components/primitives/form/NameField';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
-import { type Intervention, INTERVENTION_GROUPS } from '@/lib/domain/catalogue';
-import { LAST_GROUP } from '@/lib/domain/catalogue-updates';
+import { type Intervention, INTERVENTION_GROUPS } from '@/lib/domain/catalogue/catalogue';
+import { LAST_GROUP } from '@/lib/domain/catalogue/catalogue-updates';
 import { createInterventionFormSchema } from '@/lib/validations/settings-forms';
 
 import { ItemSheetLayout } from './ItemSheetLayout';
-import { NameField } from './NameField';
 import { useItemEditor } from './use-item-editor';
 import { useSettingsForm } from './use-settings-form';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
-import type { CatalogueItem } from '@/lib/domain/catalogue';
+import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 

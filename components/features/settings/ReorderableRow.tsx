@@ -5,7 +5,7 @@ import { Icon } from '@/components/primitives/display/Icon';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { Button } from '@/components/primitives/form/Button';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { MoveDirection } from '@/lib/domain/list-updates';
+import type { MoveDirection } from '@/lib/domain/settings/list-updates';
 
 interface ReorderableRowProps {
   title: string;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/primitives/display/Card';
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import { PHASES } from '@/lib/domain/job';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { setTimingRequired } from '@/lib/domain/settings-updates';
+import { PHASES } from '@/lib/domain/job/entry';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { setTimingRequired } from '@/lib/domain/settings/settings-updates';
 
 import { PHASE_ICONS } from '../job/appearance';
-import { PageIntro } from './PageIntro';
 
 export function RequiredTimingsPage(): ReactElement {
   const requiredTimings = useSettings((settings) => settings.requiredTimings);

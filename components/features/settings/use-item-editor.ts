@@ -4,14 +4,14 @@ import { useServices } from '@/hooks/use-app';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useToast } from '@/hooks/use-toast';
-import type { CatalogueItem } from '@/lib/domain/catalogue';
+import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
 import {
   getCatalogueItems,
   isBuiltInItem,
   saveCatalogueItem,
   saveCatalogueItemDuringJob,
-} from '@/lib/domain/catalogue-updates';
-import type { Settings } from '@/lib/domain/settings';
+} from '@/lib/domain/catalogue/catalogue-updates';
+import type { Settings } from '@/lib/domain/settings/settings';
 
 interface ItemEditor {
   code: string;

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import type { Settings } from '@/lib/domain/settings';
+import type { Settings } from '@/lib/domain/settings/settings';
 
 interface SettingsForm<Values extends FieldValues> {
   control: Control<Values>;

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { formatCount } from '@/lib/domain/labels';
+import { formatCount } from '@/lib/domain/text/text-format';
 
 /** Shown while a write is failing or a stored record is unreadable. */
 export function StorageNotice({ className }: { className?: string }): ReactElement {

@@ -9,7 +9,7 @@ import { useStores } from '@/hooks/use-app';
 import { useShareText } from '@/hooks/use-share-text';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 import {
   ACTIVE_STATE_KEY,
   PRINTERS_KEY,

@@ -8,9 +8,9 @@ import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useServices } from '@/hooks/use-app';
 import { useClockSelector } from '@/hooks/use-clock';
-import { getTimeOfDay } from '@/lib/domain/chosen-time';
-import { formatClockTime, formatUtcOffset } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { getTimeOfDay } from '@/lib/domain/time/chosen-time';
+import { formatClockTime, formatUtcOffset } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { ChosenTimeSummary } from './ChosenTimeSummary';
 import { useChosenTime } from './use-chosen-time';

@@ -3,10 +3,14 @@ import { View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Button } from '@/components/primitives/form/Button';
-import type { ChosenTime } from '@/lib/domain/chosen-time';
-import { joinParts } from '@/lib/domain/labels';
-import { formatRelativeDay, formatRelativeTime, formatTimestamp } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { joinParts } from '@/lib/domain/text/text-format';
+import type { ChosenTime } from '@/lib/domain/time/chosen-time';
+import {
+  formatRelativeDay,
+  formatRelativeTime,
+  formatTimestamp,
+} from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 interface ChosenTimeSummaryProps {
   chosen: ChosenTime;

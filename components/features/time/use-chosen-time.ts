@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useServices } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
+import { getJobMidpoint } from '@/lib/domain/job/job-index';
 import {
   type ChosenTime,
   createChosenTime,
@@ -10,9 +11,8 @@ import {
   resolveTimeOfDay,
   resolveWallClock,
   type TimeOfDay,
-} from '@/lib/domain/chosen-time';
-import { getJobMidpoint } from '@/lib/domain/job-index';
-import { createTimestamp, DAY_MS, MINUTE_MS, type Timestamp } from '@/lib/domain/timestamp';
+} from '@/lib/domain/time/chosen-time';
+import { createTimestamp, DAY_MS, MINUTE_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 
 interface ChosenTimeControls {
   chosen: ChosenTime;

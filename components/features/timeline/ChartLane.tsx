@@ -3,13 +3,13 @@ import { Circle, G, Line, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-theme';
 import type { Tone } from '@/lib/design/tokens';
-import type { Job } from '@/lib/domain/job';
-import { getChartLabel, type Lane, type LaneKey } from '@/lib/domain/timeline';
-import { type Cluster, clusterEntries, getX, type TimeScale } from '@/lib/domain/timeline-layout';
+import type { Job } from '@/lib/domain/job/job';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { canFitLabel, LANE_HEIGHT, PLOT_INSET } from './chart-metrics';
 import { ChartText } from './ChartText';
+import { type Cluster, clusterEntries, getX, type TimeScale } from './timeline-layout';
+import { getChartLabel, type Lane, type LaneKey } from './timeline-model';
 
 const TITLE_Y = 10;
 const MARK_Y = 30;

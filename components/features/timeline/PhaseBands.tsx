@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import type { PhaseBand } from '@/lib/domain/timeline';
-import { getExtent, type TimeScale } from '@/lib/domain/timeline-layout';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
 
 import { PHASE_ICONS } from '../job/appearance';
 import { canFitLabel, PHASE_ROW_HEIGHT, PLOT_INSET } from './chart-metrics';
+import { getExtent, type TimeScale } from './timeline-layout';
+import type { PhaseBand } from './timeline-model';
 
 const ICON_SIZE = 16;
 const BAND_GAP = 2;

@@ -8,14 +8,14 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { PHASE_LABELS } from '@/lib/domain/labels';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import {
   buildTimelineModel,
   getOriginTime,
   TIMELINE_ORIGINS,
   type TimelineOrigin,
-} from '@/lib/domain/timeline';
+} from './timeline-model';
 
 import { TimelineChart } from './TimelineChart';
 import { TimelineRow } from './TimelineRow';

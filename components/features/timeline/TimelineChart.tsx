@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
-import type { Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { formatClockTime } from '@/lib/domain/time-format';
-import type { TimelineModel } from '@/lib/domain/timeline';
-import { canZoomIn, getChartTimestamp } from '@/lib/domain/timeline-layout';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import { canZoomIn, getChartTimestamp } from './timeline-layout';
+import type { TimelineModel } from './timeline-model';
 
 import { TimelinePlot } from './TimelinePlot';
 import { useChartViewport } from './use-chart-viewport';

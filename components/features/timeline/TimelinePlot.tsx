@@ -3,23 +3,17 @@ import { View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-theme';
-import type { Job } from '@/lib/domain/job';
-import { formatCount, joinParts } from '@/lib/domain/labels';
-import { formatTimestamp } from '@/lib/domain/time-format';
-import type { TimelineModel, TimeRange } from '@/lib/domain/timeline';
-import {
-  getAxisTicks,
-  getChartTimestamp,
-  getExtent,
-  getSpanMs,
-  getX,
-} from '@/lib/domain/timeline-layout';
-import { DAY_MS } from '@/lib/domain/timestamp';
+import type { Job } from '@/lib/domain/job/job';
+import { formatCount, joinParts } from '@/lib/domain/text/text-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import { DAY_MS } from '@/lib/domain/time/timestamp';
 
 import { AXIS_HEIGHT, LANE_HEIGHT, PLOT_INSET } from './chart-metrics';
 import { ChartLane, LANE_LABELS } from './ChartLane';
 import { ChartText } from './ChartText';
 import { PhaseBands } from './PhaseBands';
+import { getAxisTicks, getChartTimestamp, getExtent, getSpanMs, getX } from './timeline-layout';
+import type { TimelineModel, TimeRange } from './timeline-model';
 
 const DATE_AXIS_MIN_SPAN_MS = 3 * DAY_MS;
 

@@ -5,19 +5,20 @@ import { Dot } from '@/components/primitives/display/Dot';
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { findEntryTags, getEntryDetail, getNumberedLabel } from '@/lib/domain/entry-format';
-import type { Entry, Job } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { joinParts } from '@/lib/domain/labels';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time-format';
-import { formatOriginOffset } from '@/lib/domain/timeline';
-import type { Timestamp } from '@/lib/domain/timestamp';
-import { formatNews2 } from '@/lib/domain/vitals-format';
+import type { Entry } from '@/lib/domain/job/entry';
+import { findEntryTags, getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatNews2 } from '@/lib/domain/vitals/vitals-format';
 
 import { EntryTags } from '../entries/EntryTags';
 import { getEntryTone, PHASE_ICONS } from '../job/appearance';
 import { News2Chip } from '../vitals/News2Chip';
+import { formatOriginOffset } from './timeline-model';
 
 interface TimelineRowProps {
   job: Job;

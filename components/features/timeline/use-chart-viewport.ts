@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { TimelineModel, TimeRange } from '@/lib/domain/timeline';
-import { getSpanMs, getViewport } from '@/lib/domain/timeline-layout';
+import { getSpanMs, getViewport } from './timeline-layout';
+import type { TimelineModel, TimeRange } from './timeline-model';
 
 interface ChartViewport {
   viewport: TimeRange;

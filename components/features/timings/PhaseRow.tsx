@@ -9,17 +9,23 @@ import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import type { Job, Phase } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { joinParts, PHASE_LABELS } from '@/lib/domain/labels';
+import type { Phase } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import {
   getNextPhase,
   getPhaseOrderWarning,
   getPhaseTimes,
   getPreviousPhaseTime,
-} from '@/lib/domain/phases';
-import { formatClockTime, formatDuration, formatTimeQualifier } from '@/lib/domain/time-format';
-import { getSecondsBetween } from '@/lib/domain/timestamp';
+} from '@/lib/domain/job/phases';
+import { joinParts } from '@/lib/domain/text/text-format';
+import {
+  formatClockTime,
+  formatDuration,
+  formatTimeQualifier,
+} from '@/lib/domain/time/time-format';
+import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
 import { PHASE_ICONS } from '../job/appearance';
 import { PhaseSheet } from './PhaseSheet';

@@ -6,12 +6,12 @@ import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import type { Phase, PhaseContent, PhaseStamp } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/phases';
-import { formatClockTime } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Phase, PhaseContent, PhaseStamp } from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { PHASE_ICONS } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';

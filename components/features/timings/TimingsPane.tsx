@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
-import { PHASES } from '@/lib/domain/job';
+import { PHASES } from '@/lib/domain/job/entry';
 
 import { PhaseRow } from './PhaseRow';
 

@@ -7,8 +7,9 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import type { KnownTime, Vitals, VitalSnapshot } from '@/lib/domain/job';
-import { createVitalsInput } from '@/lib/domain/vitals-readings';
+import type { KnownTime, VitalSnapshot } from '@/lib/domain/job/entry';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
+import { createVitalsInput } from '@/lib/domain/vitals/vitals-readings';
 
 import { VitalsFormHeader } from './VitalsFormHeader';
 import { VitalsFormView } from './VitalsFormView';

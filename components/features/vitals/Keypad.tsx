@@ -6,7 +6,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { Button } from '@/components/primitives/form/Button';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
-import type { KeypadKey } from '@/lib/domain/vitals-keypad';
+import type { KeypadKey } from './vitals-keypad';
 
 const KEYS: KeypadKey[] = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0', 'backspace'];
 const KEY_LABELS: Partial<Record<KeypadKey, string>> = {

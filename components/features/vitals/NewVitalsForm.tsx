@@ -7,13 +7,14 @@ import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import type { KnownTime, Vitals } from '@/lib/domain/job';
-import { hasObservation } from '@/lib/domain/vitals-readings';
+import type { KnownTime } from '@/lib/domain/job/entry';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
+import { hasObservation } from '@/lib/domain/vitals/vitals-readings';
 import {
   createVitalsDraft,
   needsTimeConfirmation,
   type VitalsDraft,
-} from '@/lib/domain/vitals-snapshots';
+} from '@/lib/domain/vitals/vitals-snapshots';
 
 import { VitalsFormHeader } from './VitalsFormHeader';
 import { VitalsFormView } from './VitalsFormView';

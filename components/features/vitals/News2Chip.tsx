@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/primitives/display/Text';
 import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/design/tokens';
-import type { News2Band } from '@/lib/domain/news2';
+import type { News2Band } from '@/lib/domain/vitals/news2';
 
 interface News2ChipProps {
   text: string;

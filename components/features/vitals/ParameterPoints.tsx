@@ -5,12 +5,12 @@ import { Text } from '@/components/primitives/display/Text';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Tone } from '@/lib/design/tokens';
-import type { Vitals } from '@/lib/domain/job';
-import { formatCount, joinParts } from '@/lib/domain/labels';
-import type { News2Points } from '@/lib/domain/news2';
-import { MISSING_VALUE } from '@/lib/domain/time-format';
-import { formatSpo2Scale } from '@/lib/domain/vitals-format';
-import { formatReading } from '@/lib/domain/vitals-readings';
+import { formatCount, joinParts } from '@/lib/domain/text/text-format';
+import { MISSING_VALUE } from '@/lib/domain/time/time-format';
+import type { News2Points } from '@/lib/domain/vitals/news2';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
+import { formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
+import { formatReading } from '@/lib/domain/vitals/vitals-readings';
 
 interface ParameterCellProps {
   label: string;

@@ -5,9 +5,9 @@ import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
-import { joinParts } from '@/lib/domain/labels';
-import { getVisibleError, type KeypadState } from '@/lib/domain/vitals-keypad';
-import { READING_FIELDS, type ReadingField, READINGS } from '@/lib/domain/vitals-readings';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { READING_FIELDS, type ReadingField, READINGS } from '@/lib/domain/vitals/vitals-readings';
+import { getVisibleError, type KeypadState } from './vitals-keypad';
 
 const MAX_FONT_SCALE = 1.2;
 

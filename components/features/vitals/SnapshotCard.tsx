@@ -8,12 +8,12 @@ import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
-import type { VitalSnapshot } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { formatClockTime } from '@/lib/domain/time-format';
-import { formatNews2Flag, formatNews2Result } from '@/lib/domain/vitals-format';
-import { setSnapshotInHandover } from '@/lib/domain/vitals-snapshots';
+import type { VitalSnapshot } from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatNews2Flag, formatNews2Result } from '@/lib/domain/vitals/vitals-format';
+import { setSnapshotInHandover } from '@/lib/domain/vitals/vitals-snapshots';
 
 import { useEditEntry } from '../entries/use-edit-entry';
 import { News2Chip } from './News2Chip';

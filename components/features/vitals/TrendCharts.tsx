@@ -7,9 +7,9 @@ import { Text } from '@/components/primitives/display/Text';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { VitalSnapshot } from '@/lib/domain/job';
-import { MISSING_VALUE } from '@/lib/domain/time-format';
-import { buildTrend, type Trend, TREND_KEYS, type TrendPoint } from '@/lib/domain/vitals-trends';
+import type { VitalSnapshot } from '@/lib/domain/job/entry';
+import { MISSING_VALUE } from '@/lib/domain/time/time-format';
+import { buildTrend, type Trend, TREND_KEYS, type TrendPoint } from './vitals-trends';
 
 const CHART_HEIGHT = 48;
 /** Keeps the dots at the extremes inside the chart. */

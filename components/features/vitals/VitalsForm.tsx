@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { useJobSelector } from '@/hooks/use-job';
-import { getJobIndex } from '@/lib/domain/job-index';
+import { getJobIndex } from '@/lib/domain/job/job-index';
 
 import { EditVitalsForm } from './EditVitalsForm';
 import { NewVitalsForm } from './NewVitalsForm';

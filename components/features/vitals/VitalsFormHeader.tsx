@@ -8,8 +8,8 @@ import { Button } from '@/components/primitives/form/Button';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
-import type { KnownTime } from '@/lib/domain/job';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import type { KnownTime } from '@/lib/domain/job/entry';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 
 import { useStopwatch } from '../job/use-stopwatch';
 import { VitalsTimeSheet } from './VitalsTimeSheet';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { FieldError } from '@/components/primitives/form/FieldError';
-import { calculateNews2 } from '@/lib/domain/news2';
-import { formatNews2Result, NEWS2_LIMITS } from '@/lib/domain/vitals-format';
-import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals-readings';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { formatNews2Result, NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
+import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-readings';
 
 import { News2Chip } from './News2Chip';
 

@@ -7,7 +7,7 @@ import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { READINGS } from '@/lib/domain/vitals-readings';
+import { READINGS } from '@/lib/domain/vitals/vitals-readings';
 
 import { Keypad } from './Keypad';
 import { ReadingTiles } from './ReadingTiles';

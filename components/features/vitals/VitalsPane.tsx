@@ -12,10 +12,10 @@ import { useStores } from '@/hooks/use-app';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import type { VitalSnapshot } from '@/lib/domain/job';
-import { getJobIndex } from '@/lib/domain/job-index';
-import { formatClockTime, formatTimestamp } from '@/lib/domain/time-format';
-import { NEWS2_LIMITS } from '@/lib/domain/vitals-format';
+import type { VitalSnapshot } from '@/lib/domain/job/entry';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { formatClockTime, formatTimestamp } from '@/lib/domain/time/time-format';
+import { NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
 
 import { SnapshotCard } from './SnapshotCard';
 import { TrendCharts } from './TrendCharts';

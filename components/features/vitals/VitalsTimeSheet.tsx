@@ -4,7 +4,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
-import type { KnownTime } from '@/lib/domain/job';
+import type { KnownTime } from '@/lib/domain/job/entry';
 
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
 

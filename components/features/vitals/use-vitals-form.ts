@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { useHaptics } from '@/hooks/use-haptics';
-import type { Vitals } from '@/lib/domain/job';
+import type { Vitals } from '@/lib/domain/vitals/vitals';
+import {
+  hasObservation,
+  READING_FIELDS,
+  type ReadingField,
+  type VitalsInput,
+} from '@/lib/domain/vitals/vitals-readings';
+import { EMPTY_VITALS_MESSAGE, vitalsFormSchema } from '@/lib/validations/vitals-form';
 import {
   applyKey,
   getInitialCursor,
@@ -11,14 +18,7 @@ import {
   type KeypadKey,
   type KeypadState,
   selectField,
-} from '@/lib/domain/vitals-keypad';
-import {
-  hasObservation,
-  READING_FIELDS,
-  type ReadingField,
-  type VitalsInput,
-} from '@/lib/domain/vitals-readings';
-import { EMPTY_VITALS_MESSAGE, vitalsFormSchema } from '@/lib/validations/vitals-form';
+} from './vitals-keypad';
 
 /** The two steps of the form on a short screen. A taller screen shows both at once. */
 type VitalsStep = 'readings' | 'options';

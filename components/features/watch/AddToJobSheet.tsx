@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-merge';
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
 import { ListRow } from '@/components/primitives/display/ListRow';
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { LoadingState } from '@/components/primitives/feedback/LoadingState';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
@@ -11,9 +12,8 @@ import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
-import type { EntryEvent } from '@/lib/watch-sync/protocol';
+import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
-import { PageIntro } from '../settings/PageIntro';
 import { describeEvent } from './review-text';
 import { useJobChoices } from './use-job-choices';
 

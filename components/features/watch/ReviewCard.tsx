@@ -9,8 +9,8 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
-import type { ReviewItem } from '@/lib/watch-sync/inbox';
-import { createWatchEntry } from '@/lib/watch-sync/merge';
+import type { ReviewItem } from '@/lib/watch/phone/inbox';
+import { createWatchEntry } from '@/lib/watch/phone/merge';
 
 import { CATEGORY_APPEARANCE, getEntryTone, PHASE_ICONS } from '../job/appearance';
 import { AddToJobSheet } from './AddToJobSheet';

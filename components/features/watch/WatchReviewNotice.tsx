@@ -6,7 +6,7 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { formatCount } from '@/lib/domain/labels';
+import { formatCount } from '@/lib/domain/text/text-format';
 
 export function WatchReviewNotice(): ReactElement | null {
   const { persistence } = useStores().watch;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { OptionTile } from '@/components/primitives/form/OptionTile';
@@ -11,9 +12,8 @@ import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getWatchDrugs } from '@/lib/watch-sync/snapshot';
+import { getWatchDrugs } from '@/lib/watch/phone/snapshot';
 
-import { PageIntro } from '../settings/PageIntro';
 import { LINK_STATUS_TEXT } from './link-status-text';
 import { WatchReviewNotice } from './WatchReviewNotice';
 

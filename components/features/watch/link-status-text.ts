@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/primitives/display/Icon';
 import type { Tone } from '@/lib/design/tokens';
-import type { LinkStatus } from '@/lib/watch-sync/watch-transport';
+import type { LinkStatus } from '@/lib/watch/protocol/watch-transport';
 
 interface LinkStatusText {
   summary: string;

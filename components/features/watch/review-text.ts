@@ -1,7 +1,7 @@
-import { getEntryLabel } from '@/lib/domain/entry-format';
-import { formatTimestamp } from '@/lib/domain/time-format';
-import { createWatchEntry } from '@/lib/watch-sync/merge';
-import type { EntryEvent } from '@/lib/watch-sync/protocol';
+import { getEntryLabel } from '@/lib/domain/job/entry-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import { createWatchEntry } from '@/lib/watch/phone/merge';
+import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
 export function describeEvent(event: EntryEvent): { label: string; timeText: string } {
   return {

@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 
 import { useStores } from '@/hooks/use-app';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { getJobStartTime } from '@/lib/domain/job-index';
-import type { JobSummary } from '@/lib/domain/job-summary';
-import { joinParts, OUTCOME_LABELS } from '@/lib/domain/labels';
-import { formatTimestamp } from '@/lib/domain/time-format';
+import { getJobStartTime } from '@/lib/domain/job/job-index';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
 import type { HistoryState } from '@/lib/stores/history-store';
-import type { EntryEvent } from '@/lib/watch-sync/protocol';
+import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
 import { useHistory } from '../jobs/use-history';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useClockSelector } from '@/hooks/use-clock';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { Text, type TextProps } from './Text';
 

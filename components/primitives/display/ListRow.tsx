@@ -4,7 +4,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Tone } from '@/lib/design/tokens';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { PressTarget, type PressTargetProps } from '../form/PressTarget';
 import { Icon, type IconName } from './Icon';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/lib/design/tokens';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';

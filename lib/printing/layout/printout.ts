@@ -1,5 +1,5 @@
-import { formatTimestamp } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import {
   type ReportDocument,
   type ReportLine,

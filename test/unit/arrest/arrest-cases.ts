@@ -1,7 +1,7 @@
-import { calculateArrestFigure, getArrestFigureKeys } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { Job } from '@/lib/domain/job';
-import { formatDuration } from '@/lib/domain/time-format';
+import { calculateArrestFigure, getArrestFigureKeys } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { Job } from '@/lib/domain/job/job';
+import { formatDuration } from '@/lib/domain/time/time-format';
 
 import { buildEvent, buildInitialEvent, buildPhase, parseTime } from '../../support/job-builder';
 

@@ -1,7 +1,8 @@
-import type { ArrestFigureKey } from '@/lib/domain/arrest-intervals';
-import { calculateArrestFigure, getArrestNotes } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent, Job } from '@/lib/domain/job';
+import type { ArrestFigureKey } from '@/lib/domain/arrest/arrest-intervals';
+import { calculateArrestFigure, getArrestNotes } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
 
 import {
   buildCompletedJob,

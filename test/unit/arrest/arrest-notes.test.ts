@@ -1,6 +1,6 @@
-import { getArrestNotes, isArrestUnclosed } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent } from '@/lib/domain/job';
+import { getArrestNotes, isArrestUnclosed } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
 
 import { buildEvent, buildJob } from '../../support/job-builder';
 import {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { calculateArrestFigure } from '@/lib/domain/arrest-times';
-import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent } from '@/lib/domain/job';
+import { calculateArrestFigure } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
 
 import { buildEvent, buildJob, parseTime } from '../../support/job-builder';
 import { buildArrest, buildBystanderCpr, formatFigures, NOW } from './arrest-cases';

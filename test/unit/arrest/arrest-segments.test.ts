@@ -1,5 +1,5 @@
-import { getArrestSegments } from '@/lib/domain/arrest-segments';
-import type { Job } from '@/lib/domain/job';
+import { getArrestSegments } from '@/lib/domain/arrest/arrest-segments';
+import type { Job } from '@/lib/domain/job/job';
 
 import { buildCompletedJob, buildJob } from '../../support/job-builder';
 import { buildBystanderCpr, NOW, OPEN_CASE, RE_ARREST_CASE } from './arrest-cases';

@@ -1,7 +1,7 @@
-import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
-import { getCprPeriods } from '@/lib/domain/cpr-periods';
-import type { EntryContent } from '@/lib/domain/job';
-import { removeEntry } from '@/lib/domain/job-updates';
+import { getCprPeriods } from '@/lib/domain/arrest/cpr-periods';
+import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import { removeEntry } from '@/lib/domain/job/job-updates';
 
 import { buildEvent, buildInitialEvent, buildJob } from '../../support/job-builder';
 import { BYSTANDER_CASE, formatFigures, NOW, OPEN_CASE } from './arrest-cases';

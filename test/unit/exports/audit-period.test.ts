@@ -6,7 +6,7 @@ import {
   isInPeriod,
   type PeriodUnit,
   shiftPeriod,
-} from '@/lib/domain/audit-period';
+} from '@/lib/domain/time/audit-period';
 
 import { parseTime } from '../../support/job-builder';
 

@@ -1,6 +1,6 @@
-import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent } from '@/lib/domain/job';
-import { removeEntry } from '@/lib/domain/job-updates';
+import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import { removeEntry } from '@/lib/domain/job/job-updates';
 import { buildAuditRow } from '@/lib/reports/audit-sheet';
 
 import {

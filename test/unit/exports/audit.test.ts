@@ -1,6 +1,7 @@
-import { MARKER } from '@/lib/domain/catalogue';
-import type { CompletedJob, EntryContent, Outcome } from '@/lib/domain/job';
-import { summarizeJob } from '@/lib/domain/job-summary';
+import { MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import type { CompletedJob, Outcome } from '@/lib/domain/job/job';
+import { summarizeJob } from '@/lib/domain/job/job-summary';
 import { createAuditBuilder } from '@/lib/reports/audit';
 import { getAuditFacts } from '@/lib/reports/audit-facts';
 

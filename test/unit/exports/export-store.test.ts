@@ -1,5 +1,5 @@
-import type { CompletedJob } from '@/lib/domain/job';
-import { addEntry, createEntry } from '@/lib/domain/job-updates';
+import type { CompletedJob } from '@/lib/domain/job/job';
+import { addEntry, createEntry } from '@/lib/domain/job/job-updates';
 import type { ExportFormat } from '@/lib/reports/export-formats';
 import { getJobKey } from '@/lib/storage/keys';
 import { createCoreStores } from '@/lib/stores/core-stores';

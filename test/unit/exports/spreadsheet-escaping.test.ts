@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { setNoteText } from '@/lib/domain/notes';
+import { setNoteText } from '@/lib/domain/job/notes';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 import { buildSpreadsheetRows, SPREADSHEET_COLUMNS } from '@/lib/reports/spreadsheet';
 

@@ -1,4 +1,4 @@
-import type { Job } from '@/lib/domain/job';
+import type { Job } from '@/lib/domain/job/job';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 
 import { parseCsv } from '../../support/export-files';

@@ -1,7 +1,7 @@
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import type { EntryContent } from '@/lib/domain/job';
-import { correctJobEnd, removeEntry } from '@/lib/domain/job-updates';
-import { setNoteText } from '@/lib/domain/notes';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import { correctJobEnd, removeEntry } from '@/lib/domain/job/job-updates';
+import { setNoteText } from '@/lib/domain/job/notes';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 
 import {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Job } from '@/lib/domain/job';
+import type { Job } from '@/lib/domain/job/job';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import { JOB_KEY_PREFIX, WATCH_KEY } from '@/lib/storage/keys';
 import { createStores } from '@/lib/stores/create-stores';

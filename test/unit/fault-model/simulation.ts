@@ -1,15 +1,15 @@
 import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
 
-import { createEventDetails, MARKER } from '@/lib/domain/catalogue';
-import type { Job } from '@/lib/domain/job';
-import { addEntry, createEntry, createJob, removeEntry } from '@/lib/domain/job-updates';
-import { DAY_MS } from '@/lib/domain/timestamp';
+import { createEventDetails, MARKER } from '@/lib/domain/catalogue/catalogue';
+import type { Job } from '@/lib/domain/job/job';
+import { addEntry, createEntry, createJob, removeEntry } from '@/lib/domain/job/job-updates';
+import { DAY_MS } from '@/lib/domain/time/timestamp';
 import { getNow } from '@/lib/services/clock';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import { createStores, type Stores } from '@/lib/stores/create-stores';
 import { selectJob, selectSavedJob } from '@/lib/stores/job-store';
-import { serializeMessage, type WatchEvent } from '@/lib/watch-sync/protocol';
-import type { TransportListener } from '@/lib/watch-sync/watch-transport';
+import { serializeMessage, type WatchEvent } from '@/lib/watch/protocol/protocol';
+import type { TransportListener } from '@/lib/watch/protocol/watch-transport';
 
 import { createFakeServices } from '../../fakes/fake-services';
 import { type CallOutcome, createQueuedStorage, type QueuedStorage } from './queued-storage';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DOSE_UNITS } from '@/lib/domain/catalogue';
+import { DOSE_UNITS } from '@/lib/domain/catalogue/catalogue';
 import { layOutReport } from '@/lib/printing/layout/printout';
 import { transliterateToAscii } from '@/lib/printing/layout/transliterate';
 import { formatPrintableLines, wrapText } from '@/lib/printing/layout/wrap-text';

@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 
-import { type CatalogueItem, DOSE_UNITS, INTERVENTION_GROUPS } from '@/lib/domain/catalogue';
+import {
+  type CatalogueItem,
+  DOSE_UNITS,
+  INTERVENTION_GROUPS,
+} from '@/lib/domain/catalogue/catalogue';
 import {
   getCatalogueItems,
   moveCatalogueItem,
   saveCatalogueItem,
   saveCatalogueItemDuringJob,
-} from '@/lib/domain/catalogue-updates';
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings';
+} from '@/lib/domain/catalogue/catalogue-updates';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 
 function getItem(code: string) {
   return getCatalogueItems(DEFAULT_SETTINGS).find((item) => item.code === code)!;

@@ -1,5 +1,5 @@
-import { getCatalogueItems } from '@/lib/domain/catalogue-updates';
-import { DEFAULT_SETTINGS } from '@/lib/domain/settings';
+import { getCatalogueItems } from '@/lib/domain/catalogue/catalogue-updates';
+import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { createDrugFormSchema, createHeadingFormSchema } from '@/lib/validations/settings-forms';
 
 const ITEMS = getCatalogueItems(DEFAULT_SETTINGS).map((item) => ({

@@ -1,8 +1,8 @@
-import type { Job } from '@/lib/domain/job';
-import { getPhaseTime } from '@/lib/domain/job-index';
-import { editEntry, removeEntry } from '@/lib/domain/job-updates';
-import { mergeEntryEvent, mergeUndoEvent } from '@/lib/watch-sync/merge';
-import type { WatchEvent } from '@/lib/watch-sync/protocol';
+import type { Job } from '@/lib/domain/job/job';
+import { getPhaseTime } from '@/lib/domain/job/job-index';
+import { editEntry, removeEntry } from '@/lib/domain/job/job-updates';
+import { mergeEntryEvent, mergeUndoEvent } from '@/lib/watch/phone/merge';
+import type { WatchEvent } from '@/lib/watch/protocol/protocol';
 
 import { buildJob, buildPhase, parseTime } from '../../support/job-builder';
 

@@ -5,12 +5,12 @@ import { z } from 'zod';
 
 import { PRESS_DEBOUNCE_MS } from '@/components/primitives/form/double-tap';
 import { PALETTES } from '@/lib/design/tokens';
-import { PHASE_LABELS } from '@/lib/domain/labels';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import {
   phoneMessageSchema,
   PROTOCOL_VERSION,
   watchMessageSchema,
-} from '@/lib/watch-sync/protocol';
+} from '@/lib/watch/protocol/protocol';
 import targetConfig from '@/watch/apple/expo-target.config.json';
 
 import { parseNativeSource, type SgNode } from '../../support/native-parser';

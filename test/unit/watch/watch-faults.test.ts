@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { type Job, PHASES } from '@/lib/domain/job';
-import { addEntry, createEntry, removeEntry } from '@/lib/domain/job-updates';
-import type { WatchAction } from '@/lib/stores/outbox-store';
-import type { WatchEvent } from '@/lib/watch-sync/protocol';
+import { PHASES } from '@/lib/domain/job/entry';
+import type { Job } from '@/lib/domain/job/job';
+import { addEntry, createEntry, removeEntry } from '@/lib/domain/job/job-updates';
+import type { WatchEvent } from '@/lib/watch/protocol/protocol';
+import type { WatchAction } from '@/lib/watch/wrist/outbox-store';
 
 import {
   createWatchHarness,

@@ -1,5 +1,5 @@
 import { getJobKey, WATCH_KEY } from '@/lib/storage/keys';
-import { serializeMessage } from '@/lib/watch-sync/protocol';
+import { serializeMessage } from '@/lib/watch/protocol/protocol';
 
 import {
   createWatchHarness,

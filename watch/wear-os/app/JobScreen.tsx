@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
 
 import { DrugButtons } from '../components/DrugButtons';
 import { JobPages } from '../components/JobPages';

@@ -11,8 +11,8 @@ import { FONT_ASSETS } from '@/lib/design/fonts';
 import type { Haptics } from '@/lib/services/haptics';
 import type { Services } from '@/lib/services/services';
 import { createClockStore } from '@/lib/stores/clock-store';
-import { createOutboxStore, type OutboxServices } from '@/lib/stores/outbox-store';
-import { startWatchAlerts } from '@/lib/stores/watch-alerts';
+import { createOutboxStore, type OutboxServices } from '@/lib/watch/wrist/outbox-store';
+import { startWatchAlerts } from '@/lib/watch/wrist/watch-alerts';
 
 import { WatchContext, type WatchContextValue } from '../components/watch-context';
 import { WatchScreens } from './WatchScreens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { getDisplayedJob } from '@/lib/watch-sync/outbox';
+import { getDisplayedJob } from '@/lib/watch/wrist/outbox';
 
 import { SyncStatus } from '../components/SyncStatus';
 import { useWatch } from '../components/watch-context';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
 
 import { formatCountedLabel } from './counted-label';
 import { useOutbox, useWatch } from './watch-context';

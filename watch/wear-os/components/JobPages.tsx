@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ARREST_EVENTS } from '@/lib/domain/catalogue';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { getNextPhase } from '@/lib/domain/phases';
-import { getDisplayedPhaseTimes } from '@/lib/watch-sync/outbox';
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getNextPhase } from '@/lib/domain/job/phases';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
 
 import { formatCountedLabel } from './counted-label';
 import { CompactHeader, StopwatchHeader } from './StopwatchHeader';

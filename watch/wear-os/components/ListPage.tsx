@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
 
 import { CompactHeader } from './StopwatchHeader';
 import { WatchButton } from './WatchButton';

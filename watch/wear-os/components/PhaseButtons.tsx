@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { PHASES } from '@/lib/domain/job';
-import { PHASE_LABELS } from '@/lib/domain/labels';
-import { formatClockTime } from '@/lib/domain/time-format';
-import { getDisplayedPhaseTimes } from '@/lib/watch-sync/outbox';
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import { PHASES } from '@/lib/domain/job/entry';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
 
 import { useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { useClockSelector } from '@/hooks/use-clock';
-import { formatAlertTitle, getAlertSchedule, getNextAlert } from '@/lib/domain/alert-schedule';
-import { getDurationSeconds, getStopwatch } from '@/lib/domain/derived-times';
-import { joinParts, PHASE_LABELS } from '@/lib/domain/labels';
-import { getCurrentPhase, type PhaseTimes } from '@/lib/domain/phases';
-import { formatStopwatch } from '@/lib/domain/time-format';
-import type { Timestamp } from '@/lib/domain/timestamp';
-import { getDisplayedPhaseTimes } from '@/lib/watch-sync/outbox';
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getCurrentPhase, type PhaseTimes } from '@/lib/domain/job/phases';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatAlertTitle, getAlertSchedule, getNextAlert } from '@/lib/domain/time/alert-schedule';
+import { getDurationSeconds, getStopwatch } from '@/lib/domain/time/derived-times';
+import { formatStopwatch } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
 
 import { SyncStatus } from './SyncStatus';
 import { useOutbox } from './watch-context';

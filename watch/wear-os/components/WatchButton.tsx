@@ -5,7 +5,7 @@ import { twMerge } from 'tailwind-merge';
 import { Icon, type IconName } from '@/components/primitives/display/Icon';
 import { PressTarget, type PressTargetProps } from '@/components/primitives/form/PressTarget';
 import type { ColorToken } from '@/lib/design/tokens';
-import { joinParts } from '@/lib/domain/labels';
+import { joinParts } from '@/lib/domain/text/text-format';
 
 import { WatchText } from './WatchText';
 

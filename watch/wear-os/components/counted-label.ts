@@ -1,4 +1,4 @@
-import type { JobSnapshot } from '@/lib/watch-sync/protocol';
+import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
 
 /** Returns `Shock`, or `Shock ×3` once the job has some. */
 export function formatCountedLabel(

@@ -2,8 +2,8 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import type { OutboxStore, WatchAction } from '@/lib/stores/outbox-store';
-import type { Outbox } from '@/lib/watch-sync/outbox';
+import type { Outbox } from '@/lib/watch/wrist/outbox';
+import type { OutboxStore, WatchAction } from '@/lib/watch/wrist/outbox-store';
 
 export interface WatchContextValue {
   store: OutboxStore;

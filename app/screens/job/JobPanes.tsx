@@ -1,0 +1,69 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ArrestPane } from '@/components/features/arrest/ArrestPane';
+import { DrugsPane } from '@/components/features/events/DrugsPane';
+import { InterventionsPane } from '@/components/features/events/InterventionsPane';
+import { NotesPane } from '@/components/features/notes/NotesPane';
+import { TimingsPane } from '@/components/features/timings/TimingsPane';
+import { VitalsPane } from '@/components/features/vitals/VitalsPane';
+import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
+import { PaneStack } from '@/components/primitives/layout/PaneStack';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+
+const PANES = {
+  timings: TimingsPane,
+  drugs: DrugsPane,
+  interventions: InterventionsPane,
+  arrest: ArrestPane,
+  vitals: VitalsPane,
+  notes: NotesPane,
+} satisfies Record<string, ComponentType<{ jobId: string }>>;
+
+type PaneName = keyof typeof PANES;
+
+const SEGMENTS: Segment<PaneName>[] = [
+  { value: 'timings', label: 'Timings', icon: 'timer-outline' },
+  { value: 'drugs', label: 'Drugs', icon: 'needle' },
+  { value: 'interventions', label: 'Interventions', icon: 'medical-bag' },
+  { value: 'arrest', label: 'Arrest', icon: 'heart-flash' },
+  { value: 'vitals', label: 'Vitals', icon: 'pulse' },
+  { value: 'notes', label: 'Notes', icon: 'note-text-outline' },
+];
+
+const PANE_NAMES = SEGMENTS.map(({ value }) => value);
+// The notes' scroll view reads its position in the window once, and a hidden tab has no window.
+const PRELOAD_NAMES = PANE_NAMES.filter((name) => name !== 'notes');
+
+export function JobPanes({ jobId }: { jobId: string }): ReactElement {
+  const [paneName, setPaneName] = useState<PaneName>('timings');
+  const { isTablet } = useWindowLayout();
+
+  function renderPane(name: PaneName): ReactElement {
+    const Pane = PANES[name];
+    return <Pane jobId={jobId} />;
+  }
+
+  function openPane(name: PaneName): void {
+    Keyboard.dismiss();
+    setPaneName(name);
+  }
+
+  return (
+    <>
+      <PaneStack
+        names={PANE_NAMES}
+        preloadNames={PRELOAD_NAMES}
+        shownName={paneName}
+        renderPane={renderPane}
+      />
+      <SegmentedControl
+        label="Job panes"
+        segments={SEGMENTS}
+        value={paneName}
+        onChange={openPane}
+        className={isTablet ? 'mx-3 mb-2' : 'rounded-none'}
+      />
+    </>
+  );
+}

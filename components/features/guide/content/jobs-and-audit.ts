@@ -1,0 +1,29 @@
+import type { GuideSection } from './guide-section';
+
+export const JOBS_AND_AUDIT_SECTION: GuideSection = {
+  title: 'Jobs and audit',
+  summary: 'Find, delete and review completed jobs',
+  icon: 'chart-box-outline',
+  topics: [
+    {
+      heading: 'The job list',
+      text: 'Jobs lists completed jobs, newest first. A green stripe means that at patient was stamped, and a grey one that the patient was not reached. Filter with All, Handover, Stand down or Life extinct.',
+    },
+    {
+      heading: 'Deleting jobs',
+      text: 'Tap Select, tick the jobs and tap Delete. Select all takes only the jobs in the current filter. Deleting cannot be undone, so export first if you need a copy.',
+    },
+    {
+      heading: 'Audit',
+      text: 'Tap Audit on Jobs for a month, quarter, year or all time. It shows jobs by outcome, activation to on scene, scene time, at patient to PHEA induction, and counts of drugs and interventions.',
+    },
+    {
+      heading: 'How audit figures are calculated',
+      text: 'Each time is a median with its interquartile range (IQR). A job with a missing or out-of-order time is left out of that figure, and the number left out is shown. Counts include entries with no time, and not removed ones.',
+    },
+    {
+      heading: 'Export audit sheet',
+      text: 'It shares a spreadsheet with one row for each job in the period.',
+    },
+  ],
+};

@@ -1,0 +1,26 @@
+import type { GuideSection } from './guide-section';
+
+export const SIMULATION_AND_DEBRIEF_SECTION: GuideSection = {
+  title: 'Simulation and debrief',
+  summary: 'Training jobs and the timeline',
+  icon: 'school-outline',
+  tone: 'simulation',
+  topics: [
+    {
+      heading: 'Running a simulation',
+      text: 'Switch on Simulation before you tap Start Job. Everything works as in a real job. The switch goes off again for the next job.',
+    },
+    {
+      heading: 'It is always marked',
+      text: 'A simulation is labelled on its screens, reports, printouts, file names and spreadsheet rows. Audit leaves simulations out, unless you switch on Simulations only.',
+    },
+    {
+      heading: 'Timeline',
+      text: 'For a debrief, open the report and tap Timeline. It draws the phases, CPR periods and entries to scale, with Zoom in, Zoom out, Earlier and Later. The list gives each entry a T+ time from activation, on scene or the arrest.',
+    },
+    {
+      heading: 'Debrief notes',
+      text: 'The Debrief heading in Notes is not mapped to ATMIST unless you map it, so it appears in the full report and not in the handover.',
+    },
+  ],
+};

@@ -1,0 +1,94 @@
+import {
+  findReadingError,
+  READING_FIELDS,
+  type ReadingField,
+  READINGS,
+  type VitalsInput,
+} from '@/lib/domain/vitals/vitals-readings';
+
+const MAX_DIGIT_COUNT = 3;
+
+type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type KeypadKey = Digit | '.' | 'backspace' | 'next';
+
+interface KeypadCursor {
+  field: ReadingField;
+  /** While false, the field's text is selected and the next character replaces it. */
+  isTyping: boolean;
+}
+
+export interface KeypadState {
+  input: VitalsInput;
+  cursor: KeypadCursor;
+}
+
+export interface KeyResult extends KeypadState {
+  /** `finished` means that Next was pressed on a valid last field. */
+  outcome: 'accepted' | 'rejected' | 'finished';
+}
+
+function isFull(text: string): boolean {
+  return text.replace('.', '').length >= MAX_DIGIT_COUNT;
+}
+
+function getNextField(field: ReadingField): ReadingField | undefined {
+  return READING_FIELDS[READING_FIELDS.indexOf(field) + 1];
+}
+
+export function selectField(field: ReadingField): KeypadCursor {
+  return { field, isTyping: false };
+}
+
+/** Selects the first empty field, which is where an interrupted entry continues. */
+export function getInitialCursor(input: VitalsInput): KeypadCursor {
+  return selectField(READING_FIELDS.find((field) => input[field] === '') ?? READING_FIELDS[0]);
+}
+
+function setText({ input, cursor: { field } }: KeypadState, text: string): KeyResult {
+  return {
+    input: { ...input, [field]: text },
+    cursor: { field, isTyping: true },
+    outcome: 'accepted',
+  };
+}
+
+function typeCharacter(state: KeypadState, character: Digit | '.'): KeyResult {
+  const { field, isTyping } = state.cursor;
+  const text = isTyping ? state.input[field] : '';
+  const canTypePoint = READINGS[field].decimalCount > 0 && text !== '' && !text.includes('.');
+  // A full field takes no more digits, so those meant for the next field cannot replace it.
+  if (isFull(text) || (character === '.' && !canTypePoint))
+    return { ...state, outcome: 'rejected' };
+
+  const result = setText(state, text + character);
+  if (!isFull(result.input[field])) return result;
+  if (findReadingError(field, result.input)) return { ...result, outcome: 'rejected' };
+  const nextField = getNextField(field);
+  return nextField ? { ...result, cursor: selectField(nextField) } : result;
+}
+
+function advanceCursor({ input, cursor: { field } }: KeypadState): KeyResult {
+  if (findReadingError(field, input))
+    return { input, cursor: selectField(field), outcome: 'rejected' };
+  const nextField = getNextField(field);
+  return {
+    input,
+    cursor: selectField(nextField ?? field),
+    outcome: nextField ? 'accepted' : 'finished',
+  };
+}
+
+export function applyKey(state: KeypadState, key: KeypadKey): KeyResult {
+  if (key === 'next') return advanceCursor(state);
+  if (key === 'backspace') return setText(state, state.input[state.cursor.field].slice(0, -1));
+  return typeCharacter(state, key);
+}
+
+/** As `findReadingError`, but null while `field` is part-typed: 9 is the start of 95. */
+export function getVisibleError(
+  field: ReadingField,
+  { input, cursor }: KeypadState,
+): string | null {
+  const isPartTyped = cursor.field === field && cursor.isTyping && !isFull(input[field]);
+  return isPartTyped ? null : findReadingError(field, input);
+}

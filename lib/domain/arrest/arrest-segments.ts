@@ -1,0 +1,54 @@
+import type { Entry } from '../job/entry';
+import type { Job } from '../job/job';
+import { getJobIndex } from '../job/job-index';
+import { getArrestInputs } from './arrest-intervals';
+import { getArrestCutoff } from './arrest-times';
+import { isArrestEvent, isCprOpening, isTimed } from './cpr-periods';
+
+/** `unknown` is a span that the recorded times do not classify. */
+export type ArrestSegmentType = 'noFlow' | 'cpr' | 'rosc' | 'unknown';
+
+export interface ArrestSegment {
+  type: ArrestSegmentType;
+  startMs: number;
+  endMs: number;
+}
+
+interface Transition {
+  type: ArrestSegmentType | 'terminated';
+  startMs: number;
+}
+
+function getTransitionType(job: Job, entry: Entry, isFirst: boolean): Transition['type'] | null {
+  if (isCprOpening(entry)) return 'cpr';
+  if (isArrestEvent(entry, 'rosc')) return 'rosc';
+  if (isArrestEvent(entry, 'tor')) return 'terminated';
+  if (!isFirst || entry.kind !== 'initialEvent' || entry.code !== 'arrestTime') return null;
+  const { intervals, untimedEntries } = getArrestInputs(job).noFlow;
+  return intervals.length > 0 && untimedEntries.length === 0 ? 'noFlow' : 'unknown';
+}
+
+function getTransitions(job: Job): Transition[] {
+  const transitions: Transition[] = [];
+  for (const entry of getJobIndex(job).entries.filter(isTimed)) {
+    const type = getTransitionType(job, entry, transitions.length === 0);
+    if (type && type !== transitions.at(-1)?.type) {
+      transitions.push({ type, startMs: entry.time.epochMs });
+    }
+  }
+  return transitions;
+}
+
+/** Returns contiguous segments. An open one ends at hospital arrival, job end or `nowMs`. */
+export function getArrestSegments(job: Job, nowMs: number): ArrestSegment[] {
+  const transitions = getTransitions(job);
+  const openEndMs = getArrestCutoff(job)?.epochMs ?? nowMs;
+  return transitions
+    .map(({ type, startMs }, index): ArrestSegment => {
+      const nextStartMs = transitions[index + 1]?.startMs;
+      return type === 'terminated'
+        ? { type: 'unknown', startMs, endMs: nextStartMs ?? startMs }
+        : { type, startMs, endMs: nextStartMs ?? openEndMs };
+    })
+    .filter(({ startMs, endMs }) => endMs > startMs);
+}

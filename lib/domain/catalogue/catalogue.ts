@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import type { EventDetails } from './event-details';
+
+export const DOSE_UNITS = ['micrograms', 'mg', 'g', 'mL', 'mL/h', 'mmol', 'units'] as const;
+
+export const INTERVENTION_GROUPS = [
+  'Airway and PHEA',
+  'Breathing',
+  'Circulation',
+  'Blood products',
+  'Fractures',
+  'Other',
+] as const;
+
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+export type InterventionGroup = (typeof INTERVENTION_GROUPS)[number];
+
+const catalogueItemSchema = z.object({
+  code: z.string(),
+  label: z.string(),
+  isHidden: z.boolean(),
+});
+
+export const drugSchema = catalogueItemSchema.extend({
+  category: z.literal('drug'),
+  unit: z.enum(DOSE_UNITS),
+  isArrestDrug: z.boolean(),
+});
+
+export const interventionSchema = catalogueItemSchema.extend({
+  category: z.literal('intervention'),
+  group: z.enum(INTERVENTION_GROUPS),
+});
+
+export type Drug = z.infer<typeof drugSchema>;
+export type Intervention = z.infer<typeof interventionSchema>;
+export type CatalogueItem = Drug | Intervention;
+
+/** Anything that a button can log: a catalogue item, an arrest event or a marker. */
+export type EventType = Pick<EventDetails, 'category' | 'code' | 'label'>;
+
+export const MARKER: EventType = { category: 'marker', code: 'marker', label: 'Marker' };
+
+function defineArrestEvent(code: string, label: string): EventType {
+  return { category: 'arrest', code, label };
+}
+
+export const ARREST_EVENTS = {
+  shock: defineArrestEvent('shock', 'Shock'),
+  cprStart: defineArrestEvent('cpr-start', 'CPR start'),
+  mechanicalCprOn: defineArrestEvent('mechanical-cpr-on', 'Mechanical CPR on'),
+  mechanicalCprOff: defineArrestEvent('mechanical-cpr-off', 'Mechanical CPR off'),
+  rosc: defineArrestEvent('rosc', 'ROSC'),
+  reArrest: defineArrestEvent('re-arrest', 'Re-arrest'),
+  tor: defineArrestEvent('tor', 'TOR'),
+};
+
+function defineRhythmEvent(code: string, rhythmName: string): EventType & { rhythmName: string } {
+  return { ...defineArrestEvent(code, `Rhythm: ${rhythmName}`), rhythmName };
+}
+
+export const RHYTHM_EVENTS = {
+  vf: defineRhythmEvent('rhythm-vf', 'VF'),
+  pvt: defineRhythmEvent('rhythm-pvt', 'pVT'),
+  pea: defineRhythmEvent('rhythm-pea', 'PEA'),
+  asystole: defineRhythmEvent('rhythm-asystole', 'asystole'),
+  sinus: defineRhythmEvent('rhythm-sinus', 'sinus'),
+};
+
+const RHYTHM_NAMES_BY_CODE = new Map(
+  Object.values(RHYTHM_EVENTS).map(({ code, rhythmName }) => [code, rhythmName]),
+);
+
+/** Returns, for example, `VF`, or undefined if `code` is not the code of a rhythm event. */
+export function getRhythmName(code: string): string | undefined {
+  return RHYTHM_NAMES_BY_CODE.get(code);
+}
+
+/** Returns the details of an event with no dose, route or detail. */
+export function createEventDetails({ category, code, label }: EventType): EventDetails {
+  return { category, code, label, detail: null, dose: null, unit: null, route: null };
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+const EVENT_CATEGORIES = ['drug', 'intervention', 'arrest', 'marker'] as const;
+export const ROUTES = ['IV', 'IO', 'IM', 'IN', 'other'] as const;
+
+export const eventDetailsSchema = z.object({
+  category: z.enum(EVENT_CATEGORIES),
+  code: z.string(),
+  /** A copy of the catalogue label, so later catalogue changes do not alter the job. */
+  label: z.string(),
+  detail: z.string().nullable(),
+  /** A decimal in canonical form, such as `0.5`. */
+  dose: z.string().nullable(),
+  unit: z.string().nullable(),
+  route: z.enum(ROUTES).nullable(),
+});
+
+export type EventCategory = (typeof EVENT_CATEGORIES)[number];
+export type EventDetails = z.infer<typeof eventDetailsSchema>;

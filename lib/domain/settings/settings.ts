@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { drugSchema, interventionSchema } from '../catalogue/catalogue';
+import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '../catalogue/default-catalogue';
+import { PHASES } from '../job/entry';
+import { ATMIST_SECTIONS, type AtmistSection } from '../job/note-entry';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+export type Theme = (typeof THEMES)[number];
+
+const noteHeadingSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  atmistSection: z.enum(ATMIST_SECTIONS).nullable(),
+  isRequired: z.boolean(),
+});
+
+/** Headings, drugs and interventions are displayed in array order. */
+export const settingsSchema = z.object({
+  theme: z.enum(THEMES),
+  keepAwake: z.boolean(),
+  /** 0 disables the on-scene alert. */
+  alertMinutes: z.int().nonnegative(),
+  confirmations: z.boolean(),
+  requiredTimings: z.array(z.enum(PHASES)),
+  headings: z.array(noteHeadingSchema),
+  drugs: z.array(drugSchema),
+  interventions: z.array(interventionSchema),
+  watchDrugCodes: z.array(z.string()),
+});
+
+export type NoteHeading = z.infer<typeof noteHeadingSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+
+function defineHeading(
+  id: string,
+  title: string,
+  atmistSection: AtmistSection | null,
+): NoteHeading {
+  return { id, title, atmistSection, isRequired: false };
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  keepAwake: true,
+  alertMinutes: 10,
+  confirmations: true,
+  requiredTimings: ['activation'],
+  headings: [
+    defineHeading('age', 'Age, sex and weight', 'A'),
+    defineHeading('incident-time', 'Time of incident', 'T'),
+    defineHeading('mechanism', 'Mechanism or complaint', 'M'),
+    defineHeading('injuries', 'Injuries and findings', 'I'),
+    defineHeading('history', 'History and allergies', 'I'),
+    defineHeading('signs', 'Signs', 'S'),
+    defineHeading('treatment', 'Treatment and needs on arrival', 'T2'),
+    defineHeading('debrief', 'Debrief', null),
+  ],
+  drugs: DEFAULT_DRUGS,
+  interventions: DEFAULT_INTERVENTIONS,
+  watchDrugCodes: ['adrenaline-arrest', 'amiodarone', 'fentanyl', 'ketamine', 'rocuronium', 'txa'],
+};

@@ -1,0 +1,115 @@
+import { Mutex } from 'async-mutex';
+
+import type { Job } from '@/lib/domain/job/job';
+
+import type { CoreStores } from '@/lib/stores/core-stores';
+import { selectJob } from '@/lib/stores/job-store';
+import type { PersistentStore } from '@/lib/stores/persistent-store';
+import type { EntryEvent, UndoEvent, WatchEvent } from '../protocol/protocol';
+import {
+  assignReviewItem,
+  hasReviewItem,
+  type Inbox,
+  isEventHandled,
+  recordRoutedEvent,
+  removeReviewItem,
+  type RoutedEvent,
+  unassignReviewItem,
+} from './inbox';
+import { canJoinJob, mergeEntryEvent, mergeUndoEvent } from './merge';
+
+export interface WatchReceiver {
+  /** Resolves to the ids of the events whose outcome is in storage, and so may be acknowledged. */
+  receiveEvents(events: WatchEvent[]): Promise<string[]>;
+  /** Resolves to whether the event is stored in the job. After a failed write, it is added later. */
+  addToJob(eventId: string, jobId: string): Promise<boolean>;
+  discardEvent(eventId: string): void;
+  /** Finishes each `addToJob` that a kill or a failed write interrupted. */
+  completeAssignments(): Promise<void>;
+}
+
+type UpdateResult = 'updated' | 'missing' | 'unreadable';
+
+/** Puts each watch event in its job or on the review list. The job is always written first. */
+export function createWatchReceiver(
+  { jobs, activeState, clock }: CoreStores,
+  inbox: PersistentStore<Inbox>,
+): WatchReceiver {
+  const mutex = new Mutex();
+  const { getNow } = clock.getState();
+
+  async function updateStoredJob(
+    jobId: string,
+    getNextJob: (job: Job) => Job,
+  ): Promise<UpdateResult> {
+    // Until the active state has loaded, a job without its own key may still exist.
+    if (!activeState.getState().isLoaded) return 'unreadable';
+    const { status } = await jobs.loadJob(jobId);
+    if (status === 'missing') return 'missing';
+    return status === 'valid' && jobs.updateJob(jobId, getNextJob) ? 'updated' : 'unreadable';
+  }
+
+  async function routeEntryEvent(event: EntryEvent): Promise<RoutedEvent | null> {
+    const result = await updateStoredJob(event.jobId, (job) =>
+      canJoinJob(job, event) ? mergeEntryEvent(job, event, getNow()) : job,
+    );
+    if (result === 'unreadable') return null;
+    const job = selectJob(jobs.getState(), event.jobId);
+    if (!job) return { event, reason: 'unknownJob' };
+    return job.watchEventIds.includes(event.id)
+      ? { event, reason: null }
+      : { event, reason: 'afterJobEnd' };
+  }
+
+  async function routeUndoEvent(event: UndoEvent): Promise<RoutedEvent | null> {
+    const jobId = inbox.getState().data.assignedJobIds[event.targetEventId] ?? event.jobId;
+    const result = await updateStoredJob(jobId, (job) => mergeUndoEvent(job, event));
+    return result === 'unreadable' ? null : { event, reason: null };
+  }
+
+  /** Resolves to null if the event's job cannot be read, so that the watch keeps the event. */
+  async function routeEvent(event: WatchEvent): Promise<RoutedEvent | null> {
+    if (isEventHandled(inbox.getState().data, event.id)) return { event, reason: null };
+    return event.type === 'undo' ? routeUndoEvent(event) : routeEntryEvent(event);
+  }
+
+  async function receiveEvents(events: WatchEvent[]): Promise<string[]> {
+    if (events.length === 0 || !inbox.getState().isLoaded) return [];
+    const routedEvents: RoutedEvent[] = [];
+    for (const event of events) {
+      const routed = await routeEvent(event);
+      if (routed) routedEvents.push(routed);
+    }
+    if (!(await activeState.flush())) return [];
+    inbox.update((data) => routedEvents.reduce(recordRoutedEvent, data));
+    return (await inbox.flush()) ? routedEvents.map(({ event }) => event.id) : [];
+  }
+
+  async function completeAssignments(): Promise<void> {
+    const { reviewItems, assignedJobIds } = inbox.getState().data;
+    for (const { event } of reviewItems) {
+      const jobId = assignedJobIds[event.id];
+      if (!jobId || !(await inbox.flush())) continue;
+      const result = await updateStoredJob(jobId, (job) => mergeEntryEvent(job, event, getNow()));
+      if (result === 'unreadable' || !(await activeState.flush())) continue;
+      const resolveItem = result === 'updated' ? removeReviewItem : unassignReviewItem;
+      inbox.update((data) => resolveItem(data, event.id));
+    }
+  }
+
+  async function addToJob(eventId: string, jobId: string): Promise<boolean> {
+    inbox.update((data) => assignReviewItem(data, eventId, jobId));
+    await completeAssignments();
+    const { data } = inbox.getState();
+    return data.assignedJobIds[eventId] === jobId && !hasReviewItem(data, eventId);
+  }
+
+  return {
+    receiveEvents: (events) => mutex.runExclusive(() => receiveEvents(events)),
+    addToJob: (eventId, jobId) => mutex.runExclusive(() => addToJob(eventId, jobId)),
+    completeAssignments: () => mutex.runExclusive(completeAssignments),
+    discardEvent(eventId) {
+      inbox.update((data) => removeReviewItem(data, eventId));
+    },
+  };
+}

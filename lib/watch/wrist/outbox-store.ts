@@ -1,0 +1,110 @@
+import type { Phase } from '@/lib/domain/job/entry';
+import { getNow } from '@/lib/services/clock';
+import type { Services } from '@/lib/services/services';
+
+import { createPersistentStore, type PersistentStore } from '@/lib/stores/persistent-store';
+import {
+  createStorageStatusStore,
+  type StorageStatusStore,
+} from '@/lib/stores/storage-status-store';
+import { parseMessage, phoneMessageSchema } from '../protocol/protocol';
+import {
+  applyPhoneMessage,
+  createOutboxMessages,
+  EMPTY_OUTBOX,
+  getKnownRevision,
+  type Outbox,
+  outboxSchema,
+} from './outbox';
+
+const OUTBOX_KEY = 'outbox';
+const MIN_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+export type OutboxServices = Pick<Services, 'watchTransport' | 'storage' | 'clock' | 'createId'>;
+
+export type WatchAction =
+  | { type: 'phase'; phase: Phase }
+  | { type: 'drug'; code: string; label: string }
+  | { type: 'shock' }
+  | { type: 'undo'; targetEventId: string };
+
+export interface OutboxStore {
+  outbox: PersistentStore<Outbox>;
+  storageStatus: StorageStatusStore;
+  /** Resolves to whether the event is in storage. An unsaved event is still kept and sent. */
+  recordEvent: (jobId: string, action: WatchAction) => Promise<boolean>;
+  /** Retries a failed read or write, sends every pending event and requests a snapshot. */
+  synchronize: () => Promise<void>;
+  /** Loads the outbox and connects. Returns the function that stops it. */
+  start: () => () => void;
+}
+
+/** The watch's side of the protocol. */
+export function createOutboxStore({
+  watchTransport,
+  storage,
+  clock,
+  createId,
+}: OutboxServices): OutboxStore {
+  const storageStatus = createStorageStatusStore(storage);
+  const outbox = createPersistentStore(
+    { key: OUTBOX_KEY, schema: outboxSchema, defaultData: EMPTY_OUTBOX },
+    { storage, storageStatus, createId },
+  );
+  let isRunning = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  async function synchronize(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
+    await outbox.load();
+    const isSaved = await outbox.flush();
+    if (!isRunning) return;
+    const { data } = outbox.getState();
+    clearTimeout(timeoutId);
+    if (data.events.length > 0 || !isSaved) {
+      const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      timeoutId = setTimeout(() => void synchronize(nextDelayMs), retryDelayMs);
+    }
+    createOutboxMessages(data).forEach((message) => watchTransport.sendMessage(message));
+  }
+
+  async function handleMessage(text: string): Promise<void> {
+    const message = parseMessage(phoneMessageSchema, text);
+    if (!message) return;
+    await outbox.load();
+    const isOutdated = message.snapshot.revision < getKnownRevision(outbox.getState().data);
+    outbox.update((data) => applyPhoneMessage(data, message));
+    // The phone's clock may have gone back. It needs `knownRevision` to get ahead again.
+    if (isOutdated) await synchronize();
+  }
+
+  return {
+    outbox,
+    storageStatus,
+    synchronize: () => synchronize(),
+
+    async recordEvent(jobId, action) {
+      const event = { ...action, id: createId(), jobId, time: getNow(clock) };
+      outbox.update((data) => ({ ...data, events: [...data.events, event] }));
+      const isSaved = await outbox.flush();
+      void synchronize();
+      return isSaved;
+    },
+
+    start() {
+      isRunning = true;
+      const unsubscribe = watchTransport.subscribe({
+        onMessage: (text) => void handleMessage(text),
+        onStatus(status) {
+          if (status === 'connected') void synchronize();
+        },
+      });
+      void synchronize();
+      return () => {
+        isRunning = false;
+        unsubscribe();
+        clearTimeout(timeoutId);
+      };
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import type { PhaseTimes } from '@/lib/domain/job/phases';
+
+import { createWatchEntry } from '../phone/merge';
+import { createUndoableEntry } from '../phone/snapshot';
+import {
+  type EntryEvent,
+  type JobSnapshot,
+  type PhoneMessage,
+  serializeMessage,
+  snapshotSchema,
+  watchEventSchema,
+} from '../protocol/protocol';
+
+const MAX_EVENTS_PER_MESSAGE = 50;
+
+/** Everything that the watch stores. */
+export const outboxSchema = z.object({
+  snapshot: snapshotSchema.nullable(),
+  /** Unacknowledged, oldest first. */
+  events: z.array(watchEventSchema),
+});
+
+export type Outbox = z.infer<typeof outboxSchema>;
+
+export const EMPTY_OUTBOX: Outbox = { snapshot: null, events: [] };
+
+export function getKnownRevision({ snapshot }: Outbox): number {
+  return snapshot?.revision ?? 0;
+}
+
+/** Acknowledgements count even when the snapshot that they came with is out of date. */
+export function applyPhoneMessage(outbox: Outbox, message: PhoneMessage): Outbox {
+  const isNewer = message.snapshot.revision > getKnownRevision(outbox);
+  return {
+    snapshot: isNewer ? message.snapshot : outbox.snapshot,
+    events: outbox.events.filter(({ id }) => !message.acknowledgedEventIds.includes(id)),
+  };
+}
+
+/** Returns at least one message, because an empty one requests a snapshot. */
+export function createOutboxMessages(outbox: Outbox): string[] {
+  const messageCount = Math.max(1, Math.ceil(outbox.events.length / MAX_EVENTS_PER_MESSAGE));
+  return Array.from({ length: messageCount }, (_, index) => {
+    const start = index * MAX_EVENTS_PER_MESSAGE;
+    return serializeMessage({
+      knownRevision: getKnownRevision(outbox),
+      events: outbox.events.slice(start, start + MAX_EVENTS_PER_MESSAGE),
+    });
+  });
+}
+
+function addToCount(job: JobSnapshot, code: string, change: number): JobSnapshot['counts'] {
+  return { ...job.counts, [code]: Math.max(0, (job.counts[code] ?? 0) + change) };
+}
+
+function overlayEntry(job: JobSnapshot, event: EntryEvent): JobSnapshot {
+  const entry = createUndoableEntry(createWatchEntry(event));
+  const undoableEntries = [...job.undoableEntries, entry];
+  if (event.type !== 'phase')
+    return { ...job, undoableEntries, counts: addToCount(job, entry.code, 1) };
+  const { id, phase, time } = event;
+  return { ...job, undoableEntries, phases: [...job.phases, { id, phase, time }] };
+}
+
+function overlayUndo(job: JobSnapshot, targetEventId: string): JobSnapshot {
+  const target = job.undoableEntries.find(({ id }) => id === targetEventId);
+  if (!target) return job;
+  return {
+    ...job,
+    phases: job.phases.filter(({ id }) => id !== target.id),
+    counts: addToCount(job, target.code, -1),
+    undoableEntries: job.undoableEntries.filter((entry) => entry !== target),
+  };
+}
+
+/** Returns the phone's active job with the events that the phone has not merged yet. */
+export function getDisplayedJob({ snapshot, events }: Outbox): JobSnapshot | null {
+  const job = snapshot?.job;
+  if (!job) return null;
+  return events
+    .filter(({ id, jobId }) => jobId === job.id && !job.mergedEventIds.includes(id))
+    .reduce(
+      (current, event) =>
+        event.type === 'undo'
+          ? overlayUndo(current, event.targetEventId)
+          : overlayEntry(current, event),
+      job,
+    );
+}
+
+/** Of two stamps for one phase, returns the earlier. */
+export function getDisplayedPhaseTimes(job: JobSnapshot): PhaseTimes {
+  const latestFirst = [...job.phases].sort((a, b) => b.time.epochMs - a.time.epochMs);
+  return Object.fromEntries(latestFirst.map(({ phase, time }) => [phase, time]));
+}
