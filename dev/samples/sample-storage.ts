@@ -4,6 +4,7 @@ import type { ActiveState } from '@/lib/storage/active-state';
 import { createJobRepository } from '@/lib/storage/job-repository';
 import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
+import { ACTIVE_STATE_RECORD, JOB_RECORD, SETTINGS_RECORD } from '@/lib/storage/record-types';
 
 import {
   createPastJob,
@@ -25,7 +26,7 @@ export async function storeRunningJob(
     pendingJobs: [],
     lastJobSummary: null,
   };
-  await services.storage.setItem(ACTIVE_STATE_KEY, serializeRecord(state));
+  await services.storage.setItem(ACTIVE_STATE_KEY, serializeRecord(ACTIVE_STATE_RECORD, state));
 }
 
 export async function storeSampleHistory(
@@ -34,7 +35,7 @@ export async function storeSampleHistory(
 ): Promise<void> {
   for (let index = 0; index < jobCount; index += 1) {
     const job = createPastJob(services, index, eventCount);
-    await services.storage.setItem(getJobKey(job.id), serializeRecord(job));
+    await services.storage.setItem(getJobKey(job.id), serializeRecord(JOB_RECORD, job));
   }
   // Listing builds the summary shards for the new job keys.
   await createJobRepository(services.storage).listJobs(async () => undefined);
@@ -76,12 +77,12 @@ export async function storeLongLabels({ storage }: StorageServices): Promise<voi
       ...headings,
     ],
   };
-  await storage.setItem(SETTINGS_KEY, serializeRecord(settings));
+  await storage.setItem(SETTINGS_KEY, serializeRecord(SETTINGS_RECORD, settings));
 }
 
 export async function damageStoredJob(services: StorageServices): Promise<void> {
   const job = createPastJob(services, 0);
-  await services.storage.setItem(getJobKey(job.id), serializeRecord(job).slice(0, 400));
+  await services.storage.setItem(getJobKey(job.id), serializeRecord(JOB_RECORD, job).slice(0, 400));
 }
 
 export async function eraseStorage({ storage }: StorageServices): Promise<void> {

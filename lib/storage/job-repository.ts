@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { type CompletedJob, completedJobSchema } from '@/lib/domain/job/job';
+import type { CompletedJob } from '@/lib/domain/job/job';
 import {
   type JobSummary,
   jobSummarySchema,
@@ -17,8 +17,9 @@ import {
   serializeRecord,
   type UnreadableRecord,
 } from './record';
+import { JOB_RECORD } from './record-types';
 
-const summaryShardSchema = jobSummarySchema.array();
+export const SHARD_RECORD = { schema: jobSummarySchema.array(), migrations: [] };
 
 export type JobReference = Pick<JobSummary, 'id' | 'createdAt'>;
 
@@ -52,24 +53,24 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
   const mutex = new Mutex();
 
   function readJob(jobId: string): Promise<ReadResult<CompletedJob>> {
-    return readRecord(storage, getJobKey(jobId), completedJobSchema);
+    return readRecord(storage, getJobKey(jobId), JOB_RECORD);
   }
 
   async function updateShard(
     key: string,
     update: (summaries: JobSummary[]) => JobSummary[],
   ): Promise<void> {
-    const shard = await readRecord(storage, key, summaryShardSchema);
+    const shard = await readRecord(storage, key, SHARD_RECORD);
     if (shard.status === 'readFailed') throw new Error(`Read failed for summary shard "${key}"`);
     if (shard.status === 'newerVersion') return;
     // An invalid shard is replaced: `listJobs` rebuilds its other summaries from the job keys.
     const summaries = update(shard.status === 'valid' ? shard.data : []);
-    if (summaries.length > 0) await storage.setItem(key, serializeRecord(summaries));
+    if (summaries.length > 0) await storage.setItem(key, serializeRecord(SHARD_RECORD, summaries));
     else await storage.multiRemove([key]);
   }
 
   async function saveJob(job: CompletedJob): Promise<void> {
-    await storage.setItem(getJobKey(job.id), serializeRecord(job));
+    await storage.setItem(getJobKey(job.id), serializeRecord(JOB_RECORD, job));
     await updateShard(getShardKey(job.createdAt), (shard) =>
       mergeSummaries(shard, [summarizeJob(job)]),
     );
@@ -95,7 +96,7 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
   async function rebuildSummaries(jobKeys: Set<string>): Promise<JobListing> {
     const listing: JobListing = { summaries: [], unreadableRecords: [] };
     for (const key of jobKeys) {
-      const result = await readRecord(storage, key, completedJobSchema);
+      const result = await readRecord(storage, key, JOB_RECORD);
       if (result.status === 'valid') listing.summaries.push(summarizeJob(result.data));
       if (isUnreadable(result)) listing.unreadableRecords.push(result);
     }
@@ -113,7 +114,7 @@ export function createJobRepository(storage: KeyValueStorage): JobRepository {
     const shardKeys = keys.filter((key) => key.startsWith(SHARD_KEY_PREFIX));
     const summaries: JobSummary[] = [];
     for (const shardKey of shardKeys.sort().reverse()) {
-      const shard = await readRecord(storage, shardKey, summaryShardSchema);
+      const shard = await readRecord(storage, shardKey, SHARD_RECORD);
       if (shard.status === 'invalid') await repairShard(shardKey, () => []);
       if (shard.status !== 'valid') continue;
       const liveSummaries = shard.data.filter(({ id }) => unlistedJobKeys.has(getJobKey(id)));

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from './key-value-storage';
 
-const SCHEMA_VERSION = 1;
+/** A kind of stored value. Its version is one more than its number of migrations. */
+export interface RecordType<T> {
+  schema: z.ZodType<T>;
+  /** The first converts the data of version 1 to version 2, and so on. */
+  migrations: ((data: unknown) => unknown)[];
+}
 
 const envelopeSchema = z.object({ schemaVersion: z.int().positive(), data: z.unknown() });
 
@@ -12,15 +17,22 @@ export type UnreadableRecord =
 
 export type ReadResult<T> = { status: 'valid'; data: T } | { status: 'missing' } | UnreadableRecord;
 
-export function serializeRecord(data: unknown): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
+function getVersion({ migrations }: RecordType<unknown>): number {
+  return migrations.length + 1;
 }
 
-function parseRecord<T>(key: string, rawValue: string, schema: z.ZodType<T>): ReadResult<T> {
+export function serializeRecord<T>(type: RecordType<T>, data: T): string {
+  return JSON.stringify({ schemaVersion: getVersion(type), data });
+}
+
+function parseRecord<T>(key: string, rawValue: string, type: RecordType<T>): ReadResult<T> {
   try {
     const { schemaVersion, data } = envelopeSchema.parse(JSON.parse(rawValue));
-    if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion', key, rawValue };
-    return { status: 'valid', data: schema.parse(data) };
+    if (schemaVersion > getVersion(type)) return { status: 'newerVersion', key, rawValue };
+    const migratedData = type.migrations
+      .slice(schemaVersion - 1)
+      .reduce((current, migrate) => migrate(current), data);
+    return { status: 'valid', data: type.schema.parse(migratedData) };
   } catch {
     return { status: 'invalid', key, rawValue };
   }
@@ -30,11 +42,11 @@ function parseRecord<T>(key: string, rawValue: string, schema: z.ZodType<T>): Re
 export async function readRecord<T>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<T>,
+  type: RecordType<T>,
 ): Promise<ReadResult<T>> {
   try {
     const rawValue = await storage.getItem(key);
-    return rawValue === null ? { status: 'missing' } : parseRecord(key, rawValue, schema);
+    return rawValue === null ? { status: 'missing' } : parseRecord(key, rawValue, type);
   } catch {
     return { status: 'readFailed', key };
   }

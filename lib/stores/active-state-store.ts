@@ -1,5 +1,6 @@
-import { type ActiveState, activeStateSchema } from '@/lib/storage/active-state';
+import type { ActiveState } from '@/lib/storage/active-state';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
+import { ACTIVE_STATE_RECORD } from '@/lib/storage/record-types';
 
 import {
   createPersistentStore,
@@ -13,7 +14,7 @@ export function createActiveStateStore(
   dependencies: PersistenceDependencies,
 ): PersistentStore<ActiveState> {
   return createPersistentStore(
-    { key: ACTIVE_STATE_KEY, schema: activeStateSchema, defaultData: EMPTY_STATE },
+    { key: ACTIVE_STATE_KEY, type: ACTIVE_STATE_RECORD, defaultData: EMPTY_STATE },
     dependencies,
   );
 }

@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex';
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import { getQuarantineKey } from '@/lib/storage/keys';
-import { isUnreadable, readRecord, serializeRecord } from '@/lib/storage/record';
+import { isUnreadable, readRecord, type RecordType, serializeRecord } from '@/lib/storage/record';
 
 import type { StorageStatusStore } from './storage-status-store';
 
@@ -34,13 +33,13 @@ export interface PersistentStore<T> extends StoreApi<PersistentState<T>> {
 
 interface PersistentStoreOptions<T> {
   key: string;
-  schema: z.ZodType<T>;
+  type: RecordType<T>;
   defaultData: T;
 }
 
 /** A zustand store whose `data` is kept under one storage key. */
 export function createPersistentStore<T>(
-  { key, schema, defaultData }: PersistentStoreOptions<T>,
+  { key, type, defaultData }: PersistentStoreOptions<T>,
   { storage, storageStatus, createId }: PersistenceDependencies,
 ): PersistentStore<T> {
   const store = createStore<PersistentState<T>>()(() => ({
@@ -65,7 +64,7 @@ export function createPersistentStore<T>(
 
   async function readData(quarantineNewerVersion: boolean): Promise<void> {
     if (store.getState().isLoaded) return;
-    const result = await readRecord(storage, key, schema);
+    const result = await readRecord(storage, key, type);
     if (isUnreadable(result)) {
       const canQuarantine =
         result.status === 'invalid' || (result.status === 'newerVersion' && quarantineNewerVersion);
@@ -84,7 +83,7 @@ export function createPersistentStore<T>(
     // A rejected write may still have reached storage, so equality with `savedData` is not enough.
     if (data === savedData && !storageStatus.getState().failedKeys.includes(key)) return isLoaded;
     try {
-      await storage.setItem(key, serializeRecord(data));
+      await storage.setItem(key, serializeRecord(type, data));
     } catch {
       setWriteFailed(key, true);
       return false;

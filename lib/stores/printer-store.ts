@@ -17,7 +17,8 @@ import {
 import { getNow } from '@/lib/services/clock';
 import type { Services } from '@/lib/services/services';
 import { PRINTERS_KEY } from '@/lib/storage/keys';
-import { type SavedPrinters, savedPrintersSchema } from '@/lib/validations/stored-printers';
+import { PRINTERS_RECORD } from '@/lib/storage/record-types';
+import type { SavedPrinters } from '@/lib/validations/stored-printers';
 
 import type { CoreStores, FeatureStore } from './core-stores';
 import { createPersistentStore, type PersistentStore } from './persistent-store';
@@ -74,7 +75,7 @@ export function createPrinterStore(
   const persistence = createPersistentStore<SavedPrinters>(
     {
       key: PRINTERS_KEY,
-      schema: savedPrintersSchema,
+      type: PRINTERS_RECORD,
       defaultData: { printers: [], defaultPrinterId: null },
     },
     { storage, storageStatus, createId },

@@ -1,5 +1,6 @@
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/lib/domain/settings/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 import { SETTINGS_KEY } from '@/lib/storage/keys';
+import { SETTINGS_RECORD } from '@/lib/storage/record-types';
 
 import {
   createPersistentStore,
@@ -11,7 +12,7 @@ export type SettingsStore = PersistentStore<Settings>;
 
 export function createSettingsStore(dependencies: PersistenceDependencies): SettingsStore {
   return createPersistentStore(
-    { key: SETTINGS_KEY, schema: settingsSchema, defaultData: DEFAULT_SETTINGS },
+    { key: SETTINGS_KEY, type: SETTINGS_RECORD, defaultData: DEFAULT_SETTINGS },
     dependencies,
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { summarizeJob } from '@/lib/domain/job/job-summary';
+import { SHARD_RECORD } from '@/lib/storage/job-repository';
 import { getJobKey, getShardKey } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
 import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
@@ -92,7 +93,10 @@ test('an export of more than MAX_EXPORT_JOB_COUNT jobs is rejected with the reas
     ...summary,
     id: `job-${index}`,
   }));
-  services.storage.values.set(getShardKey(summary.createdAt), serializeRecord(summaries));
+  services.storage.values.set(
+    getShardKey(summary.createdAt),
+    serializeRecord(SHARD_RECORD, summaries),
+  );
   for (const { id } of summaries) services.storage.values.set(getJobKey(id), '');
   await launchApp(services);
   await pressInOrder('Jobs', 'Select', 'Select all', 'Export');

@@ -15,7 +15,7 @@ import {
 import { buildCompletedJob, buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
-const NEWER_RECORD = '{"schemaVersion":2,"data":{"future":true}}';
+const NEWER_RECORD = '{"schemaVersion":99,"data":{"future":true}}';
 
 async function stampWithFullStorage() {
   const services = await startJob();

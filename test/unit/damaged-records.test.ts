@@ -20,7 +20,7 @@ const DAMAGED_VALUES = {
   truncated: '{"schemaVersion":1,"data":{"id":"',
   empty: '',
   'schema-violating': '{"schemaVersion":1,"data":42}',
-  'newer-version': '{"schemaVersion":2,"data":{}}',
+  'newer-version': '{"schemaVersion":99,"data":{}}',
 };
 
 async function openWithValue(damagedKey: string, rawValue: string) {

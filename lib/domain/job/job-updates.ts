@@ -18,6 +18,8 @@ export function createJob({ headings, ...fields }: NewJobOptions): ActiveJob {
     status: 'active',
     outcome: null,
     endedAt: null,
+    callSign: null,
+    reference: null,
     entries: [],
     corrections: [],
     notes: syncNotesWithHeadings([], headings),

@@ -34,6 +34,10 @@ const jobBaseSchema = z.object({
   id: z.string(),
   createdAt: timestampSchema,
   isSimulation: z.boolean(),
+  /** A copy of the call sign in Settings when the job started. */
+  callSign: z.string().nullable(),
+  /** The user's own name for the job, such as a scenario and team. */
+  reference: z.string().nullable(),
   /** In entry order. A job has at most one entry per phase and per initial event code. */
   entries: z.array(entrySchema),
   corrections: z.array(correctionSchema),

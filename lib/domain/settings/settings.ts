@@ -19,6 +19,7 @@ const noteHeadingSchema = z.object({
 export const settingsSchema = z.object({
   theme: z.enum(THEMES),
   keepAwake: z.boolean(),
+  callSign: z.string().nullable(),
   /** 0 disables the on-scene alert. */
   alertMinutes: z.int().nonnegative(),
   confirmations: z.boolean(),
@@ -43,6 +44,7 @@ function defineHeading(
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   keepAwake: true,
+  callSign: null,
   alertMinutes: 10,
   confirmations: true,
   requiredTimings: ['activation'],

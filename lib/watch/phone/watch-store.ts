@@ -31,7 +31,7 @@ export function createWatchStore(
 ): WatchStore {
   const { activeState, settings, storageStatus } = core;
   const inbox = createPersistentStore(
-    { key: WATCH_KEY, schema: inboxSchema, defaultData: EMPTY_INBOX },
+    { key: WATCH_KEY, type: { schema: inboxSchema, migrations: [] }, defaultData: EMPTY_INBOX },
     { storage, storageStatus, createId },
   );
   const receiver = createWatchReceiver(core, inbox);

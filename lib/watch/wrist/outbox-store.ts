@@ -49,7 +49,7 @@ export function createOutboxStore({
 }: OutboxServices): OutboxStore {
   const storageStatus = createStorageStatusStore(storage);
   const outbox = createPersistentStore(
-    { key: OUTBOX_KEY, schema: outboxSchema, defaultData: EMPTY_OUTBOX },
+    { key: OUTBOX_KEY, type: { schema: outboxSchema, migrations: [] }, defaultData: EMPTY_OUTBOX },
     { storage, storageStatus, createId },
   );
   let isRunning = false;
