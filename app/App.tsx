@@ -2,7 +2,14 @@ import '@/global.css';
 
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,7 +26,17 @@ import { AppShell } from './AppShell';
 // The splash stays until stored state has loaded, so Start Job never flashes over an active job.
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement | null {
+interface AppProps {
+  services: Services;
+  /** Provides the system bar insets. The default reads them from the device. */
+  SafeArea?: ComponentType<{ children: ReactNode }>;
+}
+
+function DeviceSafeArea({ children }: { children: ReactNode }): ReactElement {
+  return <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>;
+}
+
+export function App({ services, SafeArea = DeviceSafeArea }: AppProps): ReactElement | null {
   const context = useMemo(() => ({ services, stores: createStores(services) }), [services]);
   const [areStoresLoaded, setAreStoresLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -39,11 +56,12 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <HapticsContext value={services.haptics}>
         <ClockContext value={context.stores.clock}>
           <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <SafeArea>
+              {' '}
               <KeyboardProvider>
                 <AppShell />
               </KeyboardProvider>
-            </SafeAreaProvider>
+            </SafeArea>{' '}
           </GestureHandlerRootView>
         </ClockContext>
       </HapticsContext>

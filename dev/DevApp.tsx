@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/app/App';
 import { TABLET_MIN_WIDTH } from '@/lib/design/tokens';
 
+import { BrowserSafeArea } from './BrowserSafeArea';
 import type { DevServices } from './dev-services';
 import { DevPanel } from './panel/DevPanel';
 
@@ -15,7 +16,11 @@ export function DevApp({ services }: { services: DevServices }): ReactElement {
   return (
     <View className="flex-1 flex-row">
       <View testID="app" className="flex-1">
-        <App key={launchCount} services={services} />
+        <App
+          key={launchCount}
+          services={services}
+          SafeArea={Platform.OS === 'web' ? BrowserSafeArea : undefined}
+        />
       </View>
       {/* The handle fits in the screen padding, so it covers none of the app's controls. */}
       <Pressable

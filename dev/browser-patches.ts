@@ -29,6 +29,6 @@ export function patchBrowser(): void {
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_LAYOUT_CSS }),
   );
-  const fontScale = new URLSearchParams(location.search).get('fontScale');
-  if (fontScale) applyFontScale(Number(fontScale));
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  if (fontScale > 1) applyFontScale(fontScale);
 }

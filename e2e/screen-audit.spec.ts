@@ -1,6 +1,6 @@
+import { ALL_SCENARIOS } from './scenarios/all-scenarios';
 import { expect, test } from './support/app-page';
 import { auditScreen, auditText } from './support/screen-audit';
-import { ALL_TOURS } from './tours/all-tours';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -22,11 +22,11 @@ const SETUPS = [
 for (const { name: setupName, audit, use } of SETUPS) {
   test.describe(setupName, () => {
     test.use(use);
-    for (const { name, runTour } of ALL_TOURS) {
+    for (const { name, runScenario } of ALL_SCENARIOS) {
       test(`${name} passes the screen audit`, async ({ app, page }) => {
         test.slow();
         const problems: string[] = [];
-        await runTour(app, async (stateName) => {
+        await runScenario(app, async (stateName) => {
           await app.waitForAnimations();
           problems.push(...(await audit(page)).map((problem) => `${stateName}: ${problem}`));
         });

@@ -1,24 +1,21 @@
 import { defineConfig } from '@playwright/test';
 
 import { browserConfig } from './support/browser-config';
+import { type DeviceOptions, VIEWPORTS } from './support/devices';
 
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-  { width: 1180, height: 820 },
-];
-
-export default defineConfig<{ fontScale: number }>({
+export default defineConfig<DeviceOptions>({
   ...browserConfig,
   testMatch: 'screenshots.ts',
   fullyParallel: true,
   projects: [
-    ...VIEWPORTS.flatMap((viewport) =>
+    ...Object.values(VIEWPORTS).flatMap((viewport) =>
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `${viewport.width}-${colorScheme}`,
         use: { viewport, colorScheme },
       })),
     ),
-    { name: '360-large-text', use: { viewport: VIEWPORTS[0], fontScale: 2 } },
+    { name: '360-buttons', use: { viewport: VIEWPORTS.smallPhone, navigationBar: 'buttons' } },
+    { name: '360-medium-text', use: { viewport: VIEWPORTS.smallPhone, fontScale: 1.3 } },
+    { name: '360-large-text', use: { viewport: VIEWPORTS.smallPhone, fontScale: 2 } },
   ],
 });

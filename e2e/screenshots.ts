@@ -1,9 +1,9 @@
+import { ALL_SCENARIOS } from './scenarios/all-scenarios';
 import { test } from './support/app-page';
-import { ALL_TOURS } from './tours/all-tours';
 
-for (const { name, runTour } of ALL_TOURS) {
+for (const { name, runScenario } of ALL_SCENARIOS) {
   test(name, async ({ app, page }, { project }) => {
-    await runTour(app, async (stateName) => {
+    await runScenario(app, async (stateName) => {
       await app.waitForAnimations();
       await page.screenshot({
         path: `screenshots/${project.name}/${stateName}.png`,

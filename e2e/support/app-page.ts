@@ -2,18 +2,20 @@ import { readFile } from 'node:fs/promises';
 
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { waitForStableFrames } from './animations';
+import type { DeviceOptions } from './devices';
+
 type Name = string | RegExp;
 
 const PRESS_DEBOUNCE_MS = 600;
-const ANIMATION_SETTLE_MS = 450;
 
 /** Drives the preview as a user does. The browser's clock runs, and jumps when told to. */
 export class AppPage {
   constructor(readonly page: Page) {}
 
-  async launch(fontScale: number) {
+  async launch({ fontScale, navigationBar }: DeviceOptions) {
     await this.page.clock.install({ time: parseTime('10:00:00') });
-    await this.page.goto(fontScale === 1 ? '/' : `/?fontScale=${fontScale}`);
+    await this.page.goto(`/?fontScale=${fontScale}&navigationBar=${navigationBar}`);
     await expect(this.getControl('Start Job')).toBeVisible();
   }
 
@@ -67,7 +69,7 @@ export class AppPage {
   }
 
   async waitForAnimations() {
-    await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.page.evaluate(waitForStableFrames);
   }
 
   async pickTime(timeOfDay: string) {
@@ -101,16 +103,17 @@ function parseTime(time: string) {
 }
 
 /** Every test also fails on a console error or warning. */
-export const test = baseTest.extend<{ app: AppPage; fontScale: number }>({
+export const test = baseTest.extend<{ app: AppPage } & DeviceOptions>({
   fontScale: [1, { option: true }],
-  app: async ({ page, fontScale }, provideFixture) => {
+  navigationBar: ['gestures', { option: true }],
+  app: async ({ page, fontScale, navigationBar }, provideFixture) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) problems.push(message.text());
     });
     const app = new AppPage(page);
-    await app.launch(fontScale);
+    await app.launch({ fontScale, navigationBar });
     await provideFixture(app);
     expect(problems).toEqual([]);
   },

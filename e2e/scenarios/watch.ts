@@ -1,8 +1,8 @@
 import { expect } from '../support/app-page';
 import { WatchPage } from '../support/watch-page';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const watchTours: Record<string, Tour> = {
+export const watchScenarios: Record<string, ScreenScenario> = {
   async status(app, capture) {
     await app.press(/^Watch, No watch paired/);
     await capture('watch-not-paired');

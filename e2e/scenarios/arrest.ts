@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const arrestTours: Record<string, Tour> = {
+export const arrestScenarios: Record<string, ScreenScenario> = {
   async initialEvents(app, capture) {
     await app.setClock('10:09:00');
     await app.press('Start Job', 'Job', 'Arrest');

@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const jobTours: Record<string, Tour> = {
+export const jobScenarios: Record<string, ScreenScenario> = {
   async start(app, capture) {
     await capture('dashboard-idle');
     await app.press('Job');

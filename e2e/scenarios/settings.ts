@@ -1,12 +1,12 @@
 import type { AppPage } from '../support/app-page';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
 /** A tablet shows the page beside the list, with no Back button. */
 async function returnToList(app: AppPage) {
   if (await app.getControl('Back').isVisible()) await app.press('Back');
 }
 
-export const settingsTours: Record<string, Tour> = {
+export const settingsScenarios: Record<string, ScreenScenario> = {
   async list(app, capture) {
     await app.press('Settings');
     await capture('settings');

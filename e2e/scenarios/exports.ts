@@ -2,13 +2,13 @@ import { expect } from '@playwright/test';
 
 import type { AppPage } from '../support/app-page';
 import { damageStoredJob, delayStorageReads } from '../support/storage-faults';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
 async function scrollToChart(app: AppPage, subject: string) {
   await app.getByTestId(`chart-${subject}`).evaluate((chart) => chart.scrollIntoView(false));
 }
 
-export const exportsTours: Record<string, Tour> = {
+export const exportsScenarios: Record<string, ScreenScenario> = {
   async empty(app, capture) {
     await app.press('Jobs');
     await capture('jobs-empty');

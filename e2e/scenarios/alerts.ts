@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const alertsTours: Record<string, Tour> = {
+export const alertsScenarios: Record<string, ScreenScenario> = {
   async permission(app, capture) {
     await app.pressDevControls('Notifications denied');
     await capture('alert-row-denied');

@@ -8,7 +8,7 @@ import {
   ZEBRA_DEVICE,
 } from '../support/printer-steps';
 import { storeUnreadablePrinters } from '../support/storage-faults';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -24,7 +24,7 @@ async function runShiftCheck(app: AppPage, devControls: string[], toastTitle: st
   await dismissToast(app);
 }
 
-export const printersTours: Record<string, Tour> = {
+export const printersScenarios: Record<string, ScreenScenario> = {
   async unreadablePrinters(app, capture) {
     await storeUnreadablePrinters(app.page);
     await app.getControl('Printer, Cannot be read').scrollIntoViewIfNeeded();

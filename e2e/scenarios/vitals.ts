@@ -1,7 +1,7 @@
 import { getKeyLabels, isTwoStepForm } from '../support/vitals-entry';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const vitalsTours: Record<string, Tour> = {
+export const vitalsScenarios: Record<string, ScreenScenario> = {
   async form(app, capture) {
     await app.press('Start Job', 'Job', /^On scene/, 'Vitals');
     await capture('vitals-empty');

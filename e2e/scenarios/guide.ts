@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenScenario } from './screen-scenario';
 
-export const guideTours: Record<string, Tour> = {
+export const guideScenarios: Record<string, ScreenScenario> = {
   async search(app, capture) {
     await app.press('Settings', /^Guide/);
     await capture('guide');

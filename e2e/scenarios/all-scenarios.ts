@@ -1,0 +1,28 @@
+import { alertsScenarios } from './alerts';
+import { arrestScenarios } from './arrest';
+import { exportsScenarios } from './exports';
+import { guideScenarios } from './guide';
+import { jobScenarios } from './job';
+import { printersScenarios } from './printers';
+import { settingsScenarios } from './settings';
+import { vitalsScenarios } from './vitals';
+import { watchScenarios } from './watch';
+
+const SCENARIOS_BY_FEATURE = {
+  job: jobScenarios,
+  arrest: arrestScenarios,
+  vitals: vitalsScenarios,
+  settings: settingsScenarios,
+  alerts: alertsScenarios,
+  exports: exportsScenarios,
+  printers: printersScenarios,
+  watch: watchScenarios,
+  guide: guideScenarios,
+};
+
+export const ALL_SCENARIOS = Object.entries(SCENARIOS_BY_FEATURE).flatMap(([feature, scenarios]) =>
+  Object.entries(scenarios).map(([name, runScenario]) => ({
+    name: `${feature}/${name}`,
+    runScenario,
+  })),
+);
