@@ -25,7 +25,7 @@ async function openNewForm() {
 describe('a new snapshot', () => {
   test('persists with its score across a restart', async () => {
     const services = await openNewForm();
-    pressKeys('22 95 115105 38.5');
+    pressKeys('22 95 115 105  38.5');
     await press('Air');
     await press('A, alert');
     await press('Save');

@@ -18,7 +18,7 @@ function pressKeys(field: ReadingField, keys: string, vitals = {}) {
 }
 
 test('a full set is typed in field order', () => {
-  expect(pressKeys('rr', '22>95>11510568>38.5').input).toMatchObject({
+  expect(pressKeys('rr', '22>95>115>105>68>38.5').input).toMatchObject({
     rr: '22',
     spo2: '95',
     pulse: '115',
@@ -28,12 +28,19 @@ test('a full set is typed in field order', () => {
   });
 });
 
-test('two digits do not advance the cursor', () => {
-  expect(pressKeys('pulse', '31').cursor.field).toBe('pulse');
+test.each(['31', '300'])('typing %s does not advance the cursor', (keys) => {
+  expect(pressKeys('pulse', keys).cursor.field).toBe('pulse');
 });
 
-test('the third digit of an in-range value advances the cursor', () => {
-  expect(pressKeys('pulse', '300').cursor.field).toBe('sbp');
+test('Next after three digits advances by one field', () => {
+  expect(pressKeys('rr', '18>100>88>').input).toMatchObject({ spo2: '100', pulse: '88', sbp: '' });
+});
+
+test('a full field refuses further digits', () => {
+  expect(pressKeys('pulse', '1158')).toMatchObject({
+    input: { pulse: '115', sbp: '' },
+    outcome: 'rejected',
+  });
 });
 
 test('a pulse of 310 stays in its field with an error', () => {
@@ -75,7 +82,7 @@ test('backspace deletes one digit of a newly selected field', () => {
 });
 
 test('backspace in an empty field leaves the previous field unchanged', () => {
-  expect(pressKeys('pulse', '115<<').input.pulse).toBe('115');
+  expect(pressKeys('pulse', '115><<').input.pulse).toBe('115');
 });
 
 test.each([

@@ -3,13 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/primitives/form/Button';
+import { NumberPad } from '@/components/primitives/form/NumberPad';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { READINGS } from '@/lib/domain/vitals/vitals-readings';
 
-import { Keypad } from './Keypad';
 import { ReadingTiles } from './ReadingTiles';
 import { useVitalsForm, type VitalsFormOptions } from './use-vitals-form';
 import { VitalsFormStatus } from './VitalsFormStatus';
@@ -60,10 +60,18 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
             <Button label="Save" icon="check" variant="primary" onPress={form.submitForm} />
           </>
         ) : (
-          <Keypad
-            hasDecimalPoint={READINGS[cursor.field].decimalCount > 0}
+          <NumberPad
+            extraKey={READINGS[cursor.field].decimalCount > 0 ? '.' : null}
             onPressKey={form.pressKey}
           >
+            <Button
+              label="Next"
+              icon="arrow-right"
+              size="stacked"
+              isDebounced={false}
+              className="flex-1"
+              onPress={() => form.pressKey('next')}
+            />
             <Button
               label={isTwoStep ? 'Oxygen, ACVPU' : 'Save'}
               icon={isTwoStep ? 'chevron-double-right' : 'check'}
@@ -72,7 +80,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
               className="flex-1"
               onPress={isTwoStep ? () => form.setStep('options') : form.submitForm}
             />
-          </Keypad>
+          </NumberPad>
         )}
       </ActionBar>
     </>

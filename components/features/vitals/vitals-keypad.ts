@@ -1,3 +1,4 @@
+import type { NumberPadKey } from '@/components/primitives/form/NumberPad';
 import {
   findReadingError,
   READING_FIELDS,
@@ -8,8 +9,7 @@ import {
 
 const MAX_DIGIT_COUNT = 3;
 
-type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type KeypadKey = Digit | '.' | 'backspace' | 'next';
+export type KeypadKey = NumberPadKey | 'next';
 
 interface KeypadCursor {
   field: ReadingField;
@@ -52,7 +52,7 @@ function setText({ input, cursor: { field } }: KeypadState, text: string): KeyRe
   };
 }
 
-function typeCharacter(state: KeypadState, character: Digit | '.'): KeyResult {
+function typeCharacter(state: KeypadState, character: string): KeyResult {
   const { field, isTyping } = state.cursor;
   const text = isTyping ? state.input[field] : '';
   const canTypePoint = READINGS[field].decimalCount > 0 && text !== '' && !text.includes('.');
@@ -61,10 +61,7 @@ function typeCharacter(state: KeypadState, character: Digit | '.'): KeyResult {
     return { ...state, outcome: 'rejected' };
 
   const result = setText(state, text + character);
-  if (!isFull(result.input[field])) return result;
-  if (findReadingError(field, result.input)) return { ...result, outcome: 'rejected' };
-  const nextField = getNextField(field);
-  return nextField ? { ...result, cursor: selectField(nextField) } : result;
+  return getVisibleError(field, result) ? { ...result, outcome: 'rejected' } : result;
 }
 
 function advanceCursor({ input, cursor: { field } }: KeypadState): KeyResult {
