@@ -12,7 +12,7 @@ function findDoseError(text: string): string | null {
   if (!DECIMAL_PATTERN.test(text)) return 'Enter the dose as a number only, such as 50 or 0.5.';
   if (AMBIGUOUS_COMMA_PATTERN.test(text)) {
     const asDecimal = Number(text.replace(',', '.'));
-    return `“${text}” could mean ${asDecimal} or ${text.replace(',', '')}. Type it without the comma.`;
+    return `“${text}” could mean ${asDecimal} or ${text.replace(',', '')}. Type the one you mean.`;
   }
   if (text.length > MAX_DOSE_LENGTH)
     return `A dose can have at most ${MAX_DOSE_LENGTH} characters.`;

@@ -19,6 +19,7 @@ test.each([
 
 test.each([
   ['1,000', '“1,000” could mean 1 or 1000'],
+  ['1,250', '“1,250” could mean 1.25 or 1250. Type the one you mean.'],
   ['2,500', '“2,500” could mean 2.5 or 2500'],
   ['50mg', 'number only'],
   ['1 000', 'number only'],

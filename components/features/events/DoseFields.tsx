@@ -55,6 +55,7 @@ export function DoseFields({ form: { control } }: { form: EventForm }): ReactEle
         <OptionGroup
           label="Route"
           options={ROUTE_OPTIONS}
+          columnCount={5}
           value={route.value}
           onSelect={(value) => route.onChange(value === route.value ? null : value)}
         />

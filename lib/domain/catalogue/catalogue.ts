@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import type { EventDetails } from './event-details';
 
-export const DOSE_UNITS = ['micrograms', 'mg', 'g', 'mL', 'mL/h', 'mmol', 'units'] as const;
+export const RATE_UNITS = ['mL/h', 'L/min'] as const;
+export const DOSE_UNITS = ['micrograms', 'mg', 'g', 'mL', 'mmol', 'units', ...RATE_UNITS] as const;
+/** A shock stores its energy as a dose in this unit. */
+export const ENERGY_UNIT = 'J';
+
+/** The limit on every name that is typed or imported. */
+export const MAX_LABEL_LENGTH = 60;
 
 export const INTERVENTION_GROUPS = [
   'Airway and PHEA',
@@ -41,6 +47,25 @@ export type CatalogueItem = Drug | Intervention;
 export type EventType = Pick<EventDetails, 'category' | 'code' | 'label'>;
 
 export const MARKER: EventType = { category: 'marker', code: 'marker', label: 'Marker' };
+
+/** An entry of these two types has the name that the user typed as its label. */
+export const OTHER_TYPES = {
+  drug: { category: 'drug', code: 'other-drug', label: 'Other drug' },
+  intervention: {
+    category: 'intervention',
+    code: 'other-intervention',
+    label: 'Other intervention',
+  },
+} satisfies Record<CatalogueItem['category'], EventType>;
+
+export function isNamedByUser({ code }: Pick<EventType, 'code'>): boolean {
+  return code === OTHER_TYPES.drug.code || code === OTHER_TYPES.intervention.code;
+}
+
+/** A code alone is not enough: an added item can be renamed, and Other has many labels. */
+export function isSameEventType(first: EventType, second: EventType): boolean {
+  return first.code === second.code && first.label === second.label;
+}
 
 function defineArrestEvent(code: string, label: string): EventType {
   return { category: 'arrest', code, label };

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 const EVENT_CATEGORIES = ['drug', 'intervention', 'arrest', 'marker'] as const;
-export const ROUTES = ['IV', 'IO', 'IM', 'IN', 'other'] as const;
+export const MAIN_ROUTES = ['IV', 'IO', 'IM', 'IN'] as const;
+export const MORE_ROUTES = [
+  'oral',
+  'sublingual',
+  'nebulised',
+  'inhaled',
+  'rectal',
+  'other',
+] as const;
+export const ROUTES = [...MAIN_ROUTES, ...MORE_ROUTES] as const;
 
 export const eventDetailsSchema = z.object({
   category: z.enum(EVENT_CATEGORIES),
@@ -17,3 +26,4 @@ export const eventDetailsSchema = z.object({
 
 export type EventCategory = (typeof EVENT_CATEGORIES)[number];
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
+export type Dose = Pick<EventDetails, 'dose' | 'unit' | 'route'>;
