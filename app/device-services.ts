@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { SystemTimePicker } from '@/components/primitives/form/SystemTimePicker';
 import { systemClock } from '@/lib/services/clock';
 import { createDeviceAlertService } from '@/lib/services/device-alerts';
+import { deviceFilePicking } from '@/lib/services/device-file-picking';
 import { createDeviceFileSharing } from '@/lib/services/device-file-sharing';
 import { deviceHaptics } from '@/lib/services/haptics';
 import type { Services } from '@/lib/services/services';
@@ -19,6 +20,7 @@ export function createPhoneServices(): PhoneServices {
     createId: randomUUID,
     haptics: deviceHaptics,
     textSharing: deviceTextSharing,
+    filePicking: deviceFilePicking,
     fileSharing: createDeviceFileSharing(),
     alerts: createDeviceAlertService(),
     TimePicker: SystemTimePicker,

@@ -7,6 +7,7 @@ import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
 import { patchBrowser } from './browser-patches';
 import { createBrowserAlertService } from './fakes/browser-alerts';
+import { browserFilePicking } from './fakes/browser-file-picking';
 import { createBrowserFileSharing } from './fakes/browser-file-sharing';
 import { browserTextSharing } from './fakes/browser-text-sharing';
 import { BrowserTimePicker } from './fakes/BrowserTimePicker';
@@ -27,6 +28,7 @@ export function createBrowserServices(): PhoneServices {
     createId: randomUUID,
     haptics: { playHaptic: () => undefined },
     textSharing: browserTextSharing,
+    filePicking: browserFilePicking,
     fileSharing: createBrowserFileSharing(),
     alerts: createBrowserAlertService(),
     TimePicker: BrowserTimePicker,

@@ -4,6 +4,7 @@ import type { WatchTransport } from '@/lib/watch/protocol/watch-transport';
 
 import type { AlertService } from './alerts';
 import type { Clock } from './clock';
+import type { FilePicking } from './file-picking';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { TextSharing } from './text-sharing';
@@ -16,6 +17,7 @@ export interface Services {
   createId: () => string;
   haptics: Haptics;
   textSharing: TextSharing;
+  filePicking: FilePicking;
   fileSharing: FileSharing;
   alerts: AlertService;
   printer: PrinterService;

@@ -5,6 +5,7 @@ import { createSimulatedWatchTransport } from '@/dev/fakes/simulated-watch';
 import { systemClock } from '@/lib/services/clock';
 
 import { createFakeAlertService } from './fake-alerts';
+import { createFakeFilePicking } from './fake-file-picking';
 import { createFakeFileSharing } from './fake-file-sharing';
 import { createMemoryStorage } from './memory-storage';
 
@@ -16,6 +17,7 @@ export function createFakeServices(storage = createMemoryStorage()) {
     createId: () => randomUUID(),
     haptics: { playHaptic: jest.fn() },
     textSharing: { shareText: jest.fn(async (_title: string, _text: string) => undefined) },
+    filePicking: createFakeFilePicking(),
     fileSharing: createFakeFileSharing(),
     alerts: createFakeAlertService(),
     printer: createSimulatedPrinterService(),

@@ -1,34 +1,26 @@
-import fc from 'fast-check';
-
-import { containsAllTerms, parseSearchTerms, splitByMatches } from '@/lib/domain/text/text-search';
-
-function getMatches(text: string, query: string) {
-  return splitByMatches(text, parseSearchTerms(query))
-    .filter(({ isMatch }) => isMatch)
-    .map((segment) => segment.text);
-}
+import { containsAllTerms, parseSearchTerms } from '@/lib/domain/text/text-search';
 
 test.each([
-  ['ignores case', 'ROSC or rosc', 'Rosc', ['ROSC', 'rosc']],
-  ['matches only at the start of a word', 'History of TOR', 'tor', ['TOR']],
-  ['treats a hyphen as a space', 'No-flow time', ' no  flow ', ['No', 'flow']],
-  ['treats a subscript as a digit', 'SpO₂ scale', 'spo2', ['SpO₂']],
-  ['treats straight and curly apostrophes alike', 'a patient’s name', "patient's", ['patient’s']],
-  ['treats pattern syntax as text', 'a T+ time (IQR)', 't+ (iqr', ['T+', '(IQR']],
-  ['prefers the longest term', 'printer', 'print printer', ['printer']],
-])('search %s', (_name, text, query, expected) => {
-  expect(getMatches(text, query)).toEqual(expected);
+  ['case', 'ROSC', 'Rosc'],
+  ['accents in the text', 'Fell in a café', 'cafe'],
+  ['accents in the query', 'Fell in a cafe', 'CAFÉ'],
+  ['word order', 'Motorcycle into car', 'car motorcycle'],
+  ['extra spaces', 'No-flow time', ' no  flow '],
+  ['a missing space', 'Down time', 'downtime'],
+  ['a missing hyphen', 'Gave co-amoxiclav', 'coamoxiclav'],
+  ['a subscript', 'SpO₂ scale', 'spo2'],
+  ['apostrophes', 'a patient’s name', "patient's"],
+  ['the missing end of a word', 'Thoracotomy', 'tho'],
+  ['the missing start of a word', 'Thoracotomy', 'cotomy'],
+  ['the case of another script', 'Аллергия', 'аллерг'],
+])('a search ignores %s', (_name, text, query) => {
+  expect(containsAllTerms(text, parseSearchTerms(query))).toBe(true);
 });
 
-test('a text that lacks one of the terms does not match', () => {
-  expect(containsAllTerms('Scene time', parseSearchTerms('scene clock'))).toBe(false);
-});
-
-test('the segments of any text and query join to the original text', () => {
-  fc.assert(
-    fc.property(fc.string(), fc.string({ unit: 'binary' }), (text, query) => {
-      const segments = splitByMatches(text, parseSearchTerms(`${query} ${text.slice(0, 2)}`));
-      expect(segments.map((segment) => segment.text).join('')).toBe(text);
-    }),
-  );
+test.each([
+  ['a short term inside a word', 'History', 'tor'],
+  ['a short term across two words', 'Sharp headache', 'phea'],
+  ['a text that lacks one term', 'Scene time', 'scene clock'],
+])('a search does not match %s', (_name, text, query) => {
+  expect(containsAllTerms(text, parseSearchTerms(query))).toBe(false);
 });

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/primitives/display/Icon';
@@ -8,21 +8,31 @@ import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
 import { TextField } from '@/components/primitives/form/TextField';
 import { formatCount } from '@/lib/domain/text/text-format';
-import { parseSearchTerms } from '@/lib/domain/text/text-search';
 
-import { searchGuide } from './guide-sections';
+import type { GuideSection } from './content/guide-section';
+import { parseGuideQuery, searchGuide } from './guide-search';
 import { GuideSectionCard } from './GuideSectionCard';
 
 export function GuidePage(): ReactElement {
   const [query, setQuery] = useState('');
   const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
-  const terms = parseSearchTerms(query);
+  const list = useRef<FlashListRef<GuideSection>>(null);
+  const openedIndex = useRef<number | null>(null);
+  const terms = parseGuideQuery(query);
   const sections = searchGuide(terms);
 
-  function toggleSection(title: string): void {
+  function toggleSection(title: string, index: number): void {
+    openedIndex.current = expandedTitles.includes(title) ? null : index;
     setExpandedTitles((titles) =>
       titles.includes(title) ? titles.filter((other) => other !== title) : [...titles, title],
     );
+  }
+
+  // A section can be scrolled to the top only once the list has grown to hold its text.
+  function scrollToOpenedSection(): void {
+    const index = openedIndex.current;
+    openedIndex.current = null;
+    if (index !== null) void list.current?.scrollToIndex({ index, animated: true });
   }
 
   return (
@@ -58,19 +68,21 @@ export function GuidePage(): ReactElement {
         )}
       </View>
       <FlashList
+        ref={list}
         // Each search starts at its first result.
         key={terms.join(' ')}
         data={sections}
         keyExtractor={({ title }) => title}
         maintainVisibleContentPosition={{ disabled: true }}
+        onContentSizeChange={scrollToOpenedSection}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <GuideSectionCard
             section={item}
             terms={terms}
             isExpanded={expandedTitles.includes(item.title)}
-            onToggle={() => toggleSection(item.title)}
+            onToggle={() => toggleSection(item.title, index)}
           />
         )}
         ListEmptyComponent={

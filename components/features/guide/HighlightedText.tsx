@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Text, type TextProps } from '@/components/primitives/display/Text';
-import { splitByMatches } from '@/lib/domain/text/text-search';
+
+import { splitByMatches } from './match-segments';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string;

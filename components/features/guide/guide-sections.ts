@@ -1,5 +1,3 @@
-import { containsAllTerms } from '@/lib/domain/text/text-search';
-
 import { CARDIAC_ARREST_SECTION } from './content/cardiac-arrest';
 import { DATA_GOVERNANCE_SECTION } from './content/data-governance';
 import { DRUGS_AND_INTERVENTIONS_SECTION } from './content/drugs-and-interventions';
@@ -18,7 +16,7 @@ import { VITALS_AND_NEWS2_SECTION } from './content/vitals-and-news2';
 import { WATCH_SECTION } from './content/watch';
 import { WHAT_NOT_TO_RECORD_SECTION } from './content/what-not-to-record';
 
-const GUIDE_SECTIONS = [
+export const GUIDE_SECTIONS: GuideSection[] = [
   STARTING_AND_ENDING_A_JOB_SECTION,
   PHASES_AND_TIMINGS_SECTION,
   MARKS_AND_CORRECTIONS_SECTION,
@@ -36,13 +34,3 @@ const GUIDE_SECTIONS = [
   DATA_GOVERNANCE_SECTION,
   WHAT_NOT_TO_RECORD_SECTION,
 ];
-
-/** Returns the sections, each reduced to its topics that match all of `terms`. */
-export function searchGuide(terms: string[]): GuideSection[] {
-  return GUIDE_SECTIONS.map((section) => ({
-    ...section,
-    topics: section.topics.filter(({ heading, text }) =>
-      containsAllTerms(`${section.title} ${heading} ${text}`, terms),
-    ),
-  })).filter(({ topics }) => topics.length > 0);
-}

@@ -4,6 +4,10 @@ import { getDerivedTimes, getDurationSeconds } from '../time/derived-times';
 import { timestampSchema } from '../time/timestamp';
 import { type CompletedJob, OUTCOMES } from './job';
 import { getJobStartTime, isPatientReached } from './job-index';
+import { findKeyEvents, keyEventSchema } from './key-events';
+import { hasNoteText } from './notes';
+
+const MAX_COMPLAINT_LENGTH = 60;
 
 /** What the job list shows. It can always be rebuilt from the job. */
 export const jobSummarySchema = z.object({
@@ -14,11 +18,24 @@ export const jobSummarySchema = z.object({
   outcome: z.enum(OUTCOMES),
   isSimulation: z.boolean(),
   isPatientReached: z.boolean(),
+  callSign: z.string().nullable(),
+  reference: z.string().nullable(),
+  complaint: z.string().nullable(),
+  keyEvents: z.array(keyEventSchema),
   sceneSeconds: z.number().nullable(),
   totalSeconds: z.number().nullable(),
 });
 
 export type JobSummary = z.infer<typeof jobSummarySchema>;
+
+/** Returns the start of the first note that is mapped to Mechanism. */
+function findComplaint({ notes }: CompletedJob): string | null {
+  const note = notes.find((other) => other.atmistSection === 'M' && hasNoteText(other));
+  if (!note) return null;
+  const characters = [...note.text.trim().replace(/\s*\n[^]*/, '')];
+  const ellipsis = characters.length > MAX_COMPLAINT_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_COMPLAINT_LENGTH).join('') + ellipsis;
+}
 
 export function summarizeJob(job: CompletedJob): JobSummary {
   const { scene, total } = getDerivedTimes(job);
@@ -29,6 +46,10 @@ export function summarizeJob(job: CompletedJob): JobSummary {
     outcome: job.outcome,
     isSimulation: job.isSimulation,
     isPatientReached: isPatientReached(job),
+    callSign: job.callSign,
+    reference: job.reference,
+    complaint: findComplaint(job),
+    keyEvents: findKeyEvents(job),
     sceneSeconds: getDurationSeconds(scene, job.endedAt),
     totalSeconds: getDurationSeconds(total, job.endedAt),
   };

@@ -1,47 +1,37 @@
-export interface TextSegment {
-  text: string;
-  isMatch: boolean;
-}
+/** A shorter term matches only at the start of a word, so `TOR` does not find `history`. */
+const MIN_INFIX_LENGTH = 5;
 
-/** Preserves length for the guide's text, so an index in the result is an index in `text`. */
-function normalizeText(text: string): string {
+/** Returns `text` in lower case, without accents or apostrophes, and with `₂` as `2`. */
+export function foldText(text: string): string {
   return text
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[-–]/g, ' ')
-    .replace(/₂/g, '2');
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
+    .toLowerCase();
 }
 
-/** Matches at the start of a word only, so `TOR` does not find `history`. */
-function createPattern(terms: string[]): RegExp {
-  const escapedTerms = terms.map((term) => term.replace(/[^a-z0-9]/g, '\\$&'));
-  return new RegExp(`(?<![a-z0-9])(?:${escapedTerms.join('|')})`, 'g');
+export function splitWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Returns the words of `query`, longest first so that the longest match wins. */
+/**
+ * Returns the text in which terms are looked up: each word after a space, then each phrase without
+ * its spaces, so that `lowflow` finds `low-flow`.
+ */
+export function createSearchText(phrases: string[]): string {
+  const tokens = phrases.map(splitWords).flatMap((words) => [...words, words.join('')]);
+  return ` ${[...new Set(tokens)].join(' ')}`;
+}
+
+/** Returns the substring that a search text contains if it matches `word`. */
+export function createSearchTerm(word: string): string {
+  return word.length < MIN_INFIX_LENGTH ? ` ${word}` : word;
+}
+
 export function parseSearchTerms(query: string): string[] {
-  return normalizeText(query)
-    .split(/\s+/)
-    .filter(Boolean)
-    .sort((first, second) => second.length - first.length);
+  return splitWords(query).map(createSearchTerm);
 }
 
 export function containsAllTerms(text: string, terms: string[]): boolean {
-  const normalizedText = normalizeText(text);
-  return terms.every((term) => createPattern([term]).test(normalizedText));
-}
-
-/** Splits `text` into consecutive segments that do or do not match one of `terms`. */
-export function splitByMatches(text: string, terms: string[]): TextSegment[] {
-  const matches = terms.length > 0 ? normalizeText(text).matchAll(createPattern(terms)) : [];
-  const segments: TextSegment[] = [];
-  let endIndex = 0;
-  for (const match of matches) {
-    segments.push({ text: text.slice(endIndex, match.index), isMatch: false });
-    endIndex = match.index + match[0].length;
-    segments.push({ text: text.slice(match.index, endIndex), isMatch: true });
-  }
-  segments.push({ text: text.slice(endIndex), isMatch: false });
-  return segments.filter((segment) => segment.text !== '');
+  const searchText = createSearchText([text]);
+  return terms.every((term) => searchText.includes(term));
 }

@@ -5,6 +5,7 @@ import { migrateJob1To2 } from './job-1-to-2';
 const activeStateSchema = z.looseObject({
   activeJob: z.unknown(),
   pendingJobs: z.array(z.unknown()),
+  lastJobSummary: z.looseObject({}).nullable(),
 });
 
 export function migrateActiveState1To2(data: unknown): unknown {
@@ -13,5 +14,12 @@ export function migrateActiveState1To2(data: unknown): unknown {
     ...state,
     activeJob: state.activeJob && migrateJob1To2(state.activeJob),
     pendingJobs: state.pendingJobs.map(migrateJob1To2),
+    lastJobSummary: state.lastJobSummary && {
+      ...state.lastJobSummary,
+      callSign: null,
+      reference: null,
+      complaint: null,
+      keyEvents: [],
+    },
   };
 }

@@ -5,6 +5,7 @@ import type { GuideSection } from './guide-section';
 export const CARDIAC_ARREST_SECTION: GuideSection = {
   title: 'Cardiac arrest',
   summary: 'One-tap events, no-flow, low-flow and down time',
+  keywords: ['calculated', 'definition'],
   icon: 'heart-flash',
   tone: 'danger',
   topics: [

@@ -3,6 +3,7 @@ import type { GuideSection } from './guide-section';
 export const DATA_GOVERNANCE_SECTION: GuideSection = {
   title: 'Data governance',
   summary: 'What is stored, and when it leaves the device',
+  keywords: ['privacy', 'GDPR', 'security'],
   icon: 'shield-lock-outline',
   topics: [
     {

@@ -9,6 +9,8 @@ interface GuideTopic {
 export interface GuideSection {
   title: string;
   summary: string;
+  /** Other words that a search treats as part of the title. */
+  keywords?: string[];
   icon: IconName;
   tone?: Tone;
   topics: GuideTopic[];

@@ -3,6 +3,7 @@ import type { GuideSection } from './guide-section';
 export const PHASES_AND_TIMINGS_SECTION: GuideSection = {
   title: 'Phases and timings',
   summary: 'Stamps, the stopwatch and calculated times',
+  keywords: ['calculated', 'definition'],
   icon: 'timer-outline',
   tone: 'success',
   topics: [
