@@ -25,7 +25,12 @@ interface ExportWriter {
   finish(): Promise<void>;
 }
 
-type CreateWriter = (appendBytes: (bytes: Uint8Array) => void, now: Timestamp) => ExportWriter;
+/** `summaries` are the jobs that will be added, in that order. */
+type CreateWriter = (
+  appendBytes: (bytes: Uint8Array) => void,
+  now: Timestamp,
+  summaries: JobSummary[],
+) => ExportWriter;
 type FormatItem = (item: ExportItem, now: Timestamp) => string;
 
 // Without it, Excel and some text viewers assume a legacy encoding.
@@ -86,17 +91,21 @@ function defineCombinedWriter(
   };
 }
 
-const createArchiveWriter: CreateWriter = (appendBytes, now) => {
+function getArchiveNames(summary: JobSummary): [textName: string, spreadsheetName: string] {
+  const stem = getJobFileStem(summary);
+  return [`${stem}.txt`, `${stem}.csv`];
+}
+
+const createArchiveWriter: CreateWriter = (appendBytes, now, summaries) => {
   // jszip writes a date's UTC fields, and unzip tools read them as local time.
-  const zip = createZipWriter(appendBytes, new Date(getWallClockMs(now)));
+  const modifiedAt = new Date(getWallClockMs(now));
+  const zip = createZipWriter(summaries.flatMap(getArchiveNames), modifiedAt, appendBytes);
   return {
-    addJob(item) {
-      const stem = getJobFileStem(item.summary);
+    async addJob(item) {
+      const [textName, spreadsheetName] = getArchiveNames(item.summary);
       const spreadsheet = getSpreadsheetHeader() + formatSpreadsheetLines(item, now);
-      return zip.addEntries([
-        { name: `${stem}.txt`, bytes: encodeText(BYTE_ORDER_MARK + formatJobText(item, now)) },
-        { name: `${stem}.csv`, bytes: encodeText(spreadsheet) },
-      ]);
+      await zip.writeEntry(textName, encodeText(BYTE_ORDER_MARK + formatJobText(item, now)));
+      await zip.writeEntry(spreadsheetName, encodeText(spreadsheet));
     },
     finish: zip.finish,
   };

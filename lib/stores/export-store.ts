@@ -99,14 +99,14 @@ export function createExportStore(
       const oldestFirst = [...summaries].reverse();
       const unreadableJobs: JobSummary[] = [];
       const file = await writeFile(getFileName(format, oldestFirst), async (appendBytes) => {
-        const writer = createWriter(appendBytes, getNow(clock));
+        const writer = createWriter(appendBytes, getNow(clock), oldestFirst);
         async function addJob(summary: JobSummary): Promise<void> {
           const job = await readCompletedJob(summary);
           if (!job) unreadableJobs.push(summary);
           await writer.addJob({ summary, job });
         }
         await processInTimeSlices(oldestFirst, addJob, options);
-        await writer.finish();
+        if (!options.signal.aborted) await writer.finish();
       });
       if (!options.signal.aborted) return { unreadableJobs, share: () => file.share(mimeType) };
       attemptCleanUp(file.delete);
