@@ -11,7 +11,7 @@ import {
   restoreEntry,
 } from '@/lib/domain/job/job-updates';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { selectJob } from '@/lib/stores/job-store';
 
 import { useServices, useStores } from './use-app';
@@ -51,7 +51,7 @@ export function useJobActions(jobId: string): JobActions {
     function warnOfPhaseOrder(content: EntryContent): void {
       const job = selectJob(jobs.getState(), jobId);
       if (!job || content.kind !== 'phase') return;
-      const warning = getPhaseOrderWarning(getPhaseTimes(job), content.phase, content.time);
+      const warning = getPhaseOrderWarning(job, content);
       if (!warning) return;
       showToast(
         'warning',

@@ -16,7 +16,7 @@ import { getJobIndex } from '@/lib/domain/job/job-index';
 import { ATMIST_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
 import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
 import { hasNoteText } from '@/lib/domain/job/notes';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime, getTimeStyle, MISSING_VALUE } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
@@ -37,11 +37,10 @@ import type { ReportDocument, ReportLine, ReportSection } from './report-model';
 
 function buildTimingLines(job: Job): ReportLine[] {
   const { phases, timeStyle } = getJobIndex(job);
-  const phaseTimes = getPhaseTimes(job);
   const phaseLines = PHASES.map((phase): ReportLine => {
     const stamp = phases[phase];
     if (!stamp) return { label: PHASE_LABELS[phase], text: MISSING_VALUE };
-    const warning = getPhaseOrderWarning(phaseTimes, phase, stamp.time);
+    const warning = getPhaseOrderWarning(job, stamp);
     return {
       label: PHASE_LABELS[phase],
       text: formatClockTime(stamp.time, timeStyle),

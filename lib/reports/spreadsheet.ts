@@ -11,7 +11,7 @@ import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import { hasNoteText } from '@/lib/domain/job/notes';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time/time-format';
 import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
@@ -112,8 +112,7 @@ function buildContentCells(entry: Entry): SpreadsheetRow {
 
 function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
   const enteredAt = formatIsoParts(entry.enteredAt);
-  const orderWarning =
-    entry.kind === 'phase' && getPhaseOrderWarning(getPhaseTimes(job), entry.phase, entry.time);
+  const orderWarning = entry.kind === 'phase' && getPhaseOrderWarning(job, entry);
   return {
     ...buildContentCells(entry),
     ...buildTimeCells(job, entry.time),

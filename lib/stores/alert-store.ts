@@ -11,6 +11,7 @@ import {
   getRunningOnSceneEpochMs,
   getUpcomingAlerts,
 } from '@/lib/domain/time/alert-schedule';
+import { isClockSetBack } from '@/lib/domain/time/clock-changes';
 import { SECOND_MS } from '@/lib/domain/time/timestamp';
 import type { AlertPermission, NotificationPlan } from '@/lib/services/alerts';
 import type { Services } from '@/lib/services/services';
@@ -59,6 +60,7 @@ export function createAlertStore(
   let stopwatchStartEpochMs: number | null = null;
   /** Alerts up to this instant have sounded or been dropped. */
   let handledEpochMs = 0;
+  let lastSeenEpochMs = 0;
 
   function getNotificationPlan(): NotificationPlan {
     const { schedule } = store.getState();
@@ -80,7 +82,19 @@ export function createAlertStore(
     });
   }
 
+  /** Alerts that were handled or skipped while the clock was ahead are due again. */
+  function followClockChange(): void {
+    const nowEpochMs = clock.getEpochMs();
+    if (isClockSetBack(Math.max(lastSeenEpochMs, handledEpochMs), nowEpochMs)) {
+      handledEpochMs = nowEpochMs;
+      store.setState({ lastAlert: null });
+      void syncNotifications();
+    }
+    lastSeenEpochMs = nowEpochMs;
+  }
+
   function playDueAlert(): void {
+    followClockChange();
     const { schedule } = store.getState();
     if (!isForeground || !schedule) return;
     const nowEpochMs = clock.getEpochMs();

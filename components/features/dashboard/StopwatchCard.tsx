@@ -7,14 +7,16 @@ import { Text } from '@/components/primitives/display/Text';
 import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
 import { PHASES } from '@/lib/domain/job/entry';
-import { getPhaseTimes } from '@/lib/domain/job/phases';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getCurrentPhase, getPhaseTimes } from '@/lib/domain/job/phases';
 
 import { NextAlertText } from '../alerts/NextAlertText';
 import { useStopwatch } from '../job/use-stopwatch';
 
 export function StopwatchCard({ jobId }: { jobId: string }): ReactElement {
-  const { phaseLabel, caption, isRunning, getText } = useStopwatch(jobId);
+  const { caption, isRunning, getText } = useStopwatch(jobId);
   const phaseTimes = useJobSelector(jobId, getPhaseTimes);
+  const phase = getCurrentPhase(phaseTimes);
   const isLongText = useClockSelector((now) => getText(now).length > '00:00'.length);
   return (
     <View className="rounded-2xl bg-hero p-4">
@@ -22,7 +24,7 @@ export function StopwatchCard({ jobId }: { jobId: string }): ReactElement {
         <View className="flex-row items-center gap-2.5">
           <Dot color={isRunning ? 'hero-accent' : 'hero-muted'} />
           <Text role="heading" color="hero-foreground" className="font-semibold">
-            {phaseLabel}
+            {phase ? PHASE_LABELS[phase] : 'Job started'}
           </Text>
         </View>
         <NextAlertText jobId={jobId} />

@@ -1,11 +1,13 @@
 import type { IconName } from '@/components/primitives/display/Icon';
 import type { Tone } from '@/lib/design/tokens';
 import type { EventCategory } from '@/lib/domain/catalogue/event-details';
-import type { Entry, Phase } from '@/lib/domain/job/entry';
+import type { Entry, Timing } from '@/lib/domain/job/entry';
 import type { Outcome } from '@/lib/domain/job/job';
 
-export const PHASE_ICONS: Record<Phase, IconName> = {
-  activation: 'phone-ring',
+export const PHASE_ICONS: Record<Timing, IconName> = {
+  incident: 'alert-octagon',
+  emergencyCall: 'phone-ring',
+  activation: 'radio-handheld',
   mobile: 'car-emergency',
   onScene: 'map-marker',
   atPatient: 'account-injury',

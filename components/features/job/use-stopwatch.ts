@@ -1,27 +1,53 @@
+import { useStores } from '@/hooks/use-app';
+import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
-import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import { getCurrentPhase, getPhaseTimes } from '@/lib/domain/job/phases';
-import { getDurationSeconds, getStopwatch } from '@/lib/domain/time/derived-times';
-import { formatStopwatch } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { formatAlertTitle } from '@/lib/domain/time/alert-schedule';
+import {
+  getDurationSeconds,
+  getJobStopwatch,
+  type Stopwatch,
+} from '@/lib/domain/time/derived-times';
+import { CHECK_TIMES_LABEL, formatStopwatch } from '@/lib/domain/time/time-format';
+import { SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
+
+const ALERT_DISPLAY_MS = 30 * SECOND_MS;
 
 interface StopwatchDisplay {
-  phaseLabel: string;
-  /** What the stopwatch measures, or what it waits for. */
+  /** What the stopwatch measures, what it waits for, or the alert that has just sounded. */
   caption: string;
   isRunning: boolean;
+  /** True while the on-scene alert shows. The digits and the caption then use `hero-warning`. */
+  isAlerting: boolean;
   getText: (now: Timestamp) => string;
 }
 
+function formatCaption({ label, missingInput, spansClockChange }: Stopwatch): string {
+  if (missingInput) return `needs ${missingInput}`;
+  return spansClockChange ? CHECK_TIMES_LABEL : label;
+}
+
+function useVisibleAlertTitle(): string | null {
+  const alert = useStoreSelector(useStores().alerts, ({ schedule, lastAlert }) =>
+    schedule ? lastAlert : null,
+  );
+  return useClockSelector(({ epochMs }) =>
+    alert && epochMs < alert.epochMs + ALERT_DISPLAY_MS ? formatAlertTitle(alert) : null,
+  );
+}
+
 export function useStopwatch(jobId: string): StopwatchDisplay {
-  const phaseTimes = useJobSelector(jobId, getPhaseTimes);
-  const endedAt = useJobSelector(jobId, (job) => job.endedAt);
-  const stopwatch = getStopwatch(phaseTimes, endedAt);
-  const phase = getCurrentPhase(phaseTimes);
+  const stopwatch = useJobSelector(jobId, getJobStopwatch);
+  const alertTitle = useVisibleAlertTitle();
+  // The digits keep running after a clock change, and the caption carries the warning.
+  const displayedTime = { ...stopwatch, spansClockChange: false };
   return {
-    phaseLabel: phase ? PHASE_LABELS[phase] : 'Job started',
-    caption: stopwatch.missingInput ? `needs ${stopwatch.missingInput}` : stopwatch.label,
+    caption: alertTitle ?? formatCaption(stopwatch),
     isRunning: stopwatch.isRunning,
-    getText: (now) => formatStopwatch(getDurationSeconds(stopwatch, now)),
+    isAlerting: alertTitle !== null,
+    getText: (now) =>
+      stopwatch.start
+        ? formatStopwatch(getDurationSeconds(displayedTime, now))
+        : formatStopwatch(0),
   };
 }

@@ -17,15 +17,15 @@ import {
   getNextPhase,
   getPhaseOrderWarning,
   getPhaseTimes,
-  getPreviousPhaseTime,
+  getPreviousStamp,
 } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { measureSeconds } from '@/lib/domain/time/durations';
 import {
   formatClockTime,
   formatDuration,
   formatTimeQualifier,
 } from '@/lib/domain/time/time-format';
-import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
 import { PHASE_ICONS } from '../job/appearance';
 import { PhaseSheet } from './PhaseSheet';
@@ -45,12 +45,13 @@ interface PhaseRowState {
 
 function getRowState(job: Job, phase: Phase): PhaseRowState {
   const phaseTimes = getPhaseTimes(job);
-  const time = phaseTimes[phase];
+  const stamp = getJobIndex(job).phases[phase];
   const isActiveJob = job.status === 'active';
   const isNext = isActiveJob && getNextPhase(phaseTimes) === phase;
-  if (!time) return { isActiveJob, isNext, clockTime: null, caption: '', warning: null };
-  const previousTime = getPreviousPhaseTime(phaseTimes, phase);
-  const gapSeconds = previousTime ? getSecondsBetween(previousTime, time) : -1;
+  if (!stamp) return { isActiveJob, isNext, clockTime: null, caption: '', warning: null };
+  const { time } = stamp;
+  const previous = getPreviousStamp(job, phase);
+  const gapSeconds = previous ? measureSeconds(job, previous, stamp) : -1;
   return {
     isActiveJob,
     isNext,
@@ -59,7 +60,7 @@ function getRowState(job: Job, phase: Phase): PhaseRowState {
       formatTimeQualifier(time, getJobIndex(job).timeStyle),
       gapSeconds >= 0 && `+${formatDuration(gapSeconds)}`,
     ]),
-    warning: getPhaseOrderWarning(phaseTimes, phase, time),
+    warning: getPhaseOrderWarning(job, stamp),
   };
 }
 

@@ -9,7 +9,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import type { Phase, PhaseContent, PhaseStamp } from '@/lib/domain/job/entry';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import { getPhaseOrderWarning, getPhaseTimes } from '@/lib/domain/job/phases';
+import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { formatClockTime } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
 
@@ -61,7 +61,7 @@ export function PhaseSheet({ jobId, phase }: PhaseSheetProps): ReactElement {
       icon={PHASE_ICONS[phase]}
       tone="success"
       initialTime={stamp?.time ?? null}
-      getWarning={(time) => getPhaseOrderWarning(getPhaseTimes(job), phase, time)}
+      getWarning={(time) => getPhaseOrderWarning(job, { phase, timeMode: 'chosen', time })}
       onConfirm={saveTime}
       secondaryActions={
         stamp && (

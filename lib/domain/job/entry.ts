@@ -12,6 +12,9 @@ export const PHASES = [
   'leavingScene',
   'hospitalArrival',
 ] as const;
+/** Optional times before the six phases. They are stored as phase stamps, and Next phase skips them. */
+export const CALL_TIMINGS = ['incident', 'emergencyCall'] as const;
+export const TIMINGS = [...CALL_TIMINGS, ...PHASES] as const;
 export const INITIAL_EVENT_CODES = [
   'arrestTime',
   'witnessed',
@@ -70,6 +73,7 @@ export const entrySchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Phase = (typeof PHASES)[number];
+export type Timing = (typeof TIMINGS)[number];
 export type InitialEventCode = (typeof INITIAL_EVENT_CODES)[number];
 export type InitialEventAnswer = (typeof INITIAL_EVENT_ANSWERS)[number];
 

@@ -5,8 +5,8 @@ import type {
   InitialEvent,
   InitialEventCode,
   JobEvent,
-  Phase,
   PhaseStamp,
+  Timing,
   VitalSnapshot,
 } from './entry';
 import type { Job } from './job';
@@ -17,7 +17,7 @@ export interface JobIndex {
   events: JobEvent[];
   eventsByCode: Map<string, JobEvent[]>;
   vitals: VitalSnapshot[];
-  phases: Partial<Record<Phase, PhaseStamp>>;
+  phases: Partial<Record<Timing, PhaseStamp>>;
   initialEvents: Partial<Record<InitialEventCode, InitialEvent>>;
   timeStyle: TimeStyle;
 }
@@ -62,7 +62,7 @@ export function getJobIndex(job: Job): JobIndex {
   return index;
 }
 
-export function getPhaseTime(job: Job, phase: Phase): Timestamp | null {
+export function getPhaseTime(job: Job, phase: Timing): Timestamp | null {
   return getJobIndex(job).phases[phase]?.time ?? null;
 }
 

@@ -22,6 +22,7 @@ export function createJob({ headings, ...fields }: NewJobOptions): ActiveJob {
     reference: null,
     entries: [],
     corrections: [],
+    clockChanges: [],
     notes: syncNotesWithHeadings([], headings),
     watchEventIds: [],
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { clockChangeSchema } from '../time/clock-change';
 import { timestampSchema } from '../time/timestamp';
 import { entrySchema } from './entry';
 import { noteEntrySchema } from './note-entry';
@@ -41,6 +42,7 @@ const jobBaseSchema = z.object({
   /** In entry order. A job has at most one entry per phase and per initial event code. */
   entries: z.array(entrySchema),
   corrections: z.array(correctionSchema),
+  clockChanges: z.array(clockChangeSchema),
   notes: z.array(noteEntrySchema),
   /** Watch event ids already applied or cancelled, so a redelivery changes nothing. */
   watchEventIds: z.array(z.string()),

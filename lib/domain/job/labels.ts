@@ -1,8 +1,10 @@
-import type { InitialEventAnswer, InitialEventCode, Phase } from './entry';
+import type { InitialEventAnswer, InitialEventCode, Timing } from './entry';
 import type { Outcome } from './job';
 import type { AtmistSection } from './note-entry';
 
-export const PHASE_LABELS: Record<Phase, string> = {
+export const PHASE_LABELS: Record<Timing, string> = {
+  incident: 'Incident',
+  emergencyCall: '999 call',
   activation: 'Activation',
   mobile: 'Mobile',
   onScene: 'On scene',

@@ -1,13 +1,29 @@
+import { alignTime, isOutOfOrder } from '../time/time-order';
 import type { Timestamp } from '../time/timestamp';
-import { type Phase, PHASES } from './entry';
+import { type KnownTime, type Phase, PHASES, type PhaseStamp, type Timing, TIMINGS } from './entry';
 import type { Job } from './job';
-import { getPhaseTime } from './job-index';
+import { getJobIndex } from './job-index';
 import { PHASE_LABELS } from './labels';
 
 export type PhaseTimes = Partial<Record<Phase, Timestamp | null>>;
 
+/** Returns the stamps as calculations use them: see `alignTime`. Display the stored stamps instead. */
+export function getAlignedStamps(job: Job): Partial<Record<Phase, PhaseStamp>> {
+  const { phases } = getJobIndex(job);
+  const stamps: Partial<Record<Phase, PhaseStamp>> = {};
+  let previous: PhaseStamp | undefined;
+  for (const phase of PHASES) {
+    const stamp = phases[phase];
+    if (!stamp) continue;
+    previous = previous ? alignTime(previous, stamp) : stamp;
+    stamps[phase] = previous;
+  }
+  return stamps;
+}
+
 export function getPhaseTimes(job: Job): PhaseTimes {
-  return Object.fromEntries(PHASES.map((phase) => [phase, getPhaseTime(job, phase)]));
+  const stamps = getAlignedStamps(job);
+  return Object.fromEntries(PHASES.map((phase) => [phase, stamps[phase]?.time ?? null]));
 }
 
 /** Returns the furthest stamped phase. */
@@ -20,43 +36,39 @@ export function getNextPhase(phaseTimes: PhaseTimes): Phase | null {
   return PHASES[PHASES.findLastIndex((phase) => phaseTimes[phase]) + 1] ?? null;
 }
 
-/** Returns the time of the nearest stamped phase that precedes `phase` in phase order. */
-export function getPreviousPhaseTime(phaseTimes: PhaseTimes, phase: Phase): Timestamp | null {
-  const previousPhase = PHASES.slice(0, PHASES.indexOf(phase)).findLast(
-    (other) => phaseTimes[other],
-  );
-  return (previousPhase && phaseTimes[previousPhase]) ?? null;
+function getStamps(job: Job, timings: readonly Timing[]): PhaseStamp[] {
+  return timings.flatMap((timing) => getJobIndex(job).phases[timing] ?? []);
 }
 
-function findLaterPhase(
-  phaseTimes: PhaseTimes,
-  phases: readonly Phase[],
-  time: Timestamp,
-): Phase | undefined {
-  return phases.findLast((phase) => (phaseTimes[phase] ?? time).epochMs > time.epochMs);
+/** Returns the nearest stamp that precedes `timing` in the order of `TIMINGS`. */
+export function getPreviousStamp(job: Job, timing: Timing): PhaseStamp | undefined {
+  return getStamps(job, TIMINGS.slice(0, TIMINGS.indexOf(timing))).at(-1);
 }
 
-function formatOrderWarning(order: 'Earlier' | 'Later', phase: Phase | undefined): string | null {
-  return phase ? `${order} than ${PHASE_LABELS[phase].toLowerCase()}` : null;
+function formatOrderWarning(order: 'Earlier' | 'Later', stamp?: PhaseStamp): string | null {
+  return stamp ? `${order} than ${PHASE_LABELS[stamp.phase].toLowerCase()}` : null;
 }
 
-/** Names a stamped phase that `time` for `phase` is out of order with, or returns null. */
+/** Names another stamp of `job` that `stamp` is out of order with, or returns null. */
 export function getPhaseOrderWarning(
-  phaseTimes: PhaseTimes,
-  phase: Phase,
-  time: Timestamp,
+  job: Job,
+  stamp: KnownTime & { phase: Timing },
 ): string | null {
-  const phaseIndex = PHASES.indexOf(phase);
-  const previousPhase = findLaterPhase(phaseTimes, PHASES.slice(0, phaseIndex), time);
-  const followingPhase = PHASES.slice(phaseIndex + 1).find(
-    (other) => (phaseTimes[other] ?? time).epochMs < time.epochMs,
+  const index = TIMINGS.indexOf(stamp.phase);
+  const previous = getStamps(job, TIMINGS.slice(0, index)).findLast((other) =>
+    isOutOfOrder(other, stamp),
   );
-  return (
-    formatOrderWarning('Earlier', previousPhase) ?? formatOrderWarning('Later', followingPhase)
+  const following = getStamps(job, TIMINGS.slice(index + 1)).find((other) =>
+    isOutOfOrder(stamp, other),
   );
+  return formatOrderWarning('Earlier', previous) ?? formatOrderWarning('Later', following);
 }
 
-/** Names a phase that was stamped after `endedAt`, or returns null. */
+/** Names a phase that was stamped after the chosen time `endedAt`, or returns null. */
 export function getJobEndWarning(phaseTimes: PhaseTimes, endedAt: Timestamp): string | null {
-  return formatOrderWarning('Earlier', findLaterPhase(phaseTimes, PHASES, endedAt));
+  const phase = PHASES.findLast((other) => {
+    const time = phaseTimes[other];
+    return time && isOutOfOrder({ timeMode: 'now', time }, { timeMode: 'chosen', time: endedAt });
+  });
+  return phase ? `Earlier than ${PHASE_LABELS[phase].toLowerCase()}` : null;
 }

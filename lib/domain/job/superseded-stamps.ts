@@ -1,4 +1,4 @@
-import type { Phase, PhaseStamp } from './entry';
+import type { PhaseStamp, Timing } from './entry';
 import type { EntryCorrection, Job } from './job';
 
 function getEntryCorrections(job: Job): EntryCorrection[] {
@@ -27,7 +27,7 @@ export function getSupersededStamps(job: Job): PhaseStamp[] {
 }
 
 /** Returns the stamp that `phase` would have had if its current stamp had never been made. */
-export function findFallbackStamp(job: Job, phase: Phase): PhaseStamp | undefined {
+export function findFallbackStamp(job: Job, phase: Timing): PhaseStamp | undefined {
   return getSupersededStamps(job)
     .filter((stamp) => stamp.phase === phase && !isClearedAfter(job, stamp))
     .sort((a, b) => a.time.epochMs - b.time.epochMs)[0];

@@ -4,5 +4,5 @@ import { z } from 'zod';
 const jobSchema = z.looseObject({});
 
 export function migrateJob1To2(data: unknown): unknown {
-  return { ...jobSchema.parse(data), callSign: null, reference: null };
+  return { ...jobSchema.parse(data), callSign: null, reference: null, clockChanges: [] };
 }
