@@ -11,7 +11,10 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify',
   'nativewind',
+  'any-ascii',
+  'p-timeout',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`];
 
 const moduleNameMapper = {
   '\\.css$': '<rootDir>/test/support/empty-module.js',
@@ -34,7 +37,7 @@ function createPlatformProject(platform) {
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    transformIgnorePatterns,
   };
 }
 
@@ -50,6 +53,7 @@ module.exports = {
       transform: {
         '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
+      transformIgnorePatterns,
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

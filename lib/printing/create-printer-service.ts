@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import pTimeout from 'p-timeout';
 
 import type { Bluetooth } from './bluetooth/bluetooth';
 import { splitIntoChunks } from './bytes';
@@ -20,7 +21,6 @@ import type {
   PrinterService,
   PrintOutcome,
 } from './printer-service';
-import { rejectOnTimeout } from './timers';
 
 const ACCESS_TIMEOUT_MS = 90_000;
 const SCAN_TIMEOUT_MS = 20_000;
@@ -41,8 +41,8 @@ function createFailure(problem: PrinterProblem, isPartial = false): PrinterResul
 }
 
 /** A failed clean-up does not change the result of the operation before it. */
-async function settleCleanUp(cleanUp: Promise<unknown>): Promise<void> {
-  await Promise.allSettled([rejectOnTimeout(cleanUp, CLEAN_UP_TIMEOUT_MS)]);
+async function waitForCleanUp(cleanUp: Promise<unknown>): Promise<void> {
+  await Promise.allSettled([pTimeout(cleanUp, { milliseconds: CLEAN_UP_TIMEOUT_MS })]);
 }
 
 async function printLines(
@@ -80,7 +80,9 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
   function runOperation<T>(operation: () => Promise<PrinterResult<T>>): Promise<PrinterResult<T>> {
     return mutex
       .runExclusive(async () => {
-        const problem = await rejectOnTimeout(bluetooth.requestAccess(), ACCESS_TIMEOUT_MS);
+        const problem = await pTimeout(bluetooth.requestAccess(), {
+          milliseconds: ACCESS_TIMEOUT_MS,
+        });
         return problem ? createFailure(problem) : operation();
       })
       .catch(() => createFailure('notFound'));
@@ -95,10 +97,10 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
       const adapter = adapters.find((candidate) => candidate.transport === transport);
       if (!adapter) return createFailure('notFound');
       try {
-        await rejectOnTimeout(adapter.connectDevice(address), connectTimeoutMs);
+        await pTimeout(adapter.connectDevice(address), { milliseconds: connectTimeoutMs });
         return await operation(createPrinterConnection(adapter, address));
       } finally {
-        await settleCleanUp(adapter.disconnectDevice(address));
+        await waitForCleanUp(adapter.disconnectDevice(address));
       }
     });
   }
@@ -118,16 +120,12 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
     onDevice: (device: BluetoothDevice) => void,
     signal: AbortSignal,
   ): Promise<void> {
-    const abortPromise = new Promise((resolve) => signal.addEventListener('abort', resolve));
     await Promise.allSettled(
       adapters.map((adapter) =>
-        rejectOnTimeout(
-          Promise.race([adapter.scanDevices(onDevice), abortPromise]),
-          SCAN_TIMEOUT_MS,
-        ),
+        pTimeout(adapter.scanDevices(onDevice), { milliseconds: SCAN_TIMEOUT_MS, signal }),
       ),
     );
-    await Promise.all(adapters.map((adapter) => settleCleanUp(adapter.stopScan())));
+    await Promise.all(adapters.map((adapter) => waitForCleanUp(adapter.stopScan())));
   }
 
   return {

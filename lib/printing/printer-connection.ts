@@ -1,5 +1,7 @@
+import pTimeout from 'p-timeout';
+
 import type { BluetoothAdapter } from './bluetooth/bluetooth';
-import { pollForValue, rejectOnTimeout } from './timers';
+import { pollForValue } from './timers';
 
 const TRANSFER_TIMEOUT_MS = 10_000;
 const REPLY_TIMEOUT_MS = 1500;
@@ -24,11 +26,11 @@ export function createPrinterConnection(
   address: string,
 ): PrinterConnection {
   function readBytes(): Promise<Uint8Array> {
-    return rejectOnTimeout(adapter.readBytes(address), TRANSFER_TIMEOUT_MS);
+    return pTimeout(adapter.readBytes(address), { milliseconds: TRANSFER_TIMEOUT_MS });
   }
 
   function writeBytes(bytes: Uint8Array): Promise<void> {
-    return rejectOnTimeout(adapter.writeBytes(address, bytes), TRANSFER_TIMEOUT_MS);
+    return pTimeout(adapter.writeBytes(address, bytes), { milliseconds: TRANSFER_TIMEOUT_MS });
   }
 
   return {

@@ -4,16 +4,6 @@ export function waitFor(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-export function rejectOnTimeout<T>(promise: Promise<T>, timeoutMs: number): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`Timed out after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
-  });
-}
-
 /** Calls `getValue` until it is not null. Resolves to null once `timeoutMs` has passed. */
 export async function pollForValue<T>(
   getValue: () => Promise<T | null>,

@@ -2,7 +2,10 @@ import fc from 'fast-check';
 
 import { DOSE_UNITS } from '@/lib/domain/catalogue/catalogue';
 import { layOutReport } from '@/lib/printing/layout/printout';
-import { transliterateToAscii } from '@/lib/printing/layout/transliterate';
+import {
+  findUnprintableCharacters,
+  transliterateToAscii,
+} from '@/lib/printing/layout/transliterate';
 import { formatPrintableLines, wrapText } from '@/lib/printing/layout/wrap-text';
 import { buildFullReport } from '@/lib/reports/full-report';
 import { buildHandover } from '@/lib/reports/handover';
@@ -29,8 +32,19 @@ describe('transliterateToAscii', () => {
     ['L ≠ R', 'L =/= R'],
     ['patient’s “wife”', 'patient\'s "wife"'],
     ['a\tb\x1bc', 'a b c'],
+    ['L ✓ R ✗', 'L (tick) R (cross)'],
+    ['L ✔️ R ❌', 'L (tick) R (cross)'],
+    ['GCS 14→9, BP ↓', 'GCS 14(to)9, BP (down)'],
+    ['·5 mg', '* 5 mg'],
+    ['morphine •5 mg', 'morphine * 5 mg'],
+    ['пенициллин', 'penitsillin'],
+    ['β-blocker', 'beta-blocker'],
+    ['αλλεργία', 'allergia'],
+    ['Łódź, straße', 'Lodz, strasse'],
+    ['50㎍, 5㎎', '50 micrograms, 5mg'],
+    ['٥ mg', '5 mg'],
+    ['🚑', ':ambulance:'],
     ['1①', '1?'],
-    ['头🚑', '??'],
   ])('%j becomes %j', (text, expected) => {
     expect(transliterateToAscii(text)).toBe(expected);
   });
@@ -39,12 +53,16 @@ describe('transliterateToAscii', () => {
     const arbitraryCharacter = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 });
     fc.assert(
       fc.property(arbitraryCharacter, (character) => {
-        fc.pre(!/[\s\p{Cc}]/u.test(character));
+        fc.pre(!/[\s\p{Cc}\p{Cf}\ufe0e\ufe0f]/u.test(character));
         expect(transliterateToAscii(character).trim()).not.toBe('');
       }),
       { numRuns: 2000 },
     );
   });
+});
+
+test('findUnprintableCharacters lists each character that would print as ?, once', () => {
+  expect(findUnprintableCharacters('① ✓ пенициллин? ∞ ①')).toEqual(['①', '∞']);
 });
 
 describe('wrapText', () => {
