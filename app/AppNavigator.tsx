@@ -24,13 +24,15 @@ const Tab = createBottomTabNavigator<Routes>();
 export function AppNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      screenLayout={({ route, children }) => (
+        <ScreenFrame routeKey={route.key}>{children}</ScreenFrame>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Job" component={JobScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Job" component={JobScreen} />
       <Tab.Screen name="Jobs" component={JobsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
       <Tab.Screen name="Report" component={ReportScreen} />

@@ -1,18 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { Activity, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { VisibilityScope } from '@/components/primitives/layout/VisibilityScope';
+import { isRouteOpen } from '@/lib/navigation/route-history';
 
-/** Wraps every route: applies the safe areas, and pauses store subscriptions while it is hidden. */
-export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+interface ScreenFrameProps {
+  routeKey: string;
+  children: ReactNode;
+}
+
+/**
+ * Wraps every route, and applies the safe areas. A screen that can be returned to keeps its state
+ * while hidden, with its effects and store subscriptions stopped. A closed sub-screen unmounts.
+ */
+export function ScreenFrame({ routeKey, children }: ScreenFrameProps): ReactElement | null {
   const { top, left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isOpen = useNavigationState((state) => isRouteOpen(state, routeKey));
+  if (!isOpen && !isFocused) return null;
   return (
-    <VisibilityScope isShown={useIsFocused()}>
-      <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {children}
       </View>
-    </VisibilityScope>
+    </Activity>
   );
 }

@@ -1,11 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { useIsVisible } from './use-visibility';
-
-/** Calls `onBack` in place of Android's default back action while enabled and visible. */
+/** Calls `onBack` in place of Android's default back action while enabled. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsVisible() && isEnabled && Platform.OS === 'android';
+  const isActive = isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isActive) return;

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { ActiveDashboard } from '@/components/features/dashboard/ActiveDashboard';
 import { StartJobControls } from '@/components/features/dashboard/StartJobControls';
 import { SimulationBanner } from '@/components/features/job/SimulationBanner';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
-import { LazyMount } from '@/components/primitives/layout/LazyMount';
 import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { SplitView } from '@/components/primitives/layout/SplitView';
-import { useStores } from '@/hooks/use-app';
-import { usePreloadCount } from '@/hooks/use-preload-count';
-import { selectActiveJobId } from '@/lib/stores/job-store';
+import { useActiveJobId } from '@/hooks/use-job';
+
 import { ActiveJobHeader } from './job/ActiveJobHeader';
 import { JobPanes } from './job/JobPanes';
 
@@ -32,7 +29,7 @@ function NoActiveJob(): ReactElement {
 
 function ActiveJob({ jobId }: { jobId: string }): ReactElement {
   return (
-    <LazyMount isPreloaded={usePreloadCount(1) > 0}>
+    <>
       <SimulationBanner jobId={jobId} />
       <SplitView
         phoneSide="secondary"
@@ -44,12 +41,11 @@ function ActiveJob({ jobId }: { jobId: string }): ReactElement {
           </>
         }
       />
-    </LazyMount>
+    </>
   );
 }
 
 export function JobScreen(): ReactElement {
-  // This subscription is not paused while hidden, so a job started on the Dashboard is preloaded.
-  const jobId = useStore(useStores().jobs, selectActiveJobId);
+  const jobId = useActiveJobId();
   return jobId ? <ActiveJob key={jobId} jobId={jobId} /> : <NoActiveJob />;
 }

@@ -37,18 +37,11 @@ export class AppPage {
   }
 
   getText(text: Name) {
-    return this.filterDisplayed(this.page.getByTestId('app').getByText(text, { exact: true }));
+    return this.page.getByTestId('app').getByText(text, { exact: true }).filter({ visible: true });
   }
 
   getByTestId(testId: string) {
-    return this.filterDisplayed(this.page.getByTestId(testId));
-  }
-
-  /** A hidden pane is transparent, which Playwright counts as visible. */
-  private filterDisplayed(locator: Locator) {
-    return locator
-      .filter({ visible: true })
-      .and(this.page.locator(':not([data-testid="pane"][aria-hidden="true"] *)'));
+    return this.page.getByTestId(testId).filter({ visible: true });
   }
 
   /** Presses each control in turn, skipping the debounce after each. */

@@ -57,6 +57,7 @@ const LIGHT_COLORS = {
 export type ColorToken = keyof typeof LIGHT_COLORS;
 export type Palette = Record<ColorToken, string>;
 export type ColorScheme = 'light' | 'dark';
+export type PaletteName = ColorScheme | 'simulation';
 
 /** An accent. Each has three colour tokens: `tone` for text, `tone-fill` and `tone-border`. */
 export type Tone =
@@ -96,7 +97,25 @@ const DARK_COLORS: Palette = {
   'simulation-border': '#5b21b6',
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_COLORS, dark: DARK_COLORS };
+/** For content on a violet header, in both themes. */
+const SIMULATION_COLORS: Palette = {
+  ...DARK_COLORS,
+  card: '#5b21b6',
+  muted: '#ede9fe',
+  border: '#4c1d95',
+  outline: '#a78bfa',
+  'neutral-fill': '#4c1d95',
+  'neutral-border': '#4c1d95',
+  drug: '#bfdbfe',
+  danger: '#fecaca',
+  simulation: '#ede9fe',
+};
+
+export const PALETTES: Record<PaletteName, Palette> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+  simulation: SIMULATION_COLORS,
+};
 
 /** Keyed by Tailwind's weight names: each weight of a bundled font is its own family. */
 export const FONT_FAMILIES = {

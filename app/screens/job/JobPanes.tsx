@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ArrestPane } from '@/components/features/arrest/ArrestPane';
 import { DrugsPane } from '@/components/features/events/DrugsPane';
@@ -8,7 +8,6 @@ import { NotesPane } from '@/components/features/notes/NotesPane';
 import { TimingsPane } from '@/components/features/timings/TimingsPane';
 import { VitalsPane } from '@/components/features/vitals/VitalsPane';
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
-import { PaneStack } from '@/components/primitives/layout/PaneStack';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
 const PANES = {
@@ -31,18 +30,10 @@ const SEGMENTS: Segment<PaneName>[] = [
   { value: 'notes', label: 'Notes', icon: 'note-text-outline' },
 ];
 
-const PANE_NAMES = SEGMENTS.map(({ value }) => value);
-// The notes' scroll view reads its position in the window once, and a hidden tab has no window.
-const PRELOAD_NAMES = PANE_NAMES.filter((name) => name !== 'notes');
-
 export function JobPanes({ jobId }: { jobId: string }): ReactElement {
   const [paneName, setPaneName] = useState<PaneName>('timings');
   const { isTablet } = useWindowLayout();
-
-  function renderPane(name: PaneName): ReactElement {
-    const Pane = PANES[name];
-    return <Pane jobId={jobId} />;
-  }
+  const Pane = PANES[paneName];
 
   function openPane(name: PaneName): void {
     Keyboard.dismiss();
@@ -51,12 +42,9 @@ export function JobPanes({ jobId }: { jobId: string }): ReactElement {
 
   return (
     <>
-      <PaneStack
-        names={PANE_NAMES}
-        preloadNames={PRELOAD_NAMES}
-        shownName={paneName}
-        renderPane={renderPane}
-      />
+      <View className="flex-1">
+        <Pane jobId={jobId} />
+      </View>
       <SegmentedControl
         label="Job panes"
         segments={SEGMENTS}

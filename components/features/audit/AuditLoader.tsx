@@ -3,7 +3,6 @@ import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { useStores } from '@/hooks/use-app';
-import { useIsVisible } from '@/hooks/use-visibility';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 import type { Audit } from '@/lib/reports/audit';
 
@@ -20,11 +19,9 @@ interface AuditState {
 /** Reads the jobs while the screen is visible, and never shows the figures of other jobs. */
 export function AuditLoader({ summaries }: { summaries: JobSummary[] }): ReactElement {
   const { auditJobs } = useStores().exports;
-  const isVisible = useIsVisible();
   const [state, setState] = useState<AuditState | null>(null);
 
   useEffect(() => {
-    if (!isVisible) return;
     const controller = new AbortController();
     const { signal } = controller;
     function reportState(processedCount: number, audit: Audit | null = null): void {
@@ -35,7 +32,7 @@ export function AuditLoader({ summaries }: { summaries: JobSummary[] }): ReactEl
       reportState(summaries.length, audit),
     );
     return () => controller.abort();
-  }, [auditJobs, summaries, isVisible]);
+  }, [auditJobs, summaries]);
 
   const currentState = state?.summaries === summaries ? state : null;
   if (currentState?.audit) return <AuditFigures audit={currentState.audit} />;

@@ -1,10 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/primitives/form/Button';
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
-import { PaneStack } from '@/components/primitives/layout/PaneStack';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
@@ -59,12 +58,6 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
     shareText(document.title, formatReportText(document));
   }
 
-  function renderView(name: ReportView): ReactNode {
-    if (name !== 'timeline') return <ReportDocumentView jobId={jobId} view={name} />;
-    // The chart of a running job ends at the time of its render, so each visit draws it again.
-    return view === 'timeline' && <Timeline jobId={jobId} />;
-  }
-
   return (
     <>
       <ScreenHeader
@@ -81,7 +74,13 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
           />
         )}
       </ScreenHeader>
-      <PaneStack names={VIEWS} shownName={view} renderPane={renderView} />
+      <View className="flex-1">
+        {view === 'timeline' ? (
+          <Timeline jobId={jobId} />
+        ) : (
+          <ReportDocumentView key={view} jobId={jobId} view={view} />
+        )}
+      </View>
       <ActionBar>
         <SegmentedControl label="View" segments={SEGMENTS} value={view} onChange={onChangeView} />
         <View className="flex-row gap-2">

@@ -1,10 +1,9 @@
-import { type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, type Role } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
 
 import { useHaptics } from '@/hooks/use-haptics';
-import { VisibilityContext } from '@/hooks/use-visibility';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { HapticType } from '@/lib/services/haptics';
 
@@ -45,13 +44,11 @@ export function PressTarget({
   children,
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
-  const visibility = useContext(VisibilityContext);
   const lastPressMs = useRef(-Infinity);
   const [longPressGuard] = useState(createLongPressGuard);
 
   function handlePress(event?: GestureResponderEvent): void {
-    // A hardware keyboard can focus and activate a control in a transparent pane.
-    if (!visibility.getState().isVisible || longPressGuard.isActive()) return;
+    if (longPressGuard.isActive()) return;
     // A monotonic clock, so changing the device's time cannot disable a button.
     const pressMs = performance.now();
     if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;

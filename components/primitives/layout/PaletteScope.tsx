@@ -1,0 +1,35 @@
+import { vars } from 'nativewind';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PaletteContext } from '@/hooks/use-theme';
+import { type Palette, type PaletteName, PALETTES } from '@/lib/design/tokens';
+
+function createVariables(palette: Palette): ReturnType<typeof vars> {
+  return vars(
+    Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color])),
+  );
+}
+
+const VARIABLES: Record<PaletteName, ReturnType<typeof vars>> = {
+  light: createVariables(PALETTES.light),
+  dark: createVariables(PALETTES.dark),
+  simulation: createVariables(PALETTES.simulation),
+};
+
+interface PaletteScopeProps {
+  name: PaletteName;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Gives the colour classes and `usePalette` below it the values of the palette `name`. */
+export function PaletteScope({ name, className, children }: PaletteScopeProps): ReactElement {
+  return (
+    <PaletteContext value={PALETTES[name]}>
+      <View style={VARIABLES[name]} className={className}>
+        {children}
+      </View>
+    </PaletteContext>
+  );
+}
