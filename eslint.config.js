@@ -34,7 +34,6 @@ const layerZones = LAYERS.map((layer, index) => ({
  * an unlisted feature may import only these, so no two features import each other.
  */
 const SHARED_FEATURES = [
-  'watch',
   'jobs',
   'report',
   'timeline',
@@ -46,6 +45,7 @@ const SHARED_FEATURES = [
   'events',
   'printers',
   'exports',
+  'watch',
   'alerts',
   'storage',
   'time',
@@ -58,6 +58,20 @@ const featureZones = readdirSync(`${__dirname}/components/features`).map((featur
   except: [feature, ...SHARED_FEATURES.slice(SHARED_FEATURES.indexOf(feature) + 1)],
   message: 'Features import one way (SHARED_FEATURES). Compose them in app/screens instead.',
 }));
+
+const WRIST_CODE = ['lib/watch/wrist', 'watch/wear-os'];
+const PHONE_CODE = [
+  'lib/watch/phone',
+  'lib/stores/core-stores.ts',
+  'lib/stores/create-stores.ts',
+  'components/features',
+  'app',
+];
+
+const watchZones = [
+  { target: WRIST_CODE, from: PHONE_CODE },
+  { target: PHONE_CODE, from: WRIST_CODE },
+].map((zone) => ({ ...zone, message: 'The phone and the wrist share only lib/watch/protocol.' }));
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/android/', 'ios/', 'test-results/'] },
@@ -74,6 +88,7 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             ...featureZones,
+            ...watchZones,
             { target: ['index.ts', 'watch', 'modules', 'plugins'], from: TOOLING },
           ],
         },

@@ -48,7 +48,7 @@ test('the same drug from both devices within 30 seconds is flagged, not merged',
 });
 
 describe('the drugs on the watch', () => {
-  async function tickDrugs(...labels: string[]) {
+  async function toggleWatchDrugs(...labels: string[]) {
     const { messages } = await launchWithWatch();
     await press('Watch, Connected');
     for (const label of labels) await press(label);
@@ -56,7 +56,7 @@ describe('the drugs on the watch', () => {
   }
 
   test('follow the choice in Settings', async () => {
-    expect(await tickDrugs('Amiodarone', 'Ketamine', 'Rocuronium', 'Morphine')).toEqual([
+    expect(await toggleWatchDrugs('Amiodarone', 'Ketamine', 'Rocuronium', 'Morphine')).toEqual([
       'Adrenaline (arrest)',
       'Fentanyl',
       'TXA',
@@ -65,7 +65,7 @@ describe('the drugs on the watch', () => {
   });
 
   test('are at most eight', async () => {
-    expect(await tickDrugs('Morphine', 'Midazolam', 'Propofol')).toHaveLength(8);
+    expect(await toggleWatchDrugs('Morphine', 'Midazolam', 'Propofol')).toHaveLength(8);
     expect(screen.getByText('The watch holds 8 drugs')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { type Clock, getNow } from '@/lib/services/clock';
 import { createCoreStores } from '@/lib/stores/core-stores';
 import { createWatchStore } from '@/lib/watch/phone/watch-store';
 import type { TransportListener, WatchTransport } from '@/lib/watch/protocol/watch-transport';
-import { getDisplayedJob } from '@/lib/watch/wrist/outbox';
+import { getDisplayedJob, getUndoTarget } from '@/lib/watch/wrist/outbox';
 import { createOutboxStore } from '@/lib/watch/wrist/outbox-store';
 
 import { createMemoryStorage } from '../fakes/memory-storage';
@@ -37,7 +37,7 @@ export function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export function installRigTimers() {
+export function installFakeTimers() {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
   afterEach(() => jest.useRealTimers());
 }
@@ -78,6 +78,8 @@ export async function createWatchHarness() {
     watch: await launchWatch(new Map()),
     getNow: () => getNow(clock),
     getDisplayedJob: () => getDisplayedJob(harness.watch.outbox.getState().data),
+    getUndoTarget: () => getUndoTarget(harness.watch.outbox.getState().data),
+    getUpdates: () => harness.phone.watch.persistence.getState().data.updates,
     getPendingEvents: () => harness.watch.outbox.getState().data.events,
     getReviewItems: () => harness.phone.watch.persistence.getState().data.reviewItems,
 

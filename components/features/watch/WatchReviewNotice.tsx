@@ -3,24 +3,41 @@ import { twMerge } from 'tailwind-merge';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { ListRow } from '@/components/primitives/display/ListRow';
+import { Notice } from '@/components/primitives/feedback/Notice';
 import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { formatCount } from '@/lib/domain/text/text-format';
 
-export function WatchReviewNotice(): ReactElement | null {
-  const { persistence } = useStores().watch;
-  const itemCount = useStoreSelector(persistence, ({ data }) => data.reviewItems.length);
+import { createInboxWarnings, useWatchWarnings, type WatchWarning } from './use-watch-warnings';
+
+function WarningRow({ title, message, isReviewable }: WatchWarning): ReactElement {
   const navigator = useNavigator();
-  if (itemCount === 0) return null;
+  if (!isReviewable)
+    return <Notice tone="warning" icon="watch-vibrate-off" title={title} message={message} />;
   return (
     <ListRow
-      title={`${formatCount(itemCount, 'watch entry', 'watch entries')} to review`}
-      subtitle="Not in any job yet"
+      title={title}
+      subtitle={message}
       icon="watch-export"
       tone="warning"
       className={twMerge(CARD_CLASSES, 'border-warning')}
       onPress={() => navigator.navigate('WatchReview')}
     />
   );
+}
+
+/** Links to everything on the review screen, whatever its job. */
+export function WatchReviewNotice(): ReactElement[] {
+  const { reviewCount, updates } = useStoreSelector(useStores().watch.persistence, ({ data }) => ({
+    reviewCount: data.reviewItems.length,
+    updates: data.updates,
+  }));
+  return createInboxWarnings(reviewCount, updates).map((warning) => (
+    <WarningRow key={warning.title} {...warning} />
+  ));
+}
+
+/** Says why the job's record may differ from what was tapped on the watch. */
+export function WatchJobNotice({ jobId }: { jobId: string }): ReactElement[] {
+  return useWatchWarnings(jobId).map((warning) => <WarningRow key={warning.title} {...warning} />);
 }

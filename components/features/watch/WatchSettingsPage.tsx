@@ -12,12 +12,10 @@ import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { getWatchDrugs } from '@/lib/watch/phone/snapshot';
+import { getWatchDrugs, MAX_WATCH_DRUG_COUNT } from '@/lib/watch/phone/phone-state';
 
 import { LINK_STATUS_TEXT } from './link-status-text';
 import { WatchReviewNotice } from './WatchReviewNotice';
-
-const MAX_WATCH_DRUG_COUNT = 8;
 
 export function WatchSettingsPage(): ReactElement {
   const status = useStoreSelector(useStores().watch.link, (state) => state.status);
@@ -35,8 +33,11 @@ export function WatchSettingsPage(): ReactElement {
       showToast('warning', `The watch holds ${MAX_WATCH_DRUG_COUNT} drugs`, 'Untick one first.');
       return;
     }
-    const watchDrugCodes = isSelected ? codes.filter((other) => other !== code) : [...codes, code];
-    updateSettings((settings) => ({ ...settings, watchDrugCodes }));
+    updateSettings((settings) => {
+      // The stored codes include those of hidden drugs, which return to the watch when shown.
+      const otherCodes = settings.watchDrugCodes.filter((other) => other !== code);
+      return { ...settings, watchDrugCodes: isSelected ? otherCodes : [...otherCodes, code] };
+    });
   }
 
   return (

@@ -4,9 +4,13 @@ import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { addCorrection, addEntry, removeEntry } from '@/lib/domain/job/job-updates';
 import { getSupersededStamps, isClearedAfter } from '@/lib/domain/job/superseded-stamps';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { MINUTE_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 
 import type { EntryEvent, UndoEvent } from '../protocol/protocol';
+import type { ReviewReason } from './inbox';
+
+/** The clocks of a phone and its watch may differ by this much. */
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 /** The entry takes the event's id and the watch's time. */
 export function createWatchEntry(event: EntryEvent, isReceivedLate = false): Entry {
@@ -28,13 +32,23 @@ export function createWatchEntry(event: EntryEvent, isReceivedLate = false): Ent
   return { ...fields, kind: 'event', ...details };
 }
 
-function mergePhaseStamp(job: Job, stamp: PhaseStamp, correctedAt: Timestamp): Job {
+/** A watch learns of a job only after its start, so an earlier time shows a wrong clock. */
+function isBeforeJobStart(job: Job, { jobId, time }: EntryEvent): boolean {
+  return jobId === job.id && time.epochMs < job.createdAt.epochMs - MAX_CLOCK_SKEW_MS;
+}
+
+function mergePhaseStamp(
+  job: Job,
+  stamp: PhaseStamp,
+  hasWrongClock: boolean,
+  correctedAt: Timestamp,
+): Job {
   const current = getJobIndex(job).phases[stamp.phase] ?? null;
-  const isSuperseded =
-    isClearedAfter(job, stamp) ||
-    (current && (current.timeMode === 'chosen' || current.time.epochMs <= stamp.time.epochMs));
+  const isCurrentKept =
+    current !== null &&
+    (hasWrongClock || current.timeMode === 'chosen' || current.time.epochMs <= stamp.time.epochMs);
   const correction = { type: 'superseded', correctedAt } as const;
-  if (isSuperseded)
+  if (isCurrentKept || isClearedAfter(job, stamp))
     return addCorrection(job, { ...correction, oldValue: stamp, newValue: current });
   if (!current) return addEntry(job, stamp);
   const entries = job.entries.map((entry) => (entry === current ? stamp : entry));
@@ -45,9 +59,29 @@ function addWatchEventIds(job: Job, eventIds: string[]): Job {
   return { ...job, watchEventIds: [...new Set([...job.watchEventIds, ...eventIds])] };
 }
 
-/** False for an event timed after the end of `job`, which only the user may add. */
-export function canJoinJob(job: Job, event: EntryEvent): boolean {
-  return job.status === 'active' || event.time.epochMs <= job.endedAt.epochMs;
+/** Returns why only the user may add `event` to `job`, or null if it joins by itself. */
+export function findReviewReason(job: Job, event: EntryEvent, now: Timestamp): ReviewReason | null {
+  if (job.watchEventIds.includes(event.id)) return null;
+  if (isBeforeJobStart(job, event)) return 'beforeJobStart';
+  if (event.time.epochMs > now.epochMs + MAX_CLOCK_SKEW_MS) return 'inFuture';
+  return job.endedAt && event.time.epochMs > job.endedAt.epochMs ? 'afterJobEnd' : null;
+}
+
+function isEditedOnPhone(job: Job, entryId: string): boolean {
+  return job.corrections.some(
+    (correction) =>
+      correction.kind === 'entry' &&
+      correction.type !== 'restored' &&
+      correction.oldValue.id === entryId &&
+      correction.newValue?.id === entryId,
+  );
+}
+
+/** Returns the entry or superseded stamp that an undo of `eventId` on the watch would remove. */
+export function findUndoableEntry(job: Job, eventId: string): Entry | undefined {
+  if (isEditedOnPhone(job, eventId)) return undefined;
+  const isTarget = ({ id, source }: Entry): boolean => id === eventId && source === 'watch';
+  return job.entries.find(isTarget) ?? getSupersededStamps(job).find(isTarget);
 }
 
 /** Returns `job` itself if the event was merged or cancelled before. */
@@ -56,7 +90,7 @@ export function mergeEntryEvent(job: Job, event: EntryEvent, receivedAt: Timesta
   const entry = createWatchEntry(event, job.status === 'completed');
   const nextJob = addWatchEventIds(job, [event.id]);
   return entry.kind === 'phase'
-    ? mergePhaseStamp(nextJob, entry, receivedAt)
+    ? mergePhaseStamp(nextJob, entry, isBeforeJobStart(job, event), receivedAt)
     : addEntry(nextJob, entry);
 }
 
@@ -64,9 +98,8 @@ export function mergeEntryEvent(job: Job, event: EntryEvent, receivedAt: Timesta
 export function mergeUndoEvent(job: Job, { id, targetEventId, time }: UndoEvent): Job {
   if (job.watchEventIds.includes(id)) return job;
   const nextJob = addWatchEventIds(job, [targetEventId, id]);
-  if (job.entries.some((entry) => entry.id === targetEventId))
-    return removeEntry(nextJob, targetEventId, 'undone', time);
-  const oldValue = getSupersededStamps(job).find((stamp) => stamp.id === targetEventId);
+  const oldValue = findUndoableEntry(job, targetEventId);
   if (!oldValue) return nextJob;
+  if (job.entries.includes(oldValue)) return removeEntry(nextJob, targetEventId, 'undone', time);
   return addCorrection(nextJob, { type: 'undone', correctedAt: time, oldValue, newValue: null });
 }

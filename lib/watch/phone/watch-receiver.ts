@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import type { Job } from '@/lib/domain/job/job';
-
 import type { CoreStores } from '@/lib/stores/core-stores';
 import { selectJob } from '@/lib/stores/job-store';
 import type { PersistentStore } from '@/lib/stores/persistent-store';
+
 import type { EntryEvent, UndoEvent, WatchEvent } from '../protocol/protocol';
 import {
   assignReviewItem,
@@ -13,17 +13,22 @@ import {
   isEventHandled,
   recordRoutedEvent,
   removeReviewItem,
+  removeUpdate,
   type RoutedEvent,
   unassignReviewItem,
 } from './inbox';
-import { canJoinJob, mergeEntryEvent, mergeUndoEvent } from './merge';
+import { findReviewReason, mergeEntryEvent, mergeUndoEvent } from './merge';
+import { findWatchUpdate } from './watch-updates';
+
+/** `superseded` is a stamp that the job keeps only as a correction. `notSaved` is added later. */
+export type AddResult = 'added' | 'superseded' | 'notSaved';
 
 export interface WatchReceiver {
   /** Resolves to the ids of the events whose outcome is in storage, and so may be acknowledged. */
   receiveEvents(events: WatchEvent[]): Promise<string[]>;
-  /** Resolves to whether the event is stored in the job. After a failed write, it is added later. */
-  addToJob(eventId: string, jobId: string): Promise<boolean>;
+  addToJob(eventId: string, jobId: string): Promise<AddResult>;
   discardEvent(eventId: string): void;
+  dismissUpdate(entryId: string): void;
   /** Finishes each `addToJob` that a kill or a failed write interrupted. */
   completeAssignments(): Promise<void>;
 }
@@ -50,21 +55,23 @@ export function createWatchReceiver(
   }
 
   async function routeEntryEvent(event: EntryEvent): Promise<RoutedEvent | null> {
+    const now = getNow();
     const result = await updateStoredJob(event.jobId, (job) =>
-      canJoinJob(job, event) ? mergeEntryEvent(job, event, getNow()) : job,
+      findReviewReason(job, event, now) ? job : mergeEntryEvent(job, event, now),
     );
     if (result === 'unreadable') return null;
     const job = selectJob(jobs.getState(), event.jobId);
     if (!job) return { event, reason: 'unknownJob' };
-    return job.watchEventIds.includes(event.id)
-      ? { event, reason: null }
-      : { event, reason: 'afterJobEnd' };
+    const reason = findReviewReason(job, event, now);
+    return reason ? { event, reason } : { event, reason, update: findWatchUpdate(job, event) };
   }
 
   async function routeUndoEvent(event: UndoEvent): Promise<RoutedEvent | null> {
     const jobId = inbox.getState().data.assignedJobIds[event.targetEventId] ?? event.jobId;
     const result = await updateStoredJob(jobId, (job) => mergeUndoEvent(job, event));
-    return result === 'unreadable' ? null : { event, reason: null };
+    if (result === 'unreadable') return null;
+    const job = selectJob(jobs.getState(), jobId);
+    return { event, reason: null, update: job && findWatchUpdate(job, event) };
   }
 
   /** Resolves to null if the event's job cannot be read, so that the watch keeps the event. */
@@ -97,11 +104,13 @@ export function createWatchReceiver(
     }
   }
 
-  async function addToJob(eventId: string, jobId: string): Promise<boolean> {
+  async function addToJob(eventId: string, jobId: string): Promise<AddResult> {
     inbox.update((data) => assignReviewItem(data, eventId, jobId));
     await completeAssignments();
     const { data } = inbox.getState();
-    return data.assignedJobIds[eventId] === jobId && !hasReviewItem(data, eventId);
+    if (data.assignedJobIds[eventId] !== jobId || hasReviewItem(data, eventId)) return 'notSaved';
+    const isEntry = selectJob(jobs.getState(), jobId)?.entries.some(({ id }) => id === eventId);
+    return isEntry ? 'added' : 'superseded';
   }
 
   return {
@@ -110,6 +119,9 @@ export function createWatchReceiver(
     completeAssignments: () => mutex.runExclusive(completeAssignments),
     discardEvent(eventId) {
       inbox.update((data) => removeReviewItem(data, eventId));
+    },
+    dismissUpdate(entryId) {
+      inbox.update((data) => removeUpdate(data, entryId));
     },
   };
 }

@@ -4,19 +4,26 @@ import type { Services } from '@/lib/services/services';
 import { WATCH_KEY } from '@/lib/storage/keys';
 import type { CoreStores, FeatureStore } from '@/lib/stores/core-stores';
 import { createPersistentStore, type PersistentStore } from '@/lib/stores/persistent-store';
-import { parseMessage, serializeMessage, watchMessageSchema } from '../protocol/protocol';
-import type { LinkStatus } from '../protocol/watch-transport';
-import { EMPTY_INBOX, type Inbox, inboxSchema } from './inbox';
-import { createSnapshotContent } from './snapshot';
 
+import { parseWatchMessage, serializeMessage } from '../protocol/protocol';
+import type { LinkStatus } from '../protocol/watch-transport';
+import { EMPTY_INBOX, type Inbox, INBOX_RECORD } from './inbox';
+import { createPhoneState } from './phone-state';
 import { createWatchReceiver, type WatchReceiver } from './watch-receiver';
 
-/** Keeps the snapshot out of the frame that paints a tap, and combines bursts of changes. */
-const SNAPSHOT_DELAY_MS = 100;
+/** Keeps the message out of the frame that paints a tap, and combines bursts of changes. */
+const SEND_DELAY_MS = 100;
 
-export interface WatchStore extends FeatureStore, Pick<WatchReceiver, 'addToJob' | 'discardEvent'> {
+interface LinkState {
+  status: LinkStatus;
+  /** When the link was last known to work, since launch, or 0. */
+  lastContactEpochMs: number;
+}
+
+export interface WatchStore
+  extends FeatureStore, Pick<WatchReceiver, 'addToJob' | 'discardEvent' | 'dismissUpdate'> {
   persistence: PersistentStore<Inbox>;
-  link: StoreApi<{ status: LinkStatus }>;
+  link: StoreApi<LinkState>;
 }
 
 /** The phone's side of the watch protocol. */
@@ -31,25 +38,29 @@ export function createWatchStore(
 ): WatchStore {
   const { activeState, settings, storageStatus } = core;
   const inbox = createPersistentStore(
-    { key: WATCH_KEY, type: { schema: inboxSchema, migrations: [] }, defaultData: EMPTY_INBOX },
+    { key: WATCH_KEY, type: INBOX_RECORD, defaultData: EMPTY_INBOX },
     { storage, storageStatus, createId },
   );
   const receiver = createWatchReceiver(core, inbox);
-  const link = createStore<{ status: LinkStatus }>()(() => ({ status: 'notPaired' }));
+  const link = createStore<LinkState>()(() => ({ status: 'notPaired', lastContactEpochMs: 0 }));
   let revision = 0;
   let sentContentJson = '';
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  function getSnapshotContent(): ReturnType<typeof createSnapshotContent> {
-    return createSnapshotContent(activeState.getState().data.activeJob, settings.getState().data);
+  function getPhoneState(): ReturnType<typeof createPhoneState> {
+    return createPhoneState(
+      activeState.getState().data.activeJob,
+      settings.getState().data,
+      inbox.getState().data,
+    );
   }
 
-  function sendSnapshot(acknowledgedEventIds: string[] = []): void {
+  function sendPhoneState(acknowledgedEventIds: string[] = []): void {
     // An unreadable active state must not be reported as "no job".
     if (!activeState.getState().isLoaded) return;
     // Following the clock keeps revisions rising after a relaunch or reinstall, with no write.
     revision = Math.max(revision + 1, clock.getEpochMs());
-    const content = getSnapshotContent();
+    const content = getPhoneState();
     sentContentJson = JSON.stringify(content);
     watchTransport.sendMessage(
       serializeMessage({ snapshot: { revision, ...content }, acknowledgedEventIds }),
@@ -60,31 +71,35 @@ export function createWatchStore(
     return ['connected', 'unreachable'].includes(link.getState().status);
   }
 
-  function scheduleSnapshot(): void {
+  function schedulePhoneState(): void {
     if (timeoutId !== undefined || !hasWatchApp()) return;
     timeoutId = setTimeout(() => {
       timeoutId = undefined;
-      if (JSON.stringify(getSnapshotContent()) !== sentContentJson) sendSnapshot();
-    }, SNAPSHOT_DELAY_MS);
+      if (JSON.stringify(getPhoneState()) !== sentContentJson) sendPhoneState();
+    }, SEND_DELAY_MS);
   }
 
   async function handleMessage(text: string): Promise<void> {
-    const message = parseMessage(watchMessageSchema, text);
+    const message = parseWatchMessage(text);
     if (!message) return;
+    link.setState({ lastContactEpochMs: clock.getEpochMs() });
     revision = Math.max(revision, message.knownRevision);
-    sendSnapshot(await receiver.receiveEvents(message.events));
+    sendPhoneState(await receiver.receiveEvents(message.events));
   }
 
   function handleStatus(status: LinkStatus): void {
+    if (link.getState().status === 'connected')
+      link.setState({ lastContactEpochMs: clock.getEpochMs() });
     link.setState({ status });
-    if (hasWatchApp()) sendSnapshot();
+    if (hasWatchApp()) sendPhoneState();
   }
 
   function start(): () => void {
     void receiver.completeAssignments();
     const stopFunctions = [
-      activeState.subscribe(scheduleSnapshot),
-      settings.subscribe(scheduleSnapshot),
+      activeState.subscribe(schedulePhoneState),
+      settings.subscribe(schedulePhoneState),
+      inbox.subscribe(schedulePhoneState),
       storageStatus.subscribe(({ failedKeys, unreadableRecords }, previous) => {
         const hasRecovered =
           failedKeys.length < previous.failedKeys.length ||
@@ -109,5 +124,6 @@ export function createWatchStore(
     start,
     addToJob: receiver.addToJob,
     discardEvent: receiver.discardEvent,
+    dismissUpdate: receiver.dismissUpdate,
   };
 }

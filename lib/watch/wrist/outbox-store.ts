@@ -1,20 +1,21 @@
 import type { Phase } from '@/lib/domain/job/entry';
 import { getNow } from '@/lib/services/clock';
 import type { Services } from '@/lib/services/services';
-
 import { createPersistentStore, type PersistentStore } from '@/lib/stores/persistent-store';
 import {
   createStorageStatusStore,
   type StorageStatusStore,
 } from '@/lib/stores/storage-status-store';
-import { parseMessage, phoneMessageSchema } from '../protocol/protocol';
+
+import { parsePhoneMessage } from '../protocol/protocol';
 import {
+  addEvent,
   applyPhoneMessage,
   createOutboxMessages,
   EMPTY_OUTBOX,
   getKnownRevision,
   type Outbox,
-  outboxSchema,
+  OUTBOX_RECORD,
 } from './outbox';
 
 const OUTBOX_KEY = 'outbox';
@@ -49,7 +50,7 @@ export function createOutboxStore({
 }: OutboxServices): OutboxStore {
   const storageStatus = createStorageStatusStore(storage);
   const outbox = createPersistentStore(
-    { key: OUTBOX_KEY, type: { schema: outboxSchema, migrations: [] }, defaultData: EMPTY_OUTBOX },
+    { key: OUTBOX_KEY, type: OUTBOX_RECORD, defaultData: EMPTY_OUTBOX },
     { storage, storageStatus, createId },
   );
   let isRunning = false;
@@ -69,12 +70,12 @@ export function createOutboxStore({
   }
 
   async function handleMessage(text: string): Promise<void> {
-    const message = parseMessage(phoneMessageSchema, text);
+    const message = parsePhoneMessage(text);
     if (!message) return;
     await outbox.load();
     const isOutdated = message.snapshot.revision < getKnownRevision(outbox.getState().data);
     outbox.update((data) => applyPhoneMessage(data, message));
-    // The phone's clock may have gone back. It needs `knownRevision` to get ahead again.
+    // The phone's clock may have gone back. It needs `knownRevision` to send a higher revision.
     if (isOutdated) await synchronize();
   }
 
@@ -85,7 +86,7 @@ export function createOutboxStore({
 
     async recordEvent(jobId, action) {
       const event = { ...action, id: createId(), jobId, time: getNow(clock) };
-      outbox.update((data) => ({ ...data, events: [...data.events, event] }));
+      outbox.update((data) => addEvent(data, event));
       const isSaved = await outbox.flush();
       void synchronize();
       return isSaved;

@@ -9,11 +9,11 @@ import type { WatchAction } from '@/lib/watch/wrist/outbox-store';
 import {
   createWatchHarness,
   flushPromises,
-  installRigTimers,
+  installFakeTimers,
   type WatchHarness,
 } from '../../support/watch-harness';
 
-installRigTimers();
+installFakeTimers();
 
 /** What the user did, and was told had been saved. */
 interface Model {
@@ -91,7 +91,7 @@ const STEPS: Record<string, Step> = {
   tapPhase: (harness, model, choice) =>
     tapWatch(harness, model, { type: 'phase', phase: PHASES[choice % 2] }),
   tapUndo(harness, model) {
-    const target = harness.getDisplayedJob()?.undoableEntries.at(-1);
+    const target = harness.getUndoTarget();
     if (target) tapWatch(harness, model, { type: 'undo', targetEventId: target.id });
   },
   deliverToPhone: (harness, _model, choice) =>
@@ -195,7 +195,7 @@ async function expectConsistentRecord(harness: WatchHarness, model: Model) {
     expect(locations.length).toBeGreaterThanOrEqual(mayBeAbsent ? 0 : 1);
     expect(locations.length).toBeLessThanOrEqual(1);
     expect([...allowedJobIds, 'review']).toEqual(expect.arrayContaining(locations));
-    // A kill between the job write and the inbox write, then a deletion, leaves no trace of the id.
+    // A kill between the job write and the inbox write, then a deletion, leaves no record of the id.
     const mayBeInReview = model.deletedJobIds.has(event.jobId) && locations[0] === 'review';
     if (model.removedIds.has(event.id) && !mayBeInReview) expect(locations).toEqual([]);
   }

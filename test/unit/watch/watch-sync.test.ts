@@ -1,14 +1,15 @@
+import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
 import { getJobKey, WATCH_KEY } from '@/lib/storage/keys';
-import { serializeMessage } from '@/lib/watch/protocol/protocol';
+import { MAX_FIELD_LENGTH, serializeMessage } from '@/lib/watch/protocol/protocol';
 
 import {
   createWatchHarness,
   flushPromises,
-  installRigTimers,
+  installFakeTimers,
   type WatchHarness,
 } from '../../support/watch-harness';
 
-installRigTimers();
+installFakeTimers();
 
 let harness: WatchHarness;
 let jobId: string;
@@ -186,7 +187,7 @@ describe('an event on the review list', () => {
 
   test('is undone in the job that the user added it to', async () => {
     const { event, nextJobId } = await tapShockAfterJobEnd();
-    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe(true);
+    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe('added');
     await harness.watch.recordEvent(jobId, { type: 'undo', targetEventId: event.id });
     await harness.synchronize();
     expect(await getEntries(nextJobId)).toEqual([]);
@@ -195,7 +196,7 @@ describe('an event on the review list', () => {
   test('reaches the chosen job after a kill between the two writes', async () => {
     const { event, nextJobId } = await tapShockAfterJobEnd();
     harness.phone.storage.shouldFail = (_operation, key) => key !== WATCH_KEY;
-    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe(false);
+    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe('notSaved');
     await harness.restartPhone();
     await flushPromises();
     expect(await getEntries(nextJobId)).toHaveLength(1);
@@ -203,11 +204,169 @@ describe('an event on the review list', () => {
   });
 });
 
+function stampActivationOnPhone() {
+  const time = harness.getNow();
+  const content = { kind: 'phase', phase: 'activation', timeMode: 'now', time } as const;
+  harness.phone.jobs.updateJob(jobId, (job) => addEntry(job, createEntry(content, 'phone', time)));
+}
+
+async function addDetailOnPhone(entryId: string) {
+  const entry = (await getEntries())!.find(({ id }) => id === entryId)!;
+  if (entry.kind !== 'event') throw new Error(`Entry ${entryId} is not an event`);
+  harness.phone.jobs.updateJob(jobId, (job) =>
+    editEntry(job, entryId, { ...entry, detail: 'Pads changed' }, harness.getNow()),
+  );
+}
+
+function tapUndo() {
+  return harness.watch.recordEvent(jobId, {
+    type: 'undo',
+    targetEventId: harness.getUndoTarget()!.id,
+  });
+}
+
+describe('Undo on the watch', () => {
+  async function tapDoseThenLosingStamp() {
+    await harness.watch.recordEvent(jobId, { type: 'drug', code: 'fentanyl', label: 'Fentanyl' });
+    await harness.synchronize();
+    stampActivationOnPhone();
+    harness.time.epochMs += 5000;
+    await harness.watch.recordEvent(jobId, { type: 'phase', phase: 'activation' });
+    await harness.synchronize();
+  }
+
+  test("after a stamp that lost to the phone's leaves the dose before it", async () => {
+    await tapDoseThenLosingStamp();
+    await tapUndo();
+    await harness.synchronize();
+    expect(await getEntries()).toMatchObject([{ code: 'fentanyl' }, { id: 'phone' }]);
+  });
+
+  test('is offered only the last tap by the phone, which version 1.0 of the watch relies on', async () => {
+    await tapDoseThenLosingStamp();
+    expect(harness.getDisplayedJob()?.undoableEntries).toMatchObject([{ label: 'Activation' }]);
+  });
+
+  test('is withdrawn once the phone has edited the entry', async () => {
+    const { id } = await tapShock();
+    await harness.synchronize();
+    await addDetailOnPhone(id);
+    await harness.synchronize();
+    expect(harness.getUndoTarget()).toBeNull();
+  });
+
+  test('out of range keeps an entry that the phone has edited, and the phone says so', async () => {
+    const { id } = await tapShock();
+    await harness.synchronize();
+    await addDetailOnPhone(id);
+    await tapUndo();
+    await harness.synchronize();
+    expect(await getEntries()).toMatchObject([{ detail: 'Pads changed' }]);
+    expect(harness.getUpdates()).toMatchObject([{ type: 'undoRefused', label: 'Shock' }]);
+  });
+});
+
+describe("a watch whose clock differs from the phone's", () => {
+  const DAY_MS = 86_400_000;
+
+  async function stampActivationOnWatch(skewMs: number) {
+    harness.time.epochMs += skewMs;
+    const write = harness.watch.recordEvent(jobId, { type: 'phase', phase: 'activation' });
+    harness.time.epochMs -= skewMs;
+    await write;
+    await harness.synchronize();
+  }
+
+  test.each([
+    [-DAY_MS, ['beforeJobStart']],
+    [-61_000, ['beforeJobStart']],
+    [-60_000, []],
+    [60_000, []],
+    [61_000, ['inFuture']],
+  ])('by %i ms gives the review reasons %j', async (skewMs, expectedReasons) => {
+    await stampActivationOnWatch(skewMs);
+    expect(harness.getReviewItems().map(({ reason }) => reason)).toEqual(expectedReasons);
+  });
+
+  test("by a day leaves the phone's stamp", async () => {
+    stampActivationOnPhone();
+    await stampActivationOnWatch(-DAY_MS);
+    expect(await getEntries()).toMatchObject([{ id: 'phone' }]);
+  });
+
+  test("by a day leaves the phone's stamp when the user adds the watch's to the job", async () => {
+    stampActivationOnPhone();
+    await stampActivationOnWatch(-DAY_MS);
+    const [{ event }] = harness.getReviewItems();
+    expect(await harness.phone.watch.addToJob(event.id, jobId)).toBe('superseded');
+    expect(await getEntries()).toMatchObject([{ id: 'phone' }]);
+  });
+
+  test('is told that its tap awaits review', async () => {
+    await stampActivationOnWatch(-DAY_MS);
+    expect(harness.getDisplayedJob()?.reviewCount).toBe(1);
+  });
+});
+
+describe('the user is told about a job that has ended', () => {
+  test('when an entry joins it', async () => {
+    await tapShock();
+    harness.endJob(jobId);
+    await harness.synchronize();
+    expect(harness.getUpdates()).toMatchObject([{ type: 'addedLate', jobId, label: 'Shock' }]);
+  });
+
+  test('when an entry joined it just before a kill', async () => {
+    await tapShock();
+    harness.endJob(jobId);
+    harness.phone.storage.shouldFail = (_operation, key) => key === WATCH_KEY;
+    await harness.synchronize();
+    await harness.restartPhone();
+    await harness.synchronize();
+    expect(harness.getUpdates()).toMatchObject([{ type: 'addedLate' }]);
+  });
+
+  test('when an undo removes an entry from it', async () => {
+    await tapShock();
+    await harness.synchronize();
+    await tapUndo();
+    harness.endJob(jobId);
+    await harness.synchronize();
+    expect(harness.getUpdates()).toMatchObject([{ type: 'removedLate', label: 'Shock' }]);
+  });
+
+  test('but not when an entry and its undo both arrive late', async () => {
+    await tapShock();
+    await tapUndo();
+    harness.endJob(jobId);
+    await harness.synchronize();
+    expect(harness.getUpdates()).toEqual([]);
+  });
+});
+
+test.each([
+  ['an unknown type', { type: 'vitals' }],
+  ['a fraction of a second', { time: { epochMs: 1500, utcOffsetMinutes: 0 } }],
+  ['no job id', { jobId: undefined }],
+  [
+    'a label over the limit',
+    { type: 'drug', code: 'txa', label: 'x'.repeat(MAX_FIELD_LENGTH + 1) },
+  ],
+])(
+  'an event with %s is ignored, and the rest of its batch is acknowledged',
+  async (_name, fields) => {
+    const event = await tapShock();
+    const events = [{ ...event, id: 'invalid', ...fields }, event];
+    harness.phone.receive(JSON.stringify({ protocolVersion: 1, knownRevision: 0, events }));
+    await flushPromises();
+    expect(await getEntries()).toMatchObject([{ id: event.id }]);
+    expect(JSON.parse(harness.toWatch[0]).acknowledgedEventIds).toEqual([event.id]);
+  },
+);
+
 test.each([
   ['truncated JSON', (message: string) => message.slice(0, -1)],
   ['another version', (message: string) => message.replace('Version":1', 'Version":2')],
-  ['an unknown type', (message: string) => message.replace('"shock"', '"vitals"')],
-  ['a fraction of a second', (message: string) => message.replace('000,"utc', '500,"utc')],
 ])('a message with %s changes nothing', async (_name, damageMessage) => {
   await tapShock();
   await flushPromises();

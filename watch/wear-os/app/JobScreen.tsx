@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
 
 import { DrugButtons } from '../components/DrugButtons';
 import { JobPages } from '../components/JobPages';
@@ -10,7 +10,7 @@ import { PhaseButtons } from '../components/PhaseButtons';
 
 type ListName = 'drugs' | 'phases';
 
-export function JobScreen({ job }: { job: JobSnapshot }): ReactElement {
+export function JobScreen({ job }: { job: WatchJob }): ReactElement {
   const [openList, setOpenList] = useState<ListName | null>(null);
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
 
 import { formatCountedLabel } from './counted-label';
 import { useOutbox, useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';
 import { WatchText } from './WatchText';
 
-export function DrugButtons({ job }: { job: JobSnapshot }): ReactElement {
+export function DrugButtons({ job }: { job: WatchJob }): ReactElement {
   const { recordAction } = useWatch();
   const drugs = useOutbox().snapshot?.drugs ?? [];
   return (

@@ -4,19 +4,20 @@ import { ScrollView, View } from 'react-native';
 import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import { getNextPhase } from '@/lib/domain/job/phases';
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
-import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
+import { getEventNames } from '@/lib/watch/protocol/event-names';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
+import { getDisplayedPhaseTimes, getUndoTarget } from '@/lib/watch/wrist/outbox';
 
 import { formatCountedLabel } from './counted-label';
 import { CompactHeader, StopwatchHeader } from './StopwatchHeader';
-import { useWatch } from './watch-context';
+import { useOutbox, useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';
 
 // The last button runs to the display's edge. The padding keeps its label inside a round one.
 const EDGE_BUTTON_CLASSES = 'grow rounded-b-none pb-4';
 
 interface JobPagesProps {
-  job: JobSnapshot;
+  job: WatchJob;
   onOpenDrugs: () => void;
   onOpenPhases: () => void;
 }
@@ -25,7 +26,7 @@ interface JobPagesProps {
 export function JobPages({ job, onOpenDrugs, onOpenPhases }: JobPagesProps): ReactElement {
   const { screenSize, recordAction } = useWatch();
   const nextPhase = getNextPhase(getDisplayedPhaseTimes(job));
-  const lastEntry = job.undoableEntries.at(-1);
+  const undoTarget = getUndoTarget(useOutbox());
   const pageStyle = { minHeight: screenSize };
   return (
     <ScrollView
@@ -66,13 +67,13 @@ export function JobPages({ job, onOpenDrugs, onOpenPhases }: JobPagesProps): Rea
         <CompactHeader job={job} />
         <WatchButton
           label="Undo"
-          caption={lastEntry?.label ?? 'No watch entries'}
+          caption={undoTarget ? getEventNames(undoTarget).label : 'Nothing to undo'}
           icon="undo-variant"
           variant="neutral"
-          isDisabled={!lastEntry}
-          className={lastEntry ? 'grow' : 'grow opacity-40'}
+          isDisabled={!undoTarget}
+          className={undoTarget ? 'grow' : 'grow opacity-40'}
           onPress={() =>
-            lastEntry && recordAction(job.id, { type: 'undo', targetEventId: lastEntry.id })
+            undoTarget && recordAction(job.id, { type: 'undo', targetEventId: undoTarget.id })
           }
         />
         <WatchButton

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
 
 import { CompactHeader } from './StopwatchHeader';
 import { WatchButton } from './WatchButton';
 
 interface ListPageProps {
-  job: JobSnapshot;
+  job: WatchJob;
   onBack: () => void;
   children: ReactNode;
 }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { PHASES } from '@/lib/domain/job/entry';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import { formatClockTime } from '@/lib/domain/time/time-format';
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
 import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
 
 import { useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';
 
 /** A stamped phase is disabled, because a tap must never overwrite a time. */
-export function PhaseButtons({ job }: { job: JobSnapshot }): ReactElement {
+export function PhaseButtons({ job }: { job: WatchJob }): ReactElement {
   const { recordAction } = useWatch();
   const phaseTimes = getDisplayedPhaseTimes(job);
   return (

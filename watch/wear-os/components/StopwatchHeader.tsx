@@ -10,7 +10,7 @@ import { formatAlertTitle, getAlertSchedule, getNextAlert } from '@/lib/domain/t
 import { getDurationSeconds, getStopwatch } from '@/lib/domain/time/derived-times';
 import { formatStopwatch } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
-import type { JobSnapshot } from '@/lib/watch/protocol/protocol';
+import type { WatchJob } from '@/lib/watch/protocol/protocol';
 import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
 
 import { SyncStatus } from './SyncStatus';
@@ -40,7 +40,7 @@ function useAlertTitle(phaseTimes: PhaseTimes): string | null {
 }
 
 /** The caption is below the figure, where a round display is wide enough for it. */
-export function StopwatchHeader({ job }: { job: JobSnapshot }): ReactElement {
+export function StopwatchHeader({ job }: { job: WatchJob }): ReactElement {
   const phaseTimes = getDisplayedPhaseTimes(job);
   const alertTitle = useAlertTitle(phaseTimes);
   const isLongText = useClockSelector(
@@ -70,7 +70,7 @@ export function StopwatchHeader({ job }: { job: JobSnapshot }): ReactElement {
   );
 }
 
-export function CompactHeader({ job }: { job: JobSnapshot }): ReactElement {
+export function CompactHeader({ job }: { job: WatchJob }): ReactElement {
   const phaseTimes = getDisplayedPhaseTimes(job);
   const alertTitle = useAlertTitle(phaseTimes);
   return (

@@ -11,26 +11,29 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
+import type { AddResult } from '@/lib/watch/phone/watch-receiver';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
-import { describeEvent } from './review-text';
+import { describeEvent } from '../watch/review-text';
 import { useJobChoices } from './use-job-choices';
 
+interface AddToJobSheetProps {
+  event: EntryEvent;
+  onResult: (result: AddResult) => void;
+}
+
 /** No job is preselected, so that one accidental tap cannot add the entry to the wrong job. */
-export function AddToJobSheet({ event }: { event: EntryEvent }): ReactElement {
+export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactElement {
   const { addToJob } = useStores().watch;
   const { choices, status } = useJobChoices(event);
   const [jobId, setJobId] = useState<string | null>(null);
   const { closeSheet } = useSheet();
-  const showToast = useToast();
   const { label, timeText } = describeEvent(event);
 
   async function addToChosenJob(): Promise<void> {
     if (!jobId) return;
     closeSheet();
-    if (await addToJob(event.id, jobId)) showToast('success', `Added: ${label}`, timeText);
-    else showToast('error', 'Not added yet', 'The job could not be saved. The entry is kept here.');
+    onResult(await addToJob(event.id, jobId));
   }
 
   return (

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
-import { IconTile } from '@/components/primitives/display/IconTile';
-import { Text } from '@/components/primitives/display/Text';
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { Button } from '@/components/primitives/form/Button';
@@ -11,23 +9,25 @@ import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import type { ReviewItem } from '@/lib/watch/phone/inbox';
 import { createWatchEntry } from '@/lib/watch/phone/merge';
+import type { AddResult } from '@/lib/watch/phone/watch-receiver';
 
 import { CATEGORY_APPEARANCE, getEntryTone, PHASE_ICONS } from '../job/appearance';
+import { describeEvent, REVIEW_REASON_TEXT } from '../watch/review-text';
 import { AddToJobSheet } from './AddToJobSheet';
-import { describeEvent } from './review-text';
-
-const REASON_TEXT: Record<ReviewItem['reason'], string> = {
-  afterJobEnd: 'Tapped after the job on the watch had ended.',
-  unknownJob: 'The job on the watch is no longer on this phone.',
-};
+import { EntryHeading } from './EntryHeading';
 
 interface ReviewCardProps {
   item: ReviewItem;
   /** True once the user has chosen a job, until the entry is stored in it. */
   isAssigned: boolean;
+  onAddResult: (result: AddResult) => void;
 }
 
-export function ReviewCard({ item: { event, reason }, isAssigned }: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  item: { event, reason },
+  isAssigned,
+  onAddResult,
+}: ReviewCardProps): ReactElement {
   const { discardEvent } = useStores().watch;
   const { openSheet } = useSheet();
   const { label, timeText } = describeEvent(event);
@@ -51,18 +51,13 @@ export function ReviewCard({ item: { event, reason }, isAssigned }: ReviewCardPr
 
   return (
     <Card className="gap-2 p-3">
-      <View accessible className="flex-row items-center gap-3">
-        <IconTile name={icon} tone={getEntryTone(createWatchEntry(event))} />
-        <View className="flex-1">
-          <Text className="text-lg font-semibold">{label}</Text>
-          <Text isTabular className="text-sm font-medium">
-            {timeText}
-          </Text>
-        </View>
-      </View>
-      <Text color="muted" className="text-sm">
-        {REASON_TEXT[reason]}
-      </Text>
+      <EntryHeading
+        label={label}
+        timeText={timeText}
+        explanation={REVIEW_REASON_TEXT[reason]}
+        icon={icon}
+        tone={getEntryTone(createWatchEntry(event))}
+      />
       {isAssigned ? (
         <Notice
           tone="warning"
@@ -82,7 +77,7 @@ export function ReviewCard({ item: { event, reason }, isAssigned }: ReviewCardPr
             label="Add to a job"
             variant="primary"
             className="flex-1"
-            onPress={() => openSheet(<AddToJobSheet event={event} />)}
+            onPress={() => openSheet(<AddToJobSheet event={event} onResult={onAddResult} />)}
           />
         </View>
       )}
