@@ -2,17 +2,15 @@ import { useMemo } from 'react';
 
 import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
 import type { EntryContent, KnownTime, Phase } from '@/lib/domain/job/entry';
-import type { Job } from '@/lib/domain/job/job';
+import type { Job, JobFacts } from '@/lib/domain/job/job';
+import { correctJobFacts } from '@/lib/domain/job/job-facts';
 import {
-  addEntry,
+  addEntries,
   createEntry,
   editEntry,
   removeEntry,
   restoreEntry,
 } from '@/lib/domain/job/job-updates';
-import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
-import { selectJob } from '@/lib/stores/job-store';
 
 import { useServices, useStores } from './use-app';
 import { useGetNow } from './use-clock';
@@ -22,9 +20,11 @@ import { useToast } from './use-toast';
 export interface JobActions {
   updateJob: (getNextJob: (job: Job) => Job) => boolean;
   addEntry: (content: EntryContent) => boolean;
+  /** Adds `contents` as one action, which one Undo reverses. The bar names the first. */
+  addEntries: (contents: EntryContent[]) => boolean;
+  correctFacts: (facts: Partial<JobFacts>) => boolean;
   editEntry: (entryId: string, content: EntryContent) => boolean;
   removeEntry: (entryId: string) => boolean;
-  undoEntry: (entryId: string) => boolean;
   restoreEntry: (entryId: string) => boolean;
   stampPhaseNow: (phase: Phase) => boolean;
   logEventNow: (eventType: EventType) => boolean;
@@ -48,21 +48,14 @@ export function useJobActions(jobId: string): JobActions {
       return false;
     }
 
-    function warnOfPhaseOrder(content: EntryContent): void {
-      const job = selectJob(jobs.getState(), jobId);
-      if (!job || content.kind !== 'phase') return;
-      const warning = getPhaseOrderWarning(job, content);
-      if (!warning) return;
-      showToast(
-        'warning',
-        'Check the order',
-        `${PHASE_LABELS[content.phase]} is ${warning.toLowerCase()}.`,
-      );
+    function addContents(contents: EntryContent[]): boolean {
+      const now = getNow();
+      const entries = contents.map((content) => createEntry(content, createId(), now));
+      return updateJob((job) => addEntries(job, entries, now));
     }
 
     function addContent(content: EntryContent): boolean {
-      warnOfPhaseOrder(content);
-      return updateJob((job) => addEntry(job, createEntry(content, createId(), getNow())));
+      return addContents([content]);
     }
 
     function getCurrentTime(): KnownTime {
@@ -72,12 +65,11 @@ export function useJobActions(jobId: string): JobActions {
     return {
       updateJob,
       addEntry: addContent,
-      editEntry(entryId, content) {
-        warnOfPhaseOrder(content);
-        return updateJob((job) => editEntry(job, entryId, content, getNow()));
-      },
+      addEntries: addContents,
+      correctFacts: (facts) => updateJob((job) => correctJobFacts(job, facts, getNow())),
+      editEntry: (entryId, content) =>
+        updateJob((job) => editEntry(job, entryId, content, getNow())),
       removeEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'removed', getNow())),
-      undoEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'undone', getNow())),
       restoreEntry: (entryId) => updateJob((job) => restoreEntry(job, entryId, getNow())),
       stampPhaseNow: (phase) => addContent({ kind: 'phase', phase, ...getCurrentTime() }),
       logEventNow: (eventType) =>

@@ -165,13 +165,13 @@ function buildNoteRows(job: Job): SpreadsheetRow[] {
 
 function buildCorrectionRows(job: Job): SpreadsheetRow[] {
   return job.corrections.map((correction) => {
-    const { action, oldValue, newValue } = describeCorrection(
+    const { code, action, oldValue, newValue } = describeCorrection(
       correction,
       getJobIndex(job).timeStyle,
     );
     return {
       row_type: 'correction',
-      code: correction.kind === 'entry' ? correction.type : 'edited',
+      code,
       label: action,
       ...buildTimeCells(job, correction.correctedAt),
       old_value: oldValue && escapeUserText(oldValue),

@@ -7,7 +7,7 @@ import { useGetNow } from '@/hooks/use-clock';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { type CompletedJob, OUTCOMES } from '@/lib/domain/job/job';
-import { correctJobEnd } from '@/lib/domain/job/job-updates';
+import { correctJobEnd } from '@/lib/domain/job/job-end';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { getJobEndWarning, getPhaseTimes } from '@/lib/domain/job/phases';
 import { formatTimestamp } from '@/lib/domain/time/time-format';

@@ -17,6 +17,7 @@ export const PHASE_ICONS: Record<Timing, IconName> = {
 
 export const OUTCOME_ICONS: Record<Outcome, IconName> = {
   handover: 'hospital-building',
+  notConveyed: 'home-heart',
   standDown: 'cancel',
   lifeExtinct: 'heart-off',
 };

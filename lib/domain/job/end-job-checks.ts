@@ -1,7 +1,7 @@
 import { isArrestUnclosed } from '../arrest/arrest-times';
 import { formatClockTime } from '../time/time-format';
 import type { Phase } from './entry';
-import { isUnlabelledMarker } from './entry-format';
+import { isUnlabelledMarker } from './entry-history';
 import type { Job, Outcome } from './job';
 import { getJobIndex, getPhaseTime, isPatientReached } from './job-index';
 import { PHASE_LABELS } from './labels';

@@ -5,24 +5,26 @@ import { formatClockTime, type TimeStyle } from '../time/time-format';
 import { formatSpo2Scale, formatVitals } from '../vitals/vitals-format';
 import { isPossibleDuplicate } from './duplicate-doses';
 import type { Entry } from './entry';
-import type { Correction, CorrectionType, Job, JobEnd } from './job';
-import { getEventsByCode, isEnteredAfterEnd } from './job-index';
-import {
-  INITIAL_ANSWER_LABELS,
-  INITIAL_EVENT_LABELS,
-  OUTCOME_LABELS,
-  PHASE_LABELS,
-} from './labels';
+import { getEntryHistory, isUnlabelledMarker } from './entry-history';
+import type { Correction, CorrectionType, Job, StoredJobEnd } from './job';
+import { formatJobFacts } from './job-facts';
+import { getEventsByCode } from './job-index';
+import { formatOutcome, INITIAL_ANSWER_LABELS, INITIAL_EVENT_LABELS, PHASE_LABELS } from './labels';
 
 const CORRECTION_LABELS: Record<CorrectionType, string> = {
+  added: 'Added after the job ended',
   edited: 'Edited',
+  filled: 'Filled in',
   removed: 'Removed',
   undone: 'Undone',
   restored: 'Restored',
   superseded: 'Stamped on two devices',
+  erased: 'Text erased',
 };
 
 export interface CorrectionText {
+  /** A stable identifier of `action`, for spreadsheets. */
+  code: CorrectionType | 'resumed';
   action: string;
   oldValue: string | null;
   newValue: string | null;
@@ -45,8 +47,15 @@ export function formatDose({
 
 /** Returns the identifier of the type of `entry`, such as `onScene` or `fentanyl`. */
 export function getEntryCode(entry: Entry): string {
-  if (entry.kind === 'vitals') return 'vitals';
-  return entry.kind === 'phase' ? entry.phase : entry.code;
+  switch (entry.kind) {
+    case 'phase':
+      return entry.phase;
+    case 'vitals':
+      return 'vitals';
+    case 'event':
+    case 'initialEvent':
+      return entry.code;
+  }
 }
 
 export function getEntryLabel(entry: Entry): string {
@@ -79,20 +88,11 @@ export function getEntryDetail(entry: Entry): string {
   return entry.kind === 'event' ? joinParts([formatDose(entry), entry.detail], ', ') : '';
 }
 
-export function isUnlabelledMarker(entry: Entry): boolean {
-  return entry.kind === 'event' && entry.category === 'marker' && !entry.detail;
-}
-
 /** Returns the tags that describe how `entry` was recorded. */
 export function findEntryTags(job: Job, entry: Entry): EntryTag[] {
-  const isCorrected = job.corrections.some(
-    (correction) =>
-      correction.kind === 'entry' &&
-      correction.type === 'edited' &&
-      correction.oldValue.id === entry.id,
-  );
+  const { original, isCorrected, isAddedAfterEnd } = getEntryHistory(job, entry);
   const isEnteredAfterwards =
-    isEnteredAfterEnd(job, entry) || (!isCorrected && entry.timeMode === 'chosen');
+    original.timeMode === 'chosen' || (isAddedAfterEnd && !entry.isReceivedLate);
   return [
     isUnlabelledMarker(entry) && { label: 'unlabelled', isWarning: true },
     isCorrected && { label: 'corrected', isWarning: false },
@@ -116,24 +116,57 @@ function formatEntryValue(entry: Entry, style: TimeStyle): string {
   );
 }
 
-function formatJobEnd({ outcome, endedAt }: JobEnd, style: TimeStyle): string {
-  return `Job end, ${OUTCOME_LABELS[outcome].toLowerCase()}, ${formatClockTime(endedAt, style)}`;
+function formatJobEnd(end: StoredJobEnd, style: TimeStyle): string {
+  return joinParts(
+    [
+      'Job end',
+      formatOutcome(end).toLowerCase(),
+      end.lifeExtinctAt && `recognised ${formatClockTime(end.lifeExtinctAt, style)}`,
+      formatClockTime(end.endedAt, style),
+    ],
+    ', ',
+  );
+}
+
+function createCorrectionText(
+  code: CorrectionType,
+  oldValue: string | null,
+  newValue: string | null,
+): CorrectionText {
+  return { code, action: CORRECTION_LABELS[code], oldValue, newValue };
 }
 
 /** Values always carry their date, because a correction may have changed only the day. */
 export function describeCorrection(correction: Correction, jobStyle: TimeStyle): CorrectionText {
   const style = { ...jobStyle, showsDate: true };
-  if (correction.kind === 'jobEnd') {
-    return {
-      action: CORRECTION_LABELS.edited,
-      oldValue: formatJobEnd(correction.oldValue, style),
-      newValue: formatJobEnd(correction.newValue, style),
-    };
+  switch (correction.kind) {
+    case 'entry': {
+      const { type, oldValue, newValue } = correction;
+      const hasOldValue = type !== 'added' && type !== 'restored' && type !== 'erased';
+      return createCorrectionText(
+        type,
+        hasOldValue ? formatEntryValue(oldValue, style) : null,
+        newValue && formatEntryValue(newValue, style),
+      );
+    }
+    case 'jobEnd':
+      return createCorrectionText(
+        'edited',
+        formatJobEnd(correction.oldValue, style),
+        formatJobEnd(correction.newValue, style),
+      );
+    case 'facts':
+      return createCorrectionText(
+        'edited',
+        formatJobFacts(correction.oldValue),
+        formatJobFacts(correction.newValue),
+      );
+    case 'resumption':
+      return {
+        code: 'resumed',
+        action: 'Job resumed',
+        oldValue: formatJobEnd(correction.oldValue, style),
+        newValue: null,
+      };
   }
-  const { type, oldValue, newValue } = correction;
-  return {
-    action: CORRECTION_LABELS[type],
-    oldValue: type === 'restored' ? null : formatEntryValue(oldValue, style),
-    newValue: newValue && formatEntryValue(newValue, style),
-  };
 }

@@ -91,7 +91,3 @@ export function getJobMidpoint(job: Job): Timestamp {
   const halfSpanMs = Math.round(getSecondsBetween(first, last) / 2) * SECOND_MS;
   return { ...first, epochMs: first.epochMs + halfSpanMs };
 }
-
-export function isEnteredAfterEnd(job: Job, entry: Entry): boolean {
-  return job.endedAt !== null && entry.enteredAt.epochMs > job.endedAt.epochMs;
-}

@@ -1,5 +1,5 @@
 import type { InitialEventAnswer, InitialEventCode, Timing } from './entry';
-import type { Outcome } from './job';
+import type { JobEnd, NotConveyedReason, Outcome } from './job';
 import type { AtmistSection } from './note-entry';
 
 export const PHASE_LABELS: Record<Timing, string> = {
@@ -15,6 +15,7 @@ export const PHASE_LABELS: Record<Timing, string> = {
 
 export const OUTCOME_LABELS: Record<Outcome, string> = {
   handover: 'Hospital handover',
+  notConveyed: 'Not conveyed',
   standDown: 'Stand down',
   lifeExtinct: 'Life extinct',
 };
@@ -23,6 +24,21 @@ export const SHORT_OUTCOME_LABELS: Record<Outcome, string> = {
   ...OUTCOME_LABELS,
   handover: 'Handover',
 };
+
+export const NOT_CONVEYED_REASON_LABELS: Record<NotConveyedReason, string> = {
+  treatedOnScene: 'Treated on scene',
+  refused: 'Refused',
+  handedToCrew: 'Handed to another crew',
+};
+
+/** Returns the outcome with any reason: `Not conveyed (refused)`. */
+export function formatOutcome({
+  outcome,
+  notConveyedReason,
+}: Pick<JobEnd, 'outcome' | 'notConveyedReason'>): string {
+  if (!notConveyedReason) return OUTCOME_LABELS[outcome];
+  return `${OUTCOME_LABELS[outcome]} (${NOT_CONVEYED_REASON_LABELS[notConveyedReason].toLowerCase()})`;
+}
 
 export const ATMIST_LABELS: Record<AtmistSection, string> = {
   A: 'Age',

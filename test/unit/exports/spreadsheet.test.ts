@@ -1,6 +1,7 @@
 import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 import type { EntryContent } from '@/lib/domain/job/entry';
-import { correctJobEnd, removeEntry } from '@/lib/domain/job/job-updates';
+import { correctJobEnd } from '@/lib/domain/job/job-end';
+import { removeEntry } from '@/lib/domain/job/job-updates';
 import { setNoteText } from '@/lib/domain/job/notes';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 
