@@ -13,6 +13,7 @@ const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -64,6 +65,10 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app without the scene life cycle does not launch on iOS 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Face ID unlocks completed jobs when the app lock is on.' },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -5,14 +5,15 @@ import { useStores } from '@/hooks/use-app';
 
 /** Runs the clock and the features' background work, and retries writes when the app state changes. */
 export function useAppLifecycle(): void {
-  const { clock, startStores, retryWrites } = useStores();
+  const { clock, appLock, startStores, retryWrites } = useStores();
 
   useEffect(() => startStores(), [startStores]);
 
   useEffect(() => {
     const { startTicking } = clock.getState();
     let stopTicking = startTicking();
-    const subscription = AppState.addEventListener('change', () => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      appLock.setInBackground(status === 'background');
       retryWrites();
       // Restarting ticks at once, so no clock shows a stale time after the phone is unlocked.
       stopTicking();
@@ -22,5 +23,5 @@ export function useAppLifecycle(): void {
       subscription.remove();
       stopTicking();
     };
-  }, [clock, retryWrites]);
+  }, [clock, appLock, retryWrites]);
 }

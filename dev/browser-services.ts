@@ -3,10 +3,12 @@ import { delMany, get, keys, set } from 'idb-keyval';
 
 import type { PhoneServices } from '@/app/device-services';
 import { systemClock } from '@/lib/services/clock';
+import { deviceEncryption } from '@/lib/services/device-encryption';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
 import { patchBrowser } from './browser-patches';
 import { createBrowserAlertService } from './fakes/browser-alerts';
+import { browserDeviceLock } from './fakes/browser-device-lock';
 import { browserFilePicking } from './fakes/browser-file-picking';
 import { createBrowserFileSharing } from './fakes/browser-file-sharing';
 import { browserTextSharing } from './fakes/browser-text-sharing';
@@ -28,6 +30,8 @@ export function createBrowserServices(): PhoneServices {
     createId: randomUUID,
     haptics: { playHaptic: () => undefined },
     textSharing: browserTextSharing,
+    deviceLock: browserDeviceLock,
+    encryption: deviceEncryption,
     filePicking: browserFilePicking,
     fileSharing: createBrowserFileSharing(),
     alerts: createBrowserAlertService(),

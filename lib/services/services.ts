@@ -4,6 +4,8 @@ import type { WatchTransport } from '@/lib/watch/protocol/watch-transport';
 
 import type { AlertService } from './alerts';
 import type { Clock } from './clock';
+import type { DeviceLock } from './device-lock';
+import type { Encryption } from './encryption';
 import type { FilePicking } from './file-picking';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
@@ -17,6 +19,8 @@ export interface Services {
   createId: () => string;
   haptics: Haptics;
   textSharing: TextSharing;
+  deviceLock: DeviceLock;
+  encryption: Encryption;
   filePicking: FilePicking;
   fileSharing: FileSharing;
   alerts: AlertService;

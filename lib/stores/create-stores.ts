@@ -3,6 +3,7 @@ import { JOB_KEY_PREFIX } from '@/lib/storage/keys';
 
 import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
+import { type AppLockStore, createAppLockStore } from './app-lock-store';
 import {
   type CoreStores,
   createCoreStores,
@@ -18,6 +19,7 @@ export interface Stores extends CoreStores {
   nextJob: NextJobStore;
   vitalsDraft: VitalsDraftStore;
   alerts: AlertStore;
+  appLock: AppLockStore;
   exports: ExportStore;
   printers: PrinterStore;
   watch: WatchStore;
@@ -42,6 +44,7 @@ export function createStores(services: Services): Stores {
   const { storageStatus, history, jobs } = core;
   const features = {
     alerts: createAlertStore(core, services),
+    appLock: createAppLockStore(core, services),
     exports: createExportStore(core, services),
     printers: createPrinterStore(core, services),
     watch: createWatchStore(core, services),

@@ -17,6 +17,8 @@ const ALERT_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'WAKE_LOCK',
 ];
+// expo-screen-capture throws at launch on Android 14 without the first.
+const APP_LOCK_PERMISSIONS = ['DETECT_SCREEN_CAPTURE', 'USE_BIOMETRIC', 'USE_FINGERPRINT'];
 // Before Android 12, scanning for a printer needs location.
 const PRINTER_PERMISSION_PATTERN = /^(BLUETOOTH.*|ACCESS_(FINE|COARSE)_LOCATION)$/;
 
@@ -45,11 +47,11 @@ function getMergedPermissions(appManifest: typeof manifest) {
 }
 
 describe('Android', () => {
-  test('a release has only the permissions that alerts and printers need', () => {
+  test('a release has only the permissions that alerts, printers and the app lock need', () => {
     const permissions = getMergedPermissions(manifest).filter(
       (name) => !PRINTER_PERMISSION_PATTERN.test(name),
     );
-    expect(permissions.sort()).toEqual([...ALERT_PERMISSIONS].sort());
+    expect(permissions.sort()).toEqual([...ALERT_PERMISSIONS, ...APP_LOCK_PERMISSIONS].sort());
   });
 
   test('the development profile adds INTERNET and nothing else', () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppLockRow } from '@/components/features/lock/AppLockRow';
 import { StorageNotice } from '@/components/features/storage/StorageNotice';
 import { Card } from '@/components/primitives/display/Card';
 import { ListRow } from '@/components/primitives/display/ListRow';
@@ -91,6 +92,10 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
         <Card>
           {renderPageRow('printers')}
           {renderPageRow('watch')}
+        </Card>
+        <SectionLabel>Your data</SectionLabel>
+        <Card>
+          <AppLockRow />
         </Card>
         <SectionLabel>Help</SectionLabel>
         <Card>{renderPageRow('guide')}</Card>

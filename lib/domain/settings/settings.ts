@@ -23,6 +23,9 @@ export const settingsSchema = z.object({
   /** 0 disables the on-scene alert. */
   alertMinutes: z.int().nonnegative(),
   confirmations: z.boolean(),
+  isAppLockOn: z.boolean(),
+  /** How long the service keeps a job, or null for no period. */
+  retentionDays: z.int().positive().nullable(),
   requiredTimings: z.array(z.enum(PHASES)),
   headings: z.array(noteHeadingSchema),
   drugs: z.array(drugSchema),
@@ -47,6 +50,8 @@ export const DEFAULT_SETTINGS: Settings = {
   callSign: null,
   alertMinutes: 10,
   confirmations: true,
+  isAppLockOn: false,
+  retentionDays: null,
   requiredTimings: ['activation'],
   headings: [
     defineHeading('age', 'Age, sex and weight', 'A'),

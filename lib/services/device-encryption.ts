@@ -1,0 +1,31 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESKeySize,
+  AESSealedData,
+} from 'expo-crypto';
+
+import type { Encryption } from './encryption';
+
+export const deviceEncryption: Encryption = {
+  async generateKey() {
+    const key = await AESEncryptionKey.generate(AESKeySize.AES128);
+    return key.encoded('hex');
+  },
+
+  async encrypt(plaintext, { key, context }) {
+    const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key, 'hex'), {
+      additionalData: new TextEncoder().encode(context),
+    });
+    return sealedData.combined();
+  },
+
+  async decrypt(sealedBytes, { key, context }) {
+    return aesDecryptAsync(
+      AESSealedData.fromCombined(sealedBytes),
+      await AESEncryptionKey.import(key, 'hex'),
+      { additionalData: new TextEncoder().encode(context) },
+    );
+  },
+};
