@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { hasObservation } from '@/lib/domain/vitals/vitals-readings';
+import { hasObservation } from '@/lib/domain/vitals/vitals-input';
 import type { VitalsDraft } from '@/lib/domain/vitals/vitals-snapshots';
 
 interface VitalsDraftState {

@@ -34,6 +34,12 @@ describe('a new snapshot', () => {
     expect(screen.getByLabelText('Edit vitals, 10:00, NEWS2: 7 · red')).toBeOnTheScreen();
   });
 
+  test('moves by one field on Next after three digits', async () => {
+    await openNewForm();
+    pressKeys('18 100 88 ');
+    expect(screen.getByLabelText('Pulse, 88 /min')).toBeOnTheScreen();
+  });
+
   test('is not saved while empty', async () => {
     await openNewForm();
     await press('Save');

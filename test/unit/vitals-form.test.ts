@@ -1,4 +1,4 @@
-import { createVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-readings';
+import { createVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 import { vitalsFormSchema } from '@/lib/validations/vitals-form';
 
 import { NORMAL_VITALS } from '../support/job-builder';

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   applyKey,
   getVisibleError,
@@ -5,7 +7,9 @@ import {
   type KeyResult,
   selectField,
 } from '@/components/features/vitals/vitals-keypad';
-import { createVitalsInput, type ReadingField } from '@/lib/domain/vitals/vitals-readings';
+import type { ReadingField } from '@/lib/domain/vitals/readings';
+import { createVitalsInput } from '@/lib/domain/vitals/vitals-input';
+import { vitalsFormSchema } from '@/lib/validations/vitals-form';
 
 const NAMED_KEYS: Record<string, KeypadKey> = { '>': 'next', '<': 'backspace' };
 
@@ -26,6 +30,33 @@ test('a full set is typed in field order', () => {
     dbp: '68',
     tempC: '38.5',
   });
+});
+
+test('any sequence of in-range readings separated by Next is saved in order', () => {
+  const optional = (min: number, max: number) => fc.option(fc.integer({ min, max }));
+  const readings = fc
+    .record({
+      rr: fc.integer({ min: 0, max: 80 }),
+      spo2: optional(50, 100),
+      pulse: optional(0, 300),
+      sbp: optional(30, 300),
+      dbp: optional(10, 250),
+      tempC: optional(250, 450).map((tenths) => tenths && tenths / 10),
+    })
+    .filter(({ sbp, dbp }) => sbp === null || dbp === null || dbp < sbp);
+  fc.assert(
+    fc.property(readings, (expected) => {
+      const { input } = pressKeys('rr', Object.values(expected).join('>'));
+      expect(vitalsFormSchema.parse(input)).toMatchObject({ ...expected });
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('a value that no further digit can correct shows its error at once', () => {
+  expect(getVisibleError('rr', pressKeys('rr', '95'))).toBe(
+    'Respiratory rate must be 0–80, not 95.',
+  );
 });
 
 test.each(['31', '300'])('typing %s does not advance the cursor', (keys) => {
@@ -88,7 +119,7 @@ test('backspace in an empty field leaves the previous field unchanged', () => {
 test.each([
   ['pulse', '7.2', '72'],
   ['tempC', '38..5', '38.5'],
-  ['tempC', '.38', '38'],
+  ['tempC', '38.', '38.'],
   ['tempC', '38.55', '38.5'],
 ] as const)('in %s, the keys %s give %s', (field, keys, expected) => {
   expect(pressKeys(field, keys).input[field]).toBe(expected);

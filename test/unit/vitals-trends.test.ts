@@ -1,28 +1,30 @@
-import { buildTrend, type TrendKey } from '@/components/features/vitals/vitals-trends';
+import { buildTrends } from '@/components/features/vitals/vitals-trends';
 import type { EntryContent } from '@/lib/domain/job/entry';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 
-import { buildJob, buildVitals } from '../support/job-builder';
+import { buildJob, buildVitals, parseTime } from '../support/job-builder';
 
-function getTrend(key: TrendKey, contents: EntryContent[]) {
-  return buildTrend(key, getJobIndex(buildJob(contents)).vitals);
+function getTrend(label: string, contents: EntryContent[]) {
+  return buildTrends(getJobIndex(buildJob(contents)).vitals).find(
+    (trend) => trend.label === label,
+  )!;
 }
 
 test('points are spaced by time', () => {
   const { lines } = getTrend(
-    'pulse',
+    'Pulse',
     ['10:00', '10:05', '10:20'].map((time) => buildVitals(time)),
   );
   expect(lines[0]?.map(({ x }) => x)).toEqual([0, 0.25, 1]);
 });
 
 test('equal times and equal values are centred', () => {
-  const { lines } = getTrend('pulse', [buildVitals('10:00'), buildVitals('10:00')]);
+  const { lines } = getTrend('Pulse', [buildVitals('10:00'), buildVitals('10:00')]);
   expect(lines[0]?.[1]).toEqual({ x: 0.5, y: 0.5 });
 });
 
 test('a pulse of 0 has a point and a missing pulse has none', () => {
-  const { lines } = getTrend('pulse', [
+  const { lines } = getTrend('Pulse', [
     buildVitals('10:00', { pulse: 0 }),
     buildVitals('10:05', { pulse: null }),
     buildVitals('10:10', { pulse: 80 }),
@@ -37,10 +39,19 @@ test('a pulse of 0 has a point and a missing pulse has none', () => {
 
 test('an incomplete snapshot has no NEWS2 value', () => {
   const contents = [buildVitals('10:00'), buildVitals('10:05', { tempC: null })];
-  expect(getTrend('news2', contents).values).toEqual(['0']);
+  expect(getTrend('NEWS2', contents).values).toEqual(['0']);
 });
 
 test('systolic and diastolic pressure share one axis', () => {
-  const { lines } = getTrend('bloodPressure', [buildVitals('10:00', { sbp: 120, dbp: 60 })]);
+  const { lines } = getTrend('BP', [buildVitals('10:00', { sbp: 120, dbp: 60 })]);
   expect(lines.map((points) => points[0]?.y)).toEqual([1, 0]);
+});
+
+test('a reading that the latest snapshot lacks has the time of its last value', () => {
+  const contents = [buildVitals('10:00'), buildVitals('10:20', { pulse: null })];
+  expect(getTrend('Pulse', contents).staleTime).toEqual(parseTime('10:00'));
+});
+
+test('a reading in the latest snapshot is current', () => {
+  expect(getTrend('Pulse', [buildVitals('10:00'), buildVitals('10:20')]).staleTime).toBeNull();
 });

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
+import { useServices } from '@/hooks/use-app';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { formatClockTime } from '@/lib/domain/time/time-format';
-import { canZoomIn, getChartTimestamp } from './timeline-layout';
+import { getChartTimestamp } from './chart-clock';
+import { canZoomIn } from './timeline-layout';
 import type { TimelineModel } from './timeline-model';
 
 import { TimelinePlot } from './TimelinePlot';
@@ -23,10 +25,11 @@ function ChartButton(props: ButtonProps): ReactElement {
 }
 
 export function TimelineChart({ job, model }: { job: Job; model: TimelineModel }): ReactElement {
+  const { clock } = useServices();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const { viewport, isZoomed, zoomIn, zoomOut, panViewport } = useChartViewport(model);
   const viewportText = [viewport.startMs, viewport.endMs]
-    .map((epochMs) => getChartTimestamp(model, epochMs))
+    .map((epochMs) => getChartTimestamp(model.knownTimes, epochMs, clock.getUtcOffsetMinutes))
     .map((time) => formatClockTime(time, getJobIndex(job).timeStyle, 'HH:mm'))
     .join(' to ');
   return (

@@ -2,17 +2,19 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 
+import { useServices } from '@/hooks/use-app';
 import { usePalette } from '@/hooks/use-theme';
 import type { Job } from '@/lib/domain/job/job';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 import { DAY_MS } from '@/lib/domain/time/timestamp';
 
+import { getChartTimestamp } from './chart-clock';
 import { AXIS_HEIGHT, LANE_HEIGHT, PLOT_INSET } from './chart-metrics';
 import { ChartLane, LANE_LABELS } from './ChartLane';
 import { ChartText } from './ChartText';
 import { PhaseBands } from './PhaseBands';
-import { getAxisTicks, getChartTimestamp, getExtent, getSpanMs, getX } from './timeline-layout';
+import { getAxisTicks, getExtent, getSpanMs, getX } from './timeline-layout';
 import type { TimelineModel, TimeRange } from './timeline-model';
 
 const DATE_AXIS_MIN_SPAN_MS = 3 * DAY_MS;
@@ -36,6 +38,7 @@ function formatDescription({ lanes, phaseBands, cprPeriods }: TimelineModel): st
 }
 
 export function TimelinePlot({ job, model, viewport, width }: TimelinePlotProps): ReactElement {
+  const { clock } = useServices();
   const palette = usePalette();
   const scale = { viewport, width: width - 2 * PLOT_INSET };
   const lanesHeight = model.lanes.length * LANE_HEIGHT;
@@ -65,7 +68,10 @@ export function TimelinePlot({ job, model, viewport, width }: TimelinePlotProps)
               <Fragment key={tickMs}>
                 <Line x1={x} x2={x} y2={lanesHeight + 4} stroke={palette.outline} opacity={0.2} />
                 <ChartText x={x} centerY={lanesHeight + 14} color="muted" anchor="middle">
-                  {formatTimestamp(getChartTimestamp(model, tickMs), tickPattern)}
+                  {formatTimestamp(
+                    getChartTimestamp(model.knownTimes, tickMs, clock.getUtcOffsetMinutes),
+                    tickPattern,
+                  )}
                 </ChartText>
               </Fragment>
             );

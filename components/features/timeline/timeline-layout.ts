@@ -1,6 +1,6 @@
 import type { TimedEntry } from '@/lib/domain/arrest/cpr-periods';
-import { MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
-import type { TimelineModel, TimeRange } from './timeline-model';
+import { MINUTE_MS, SECOND_MS } from '@/lib/domain/time/timestamp';
+import type { TimeRange } from './timeline-model';
 
 /** The narrowest distance between the centres of two clusters, in points. */
 export const CLUSTER_SPACING = 26;
@@ -51,12 +51,6 @@ export function clusterEntries(entries: TimedEntry[], scale: TimeScale): Cluster
     else clusters.push({ x, entries: [entry] });
   }
   return clusters;
-}
-
-/** Gives `epochMs` the UTC offset of the latest entry before it, which follows a clock change. */
-export function getChartTimestamp({ entries }: TimelineModel, epochMs: number): Timestamp {
-  const entry = entries.findLast(({ time }) => time.epochMs <= epochMs) ?? entries[0];
-  return { epochMs, utcOffsetMinutes: entry?.time.utcOffsetMinutes ?? 0 };
 }
 
 /** Returns round instants inside the viewport, far enough apart to label. */

@@ -36,6 +36,8 @@ export interface TimelineModel {
   range: TimeRange;
   /** Every timed entry in time order. Never empty. */
   entries: TimedEntry[];
+  /** The times whose UTC offset is known, in time order. */
+  knownTimes: Timestamp[];
   phaseBands: PhaseBand[];
   cprPeriods: TimeRange[];
   lanes: Lane[];
@@ -82,6 +84,9 @@ export function buildTimelineModel(job: Job, now: Timestamp): TimelineModel | nu
   return {
     range: { startMs, endMs: Math.max(lastMs, trailingEndMs, startMs + MIN_SPAN_MS) },
     entries,
+    knownTimes: [...entries.map(({ time }) => time), job.endedAt ?? now].sort(
+      (a, b) => a.epochMs - b.epochMs,
+    ),
     phaseBands: buildPhaseBands(entries, jobEndMs),
     cprPeriods: getArrestSegments(job, now.epochMs).filter(({ type }) => type === 'cpr'),
     lanes: buildLanes(entries),

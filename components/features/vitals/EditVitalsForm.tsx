@@ -9,7 +9,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
 import type { KnownTime, VitalSnapshot } from '@/lib/domain/job/entry';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
-import { createVitalsInput } from '@/lib/domain/vitals/vitals-readings';
+import { createVitalsInput } from '@/lib/domain/vitals/vitals-input';
 
 import { VitalsFormHeader } from './VitalsFormHeader';
 import { VitalsFormView } from './VitalsFormView';

@@ -9,7 +9,7 @@ import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import type { KnownTime } from '@/lib/domain/job/entry';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
-import { hasObservation } from '@/lib/domain/vitals/vitals-readings';
+import { hasObservation } from '@/lib/domain/vitals/vitals-input';
 import {
   createVitalsDraft,
   needsTimeConfirmation,

@@ -8,9 +8,9 @@ import type { Tone } from '@/lib/design/tokens';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import { MISSING_VALUE } from '@/lib/domain/time/time-format';
 import type { News2Points } from '@/lib/domain/vitals/news2';
+import { formatReading } from '@/lib/domain/vitals/readings';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
 import { formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
-import { formatReading } from '@/lib/domain/vitals/vitals-readings';
 
 interface ParameterCellProps {
   label: string;
@@ -59,7 +59,7 @@ function ParameterCell({ label, value, points }: ParameterCellProps): ReactEleme
 }
 
 function formatPressures({ sbp, dbp }: Vitals): string {
-  return dbp === null ? formatReading('sbp', sbp) : `${sbp ?? '–'}/${dbp}`;
+  return dbp === null ? String(sbp ?? '') : `${sbp ?? '–'}/${dbp}`;
 }
 
 function formatOxygen({ onOxygen }: Vitals): string {
@@ -75,17 +75,17 @@ interface ParameterPointsProps {
 /** Each reading with the NEWS2 points that it scores. */
 export function ParameterPoints({ vitals, points }: ParameterPointsProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
-  const { rr, spo2, pulse, tempC, acvpu } = vitals;
+  const { spo2, tempC, acvpu } = vitals;
   const cells: ParameterCellProps[] = [
-    { label: 'RR', value: formatReading('rr', rr), points: points.rr },
+    { label: 'RR', value: formatReading('rr', vitals) ?? '', points: points.rr },
     { label: 'SpO₂', value: spo2 === null ? '' : `${spo2}%`, points: points.spo2 },
     { label: 'Air/O₂', value: formatOxygen(vitals), points: points.onOxygen },
     { label: 'SpO₂ scale', value: formatSpo2Scale(vitals), points: null },
-    { label: 'Pulse', value: formatReading('pulse', pulse), points: points.pulse },
+    { label: 'Pulse', value: formatReading('pulse', vitals) ?? '', points: points.pulse },
     { label: 'BP', value: formatPressures(vitals), points: points.sbp },
     {
       label: 'Temp',
-      value: tempC === null ? '' : `${formatReading('tempC', tempC)} °C`,
+      value: tempC === null ? '' : `${formatReading('tempC', vitals)} °C`,
       points: points.tempC,
     },
     { label: 'ACVPU', value: acvpu ?? '', points: points.acvpu },

@@ -6,7 +6,12 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { joinParts } from '@/lib/domain/text/text-format';
-import { READING_FIELDS, type ReadingField, READINGS } from '@/lib/domain/vitals/vitals-readings';
+import {
+  getReadingTitle,
+  READING_FIELDS,
+  type ReadingField,
+  READINGS,
+} from '@/lib/domain/vitals/readings';
 import { getVisibleError, type KeypadState } from './vitals-keypad';
 
 const MAX_FONT_SCALE = 1.2;
@@ -29,7 +34,7 @@ function ReadingTile({
   hasCursor,
   onSelect,
 }: ReadingTilesProps & { field: ReadingField }): ReactElement {
-  const { label, name, unit } = READINGS[field];
+  const { label, unit } = READINGS[field];
   const text = input[field];
   const error = getVisibleError(field, { input, cursor });
   const isActive = hasCursor && cursor.field === field;
@@ -37,7 +42,7 @@ function ReadingTile({
   return (
     <PressTarget
       role="radio"
-      label={joinParts([name, text ? `${text} ${unit}` : 'empty', error], ', ')}
+      label={joinParts([getReadingTitle(field), text ? `${text} ${unit}` : 'empty', error], ', ')}
       isSelected={isActive}
       haptic="selection"
       isDebounced={false}

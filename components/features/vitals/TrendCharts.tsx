@@ -8,8 +8,9 @@ import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
-import { MISSING_VALUE } from '@/lib/domain/time/time-format';
-import { buildTrend, type Trend, TREND_KEYS, type TrendPoint } from './vitals-trends';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatTimestamp } from '@/lib/domain/time/time-format';
+import { buildTrends, type Trend, type TrendPoint } from './vitals-trends';
 
 const CHART_HEIGHT = 48;
 /** Keeps the dots at the extremes inside the chart. */
@@ -35,13 +36,14 @@ function TrendLine({ points, color }: { points: TrendPoint[]; color: string }): 
   });
 }
 
-function TrendChart({ label, values, lines }: Trend): ReactElement {
+function TrendChart({ label, values, staleTime, lines }: Trend): ReactElement {
+  const staleText = staleTime && `last at ${formatTimestamp(staleTime, 'HH:mm')}`;
   const palette = usePalette();
   return (
     <Card
       accessible
       role="img"
-      aria-label={`${label} trend: ${values.join(', ') || 'not recorded'}`}
+      aria-label={`${label} trend: ${joinParts([...values, staleText], ', ')}`}
       className="flex-1 rounded-xl px-3 py-2"
     >
       <Text color="muted" className="text-xs font-medium">
@@ -49,7 +51,14 @@ function TrendChart({ label, values, lines }: Trend): ReactElement {
       </Text>
       <View className="grow flex-row flex-wrap items-baseline gap-x-1">
         {values.length > 1 && <Text color="muted" className="text-xs">{`${values[0]} →`}</Text>}
-        <Text className="text-lg font-bold">{values.at(-1) ?? MISSING_VALUE}</Text>
+        <Text color={staleText ? 'muted' : 'foreground'} className="text-lg font-bold">
+          {values.at(-1)}
+        </Text>
+        {staleText && (
+          <Text color="warning" className="text-xs font-medium">
+            {staleText}
+          </Text>
+        )}
       </View>
       <Svg width="100%" height={CHART_HEIGHT}>
         {lines.map((points, index) => (
@@ -69,8 +78,8 @@ export function TrendCharts({ snapshots }: { snapshots: VitalSnapshot[] }): Reac
   const { hasLargeText } = useWindowLayout();
   return (
     <TileGrid columnCount={hasLargeText ? 1 : 2}>
-      {TREND_KEYS.map((key) => (
-        <TrendChart key={key} {...buildTrend(key, snapshots)} />
+      {buildTrends(snapshots).map((trend) => (
+        <TrendChart key={trend.label} {...trend} />
       ))}
     </TileGrid>
   );

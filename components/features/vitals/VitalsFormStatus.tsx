@@ -6,7 +6,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { FieldError } from '@/components/primitives/form/FieldError';
 import { calculateNews2 } from '@/lib/domain/vitals/news2';
 import { formatNews2Result, NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
-import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-readings';
+import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 
 import { News2Chip } from './News2Chip';
 

@@ -8,7 +8,7 @@ import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { READINGS } from '@/lib/domain/vitals/vitals-readings';
+import { READINGS } from '@/lib/domain/vitals/readings';
 
 import { ReadingTiles } from './ReadingTiles';
 import { useVitalsForm, type VitalsFormOptions } from './use-vitals-form';
@@ -60,10 +60,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
             <Button label="Save" icon="check" variant="primary" onPress={form.submitForm} />
           </>
         ) : (
-          <NumberPad
-            extraKey={READINGS[cursor.field].decimalCount > 0 ? '.' : null}
-            onPressKey={form.pressKey}
-          >
+          <NumberPad extraKey={READINGS[cursor.field].type.extraKey} onPressKey={form.pressKey}>
             <Button
               label="Next"
               icon="arrow-right"

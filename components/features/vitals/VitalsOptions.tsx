@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type Option, OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { OptionTile } from '@/components/primitives/form/OptionTile';
 import type { Acvpu } from '@/lib/domain/vitals/vitals';
-import type { VitalsInput } from '@/lib/domain/vitals/vitals-readings';
+import type { VitalsInput } from '@/lib/domain/vitals/vitals-input';
 
 const OXYGEN_OPTIONS: Option<boolean>[] = [
   { value: false, label: 'Air' },

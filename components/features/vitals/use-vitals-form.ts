@@ -3,13 +3,9 @@ import { useState } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { useHaptics } from '@/hooks/use-haptics';
+import { READING_FIELDS, type ReadingField } from '@/lib/domain/vitals/readings';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
-import {
-  hasObservation,
-  READING_FIELDS,
-  type ReadingField,
-  type VitalsInput,
-} from '@/lib/domain/vitals/vitals-readings';
+import { hasObservation, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 import { EMPTY_VITALS_MESSAGE, vitalsFormSchema } from '@/lib/validations/vitals-form';
 import {
   applyKey,

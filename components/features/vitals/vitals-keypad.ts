@@ -1,13 +1,6 @@
 import type { NumberPadKey } from '@/components/primitives/form/NumberPad';
-import {
-  findReadingError,
-  READING_FIELDS,
-  type ReadingField,
-  READINGS,
-  type VitalsInput,
-} from '@/lib/domain/vitals/vitals-readings';
-
-const MAX_DIGIT_COUNT = 3;
+import { READING_FIELDS, type ReadingField, READINGS } from '@/lib/domain/vitals/readings';
+import { findReadingError, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 
 export type KeypadKey = NumberPadKey | 'next';
 
@@ -27,10 +20,6 @@ export interface KeyResult extends KeypadState {
   outcome: 'accepted' | 'rejected' | 'finished';
 }
 
-function isFull(text: string): boolean {
-  return text.replace('.', '').length >= MAX_DIGIT_COUNT;
-}
-
 function getNextField(field: ReadingField): ReadingField | undefined {
   return READING_FIELDS[READING_FIELDS.indexOf(field) + 1];
 }
@@ -41,7 +30,7 @@ export function selectField(field: ReadingField): KeypadCursor {
 
 /** Selects the first empty field, which is where an interrupted entry continues. */
 export function getInitialCursor(input: VitalsInput): KeypadCursor {
-  return selectField(READING_FIELDS.find((field) => input[field] === '') ?? READING_FIELDS[0]);
+  return selectField(READING_FIELDS.find((field) => input[field] === '') ?? 'rr');
 }
 
 function setText({ input, cursor: { field } }: KeypadState, text: string): KeyResult {
@@ -55,10 +44,7 @@ function setText({ input, cursor: { field } }: KeypadState, text: string): KeyRe
 function typeCharacter(state: KeypadState, character: string): KeyResult {
   const { field, isTyping } = state.cursor;
   const text = isTyping ? state.input[field] : '';
-  const canTypePoint = READINGS[field].decimalCount > 0 && text !== '' && !text.includes('.');
-  // A full field takes no more digits, so those meant for the next field cannot replace it.
-  if (isFull(text) || (character === '.' && !canTypePoint))
-    return { ...state, outcome: 'rejected' };
+  if (!READINGS[field].type.isPrefix(text + character)) return { ...state, outcome: 'rejected' };
 
   const result = setText(state, text + character);
   return getVisibleError(field, result) ? { ...result, outcome: 'rejected' } : result;
@@ -81,11 +67,12 @@ export function applyKey(state: KeypadState, key: KeypadKey): KeyResult {
   return typeCharacter(state, key);
 }
 
-/** As `findReadingError`, but null while `field` is part-typed: 9 is the start of 95. */
+/** As `findReadingError`, but null while `field` is part-typed. */
 export function getVisibleError(
   field: ReadingField,
   { input, cursor }: KeypadState,
 ): string | null {
-  const isPartTyped = cursor.field === field && cursor.isTyping && !isFull(input[field]);
+  const isPartTyped =
+    cursor.field === field && cursor.isTyping && READINGS[field].type.isPartial(input[field]);
   return isPartTyped ? null : findReadingError(field, input);
 }

@@ -1,8 +1,16 @@
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import {
+  describeObservation,
+  getObservationFields,
+  getObservationLabel,
+  OBSERVATION_KEYS,
+  type ObservationKey,
+} from '@/lib/domain/vitals/observations';
+import { getReadingNumber, READINGS } from '@/lib/domain/vitals/readings';
 
-export const TREND_KEYS = ['pulse', 'bloodPressure', 'spo2', 'news2'] as const;
-export type TrendKey = (typeof TREND_KEYS)[number];
+const NEWS2_MIN_SPAN = 6;
 
 /** `x` runs from the first snapshot's time (0) to the last (1), and `y` from low (0) to high (1). */
 export interface TrendPoint {
@@ -14,64 +22,73 @@ export interface Trend {
   label: string;
   /** The recorded values as text, in time order. */
   values: string[];
+  /** The time of the last value if the latest snapshot lacks one, so it is not read as current. */
+  staleTime: Timestamp | null;
   /** One line, or systolic and diastolic for blood pressure. */
   lines: TrendPoint[][];
 }
 
-type ValueGetter = (snapshot: VitalSnapshot) => number | null;
-
-interface TrendDefinition {
+interface TrendSource {
   label: string;
-  /** The smallest range of the y axis, so that a change of 1 is not drawn as a steep line. */
-  minRange: number;
-  getters: ValueGetter[];
+  minSpan: number;
+  getText: (snapshot: VitalSnapshot) => string | undefined;
+  lineGetters: ((snapshot: VitalSnapshot) => number | null)[];
 }
 
-const TRENDS: Record<TrendKey, TrendDefinition> = {
-  pulse: { label: 'Pulse', minRange: 40, getters: [({ pulse }) => pulse] },
-  bloodPressure: {
-    label: 'Blood pressure',
-    minRange: 40,
-    getters: [({ sbp }) => sbp, ({ dbp }) => dbp],
-  },
-  spo2: { label: 'SpO₂', minRange: 10, getters: [({ spo2 }) => spo2] },
-  news2: {
-    label: 'NEWS2',
-    minRange: 6,
-    getters: [(snapshot) => calculateNews2(snapshot).score ?? null],
-  },
-};
+function createObservationSource(key: ObservationKey): TrendSource {
+  const fields = getObservationFields(key);
+  return {
+    label: getObservationLabel(key),
+    minSpan: Math.max(...fields.map((field) => READINGS[field].trendMinSpan)),
+    getText: (snapshot) => describeObservation(key, snapshot)?.cell,
+    lineGetters: fields.map((field) => (snapshot) => getReadingNumber(field, snapshot)),
+  };
+}
 
-/** Returns a function that maps `values` into 0 to 1, centred if they span less than `minRange`. */
-function createScale(values: number[], minRange: number): (value: number) => number {
+function createNews2Source(): TrendSource {
+  return {
+    label: 'NEWS2',
+    minSpan: NEWS2_MIN_SPAN,
+    getText: (snapshot) => calculateNews2(snapshot).score?.toString(),
+    lineGetters: [(snapshot) => calculateNews2(snapshot).score ?? null],
+  };
+}
+
+/** Returns a function that maps `values` into 0 to 1, centred if they span less than `minSpan`. */
+function createScale(values: number[], minSpan: number): (value: number) => number {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  const range = Math.max(max - min, minRange);
-  return (value) => 0.5 + (value - (min + max) / 2) / range;
+  const span = Math.max(max - min, minSpan);
+  return (value) => 0.5 + (value - (min + max) / 2) / span;
 }
 
-/** `snapshots` must be in time order. A missing value has no point, and is never drawn as 0. */
-export function buildTrend(key: TrendKey, snapshots: VitalSnapshot[]): Trend {
-  const { label, minRange, getters } = TRENDS[key];
-  const rows = snapshots.map((snapshot) => getters.map((getValue) => getValue(snapshot)));
+function buildTrend(source: TrendSource, snapshots: VitalSnapshot[]): Trend {
+  const { label, minSpan, getText, lineGetters } = source;
   const scaleX = createScale(
     snapshots.map(({ time }) => time.epochMs),
     1,
   );
   const scaleY = createScale(
-    rows.flat().filter((value) => value !== null),
-    minRange,
+    lineGetters.flatMap((getValue) => snapshots.map(getValue)).filter((value) => value !== null),
+    minSpan,
   );
+  const lastWithValue = snapshots.findLast(getText);
   return {
     label,
-    values: rows
-      .filter((row) => row.some((value) => value !== null))
-      .map((row) => row.map((value) => value ?? '–').join('/')),
-    lines: getters.map((getValue) =>
+    values: snapshots.flatMap((snapshot) => getText(snapshot) ?? []),
+    staleTime: lastWithValue && lastWithValue !== snapshots.at(-1) ? lastWithValue.time : null,
+    lines: lineGetters.map((getValue) =>
       snapshots.flatMap((snapshot) => {
         const value = getValue(snapshot);
         return value === null ? [] : [{ x: scaleX(snapshot.time.epochMs), y: scaleY(value) }];
       }),
     ),
   };
+}
+
+/** Returns a trend for each thing with a number. A missing value has no point, and is never 0. */
+export function buildTrends(snapshots: VitalSnapshot[]): Trend[] {
+  return [...OBSERVATION_KEYS.map(createObservationSource), createNews2Source()]
+    .map((source) => buildTrend(source, snapshots))
+    .filter(({ lines }) => lines.some((points) => points.length > 0));
 }

@@ -1,50 +1,32 @@
 import { joinParts } from '../text/text-format';
 import { calculateNews2, type News2Parameter, type News2Result } from './news2';
+import { describeObservation, OBSERVATION_KEYS, type ObservationKey } from './observations';
+import { READINGS } from './readings';
 import type { Vitals } from './vitals';
 
 export const NEWS2_LIMITS = 'NEWS2 is not for under-16s or pregnancy.';
 
-const PARAMETER_NAMES: Record<News2Parameter, string> = {
-  rr: 'respiratory rate',
-  spo2: 'SpO₂',
-  onOxygen: 'air or oxygen',
-  sbp: 'systolic pressure',
-  pulse: 'pulse',
-  acvpu: 'consciousness',
-  tempC: 'temperature',
-};
+function getParameterName(parameter: News2Parameter): string {
+  if (parameter === 'onOxygen') return 'air or oxygen';
+  return parameter === 'acvpu' ? 'consciousness' : READINGS[parameter].name;
+}
 
 export function formatParameterNames(parameters: News2Parameter[]): string {
-  return parameters.map((parameter) => PARAMETER_NAMES[parameter]).join(', ');
+  return parameters.map(getParameterName).join(', ');
 }
 
 export function formatSpo2Scale({ scale2 }: Vitals): string {
   return scale2 ? 'Scale 2' : 'Scale 1';
 }
 
-function formatBloodPressure({ sbp, dbp }: Vitals): string | null {
-  if (sbp === null) return dbp === null ? null : `diastolic ${dbp}`;
-  return dbp === null ? `systolic ${sbp}` : `BP ${sbp}/${dbp}`;
-}
-
 /** Returns, for example, `RR 22, SpO₂ 95% on air, BP 105/68, pulse 115, 38.5 °C, ACVPU A`. */
 export function formatVitals(vitals: Vitals): string {
-  const { rr, spo2, onOxygen, pulse, tempC, acvpu } = vitals;
-  const oxygenation = joinParts(
-    [spo2 !== null && `SpO₂ ${spo2}%`, onOxygen !== null && (onOxygen ? 'on oxygen' : 'on air')],
-    ' ',
+  const getPhrase = (key: ObservationKey): string | undefined =>
+    describeObservation(key, vitals)?.phrase;
+  const phrases = OBSERVATION_KEYS.filter((key) => key !== 'oxygen').map((key) =>
+    key === 'spo2' ? joinParts([getPhrase(key), getPhrase('oxygen')], ' ') : getPhrase(key),
   );
-  return joinParts(
-    [
-      rr !== null && `RR ${rr}`,
-      oxygenation,
-      formatBloodPressure(vitals),
-      pulse !== null && `pulse ${pulse}`,
-      tempC !== null && `${tempC.toFixed(1)} °C`,
-      acvpu && `ACVPU ${acvpu}`,
-    ],
-    ', ',
-  );
+  return joinParts(phrases, ', ');
 }
 
 /** Returns, for example, `NEWS2: 7 · red` or `Missing: temperature`. */

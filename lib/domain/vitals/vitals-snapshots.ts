@@ -3,7 +3,7 @@ import type { Job } from '../job/job';
 import { getJobMidpoint } from '../job/job-index';
 import { getRestorableEntries } from '../job/job-updates';
 import { getSecondsBetween, type Timestamp } from '../time/timestamp';
-import { createVitalsInput, type VitalsInput } from './vitals-readings';
+import { createVitalsInput, type VitalsInput } from './vitals-input';
 
 const STALE_DRAFT_SECONDS = 5 * 60;
 
@@ -17,10 +17,11 @@ export interface VitalsDraft {
 
 /** Carries `scale2` over from the snapshot that was entered last, even if it was removed. */
 export function createVitalsDraft(job: Job, now: Timestamp): VitalsDraft {
-  const scale2 = [...getRestorableEntries(job), ...job.entries]
-    .filter((entry) => entry.kind === 'vitals')
-    .sort((a, b) => a.enteredAt.epochMs - b.enteredAt.epochMs)
-    .at(-1)?.scale2;
+  const scale2 =
+    [...getRestorableEntries(job), ...job.entries]
+      .filter((entry) => entry.kind === 'vitals')
+      .sort((a, b) => a.enteredAt.epochMs - b.enteredAt.epochMs)
+      .at(-1)?.scale2 ?? false;
   return {
     input: createVitalsInput({ scale2 }),
     entryTime:

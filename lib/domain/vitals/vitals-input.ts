@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import {
+  formatReading,
+  getReadingTitle,
+  mapReadings,
+  READING_FIELDS,
+  type ReadingField,
+  READINGS,
+  type ReadingValues,
+} from './readings';
+import { EMPTY_VITALS, type Vitals, type VitalsOptions, vitalsOptionsSchema } from './vitals';
+
+/** The vitals as they are being typed: each reading is text, and empty if it was not taken. */
+export const vitalsInputSchema = vitalsOptionsSchema.extend(mapReadings(() => z.string()));
+export type VitalsInput = z.infer<typeof vitalsInputSchema>;
+
+/** Returns the user-facing reason that `input[field]` is rejected, or null. */
+export function findReadingError(field: ReadingField, input: VitalsInput): string | null {
+  const text = input[field];
+  if (text === '') return null;
+  const { type } = READINGS[field];
+  if (type.parse(text) === null)
+    return `${getReadingTitle(field)} must be ${type.range}, not ${text}.`;
+  const sbp = field === 'dbp' ? READINGS.sbp.type.parse(input.sbp) : null;
+  return sbp !== null && Number(text) >= sbp
+    ? `Diastolic pressure must be below the systolic, ${sbp}.`
+    : null;
+}
+
+/** `scale2` does not count, because it is a setting and not an observation. */
+export function hasObservation(input: VitalsInput): boolean {
+  const { scale2, ...observedOptions } = getOptions(input);
+  return (
+    READING_FIELDS.some((field) => input[field] !== '') ||
+    Object.values(observedOptions).some((option) => option !== null)
+  );
+}
+
+function getOptions({ scale2, onOxygen, acvpu }: VitalsOptions): VitalsOptions {
+  return { scale2, onOxygen, acvpu };
+}
+
+/** A reading that cannot be parsed becomes null. */
+export function parseVitalsInput(input: VitalsInput): Vitals {
+  const values = mapReadings((field) => READINGS[field].type.parse(input[field])) as ReadingValues;
+  return { ...values, ...getOptions(input) };
+}
+
+export function createVitalsInput(values: Partial<Vitals>): VitalsInput {
+  const vitals = { ...EMPTY_VITALS, ...values };
+  return {
+    ...mapReadings((field) => formatReading(field, vitals, 'formatInput') ?? ''),
+    ...getOptions(vitals),
+  };
+}
