@@ -17,11 +17,10 @@ import {
   type ArrestFigure,
   getInputName,
 } from '@/lib/domain/arrest/arrest-times';
-import type { Interval } from '@/lib/domain/arrest/cpr-periods';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
+import { createCurrentPoint, type Interval, measureSeconds } from '@/lib/domain/time/durations';
 import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
-import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
 import { ArrestBar, SEGMENT_APPEARANCE } from './ArrestBar';
 import { ArrestNotes } from './ArrestNotes';
@@ -66,7 +65,9 @@ function IntervalCard({ job, figure, interval: { start, end } }: IntervalCardPro
       {figure.intervals.length > 1 && (end || figure.isRunning) && (
         <ClockText
           className="text-right font-bold"
-          getText={(now) => formatDuration(getSecondsBetween(start.time, end?.time ?? now))}
+          getText={(now) =>
+            formatDuration(measureSeconds(job, start, end ?? createCurrentPoint(now)))
+          }
         />
       )}
     </Card>

@@ -9,8 +9,8 @@ import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useServices } from '@/hooks/use-app';
 import { useClockSelector } from '@/hooks/use-clock';
 import { getTimeOfDay } from '@/lib/domain/time/chosen-time';
-import { formatClockTime, formatUtcOffset } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { formatClockTime, formatTimestamp, formatUtcOffset } from '@/lib/domain/time/time-format';
+import { getDayIndex, type Timestamp } from '@/lib/domain/time/timestamp';
 
 import { ChosenTimeSummary } from './ChosenTimeSummary';
 import { useChosenTime } from './use-chosen-time';
@@ -19,7 +19,10 @@ const MINUTE_STEPS = [1, 2, 5, 10];
 
 interface ChooseTimeSheetProps extends Omit<SheetLayoutProps, 'children' | 'footer'> {
   jobId: string;
+  /** The value being edited, or null for a new time. */
   initialTime: Timestamp | null;
+  /** Where a new time starts in an active job, if not at now. */
+  defaultTime?: Timestamp;
   /** The caller closes the sheet, or moves it to another step. */
   onConfirm: (time: Timestamp) => void;
   /** `Use` where a later step does the saving. */
@@ -29,9 +32,16 @@ interface ChooseTimeSheetProps extends Omit<SheetLayoutProps, 'children' | 'foot
   secondaryActions?: ReactNode;
 }
 
+function formatConfirmTime(time: Timestamp, startTime: Timestamp): string {
+  const isSameDay = getDayIndex(time) === getDayIndex(startTime);
+  return isSameDay ? formatClockTime(time) : formatTimestamp(time, 'EEE d MMM HH:mm:ss');
+}
+
 export function ChooseTimeSheet({
   jobId,
   initialTime,
+  defaultTime,
+  hasUnsavedInput,
   onConfirm,
   confirmVerb = 'Save',
   getWarning,
@@ -39,10 +49,8 @@ export function ChooseTimeSheet({
   ...layoutProps
 }: ChooseTimeSheetProps): ReactElement {
   const { TimePicker } = useServices();
-  const { chosen, pickTimeOfDay, subtractMinutes, addDays, selectOccurrence } = useChosenTime(
-    jobId,
-    initialTime,
-  );
+  const { chosen, startTime, pickTimeOfDay, subtractMinutes, addDays, selectOccurrence } =
+    useChosenTime(jobId, initialTime, defaultTime);
   const { selected, occurrences } = chosen;
   const isInFuture = useClockSelector((now) => selected !== null && selected.epochMs > now.epochMs);
   const warning = selected && getWarning?.(selected);
@@ -50,6 +58,7 @@ export function ChooseTimeSheet({
   return (
     <SheetLayout
       {...layoutProps}
+      hasUnsavedInput={hasUnsavedInput || selected?.epochMs !== startTime.epochMs}
       footer={
         <>
           {!selected && (
@@ -64,7 +73,9 @@ export function ChooseTimeSheet({
           <View className="flex-row gap-2">
             {secondaryActions}
             <Button
-              label={selected ? `${confirmVerb} ${formatClockTime(selected)}` : confirmVerb}
+              label={
+                selected ? `${confirmVerb} ${formatConfirmTime(selected, startTime)}` : confirmVerb
+              }
               variant="primary"
               className="flex-1"
               isDisabled={!selected}

@@ -1,6 +1,9 @@
 import type { Drug } from '../catalogue/catalogue';
+import type { Entry } from '../job/entry';
 import type { Job } from '../job/job';
-import { getRhythmEvents, isArrestEvent, isTimed } from './cpr-periods';
+import { getJobIndex } from '../job/job-index';
+import { isTimed } from '../time/time-order';
+import { getRhythmEvents, isArrestEvent } from './cpr-periods';
 
 const LEADING_DRUG_CODES = ['adrenaline-arrest', 'amiodarone'];
 
@@ -13,12 +16,17 @@ export function getArrestDrugs(drugs: Drug[]): Drug[] {
   ];
 }
 
-/** Uses entry order, so the button alternates even after a backdated or no-time entry. */
+function isMechanicalCprEvent(entry: Entry): boolean {
+  return isArrestEvent(entry, 'mechanicalCprOn') || isArrestEvent(entry, 'mechanicalCprOff');
+}
+
+/** The latest time decides, unless the last one entered has no time. */
 export function isMechanicalCprOn(job: Job): boolean {
-  const lastEntry = job.entries.findLast(
-    (entry) => isArrestEvent(entry, 'mechanicalCprOn') || isArrestEvent(entry, 'mechanicalCprOff'),
-  );
-  return lastEntry !== undefined && isArrestEvent(lastEntry, 'mechanicalCprOn');
+  const lastEntered = job.entries.findLast(isMechanicalCprEvent);
+  const latest = lastEntered?.time
+    ? getJobIndex(job).entries.findLast((entry) => isTimed(entry) && isMechanicalCprEvent(entry))
+    : lastEntered;
+  return latest !== undefined && isArrestEvent(latest, 'mechanicalCprOn');
 }
 
 export function getLatestRhythmCode(job: Job): string | null {

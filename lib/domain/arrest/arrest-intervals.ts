@@ -1,16 +1,18 @@
 import type { Entry } from '../job/entry';
 import type { Job } from '../job/job';
 import { getJobIndex } from '../job/job-index';
+import type { Interval } from '../time/durations';
+import { isTimed, type TimedEntry } from '../time/time-order';
 import {
+  findLateBystanderCpr,
+  getArrestSequence,
   getCprPeriods,
-  type Interval,
   isArrestEvent,
+  isArrestTime,
   isBystanderCpr,
   isCprClosing,
-  isCprOpening,
+  isCprEvent,
   isCrewCpr,
-  isTimed,
-  type TimedEntry,
 } from './cpr-periods';
 
 /** The recorded inputs of one arrest figure, which is the sum of its intervals. */
@@ -20,9 +22,15 @@ export interface FigureInputs {
   untimedEntries: Entry[];
   /** In the user's words: what is absent if there is no interval, or what would close an open one. */
   missingInput: string;
+  /** True if the inputs contradict each other, although every interval may be positive. */
+  isContradictory?: boolean;
 }
 
 export type ArrestFigureKey = 'noFlow' | 'lowFlow' | 'downTime' | 'totalInArrest';
+
+interface ArrestInputs extends Record<ArrestFigureKey, FigureInputs> {
+  hasSecondArrest: boolean;
+}
 
 const ARREST_TIME = 'time of arrest';
 const CPR_START = 'CPR start';
@@ -39,7 +47,11 @@ function createMissingInputs(missingInput: string): FigureInputs {
 function getNoFlowInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   const bystanderCpr = entries.find(isBystanderCpr);
   if (bystanderCpr && isTimed(bystanderCpr)) {
-    return { ...createMissingInputs(CPR_START), intervals: [{ start: arrest, end: bystanderCpr }] };
+    return {
+      ...createMissingInputs(CPR_START),
+      intervals: [{ start: arrest, end: bystanderCpr }],
+      isContradictory: findLateBystanderCpr(entries.filter(isTimed)) !== null,
+    };
   }
   const untimedEntries = getUntimedEntries(entries).filter(
     (entry) => isBystanderCpr(entry) || isCrewCpr(entry),
@@ -51,8 +63,7 @@ function getNoFlowInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   return { intervals, untimedEntries, missingInput: CPR_START };
 }
 
-function getLowFlowInputs(job: Job, entries: Entry[]): FigureInputs {
-  const intervals = getCprPeriods(job);
+function getLowFlowInputs(entries: Entry[], intervals: Interval[]): FigureInputs {
   const missingInput = intervals.length > 0 ? CLOSING_EVENT : CPR_START;
   return { intervals, untimedEntries: getUntimedEntries(entries), missingInput };
 }
@@ -67,11 +78,12 @@ function getDownTimeInputs(entries: Entry[], arrest: TimedEntry): FigureInputs {
   };
 }
 
-function getTotalInArrestInputs(job: Job, entries: Entry[], arrest: TimedEntry): FigureInputs {
+function getTotalInArrestInputs(
+  entries: Entry[],
+  arrest: TimedEntry,
+  laterPeriods: Interval[],
+): FigureInputs {
   const end = entries.filter(isTimed).find(isCprClosing) ?? null;
-  const laterPeriods = getCprPeriods(job).filter(
-    ({ start }) => end && entries.indexOf(start) > entries.indexOf(end),
-  );
   return {
     intervals: [{ start: arrest, end }, ...laterPeriods],
     untimedEntries: getUntimedEntries(entries).filter((entry) => !isBystanderCpr(entry)),
@@ -79,27 +91,35 @@ function getTotalInArrestInputs(job: Job, entries: Entry[], arrest: TimedEntry):
   };
 }
 
-function buildArrestInputs(job: Job): Record<ArrestFigureKey, FigureInputs> {
-  const index = getJobIndex(job);
-  const entries = index.entries.filter((entry) => isCprOpening(entry) || isCprClosing(entry));
-  const arrest = index.initialEvents.arrestTime;
-  const lowFlow = getLowFlowInputs(job, entries);
-  if (!arrest || !isTimed(arrest)) {
-    const missing = createMissingInputs(ARREST_TIME);
-    return { noFlow: missing, lowFlow, downTime: missing, totalInArrest: missing };
-  }
+/** Returns the periods that opened after the first ROSC or TOR. */
+function getLaterPeriods(sequence: TimedEntry[], periods: Interval[]): Interval[] {
+  const closingIndex = sequence.findIndex(isCprClosing);
+  const laterIds = closingIndex === -1 ? [] : sequence.slice(closingIndex).map(({ id }) => id);
+  return periods.filter(({ start }) => laterIds.includes(start.id));
+}
+
+function buildArrestInputs(job: Job): ArrestInputs {
+  const sequence = getArrestSequence(job);
+  const untimedEntries = getUntimedEntries(getJobIndex(job).entries);
+  const entries = [...sequence, ...untimedEntries].filter(isCprEvent);
+  const periods = getCprPeriods(job);
+  const laterPeriods = getLaterPeriods(sequence, periods);
+  const arrest = sequence.find(isArrestTime);
+  const missing = createMissingInputs(ARREST_TIME);
   return {
-    noFlow: getNoFlowInputs(entries, arrest),
-    lowFlow,
-    downTime: getDownTimeInputs(entries, arrest),
-    totalInArrest: getTotalInArrestInputs(job, entries, arrest),
+    noFlow: arrest ? getNoFlowInputs(entries, arrest) : missing,
+    lowFlow: getLowFlowInputs(entries, periods),
+    downTime: arrest ? getDownTimeInputs(entries, arrest) : missing,
+    totalInArrest: arrest ? getTotalInArrestInputs(entries, arrest, laterPeriods) : missing,
+    hasSecondArrest:
+      laterPeriods.length > 0 || entries.some((entry) => isArrestEvent(entry, 'reArrest')),
   };
 }
 
 // Running figures are recalculated every second, but their inputs change only with the job.
-const inputsCache = new WeakMap<Job, Record<ArrestFigureKey, FigureInputs>>();
+const inputsCache = new WeakMap<Job, ArrestInputs>();
 
-export function getArrestInputs(job: Job): Record<ArrestFigureKey, FigureInputs> {
+export function getArrestInputs(job: Job): ArrestInputs {
   const inputs = inputsCache.get(job) ?? buildArrestInputs(job);
   inputsCache.set(job, inputs);
   return inputs;

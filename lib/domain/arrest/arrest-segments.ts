@@ -1,9 +1,13 @@
 import type { Entry } from '../job/entry';
 import type { Job } from '../job/job';
-import { getJobIndex } from '../job/job-index';
 import { getArrestInputs } from './arrest-intervals';
 import { getArrestCutoff } from './arrest-times';
-import { isArrestEvent, isCprOpening, isTimed } from './cpr-periods';
+import {
+  findLateBystanderCpr,
+  getArrestSequence,
+  isArrestEvent,
+  isCprOpening,
+} from './cpr-periods';
 
 /** `unknown` is a span that the recorded times do not classify. */
 export type ArrestSegmentType = 'noFlow' | 'cpr' | 'rosc' | 'unknown';
@@ -23,14 +27,16 @@ function getTransitionType(job: Job, entry: Entry, isFirst: boolean): Transition
   if (isCprOpening(entry)) return 'cpr';
   if (isArrestEvent(entry, 'rosc')) return 'rosc';
   if (isArrestEvent(entry, 'tor')) return 'terminated';
-  if (!isFirst || entry.kind !== 'initialEvent' || entry.code !== 'arrestTime') return null;
+  if (!isFirst) return null;
   const { intervals, untimedEntries } = getArrestInputs(job).noFlow;
   return intervals.length > 0 && untimedEntries.length === 0 ? 'noFlow' : 'unknown';
 }
 
 function getTransitions(job: Job): Transition[] {
   const transitions: Transition[] = [];
-  for (const entry of getJobIndex(job).entries.filter(isTimed)) {
+  const sequence = getArrestSequence(job);
+  const lateEntry = findLateBystanderCpr(sequence)?.bystanderCpr;
+  for (const entry of sequence.filter((other) => other !== lateEntry)) {
     const type = getTransitionType(job, entry, transitions.length === 0);
     if (type && type !== transitions.at(-1)?.type) {
       transitions.push({ type, startMs: entry.time.epochMs });

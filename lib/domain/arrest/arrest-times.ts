@@ -5,10 +5,18 @@ import type { Job } from '../job/job';
 import { getEventsByCode, getJobIndex, getPhaseTime } from '../job/job-index';
 import { INITIAL_EVENT_LABELS } from '../job/labels';
 import { joinParts } from '../text/text-format';
-import { formatDuration } from '../time/time-format';
-import { getSecondsBetween, type Timestamp } from '../time/timestamp';
+import {
+  createCurrentPoint,
+  hasOpenInterval,
+  type Interval,
+  INVALID_SECONDS,
+  sumIntervals,
+} from '../time/durations';
+import { formatClockTime, formatDuration } from '../time/time-format';
+import type { TimedEntry } from '../time/time-order';
+import type { Timestamp } from '../time/timestamp';
 import { type ArrestFigureKey, type FigureInputs, getArrestInputs } from './arrest-intervals';
-import { type Interval, isCprClosing, isCprOpening } from './cpr-periods';
+import { findLateBystanderCpr, getArrestSequence, isCprEvent, isCprOpening } from './cpr-periods';
 
 export const ARREST_FIGURE_LABELS: Record<ArrestFigureKey, string> = {
   noFlow: 'No-flow',
@@ -28,7 +36,7 @@ export const ARREST_FIGURE_DEFINITIONS: Record<ArrestFigureKey, string> = {
 
 export interface ArrestFigure extends FigureInputs {
   key: ArrestFigureKey;
-  /** Null if unknown, and negative if the recorded times are out of order. */
+  /** Null if unknown, and negative if the recorded times need checking. */
   seconds: number | null;
   isRunning: boolean;
   /** User-facing labels, such as `running`, `from time found` or `needs ROSC or TOR`. */
@@ -44,7 +52,7 @@ export function hasArrestRecord(job: Job): boolean {
 
 export function affectsArrestFigures(entry: Entry): boolean {
   if (entry.kind === 'phase') return entry.phase === 'hospitalArrival';
-  return entry.kind === 'initialEvent' || isCprOpening(entry) || isCprClosing(entry);
+  return entry.kind === 'initialEvent' || isCprEvent(entry);
 }
 
 /** Returns the time after which an open figure stops running and becomes unknown. */
@@ -52,31 +60,14 @@ export function getArrestCutoff(job: Job): Timestamp | null {
   return getPhaseTime(job, 'hospitalArrival') ?? job.endedAt;
 }
 
-/** Total time in arrest applies only after a re-arrest. */
+/** Total time in arrest applies only with a second CPR period, however it was opened. */
 export function getArrestFigureKeys(job: Job): ArrestFigureKey[] {
   const keys: ArrestFigureKey[] = ['noFlow', 'lowFlow', 'downTime'];
-  return hasEvent(job, 'reArrest') ? [...keys, 'totalInArrest'] : keys;
+  return getArrestInputs(job).hasSecondArrest ? [...keys, 'totalInArrest'] : keys;
 }
 
 function hasEvent(job: Job, name: keyof typeof ARREST_EVENTS): boolean {
   return getEventsByCode(job, ARREST_EVENTS[name].code).length > 0;
-}
-
-function hasOpenInterval(intervals: Interval[]): boolean {
-  return intervals.some(({ end }) => !end);
-}
-
-/** An open interval is measured to `openEnd`. One negative interval makes the result negative. */
-function sumIntervals(intervals: Interval[], openEnd: Timestamp | null): number | null {
-  let totalSeconds = 0;
-  for (const { start, end } of intervals) {
-    const endTime = end?.time ?? openEnd;
-    if (!endTime) return null;
-    const seconds = getSecondsBetween(start.time, endTime);
-    if (seconds < 0) return seconds;
-    totalSeconds += seconds;
-  }
-  return intervals.length > 0 ? totalSeconds : null;
 }
 
 /** Returns the label of a figure's input, without an initial event's answer. */
@@ -95,7 +86,7 @@ function getQualifiers(job: Job, figure: Omit<ArrestFigure, 'qualifiers'>): stri
   return [
     figure.isRunning && 'running',
     figure.key === 'downTime' &&
-      hasEvent(job, 'reArrest') &&
+      getArrestInputs(job).hasSecondArrest &&
       hasEvent(job, 'rosc') &&
       'to first ROSC',
     figure.key !== 'lowFlow' && isUnwitnessed && 'from time found',
@@ -108,8 +99,11 @@ export function calculateArrestFigure(
   now: Timestamp,
 ): ArrestFigure {
   const inputs = getArrestInputs(job)[key];
-  const openEnd = getArrestCutoff(job) ? null : now;
-  const seconds = inputs.untimedEntries.length > 0 ? null : sumIntervals(inputs.intervals, openEnd);
+  const openEnd = getArrestCutoff(job) ? null : createCurrentPoint(now);
+  const totalSeconds = inputs.isContradictory
+    ? INVALID_SECONDS
+    : sumIntervals(job, inputs.intervals, openEnd);
+  const seconds = inputs.untimedEntries.length > 0 ? null : totalSeconds;
   const isRunning = seconds !== null && hasOpenInterval(inputs.intervals);
   const figure = { ...inputs, key, seconds, isRunning };
   return { ...figure, qualifiers: getQualifiers(job, figure) };
@@ -127,8 +121,8 @@ function getUntimedCprNote(job: Job): string | null {
   const bounds = joinParts(
     [
       noFlow.untimedEntries.length > 0 &&
-        formatBound('no-flow at most', sumIntervals(noFlow.intervals, null)),
-      formatBound('low-flow at least', sumIntervals(lowFlow.intervals, null)),
+        formatBound('no-flow at most', sumIntervals(job, noFlow.intervals, null)),
+      formatBound('low-flow at least', sumIntervals(job, lowFlow.intervals, null)),
     ],
     ', ',
   );
@@ -156,25 +150,27 @@ function clipIntervals(intervals: Interval[], time: Timestamp): Interval[] {
 
 function getOpenAtHospitalNote(job: Job): string | null {
   const { intervals, untimedEntries } = getArrestInputs(job).lowFlow;
-  const hospitalArrival = getPhaseTime(job, 'hospitalArrival');
+  const { hospitalArrival } = getJobIndex(job).phases;
   if (!hospitalArrival || !hasOpenInterval(intervals) || !untimedEntries.every(isCprOpening))
     return null;
-  const arrivalIntervals = clipIntervals(intervals, hospitalArrival);
+  const arrivalIntervals = clipIntervals(intervals, hospitalArrival.time);
   if (!hasOpenInterval(arrivalIntervals)) return null;
-  const bound = formatBound('Low-flow at least', sumIntervals(arrivalIntervals, hospitalArrival));
+  const bound = formatBound(
+    'Low-flow at least',
+    sumIntervals(job, arrivalIntervals, hospitalArrival),
+  );
   return bound && `${bound} at hospital arrival`;
 }
 
-/** No-flow always ends at bystander CPR, so it overlaps any CPR period that opened earlier. */
 function getLateBystanderCprNote(job: Job): string | null {
-  const { noFlow, lowFlow } = getArrestInputs(job);
-  const noFlowEnd = noFlow.intervals[0]?.end;
-  const firstCpr = lowFlow.intervals[0]?.start;
-  if (!noFlowEnd || !firstCpr || noFlowEnd.time.epochMs <= firstCpr.time.epochMs) return null;
-  return `${getInputName(noFlowEnd)} is timed after ${getInputName(firstCpr)}: check times`;
+  const conflict = findLateBystanderCpr(getArrestSequence(job));
+  if (!conflict) return null;
+  const formatInput = (entry: TimedEntry): string =>
+    `${getInputName(entry)} at ${formatClockTime(entry.time, getJobIndex(job).timeStyle)}`;
+  return `${formatInput(conflict.bystanderCpr)} is after ${formatInput(conflict.firstEvent)}: check times`;
 }
 
-/** Returns the known bounds of unknown figures, and a warning if no-flow overlaps low-flow. */
+/** Returns the known bounds of unknown figures, and a warning if bystander CPR is timed late. */
 export function getArrestNotes(job: Job): string[] {
   return [getUntimedCprNote(job), getOpenAtHospitalNote(job), getLateBystanderCprNote(job)].filter(
     (note) => note !== null,

@@ -20,6 +20,25 @@ export interface ChosenTime {
   selected: Timestamp | null;
 }
 
+/** What a picked hour and minute are resolved against. */
+export interface TimeReference {
+  time: Timestamp;
+  /** True if `time` is the value being edited, and false if it is now or the middle of a job. */
+  isEditedValue: boolean;
+  getUtcOffsetMinutes: UtcOffsetLookup;
+}
+
+/** A time that was recorded in another time zone is resolved in its stored offset. */
+export function createTimeReference(
+  time: Timestamp,
+  isEditedValue: boolean,
+  getDeviceOffsetMinutes: UtcOffsetLookup,
+): TimeReference {
+  const isInDeviceZone = getDeviceOffsetMinutes(time.epochMs) === time.utcOffsetMinutes;
+  const getUtcOffsetMinutes = isInDeviceZone ? getDeviceOffsetMinutes : () => time.utcOffsetMinutes;
+  return { time, isEditedValue, getUtcOffsetMinutes };
+}
+
 function findOccurrences(wallClockMs: number, getUtcOffsetMinutes: UtcOffsetLookup): Timestamp[] {
   const offsets = new Set([
     getUtcOffsetMinutes(wallClockMs - DAY_MS),
@@ -30,16 +49,26 @@ function findOccurrences(wallClockMs: number, getUtcOffsetMinutes: UtcOffsetLook
     .filter((time) => getWallClockMs(time) === wallClockMs);
 }
 
-/** Resolves a local date and time, selecting the occurrence nearest to `reference`. */
-export function resolveWallClock(
-  wallClockMs: number,
-  reference: Timestamp,
-  getUtcOffsetMinutes: UtcOffsetLookup,
-): ChosenTime {
+function getMinuteIndex(wallClockMs: number): number {
+  return Math.floor(wallClockMs / MINUTE_MS);
+}
+
+/**
+ * Resolves a local date and time. An edited value keeps its offset in a repeated hour, and its
+ * seconds within its own minute. Otherwise the occurrence nearest to the reference is selected.
+ */
+export function resolveWallClock(pickedMs: number, reference: TimeReference): ChosenTime {
+  const { time: referenceTime, isEditedValue, getUtcOffsetMinutes } = reference;
+  const referenceMs = getWallClockMs(referenceTime);
+  const isSameMinute = isEditedValue && getMinuteIndex(pickedMs) === getMinuteIndex(referenceMs);
+  const wallClockMs = isSameMinute ? referenceMs : pickedMs;
   const occurrences = findOccurrences(wallClockMs, getUtcOffsetMinutes);
-  const getDistance = (time: Timestamp): number => Math.abs(time.epochMs - reference.epochMs);
+  const inStoredOffset = occurrences.find(
+    (time) => isEditedValue && time.utcOffsetMinutes === referenceTime.utcOffsetMinutes,
+  );
+  const getDistance = (time: Timestamp): number => Math.abs(time.epochMs - referenceTime.epochMs);
   const [nearest] = [...occurrences].sort((a, b) => getDistance(a) - getDistance(b));
-  return { wallClockMs, occurrences, selected: nearest ?? null };
+  return { wallClockMs, occurrences, selected: inStoredOffset ?? nearest ?? null };
 }
 
 function getTimeOfDayMs({ hour, minute }: TimeOfDay): number {
@@ -51,14 +80,10 @@ export function replaceTimeOfDay(wallClockMs: number, timeOfDay: TimeOfDay): num
 }
 
 /** Resolves an hour and minute on the day that puts them nearest to `reference`. */
-export function resolveTimeOfDay(
-  timeOfDay: TimeOfDay,
-  reference: Timestamp,
-  getUtcOffsetMinutes: UtcOffsetLookup,
-): ChosenTime {
+export function resolveTimeOfDay(timeOfDay: TimeOfDay, reference: TimeReference): ChosenTime {
   const timeOfDayMs = getTimeOfDayMs(timeOfDay);
-  const dayIndex = Math.round((getWallClockMs(reference) - timeOfDayMs) / DAY_MS);
-  return resolveWallClock(dayIndex * DAY_MS + timeOfDayMs, reference, getUtcOffsetMinutes);
+  const dayIndex = Math.round((getWallClockMs(reference.time) - timeOfDayMs) / DAY_MS);
+  return resolveWallClock(dayIndex * DAY_MS + timeOfDayMs, reference);
 }
 
 /** Wraps a time that is already an instant, and so needs no choice of occurrence. */

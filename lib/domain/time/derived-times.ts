@@ -82,10 +82,15 @@ function getCareEndPoint(job: Job): TimePoint | null {
 export function getDerivedTimes(job: Job): Record<DerivedTimeKey, DerivedTime> {
   const { activation, onScene, atPatient, leavingScene } = getAlignedStamps(job);
   const careEnd = getCareEndPoint(job);
+  const contactEnd = (job.outcome === 'notConveyed' && leavingScene) || careEnd;
   return {
     sinceCall: createRunningTime(job, [activation, 'activation'], careEnd),
     scene: createFixedTime(job, [onScene, 'on scene'], [leavingScene, 'leaving scene']),
-    patientContact: createFixedTime(job, [atPatient, 'at patient'], [careEnd, 'hospital or end']),
+    patientContact: createFixedTime(
+      job,
+      [atPatient, 'at patient'],
+      [contactEnd, 'hospital or end'],
+    ),
     total: createFixedTime(job, [activation, 'activation'], [getJobEndPoint(job), 'job end']),
   };
 }

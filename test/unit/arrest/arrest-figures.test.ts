@@ -10,6 +10,7 @@ import {
   buildInitialEvent,
   buildJob,
 } from '../../support/job-builder';
+import { markChosen } from '../../support/time-builder';
 import {
   buildArrest,
   buildBystanderCpr,
@@ -22,6 +23,14 @@ import {
 } from './arrest-cases';
 
 const { cprStart, mechanicalCprOn, mechanicalCprOff, rosc, reArrest, tor, shock } = ARREST_EVENTS;
+
+const SECOND_CPR_START_CASE = [
+  buildArrest('10:00'),
+  buildEvent(cprStart, '10:02'),
+  buildEvent(rosc, '10:10'),
+  buildEvent(cprStart, '10:14'),
+  buildEvent(tor, '10:40'),
+];
 
 function getQualifiers(job: Job, key: ArrestFigureKey) {
   return calculateArrestFigure(job, key, NOW).qualifiers;
@@ -61,10 +70,70 @@ describe('worked examples', () => {
       ['Check times', '26:00', '25:00'],
       [],
     ],
+    [
+      'a second period opened by CPR start',
+      SECOND_CPR_START_CASE,
+      ['2:00', '34:00', '10:00', '36:00'],
+      [],
+    ],
+    [
+      'bystander CPR after ROSC',
+      [
+        buildArrest('10:00'),
+        buildEvent(cprStart, '10:02'),
+        buildEvent(rosc, '10:09'),
+        buildBystanderCpr('10:15'),
+      ],
+      ['Check times', '7:00', '9:00'],
+      ['Bystander CPR at 10:15:00 is after CPR start at 10:02:00: check times'],
+    ],
+    [
+      'chosen bystander CPR in the minute of the arrest',
+      [buildArrest('10:00:40'), markChosen(buildBystanderCpr('10:00')), buildEvent(rosc, '10:30')],
+      ['0:00', '29:20', '29:20'],
+      [],
+    ],
   ])('%s', (_title, contents, expectedFigures, expectedNotes) => {
     const job = buildJob(contents);
     expect(formatFigures(job)).toEqual(expectedFigures);
     expect(getArrestNotes(job)).toEqual(expectedNotes);
+  });
+});
+
+describe('times under a minute out of order', () => {
+  test('two Now times still show Check times', () => {
+    expect(
+      formatFigures(buildJob([buildArrest('10:00:40'), buildBystanderCpr('10:00:20')]))[0],
+    ).toBe('Check times');
+  });
+
+  test('chosen crew CPR counts as equal to bystander CPR', () => {
+    const job = buildJob([
+      buildArrest('10:00'),
+      buildBystanderCpr('10:04:30'),
+      markChosen(buildEvent(cprStart, '10:04')),
+      buildEvent(rosc, '10:30'),
+    ]);
+    expect(formatFigures(job)).toEqual(['4:30', '25:30', '30:00']);
+  });
+
+  test('a chosen re-arrest follows the ROSC in its minute', () => {
+    const job = buildJob([
+      ...OPEN_CASE,
+      buildEvent(rosc, '10:20:30'),
+      markChosen(buildEvent(reArrest, '10:20')),
+      buildEvent(tor, '10:50'),
+    ]);
+    expect(formatFigures(job)).toEqual(['9:00', '41:00', '20:30', '50:00']);
+  });
+
+  test('a chosen ROSC closes the CPR that started in its minute', () => {
+    const job = buildJob([
+      buildArrest('10:00'),
+      buildEvent(cprStart, '10:02:30'),
+      markChosen(buildEvent(rosc, '10:02')),
+    ]);
+    expect(formatFigures(job)).toEqual(['2:30', '0:00', '2:30']);
   });
 });
 
@@ -79,8 +148,10 @@ describe('no-flow', () => {
     expect(formatFigures(job)[0]).toBe('7:00');
   });
 
-  test('ends at bystander CPR even if crew CPR is earlier', () => {
-    expect(formatFigures(buildJob([...OPEN_CASE, buildBystanderCpr('10:12')]))[0]).toBe('12:00');
+  test('shows Check times if bystander CPR follows crew CPR', () => {
+    expect(formatFigures(buildJob([...OPEN_CASE, buildBystanderCpr('10:12')]))[0]).toBe(
+      'Check times',
+    );
   });
 
   test.each([rosc, reArrest])('does not end at CPR that follows $label', (eventType) => {
@@ -148,6 +219,10 @@ describe('qualifiers', () => {
   test.each(['noFlow', 'downTime'] as const)('unwitnessed %s is from time found', (key) => {
     const job = buildJob([...BYSTANDER_CASE, buildInitialEvent('witnessed', 'no', null)]);
     expect(getQualifiers(job, key)).toEqual(['from time found']);
+  });
+
+  test('down time is to first ROSC after a second CPR start', () => {
+    expect(getQualifiers(buildJob(SECOND_CPR_START_CASE), 'downTime')).toEqual(['to first ROSC']);
   });
 
   test('down time is to first ROSC after a re-arrest', () => {

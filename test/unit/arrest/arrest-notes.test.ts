@@ -39,9 +39,11 @@ describe('an arrest with no ROSC or TOR', () => {
   });
 });
 
-test('bystander CPR timed after crew CPR adds a note that names the earlier entry', () => {
+test('bystander CPR timed after crew CPR adds a note that gives both times', () => {
   const job = buildJob([...OPEN_CASE, buildBystanderCpr('10:12')]);
-  expect(getArrestNotes(job)).toEqual(['Bystander CPR is timed after CPR start: check times']);
+  expect(getArrestNotes(job)).toEqual([
+    'Bystander CPR at 10:12:00 is after CPR start at 10:09:00: check times',
+  ]);
 });
 
 describe('isArrestUnclosed', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { calculateArrestFigure } from '@/lib/domain/arrest/arrest-times';
+import { findLateBystanderCpr, getArrestSequence } from '@/lib/domain/arrest/cpr-periods';
 import { ARREST_EVENTS, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
 import type { EntryContent } from '@/lib/domain/job/entry';
 
@@ -58,7 +59,9 @@ test('closed low-flow never exceeds the time from first CPR to the last ROSC or 
       const openingTimesMs = getTimesMs(contents, openingCodes);
       const lastClosingMs = Math.max(...getTimesMs(contents, [rosc.code, tor.code]));
       fc.pre(openingTimesMs.length > 0 && Math.max(...openingTimesMs) < lastClosingMs);
-      const { seconds } = calculateArrestFigure(buildJob(contents), 'lowFlow', NOW);
+      const job = buildJob(contents);
+      fc.pre(!findLateBystanderCpr(getArrestSequence(job)));
+      const { seconds } = calculateArrestFigure(job, 'lowFlow', NOW);
       expect(seconds).toBeGreaterThan(0);
       expect(seconds).toBeLessThanOrEqual((lastClosingMs - Math.min(...openingTimesMs)) / 1000);
     }),

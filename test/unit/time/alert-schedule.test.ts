@@ -7,7 +7,7 @@ import {
 } from '@/lib/domain/time/alert-schedule';
 import { MINUTE_MS } from '@/lib/domain/time/timestamp';
 
-import { parseTime } from '../support/job-builder';
+import { parseTime } from '../../support/job-builder';
 
 const onScene = parseTime('10:12');
 const schedule = { onSceneEpochMs: onScene.epochMs, intervalMinutes: 5 };

@@ -1,7 +1,7 @@
 import { formatDuration } from '@/lib/domain/time/time-format';
 import { getSecondsBetween } from '@/lib/domain/time/timestamp';
 
-import { parseTime } from '../support/job-builder';
+import { parseTime } from '../../support/job-builder';
 
 test('01:50 BST to 01:10 GMT across the autumn clock change is 20 minutes', () => {
   const seconds = getSecondsBetween(

@@ -8,7 +8,7 @@ import {
 } from '@/lib/domain/time/time-format';
 import { createTimestamp } from '@/lib/domain/time/timestamp';
 
-import { parseTime } from '../support/job-builder';
+import { parseTime } from '../../support/job-builder';
 
 test.each([
   [240, '4:00'],
