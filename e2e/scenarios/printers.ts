@@ -112,6 +112,22 @@ export const printersScenarios: Record<string, ScreenScenario> = {
     await capture('printer-test-page-printing');
   },
 
+  async printFallback(app, capture) {
+    await openPrinters(app);
+    await addPrinter(app, ZEBRA_DEVICE);
+    await addPrinter(app, BIXOLON_DEVICE);
+    await dismissToast(app);
+    await app.pressDevControls('Running trauma job', 'Paper out');
+    await app.press('Job', 'Notes');
+    await app.getField('Signs').fill('Wounds ① and ②');
+    await app.press('Handover', 'Print');
+    await capture('print-unprintable');
+    await app.press('Print anyway');
+    await expectToast(app, 'Paper out');
+    await dismissToast(app);
+    await capture('print-other-printer');
+  },
+
   async print(app, capture) {
     await openPrinters(app);
     await addPrinter(app, ZEBRA_DEVICE);

@@ -16,6 +16,7 @@ import {
 } from './printer';
 import { createPrinterConnection, type PrinterConnection } from './printer-connection';
 import type {
+  BluetoothProblem,
   PrinterProblem,
   PrinterResult,
   PrinterService,
@@ -26,6 +27,7 @@ const ACCESS_TIMEOUT_MS = 90_000;
 const SCAN_TIMEOUT_MS = 20_000;
 const CONNECT_TIMEOUT_MS = 12_000;
 const PAIRING_TIMEOUT_MS = 45_000;
+const EARLIER_ATTEMPT_TIMEOUT_MS = 30_000;
 const CLEAN_UP_TIMEOUT_MS = 2000;
 const PRINT_TIMEOUT_BASE_MS = 3000;
 const PRINT_TIMEOUT_PER_LINE_MS = 100;
@@ -50,8 +52,10 @@ async function printLines(
   connection: PrinterConnection,
   lines: string[],
   onProgress: (fraction: number) => void,
+  onStatus?: (status: PrinterStatus) => void,
 ): Promise<PrinterResult<PrintOutcome>> {
   const initialStatus = await driver.getStatus(connection);
+  onStatus?.(initialStatus);
   const initialFault = getPaperFault(initialStatus);
   if (initialFault) return createFailure(initialFault);
 
@@ -64,6 +68,7 @@ async function printLines(
     onProgress(1);
     const timeoutMs = PRINT_TIMEOUT_BASE_MS + lines.length * PRINT_TIMEOUT_PER_LINE_MS;
     const { isFinished, ...finalStatus } = await driver.waitUntilPrinted(connection, timeoutMs);
+    onStatus?.({ ...initialStatus, ...finalStatus });
     const finalFault = getPaperFault(finalStatus);
     if (finalFault) return createFailure(finalFault, true);
     const isConfirmed = isFinished && finalStatus.paper === 'ok';
@@ -77,13 +82,23 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
   const { adapters } = bluetooth;
   const mutex = new Mutex();
 
+  /** A permission prompt that is left unanswered is not a missing printer. */
+  function requestAccess(): Promise<BluetoothProblem | null> {
+    return pTimeout(bluetooth.requestAccess(), {
+      milliseconds: ACCESS_TIMEOUT_MS,
+      fallback: () => 'bluetoothDenied' as const,
+    });
+  }
+
   function runOperation<T>(operation: () => Promise<PrinterResult<T>>): Promise<PrinterResult<T>> {
     return mutex
       .runExclusive(async () => {
-        const problem = await pTimeout(bluetooth.requestAccess(), {
-          milliseconds: ACCESS_TIMEOUT_MS,
-        });
-        return problem ? createFailure(problem) : operation();
+        const problem = await requestAccess();
+        if (problem) return createFailure(problem);
+        const result = await operation().catch(() => createFailure('notFound'));
+        if (result.isOk || result.problem !== 'notFound') return result;
+        // Turning Bluetooth off during the operation also ends the connection.
+        return createFailure((await requestAccess()) ?? 'notFound', result.isPartial);
       })
       .catch(() => createFailure('notFound'));
   }
@@ -96,6 +111,10 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
     return runOperation(async () => {
       const adapter = adapters.find((candidate) => candidate.transport === transport);
       if (!adapter) return createFailure('notFound');
+      if (adapter.waitUntilIdle)
+        await pTimeout(adapter.waitUntilIdle(address), {
+          milliseconds: EARLIER_ATTEMPT_TIMEOUT_MS,
+        });
       try {
         await pTimeout(adapter.connectDevice(address), { milliseconds: connectTimeoutMs });
         return await operation(createPrinterConnection(adapter, address));
@@ -136,9 +155,9 @@ export function createPrinterService(bluetooth: Bluetooth): PrinterService {
       }),
     connectPrinter: (printer) => readStatus(printer, PAIRING_TIMEOUT_MS),
     getStatus: (printer) => readStatus(printer, CONNECT_TIMEOUT_MS),
-    printText: (printer, lines, onProgress) =>
+    printText: (printer, lines, onProgress, onStatus) =>
       runConnected(printer, CONNECT_TIMEOUT_MS, (connection) =>
-        printLines(DRIVERS[printer.model], connection, lines, onProgress),
+        printLines(DRIVERS[printer.model], connection, lines, onProgress, onStatus),
       ),
     openSettings: bluetooth.openSettings,
   };

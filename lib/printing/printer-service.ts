@@ -30,11 +30,15 @@ export interface PrinterService {
   /** The first connection to a printer: `getStatus` with time for the user to enter a PIN. */
   connectPrinter(printer: Printer): Promise<PrinterResult<PrinterStatus>>;
   getStatus(printer: Printer): Promise<PrinterResult<PrinterStatus>>;
-  /** `onProgress` receives the fraction of the document sent, from 0 to 1. */
+  /**
+   * `onProgress` receives the fraction of the document sent, from 0 to 1. `onStatus` receives what
+   * the printer reports before and after it.
+   */
   printText(
     printer: Printer,
     lines: string[],
     onProgress: (fraction: number) => void,
+    onStatus?: (status: PrinterStatus) => void,
   ): Promise<PrinterResult<PrintOutcome>>;
   /** Opens the page of the system's settings that has this app's Bluetooth permission. */
   openSettings(): Promise<void>;

@@ -34,3 +34,8 @@ export function formatReportText(document: ReportDocument): string {
   const header = [`SceneStamp: ${document.title}`, ...document.headerLines].join('\n');
   return `${joinParts([banner, header, ...document.sections.map(formatSection), banner], '\n\n')}\n`;
 }
+
+/** The subject of a shared message, which may be all that its recipient sees at first. */
+export function formatShareTitle({ title, isSimulation }: ReportDocument): string {
+  return isSimulation ? `SIMULATION: ${title}` : title;
+}

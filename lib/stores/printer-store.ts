@@ -47,6 +47,7 @@ export interface PrinterStore extends FeatureStore {
   /** Saves `printer` only if it connects. Its status becomes its first check. */
   addPrinter(printer: Printer): Promise<PrinterResult<PrinterStatus>>;
   checkPrinter(printer: SavedPrinter): Promise<PrinterResult<PrinterStatus>>;
+  /** What the printer reports during the print becomes its last check. */
   printLines(printer: SavedPrinter, lines: string[]): Promise<PrinterResult<PrintOutcome>>;
   renamePrinter(id: string, name: string): void;
   removePrinter(id: string): void;
@@ -97,6 +98,11 @@ export function createPrinterStore(
     updatePrinters((printers) =>
       printers.map((printer) => (printer.id === id ? { ...printer, ...changes } : printer)),
     );
+  }
+
+  /** `status` is null if the connection failed. */
+  function recordCheck({ id }: SavedPrinter, status: PrinterStatus | null): void {
+    updatePrinter(id, { lastCheck: { checkedAt: getNow(clock), status } });
   }
 
   function recordBluetoothProblem(result: PrinterResult<unknown>): void {
@@ -163,17 +169,21 @@ export function createPrinterStore(
     async checkPrinter(printer) {
       const result = await trackOperation({ kind: 'check', printer }, service.getStatus(printer));
       // Without Bluetooth no check took place, so the previous one stands.
-      if (!result.isOk && isBluetoothProblem(result.problem)) return result;
-      const status = result.isOk ? result.value : null;
-      updatePrinter(printer.id, { lastCheck: { checkedAt: getNow(clock), status } });
+      if (result.isOk) recordCheck(printer, result.value);
+      else if (result.problem === 'notFound') recordCheck(printer, null);
       return result;
     },
 
-    printLines(printer, lines) {
-      return trackOperation(
-        { kind: 'print', printer },
-        service.printText(printer, lines, (printProgress) => activity.setState({ printProgress })),
+    async printLines(printer, lines) {
+      const pendingResult = service.printText(
+        printer,
+        lines,
+        (printProgress) => activity.setState({ printProgress }),
+        (status) => recordCheck(printer, status),
       );
+      const result = await trackOperation({ kind: 'print', printer }, pendingResult);
+      if (!result.isOk && result.problem === 'notFound') recordCheck(printer, null);
+      return result;
     },
 
     renamePrinter: (id, name) => updatePrinter(id, { name }),

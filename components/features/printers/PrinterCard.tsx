@@ -8,6 +8,7 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { Button } from '@/components/primitives/form/Button';
 import { useClockSelector, useGetNow } from '@/hooks/use-clock';
 import { useSheet } from '@/hooks/use-sheet';
+import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { layOutTestPage } from '@/lib/printing/layout/printout';
 import { isSameDevice, MODEL_LABELS, type SavedPrinter } from '@/lib/printing/printer';
@@ -30,10 +31,17 @@ export function PrinterCard({ printer, isDefault }: PrinterCardProps): ReactElem
     operations.find((candidate) => isSameDevice(candidate.printer, printer)),
   );
   const tone = useClockSelector((now) => getCheckTone(lastCheck, now));
-  const { checkPrinter, printLines } = usePrinterActions();
+  const { checkPrinter, printLines, confirmPrintable } = usePrinterActions();
   const { openSheet } = useSheet();
   const getNow = useGetNow();
+  const showToast = useToast();
   const modelLabel = MODEL_LABELS[model];
+
+  async function printTestPage(): Promise<void> {
+    const result = await printLines(printer, layOutTestPage(printer, getNow()));
+    if (result.isOk && result.value.isConfirmed && !result.value.isBatteryLow)
+      showToast('success', 'Printed');
+  }
 
   return (
     <Card role="group" aria-label={joinParts([name, isDefault && 'default printer'], ', ')}>
@@ -65,7 +73,7 @@ export function PrinterCard({ printer, isDefault }: PrinterCardProps): ReactElem
             icon="receipt-text-outline"
             className="flex-1 px-2"
             isDisabled={Boolean(operation)}
-            onPress={() => void printLines(printer, layOutTestPage(printer, getNow()))}
+            onPress={() => confirmPrintable(name, () => void printTestPage())}
           />
           <Button
             label="Shift check"

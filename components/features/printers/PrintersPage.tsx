@@ -8,15 +8,16 @@ import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useNavigator } from '@/hooks/use-navigator';
 
-import { PROBLEM_TEXTS } from './printer-text';
+import { NOT_SAVED_TEXT, PROBLEM_TEXTS } from './printer-text';
 import { PrinterCard } from './PrinterCard';
 import { UnreadablePrinters } from './UnreadablePrinters';
 import { useOpenSystemSettings } from './use-open-system-settings';
-import { usePrinterActivity, useSavedPrinters } from './use-printers';
+import { useHasPrinterWriteFailed, usePrinterActivity, useSavedPrinters } from './use-printers';
 
 export function PrintersPage(): ReactElement {
   const { printers, defaultPrinter, isLoaded } = useSavedPrinters();
   const bluetoothProblem = usePrinterActivity((activity) => activity.bluetoothProblem);
+  const hasWriteFailed = useHasPrinterWriteFailed();
   const navigator = useNavigator();
   const openSystemSettings = useOpenSystemSettings();
   if (!isLoaded) return <UnreadablePrinters />;
@@ -24,6 +25,7 @@ export function PrintersPage(): ReactElement {
   return (
     <>
       <ScrollColumn className="py-0">
+        {hasWriteFailed && <Notice tone="danger" icon="content-save-alert" {...NOT_SAVED_TEXT} />}
         {printers.length === 0 && (
           <EmptyState
             icon="printer-outline"

@@ -28,6 +28,11 @@ export const PROBLEM_TEXTS: Record<PrinterProblem, { title: string; message: str
   },
 };
 
+export const NOT_SAVED_TEXT = {
+  title: 'Printer not saved',
+  message: 'It works until the app closes. Free some storage, and the app will try again.',
+};
+
 const PAPER_LABELS: Record<PrinterStatus['paper'], string> = {
   ok: 'OK',
   out: 'Out',

@@ -3,6 +3,7 @@ import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { findUnprintableCharacters } from '@/lib/printing/layout/transliterate';
 import {
   getPaperFault,
   isBatteryLow,
@@ -10,18 +11,22 @@ import {
   type PrinterStatus,
   type SavedPrinter,
 } from '@/lib/printing/printer';
-import type { PrinterProblem, PrintOutcome } from '@/lib/printing/printer-service';
+import type { PrinterProblem, PrinterResult, PrintOutcome } from '@/lib/printing/printer-service';
 
-import { formatStatusSummary, PROBLEM_TEXTS } from './printer-text';
+import { formatStatusSummary, NOT_SAVED_TEXT, PROBLEM_TEXTS } from './printer-text';
 import { useOpenSystemSettings } from './use-open-system-settings';
 
 interface PrinterActions {
   /** Resolves to whether `printer` connected and was saved. */
   addPrinter(printer: Printer): Promise<boolean>;
   checkPrinter(printer: SavedPrinter): Promise<void>;
-  printLines(printer: SavedPrinter, lines: string[]): Promise<void>;
+  /** Reports failures and warnings. The caller shows a plain success. */
+  printLines(printer: SavedPrinter, lines: string[]): Promise<PrinterResult<PrintOutcome>>;
+  /** Calls `onConfirm` at once if every character of `text` can be printed, and otherwise asks. */
+  confirmPrintable(text: string, onConfirm: () => void): void;
 }
 
+const MAX_LISTED_CHARACTER_COUNT = 12;
 const LOW_BATTERY_TITLE = 'Low battery';
 const LOW_BATTERY_MESSAGE = 'Charge the printer soon.';
 
@@ -43,19 +48,24 @@ export function usePrinterActions(): PrinterActions {
     );
   }
 
-  function showProblem(problem: PrinterProblem, isPartial = false): void {
+  function showProblem(problem: PrinterProblem, detail?: string): void {
     if (problem === 'bluetoothDenied') return promptForPermission();
     const { title, message } = PROBLEM_TEXTS[problem];
-    showToast(
-      'error',
-      title,
-      joinParts([isPartial && 'The printout may be cut short.', message], ' '),
-    );
+    showToast('error', title, joinParts([detail, message], ' '));
   }
 
-  function showStatus(status: PrinterStatus, successTitle: string): void {
+  /** With several printers saved, a message must say which one it concerns. */
+  function describePrintFailure({ name }: SavedPrinter, isPartial: boolean): string {
+    const hasSeveral = store.persistence.getState().data.printers.length > 1;
+    if (!isPartial) return hasSeveral ? `${name} did not print.` : '';
+    return `The printout ${hasSeveral ? `on ${name} ` : ''}may be cut short.`;
+  }
+
+  async function showStatus(status: PrinterStatus, successTitle: string): Promise<void> {
+    const isSaved = await store.persistence.flush();
     const fault = getPaperFault(status);
-    if (fault) showProblem(fault);
+    if (!isSaved) showToast('error', NOT_SAVED_TEXT.title, NOT_SAVED_TEXT.message);
+    else if (fault) showProblem(fault);
     else if (isBatteryLow(status)) showToast('warning', LOW_BATTERY_TITLE, LOW_BATTERY_MESSAGE);
     else if (status.paper === 'unknown')
       showToast('warning', 'Printer gave no status', 'Print a test page to check it.');
@@ -69,27 +79,43 @@ export function usePrinterActions(): PrinterActions {
       else showToast('warning', 'Sent to printer', advice);
     } else if (outcome.isBatteryLow)
       showToast('warning', LOW_BATTERY_TITLE, `Printed. ${LOW_BATTERY_MESSAGE}`);
-    else showToast('success', 'Printed');
   }
 
   return {
     async addPrinter(printer) {
       const result = await store.addPrinter(printer);
-      if (result.isOk) showStatus(result.value, 'Printer added');
+      if (result.isOk) await showStatus(result.value, 'Printer added');
       else showProblem(result.problem);
       return result.isOk;
     },
 
     async checkPrinter(printer) {
       const result = await store.checkPrinter(printer);
-      if (result.isOk) showStatus(result.value, 'Shift check done');
+      if (result.isOk) await showStatus(result.value, 'Shift check done');
       else showProblem(result.problem);
     },
 
     async printLines(printer, lines) {
       const result = await store.printLines(printer, lines);
       if (result.isOk) showPrintOutcome(result.value, lines.at(-1)?.trim() ?? '');
-      else showProblem(result.problem, result.isPartial);
+      else showProblem(result.problem, describePrintFailure(printer, result.isPartial));
+      return result;
+    },
+
+    confirmPrintable(text, onConfirm) {
+      const characters = findUnprintableCharacters(text);
+      if (characters.length === 0) return onConfirm();
+      const examples = characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
+      const rest = characters.length > MAX_LISTED_CHARACTER_COUNT ? ' and others' : '';
+      openSheet(
+        <ConfirmSheet
+          title="Some symbols cannot be printed"
+          message={`${examples}${rest} will print as “?”. Cancel to put them into words first.`}
+          icon="printer-alert"
+          confirmLabel="Print anyway"
+          onConfirm={onConfirm}
+        />,
+      );
     },
   };
 }

@@ -1,6 +1,7 @@
 import { useStores } from '@/hooks/use-app';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { SavedPrinter } from '@/lib/printing/printer';
+import { PRINTERS_KEY } from '@/lib/storage/keys';
 import { getDefaultPrinter, type PrinterActivity } from '@/lib/stores/printer-store';
 
 interface SavedPrintersView {
@@ -16,6 +17,12 @@ export function useSavedPrinters(): SavedPrintersView {
     defaultPrinter: getDefaultPrinter(data),
     isLoaded,
   }));
+}
+
+export function useHasPrinterWriteFailed(): boolean {
+  return useStoreSelector(useStores().storageStatus, ({ failedKeys }) =>
+    failedKeys.includes(PRINTERS_KEY),
+  );
 }
 
 export function usePrinterActivity<T>(selector: (activity: PrinterActivity) => T): T {

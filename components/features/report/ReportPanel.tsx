@@ -5,23 +5,17 @@ import { Button } from '@/components/primitives/form/Button';
 import { type Segment, SegmentedControl } from '@/components/primitives/form/SegmentedControl';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
-import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useShareText } from '@/hooks/use-share-text';
 import { getJobStartTime } from '@/lib/domain/job/job-index';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 import type { ReportView } from '@/lib/navigation/routes';
-import type { ReportDocument } from '@/lib/reports/report-model';
-import { formatReportText } from '@/lib/reports/report-text';
 
-import { ExportSpreadsheetButton } from '../exports/ExportSpreadsheetButton';
-import { PrintButton } from '../printers/PrintButton';
 import { Timeline } from '../timeline/Timeline';
+import { ReportActions } from './ReportActions';
 import { ReportDocumentView } from './ReportDocumentView';
-import { buildViewDocument } from './view-document';
 
 const VIEW_LABELS: Record<ReportView, string> = {
   handover: 'Handover',
@@ -43,20 +37,8 @@ interface ReportPanelProps {
 
 export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelProps): ReactElement {
   const job = useJob(jobId);
-  const getNow = useGetNow();
-  const shareText = useShareText();
   const navigator = useNavigator();
   const status = job.outcome ? OUTCOME_LABELS[job.outcome] : 'job running';
-
-  // Called by each action, so that running figures are current when they leave the app.
-  function buildDocument(): ReportDocument {
-    return buildViewDocument(view, job, getNow());
-  }
-
-  function shareDocument(): void {
-    const document = buildDocument();
-    shareText(document.title, formatReportText(document));
-  }
 
   return (
     <>
@@ -83,17 +65,7 @@ export function ReportPanel({ jobId, view, onChangeView, onBack }: ReportPanelPr
       </View>
       <ActionBar>
         <SegmentedControl label="View" segments={SEGMENTS} value={view} onChange={onChangeView} />
-        <View className="flex-row gap-2">
-          <Button
-            label="Share text"
-            icon="share-variant"
-            size="stacked"
-            className="flex-1"
-            onPress={shareDocument}
-          />
-          <ExportSpreadsheetButton jobId={jobId} />
-          <PrintButton buildDocument={buildDocument} />
-        </View>
+        <ReportActions jobId={jobId} view={view} />
       </ActionBar>
     </>
   );

@@ -4,6 +4,7 @@ import { waitFor } from '../timers';
 import type { BluetoothAdapter } from './bluetooth';
 
 const WRITE_RETRY_DELAY_MS = 10;
+const ACCESSORY_POLL_INTERVAL_MS = 250;
 
 /** ExternalAccessory, on iOS. It lists only accessories already connected in the system's settings. */
 export function createAccessoryAdapter(): BluetoothAdapter {
@@ -22,9 +23,17 @@ export function createAccessoryAdapter(): BluetoothAdapter {
         });
     },
 
-    connectDevice(address) {
+    // iOS takes a few seconds to reconnect a paired accessory that has just been switched on.
+    async connectDevice(address) {
       sessionController = new AbortController();
-      return link.openSession(address);
+      const { signal } = sessionController;
+      while (!signal.aborted) {
+        const accessories = await link.getAccessories();
+        const isListed = accessories.some(({ serialNumber }) => serialNumber === address);
+        if (isListed && !signal.aborted) return link.openSession(address);
+        await waitFor(ACCESSORY_POLL_INTERVAL_MS);
+      }
+      throw new Error(`No connected accessory has address ${address}`);
     },
 
     // The stream takes only as many bytes as it has space for.

@@ -7,6 +7,8 @@ export interface BluetoothAdapter {
   /** Resolves when the scan ends by itself. `stopScan` follows every call. */
   scanDevices(onDevice: (device: BluetoothDevice) => void): Promise<void>;
   stopScan(): Promise<void>;
+  /** Resolves when an earlier attempt that cannot be cancelled has ended. */
+  waitUntilIdle?(address: string): Promise<void>;
   /** `disconnectDevice` follows every call, also one that failed or is still pending. */
   connectDevice(address: string): Promise<void>;
   writeBytes(address: string, bytes: Uint8Array): Promise<void>;

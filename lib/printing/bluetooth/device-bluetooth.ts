@@ -31,7 +31,7 @@ async function requestIosAccess(): Promise<BluetoothProblem | null> {
     return [BleState.Unknown, BleState.Resetting].includes(currentState) ? null : currentState;
   }, IOS_PROMPT_TIMEOUT_MS);
   if (state === BleState.On) return null;
-  return state === BleState.Unauthorized ? 'bluetoothDenied' : 'bluetoothOff';
+  return state === null || state === BleState.Unauthorized ? 'bluetoothDenied' : 'bluetoothOff';
 }
 
 /** Calls no native method, so launching the app cannot cause a permission prompt. */

@@ -49,6 +49,8 @@ export function createSppAdapter(): BluetoothAdapter {
       await BluetoothClassic.cancelDiscovery();
     },
 
+    waitUntilIdle: async (address) => mutexesByAddress.get(address)?.waitForUnlock(),
+
     connectDevice: (address) =>
       runInOrder(address, () => BluetoothClassic.connectToDevice(address, CONNECTION_OPTIONS)),
 

@@ -48,6 +48,17 @@ describe('access', () => {
     expect(await getDeviceStatus(zebra)).toMatchObject({ problem: 'bluetoothDenied' });
   });
 
+  test('an unanswered prompt is reported as denied', async () => {
+    jest.mocked(PermissionsAndroid.requestMultiple).mockReturnValue(new Promise(() => undefined));
+    expect(await getDeviceStatus(zebra)).toMatchObject({ problem: 'bluetoothDenied' });
+  });
+
+  test('Bluetooth turned off during an operation is reported as off', async () => {
+    classicModule.isBluetoothEnabled.mockResolvedValueOnce(true).mockResolvedValue(false);
+    classicModule.writeToDevice.mockRejectedValue(new Error('BLUETOOTH_NOT_ENABLED'));
+    expect(await getDeviceStatus(zebra)).toMatchObject({ problem: 'bluetoothOff' });
+  });
+
   test('reports that Bluetooth is off', async () => {
     classicModule.isBluetoothEnabled.mockResolvedValue(false);
     expect(await getDeviceStatus(zebra)).toMatchObject({ problem: 'bluetoothOff' });
@@ -115,8 +126,8 @@ describe('while a timed-out connection attempt is still running', () => {
     return runToCompletion(service.getStatus(nextPrinter));
   }
 
-  test('a retry waits for it to end', async () => {
-    expect(await getStatusAfterTimeout(zebra, 20_000)).toMatchObject({ isOk: true });
+  test.each([20_000, 40_000])('a retry waits %d ms for it to end', async (durationMs) => {
+    expect(await getStatusAfterTimeout(zebra, durationMs)).toMatchObject({ isOk: true });
   });
 
   test('another printer does not wait', async () => {

@@ -36,7 +36,7 @@ describe('access', () => {
   test.each([
     ['unauthorized', 'bluetoothDenied'],
     ['off', 'bluetoothOff'],
-    ['unknown', 'bluetoothOff'],
+    ['unknown', 'bluetoothDenied'],
   ])('state %s is reported as %s', async (state, problem) => {
     setBluetoothStates(state);
     expect(await getDeviceStatus(zebra)).toMatchObject({ isOk: false, problem });
@@ -134,6 +134,18 @@ describe('ExternalAccessory', () => {
   test('treats a rejected write as a failure', async () => {
     accessoryModule.writeBytes.mockRejectedValue(new Error('The accessory disconnected'));
     expect(await getDeviceStatus(bixolon)).toMatchObject({ isOk: false, problem: 'notFound' });
+  });
+
+  test('waits for a printer that has just been switched on', async () => {
+    for (let pollCount = 0; pollCount < 10; pollCount += 1)
+      accessoryModule.getAccessories.mockResolvedValueOnce([]);
+    expect(await getDeviceStatus(bixolon)).toMatchObject({ isOk: true });
+  });
+
+  test('opens no session with a printer that iOS never lists', async () => {
+    accessoryModule.getAccessories.mockResolvedValue([]);
+    expect(await getDeviceStatus(bixolon)).toMatchObject({ problem: 'notFound' });
+    expect(accessoryModule.openSession).not.toHaveBeenCalled();
   });
 
   test('closes its session', async () => {

@@ -11,11 +11,11 @@ export const PRINTERS_SECTION: GuideSection = {
     },
     {
       heading: 'Shift check',
-      text: 'It connects and reports the paper and battery, or says that the connection failed. Test page prints a short sample.',
+      text: 'It connects and reports the paper and battery, or says that the connection failed. Every print updates that result. Test page prints a short sample.',
     },
     {
       heading: 'Printing',
-      text: 'Tap Print on a handover or report. It goes to the default printer. Tap a saved printer for Use as default, Rename and Remove printer.',
+      text: 'Tap Print on a handover or report. It goes to the default printer, and if that fails you are offered your other one. Ticks, crosses and arrows print as words, and other alphabets in Latin letters. You are asked first if a symbol cannot be printed. Tap a saved printer for Use as default, Rename and Remove printer.',
     },
     {
       heading: 'If it does not print',
