@@ -1,5 +1,5 @@
 import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
-import { type Entry, PHASES, type VitalSnapshot } from '@/lib/domain/job/entry';
+import { type Entry, PHASES } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryCode,
@@ -15,17 +15,16 @@ import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time/time-format';
 import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
-import { calculateNews2 } from '@/lib/domain/vitals/news2';
-import { formatParameterNames, formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
 
 import { type CsvRow, escapeUserText } from './csv';
-import { buildJobCells, formatYesNo, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
+import { buildJobCells, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures } from './job-figures';
 import { hasTimeLabel } from './report-lines';
 import { NOT_RECORDED } from './report-model';
+import { buildVitalsCells, READING_COLUMNS } from './vitals-cells';
 
 /** Users build their own sheets on these names and this order. See docs/exports.md. */
-export const SPREADSHEET_COLUMNS = [
+const ORDERED_COLUMNS = [
   ...JOB_COLUMNS,
   'row_type',
   'category',
@@ -59,6 +58,9 @@ export const SPREADSHEET_COLUMNS = [
   'entered_at',
 ] as const;
 
+/** A reading whose column is not listed above is appended. */
+export const SPREADSHEET_COLUMNS = [...new Set([...ORDERED_COLUMNS, ...READING_COLUMNS])];
+
 type SpreadsheetRow = CsvRow<(typeof SPREADSHEET_COLUMNS)[number]>;
 
 function buildTimeCells(job: Job, time: Timestamp | null): SpreadsheetRow {
@@ -69,24 +71,6 @@ function buildTimeCells(job: Job, time: Timestamp | null): SpreadsheetRow {
     // A number, because Excel reads `+01:00` as a formula or a time of day.
     utc_offset_minutes: time.utcOffsetMinutes,
     seconds_from_activation: activation && getSecondsBetween(activation.time, time),
-  };
-}
-
-function buildVitalsCells(snapshot: VitalSnapshot): SpreadsheetRow {
-  const news2 = calculateNews2(snapshot);
-  return {
-    respiratory_rate: snapshot.rr,
-    spo2: snapshot.spo2,
-    on_oxygen: snapshot.onOxygen === null ? null : formatYesNo(snapshot.onOxygen),
-    systolic: snapshot.sbp,
-    diastolic: snapshot.dbp,
-    pulse: snapshot.pulse,
-    temperature_c: snapshot.tempC,
-    acvpu: snapshot.acvpu,
-    news2_score: news2.score,
-    news2_band: news2.band,
-    news2_scale: formatSpo2Scale(snapshot),
-    news2_missing: formatParameterNames(news2.missing),
   };
 }
 
