@@ -4,6 +4,7 @@ import { JOB_KEY_PREFIX } from '@/lib/storage/keys';
 import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
 import { type AppLockStore, createAppLockStore } from './app-lock-store';
+import { createClockMonitor } from './clock-monitor';
 import {
   type CoreStores,
   createCoreStores,
@@ -49,7 +50,7 @@ export function createStores(services: Services): Stores {
     printers: createPrinterStore(core, services),
     watch: createWatchStore(core, services),
   };
-  const featureStores: FeatureStore[] = Object.values(features);
+  const featureStores: FeatureStore[] = [...Object.values(features), createClockMonitor(core)];
   const persistentStores: Persistence[] = [
     core.settings,
     core.activeState,

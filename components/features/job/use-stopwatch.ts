@@ -17,7 +17,7 @@ interface StopwatchDisplay {
   /** What the stopwatch measures, what it waits for, or the alert that has just sounded. */
   caption: string;
   isRunning: boolean;
-  /** True while the on-scene alert shows. The digits and the caption then use `hero-warning`. */
+  /** True while the on-scene alert shows. The digits and the caption then use the warning colour. */
   isAlerting: boolean;
   getText: (now: Timestamp) => string;
 }

@@ -1,10 +1,10 @@
 import { getArrestSegments } from '@/lib/domain/arrest/arrest-segments';
-import { isTimed, type TimedEntry } from '@/lib/domain/arrest/cpr-periods';
-import type { Entry, Phase } from '@/lib/domain/job/entry';
+import type { Entry, Timing } from '@/lib/domain/job/entry';
 import { getEntryLabel, getNumberedLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex, getPhaseTime } from '@/lib/domain/job/job-index';
 import { formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
+import { isTimed, type TimedEntry } from '@/lib/domain/time/time-order';
 import { getSecondsBetween, MINUTE_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import { calculateNews2 } from '@/lib/domain/vitals/news2';
 
@@ -23,7 +23,7 @@ export interface TimeRange {
 }
 
 export interface PhaseBand extends TimeRange {
-  phase: Phase;
+  phase: Timing;
 }
 
 export interface Lane {

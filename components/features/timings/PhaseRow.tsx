@@ -1,127 +1,122 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
-import { IconTile } from '@/components/primitives/display/IconTile';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import type { Phase } from '@/lib/domain/job/entry';
-import type { Job } from '@/lib/domain/job/job';
-import { getJobIndex } from '@/lib/domain/job/job-index';
+import type { ColorToken } from '@/lib/design/tokens';
+import type { Timing } from '@/lib/domain/job/entry';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import {
-  getNextPhase,
-  getPhaseOrderWarning,
-  getPhaseTimes,
-  getPreviousStamp,
-} from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
-import { measureSeconds } from '@/lib/domain/time/durations';
-import {
-  formatClockTime,
-  formatDuration,
-  formatTimeQualifier,
-} from '@/lib/domain/time/time-format';
 
 import { PHASE_ICONS } from '../job/appearance';
+import { getPhaseRowState, type PhaseRowState } from './phase-row-state';
 import { PhaseSheet } from './PhaseSheet';
+
+interface Appearance {
+  classes: string;
+  icon: ColorToken;
+  text: ColorToken;
+  prompt: ColorToken;
+}
+
+const APPEARANCES = {
+  empty: { classes: 'border-border bg-card', icon: 'muted', text: 'foreground', prompt: 'muted' },
+  next: {
+    classes: 'border-primary bg-primary',
+    icon: 'primary-foreground',
+    text: 'primary-foreground',
+    prompt: 'primary-foreground',
+  },
+  stamped: {
+    classes: 'border-success-border bg-success-fill',
+    icon: 'success',
+    text: 'foreground',
+    prompt: 'muted',
+  },
+  outOfOrder: {
+    classes: 'border-warning-border bg-warning-fill',
+    icon: 'warning',
+    text: 'foreground',
+    prompt: 'warning',
+  },
+} satisfies Record<string, Appearance>;
 
 interface PhaseRowProps {
   jobId: string;
-  phase: Phase;
+  phase: Timing;
+  /** Puts the time under the label, for two phases side by side. */
+  isHalfWidth: boolean;
 }
 
-interface PhaseRowState {
-  isActiveJob: boolean;
-  isNext: boolean;
-  clockTime: string | null;
-  caption: string;
-  warning: string | null;
+function getAppearance({ isNext, clockTime, warning }: PhaseRowState): Appearance {
+  if (warning) return APPEARANCES.outOfOrder;
+  if (clockTime) return APPEARANCES.stamped;
+  return isNext ? APPEARANCES.next : APPEARANCES.empty;
 }
 
-function getRowState(job: Job, phase: Phase): PhaseRowState {
-  const phaseTimes = getPhaseTimes(job);
-  const stamp = getJobIndex(job).phases[phase];
-  const isActiveJob = job.status === 'active';
-  const isNext = isActiveJob && getNextPhase(phaseTimes) === phase;
-  if (!stamp) return { isActiveJob, isNext, clockTime: null, caption: '', warning: null };
-  const { time } = stamp;
-  const previous = getPreviousStamp(job, phase);
-  const gapSeconds = previous ? measureSeconds(job, previous, stamp) : -1;
-  return {
-    isActiveJob,
-    isNext,
-    clockTime: formatClockTime(time),
-    caption: joinParts([
-      formatTimeQualifier(time, getJobIndex(job).timeStyle),
-      gapSeconds >= 0 && `+${formatDuration(gapSeconds)}`,
-    ]),
-    warning: getPhaseOrderWarning(job, stamp),
-  };
-}
-
-export function PhaseRow({ jobId, phase }: PhaseRowProps): ReactElement {
-  const { isActiveJob, isNext, clockTime, caption, warning } = useJobSelector(jobId, (job) =>
-    getRowState(job, phase),
-  );
+export function PhaseRow({ jobId, phase, isHalfWidth }: PhaseRowProps): ReactElement {
+  const state = useJobSelector(jobId, (job) => getPhaseRowState(job, phase));
   const { stampPhaseNow } = useJobActions(jobId);
   const { openSheet } = useSheet();
-  const prompt = isActiveJob ? 'Tap to stamp' : 'Add time';
-  const stampedTone = warning ? 'warning' : 'success';
+  const { phaseToStamp, clockTime, caption, warning } = state;
+  const appearance = getAppearance(state);
+  const prompt = phaseToStamp ? 'Tap to stamp' : 'Add time';
+  const detail = warning ?? caption;
 
   function openPhaseSheet(): void {
     openSheet(<PhaseSheet jobId={jobId} phase={phase} />);
   }
 
+  const labelText = (
+    <Text
+      color={appearance.text}
+      className={`font-semibold ${isHalfWidth ? 'text-sm' : 'text-lg'}`}
+    >
+      {PHASE_LABELS[phase]}
+    </Text>
+  );
+  const detailText = detail ? (
+    <Text isTabular color={appearance.prompt} className="text-xs font-medium">
+      {detail}
+    </Text>
+  ) : null;
+  const timeText = clockTime ? (
+    <Text isTabular className={`font-bold ${isHalfWidth ? 'text-lg' : 'text-2xl'}`}>
+      {clockTime}
+    </Text>
+  ) : (
+    <Text color={appearance.prompt} className="text-sm">
+      {prompt}
+    </Text>
+  );
+
   return (
     <PressTarget
       label={joinParts([PHASE_LABELS[phase], clockTime ?? prompt, warning], ', ')}
-      onPress={isActiveJob && !clockTime ? () => stampPhaseNow(phase) : openPhaseSheet}
+      onPress={phaseToStamp ? () => stampPhaseNow(phaseToStamp) : openPhaseSheet}
       onLongPress={openPhaseSheet}
-      className={`${CARD_CLASSES} min-h-[72px] flex-row items-center gap-3 px-4 py-2 ${isNext ? 'border-primary bg-primary' : ''}`}
+      className={`flex-1 flex-row items-center rounded-xl border ${isHalfWidth ? 'gap-2 pl-2.5' : 'gap-3 px-3.5'} ${appearance.classes}`}
     >
-      {isNext ? (
-        <View className="w-10 items-center">
-          <Icon name={PHASE_ICONS[phase]} color="primary-foreground" />
+      <Icon name={PHASE_ICONS[phase]} color={appearance.icon} />
+      {isHalfWidth ? (
+        <View className="flex-1">
+          {labelText}
+          {timeText}
+          {detailText}
         </View>
       ) : (
-        <IconTile name={PHASE_ICONS[phase]} tone={clockTime ? stampedTone : 'neutral'} />
-      )}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="shrink">
-          <Text
-            color={isNext ? 'primary-foreground' : 'foreground'}
-            className="text-lg font-semibold"
-          >
-            {PHASE_LABELS[phase]}
-          </Text>
-          {warning && (
-            <Text color="warning" className="text-xs font-semibold">
-              {warning}
-            </Text>
-          )}
-        </View>
-        {clockTime ? (
-          <View className="items-end">
-            <Text isTabular className="text-xl font-semibold">
-              {clockTime}
-            </Text>
-            {caption ? (
-              <Text isTabular color="muted" className="text-xs">
-                {caption}
-              </Text>
-            ) : null}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="shrink">
+            {labelText}
+            {detailText}
           </View>
-        ) : (
-          <Text color={isNext ? 'primary-foreground' : 'muted'} className="text-sm">
-            {prompt}
-          </Text>
-        )}
-      </View>
+          {timeText}
+        </View>
+      )}
     </PressTarget>
   );
 }

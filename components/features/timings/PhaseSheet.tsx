@@ -6,7 +6,7 @@ import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import type { Phase, PhaseContent, PhaseStamp } from '@/lib/domain/job/entry';
+import type { PhaseContent, PhaseStamp, Timing } from '@/lib/domain/job/entry';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
@@ -18,7 +18,7 @@ import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
 
 interface PhaseSheetProps {
   jobId: string;
-  phase: Phase;
+  phase: Timing;
 }
 
 export function PhaseSheet({ jobId, phase }: PhaseSheetProps): ReactElement {

@@ -37,7 +37,7 @@ const metadataSchema = z.object({
 const phaseStampSchema = metadataSchema.extend({
   ...knownTimeSchema.shape,
   kind: z.literal('phase'),
-  phase: z.enum(PHASES),
+  phase: z.enum(TIMINGS),
 });
 
 const eventBaseSchema = metadataSchema.extend({
