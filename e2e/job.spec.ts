@@ -76,7 +76,7 @@ test('a reload in the middle of a job loses nothing, and the stopwatch is right'
   await app.setClock('10:26:08');
   await page.reload();
   await expect(app.getByTestId('stopwatch')).toHaveText('14:08');
-  await expect(app.getByTestId('last-entry-bar')).toContainText('Fentanyl, dose 1');
+  await expect(app.getByTestId('last-action-bar')).toContainText('Fentanyl, dose 1');
 });
 
 test('a long-press on an unstamped phase opens its sheet without stamping it', async ({ app }) => {

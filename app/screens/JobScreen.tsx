@@ -8,6 +8,7 @@ import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useActiveJobId } from '@/hooks/use-job';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { ActiveJobHeader } from './job/ActiveJobHeader';
 import { JobPanes } from './job/JobPanes';
@@ -28,9 +29,11 @@ function NoActiveJob(): ReactElement {
 }
 
 function ActiveJob({ jobId }: { jobId: string }): ReactElement {
+  // On a phone the header carries the simulation mark.
+  const { isTablet } = useWindowLayout();
   return (
     <>
-      <SimulationBanner jobId={jobId} />
+      {isTablet && <SimulationBanner jobId={jobId} />}
       <SplitView
         phoneSide="secondary"
         primary={<ActiveDashboard jobId={jobId} />}

@@ -2,46 +2,67 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EndJobSheet } from '@/components/features/end-job/EndJobSheet';
-import { LastEntryBar } from '@/components/features/entries/LastEntryBar';
+import { LastActionBar } from '@/components/features/entries/LastActionBar';
 import { CompactStopwatch } from '@/components/features/job/CompactStopwatch';
 import { Button } from '@/components/primitives/form/Button';
+import { HeroSurface } from '@/components/primitives/layout/HeroSurface';
+import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { MARKER } from '@/lib/domain/catalogue/catalogue';
 
-export function ActiveJobHeader({ jobId }: { jobId: string }): ReactElement {
+function JobButtons({ jobId, isOutlined }: { jobId: string; isOutlined: boolean }): ReactElement {
   const { logEventNow } = useJobActions(jobId);
   const { openSheet } = useSheet();
   const navigator = useNavigator();
+  const buttonProps = {
+    size: 'compact',
+    className: isOutlined ? '' : 'border-transparent',
+  } as const;
+  return (
+    <>
+      <Button label="Mark" icon="flag" onPress={() => logEventNow(MARKER)} {...buttonProps} />
+      <Button
+        label="Report"
+        icon="text-box-outline"
+        onPress={() => navigator.navigate('Report', { jobId, view: 'report' })}
+        {...buttonProps}
+      />
+      <Button
+        label="End job"
+        icon="stop-circle-outline"
+        variant="destructiveOutline"
+        onPress={() => openSheet(<EndJobSheet jobId={jobId} />)}
+        {...buttonProps}
+      />
+    </>
+  );
+}
+
+export function ActiveJobHeader({ jobId }: { jobId: string }): ReactElement {
+  const isSimulation = useJobSelector(jobId, (job) => job.isSimulation);
   const { isTablet } = useWindowLayout();
 
-  // On a tablet the dashboard beside the panes already has the stopwatch, Mark and Undo.
-  return (
-    <View className="gap-2 px-3 py-2">
-      <View className="flex-row gap-2">
-        {!isTablet && <CompactStopwatch jobId={jobId} />}
-        {!isTablet && (
-          <Button label="Mark" icon="flag" size="compact" onPress={() => logEventNow(MARKER)} />
-        )}
-        <Button
-          label="Report"
-          icon="text-box-outline"
-          size={isTablet ? 'regular' : 'compact'}
-          className={isTablet ? 'flex-1' : undefined}
-          onPress={() => navigator.navigate('Report', { jobId, view: 'report' })}
-        />
-        <Button
-          label="End job"
-          icon="stop-circle-outline"
-          size={isTablet ? 'regular' : 'compact'}
-          className={isTablet ? 'flex-1' : undefined}
-          variant="destructiveOutline"
-          onPress={() => openSheet(<EndJobSheet jobId={jobId} />)}
-        />
+  // The dashboard beside the panes has the stopwatch.
+  if (isTablet) {
+    return (
+      <View className="flex-row gap-2 px-3 pt-2">
+        <View className="flex-1">
+          <LastActionBar jobId={jobId} />
+        </View>
+        <JobButtons jobId={jobId} isOutlined />
       </View>
-      {!isTablet && <LastEntryBar jobId={jobId} />}
-    </View>
+    );
+  }
+  return (
+    <HeroSurface tone={isSimulation ? 'simulation' : 'dark'}>
+      <View className="h-16 flex-row">
+        <CompactStopwatch jobId={jobId} isSimulation={isSimulation} />
+        <JobButtons jobId={jobId} isOutlined={false} />
+      </View>
+      <LastActionBar jobId={jobId} variant="strip" />
+    </HeroSurface>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 
-import { LastEntryBar } from '../entries/LastEntryBar';
+import { LastActionBar } from '../entries/LastActionBar';
 import { StorageNotice } from '../storage/StorageNotice';
 import { WatchReviewNotice } from '../watch/WatchReviewNotice';
 import { DerivedTimeTiles } from './DerivedTimeTiles';
@@ -22,7 +22,7 @@ export function ActiveDashboard({ jobId }: { jobId: string }): ReactElement {
         <RecentEvents jobId={jobId} />
       </ScrollColumn>
       <ActionBar>
-        <LastEntryBar jobId={jobId} />
+        <LastActionBar jobId={jobId} />
         <PhaseActions jobId={jobId} />
       </ActionBar>
     </>

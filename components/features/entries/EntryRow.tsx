@@ -7,12 +7,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Entry } from '@/lib/domain/job/entry';
-import {
-  findEntryTags,
-  getEntryDetail,
-  getEntryLabel,
-  getNumberedLabel,
-} from '@/lib/domain/job/entry-format';
+import { findEntryTags, getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
@@ -48,7 +43,7 @@ export function EntryRow({
   trailing,
   onPress,
 }: EntryRowProps): ReactElement {
-  const label = job.entries.includes(entry) ? getNumberedLabel(job, entry) : getEntryLabel(entry);
+  const label = getNumberedLabel(job, entry);
   const detail = getEntryDetail(entry);
   const tags = findEntryTags(job, entry);
   const { hasLargeText } = useWindowLayout();

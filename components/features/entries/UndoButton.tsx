@@ -6,8 +6,16 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { findUndoTarget, undoLastChange } from '@/lib/domain/job/undo';
 
-export function UndoButton({ jobId }: { jobId: string }): ReactElement {
-  const canUndo = useJobSelector(jobId, (job) => findUndoTarget(job) !== undefined);
+interface UndoButtonProps {
+  jobId: string;
+  firstCorrectionIndex?: number;
+}
+
+export function UndoButton({ jobId, firstCorrectionIndex }: UndoButtonProps): ReactElement {
+  const canUndo = useJobSelector(
+    jobId,
+    (job) => findUndoTarget(job, firstCorrectionIndex) !== undefined,
+  );
   const { updateJob } = useJobActions(jobId);
   const getNow = useGetNow();
   return (
@@ -15,8 +23,9 @@ export function UndoButton({ jobId }: { jobId: string }): ReactElement {
       label="Undo"
       icon="undo-variant"
       variant="ghost"
+      size="compact"
       isDisabled={!canUndo}
-      onPress={() => updateJob((job) => undoLastChange(job, getNow()))}
+      onPress={() => updateJob((job) => undoLastChange(job, getNow(), firstCorrectionIndex))}
     />
   );
 }

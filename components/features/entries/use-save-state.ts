@@ -6,7 +6,7 @@ import { selectJob, selectSavedJob } from '@/lib/stores/job-store';
 export type SaveState = 'saved' | 'saving' | 'failed';
 
 /** `saved` only once a write that contains the job's current `field` has succeeded. */
-export function useSaveState(jobId: string, field: 'entries' | 'notes'): SaveState {
+export function useSaveState(jobId: string, field: 'actions' | 'notes'): SaveState {
   const { jobs, storageStatus } = useStores();
   const hasWriteFailed = useStoreSelector(storageStatus, ({ failedKeys }) =>
     failedKeys.includes(ACTIVE_STATE_KEY),

@@ -2,39 +2,41 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
-import { Dot } from '@/components/primitives/display/Dot';
 import { Text } from '@/components/primitives/display/Text';
 import { useClockSelector } from '@/hooks/use-clock';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { useStopwatch } from './use-stopwatch';
 
-function getSizeClass(characterCount: number, isNarrow: boolean): string {
-  if (characterCount <= '00:00'.length) return isNarrow ? 'text-3xl' : 'text-4xl';
-  if (characterCount > '0:00:00'.length) return 'text-xl';
-  return isNarrow ? 'text-2xl' : 'text-3xl';
+interface CompactStopwatchProps {
+  jobId: string;
+  isSimulation: boolean;
 }
 
-export function CompactStopwatch({ jobId }: { jobId: string }): ReactElement {
-  const { caption, isRunning, getText } = useStopwatch(jobId);
-  const { isNarrow } = useWindowLayout();
-  const sizeClass = useClockSelector((now) => getSizeClass(getText(now).length, isNarrow));
+/** Fits one 64-point row, with the simulation mark too, so that the panes below keep their height. */
+export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps): ReactElement {
+  const { caption, isAlerting, getText } = useStopwatch(jobId);
+  const isLong = useClockSelector((now) => getText(now).length > '0:00:00'.length);
   return (
-    <View accessible className="flex-1 justify-center pl-1">
-      <View className="flex-row items-center gap-1.5">
-        <Dot color={isRunning ? 'stripe' : 'outline'} />
-        <Text color="muted" maxFontSizeMultiplier={1.15} className="shrink text-xs">
-          {caption}
+    <View accessible className="flex-1 justify-center pl-4">
+      {isSimulation && (
+        <Text maxFontSizeMultiplier={1} className="text-xs font-bold leading-[14px] tracking-[1px]">
+          SIMULATION
         </Text>
-      </View>
+      )}
       <ClockText
         testID="stopwatch"
+        color={isAlerting ? 'warning' : 'foreground'}
         maxFontSizeMultiplier={1}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className={`font-bold ${sizeClass}`}
+        className={`font-bold ${isLong ? 'text-2xl' : 'text-3xl'} leading-[33px]`}
         getText={getText}
       />
+      <Text
+        color={isAlerting ? 'warning' : 'muted'}
+        maxFontSizeMultiplier={isSimulation ? 1 : 1.1}
+        className={`text-xs leading-[15px] ${isAlerting ? 'font-bold' : ''}`}
+      >
+        {caption}
+      </Text>
     </View>
   );
 }

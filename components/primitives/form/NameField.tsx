@@ -1,15 +1,32 @@
 import type { ReactElement } from 'react';
-import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import {
+  type FieldPath,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 
 import { TextField } from '@/components/primitives/form/TextField';
 
-export function NameField<Values extends FieldValues>(
-  props: UseControllerProps<Values>,
-): ReactElement {
+interface NameFieldProps<Values extends FieldValues, Output> extends UseControllerProps<
+  Values,
+  FieldPath<Values>,
+  Output
+> {
+  label?: string;
+  placeholder?: string;
+}
+
+export function NameField<Values extends FieldValues, Output>({
+  label = 'Name',
+  placeholder,
+  ...props
+}: NameFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController(props);
   return (
     <TextField
-      label="Name"
+      label={label}
+      placeholder={placeholder}
       // Autocorrect turns drug names and abbreviations into other words.
       autoCorrect={false}
       returnKeyType="done"

@@ -74,12 +74,28 @@ export function getEntryLabel(entry: Entry): string {
   }
 }
 
-/** Returns the label with its position in time order for doses and shocks: `Fentanyl, dose 2`. */
+/**
+ * Returns the position of a dose or shock among those with its code, or null for any other entry and
+ * for one that is not in `job`. One with no time counts from when it was entered, so it keeps its number.
+ */
+export function getEntryOrdinal(job: Job, entry: Entry): number | null {
+  if (entry.kind !== 'event') return null;
+  if (entry.category !== 'drug' && entry.code !== ARREST_EVENTS.shock.code) return null;
+  const events = getEventsByCode(job, entry.code);
+  const hasNoTimeEvent = events.at(-1)?.time === null;
+  const sequence = hasNoTimeEvent
+    ? [...events].sort((a, b) => (a.time ?? a.enteredAt).epochMs - (b.time ?? b.enteredAt).epochMs)
+    : events;
+  return sequence.lastIndexOf(entry) + 1 || null;
+}
+
+/** Returns the label with any ordinal: `Fentanyl, dose 2`, `Shock 3`. */
 export function getNumberedLabel(job: Job, entry: Entry): string {
-  if (entry.kind !== 'event') return getEntryLabel(entry);
-  const ordinal = getEventsByCode(job, entry.code).indexOf(entry) + 1;
-  if (entry.category === 'drug') return `${entry.label}, dose ${ordinal}`;
-  return entry.code === ARREST_EVENTS.shock.code ? `${entry.label} ${ordinal}` : entry.label;
+  const label = getEntryLabel(entry);
+  const ordinal = getEntryOrdinal(job, entry);
+  if (ordinal === null) return label;
+  const isDrug = entry.kind === 'event' && entry.category === 'drug';
+  return isDrug ? `${label}, dose ${ordinal}` : `${label} ${ordinal}`;
 }
 
 /** Returns the dose, detail or readings of `entry`, or an empty string. */

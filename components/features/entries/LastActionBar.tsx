@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/primitives/display/Icon';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useJobSelector } from '@/hooks/use-job';
+import { useNavigator } from '@/hooks/use-navigator';
+import type { ColorToken } from '@/lib/design/tokens';
+import { type ActionText, describeLastAction } from '@/lib/domain/job/action-format';
+
+import { getEntryTone } from '../job/appearance';
+import { formatSaveState } from './SaveStatus';
+import { UndoButton } from './UndoButton';
+import { useSaveState } from './use-save-state';
+
+// The bar's height is fixed, so that no button below it moves. Longer text is set smaller.
+const MAX_LARGE_TITLE_LENGTH = 30;
+const MAX_LARGE_DETAIL_LENGTH = 26;
+
+const VARIANT_CLASSES = {
+  card: 'h-[66px] flex-row overflow-hidden rounded-xl border border-border bg-card',
+  strip: 'h-16 flex-row bg-neutral-fill',
+};
+
+interface LastActionProps {
+  jobId: string;
+  /** Hides the actions that were performed before the job had this many corrections. */
+  firstCorrectionIndex?: number;
+}
+
+interface LastActionBarProps extends LastActionProps {
+  /** A `strip` spans the width of a header. */
+  variant?: keyof typeof VARIANT_CLASSES;
+}
+
+function getStatusIcon(action: ActionText, hasFailed: boolean): [IconName, ColorToken] {
+  if (hasFailed) return ['alert-circle', 'danger'];
+  if (action.isWarning) return ['alert', 'warning'];
+  return ['check-circle', action.entry ? getEntryTone(action.entry) : 'muted'];
+}
+
+/** Tells a screen reader what a tap did, because its focus stays on the button. */
+function useAnnouncement(message: string): void {
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) AccessibilityInfo.announceForAccessibility(message);
+    previousMessage.current = message;
+  }, [message]);
+}
+
+function LastAction({ jobId, firstCorrectionIndex }: LastActionProps): ReactElement {
+  const action = useJobSelector(jobId, (job) => describeLastAction(job, firstCorrectionIndex));
+  const saveState = useSaveState(jobId, 'actions');
+  const navigator = useNavigator();
+  const { title, detail, isWarning } = action;
+  useAnnouncement(`${title}, ${detail}`);
+
+  const hasFailed = saveState === 'failed';
+  const [iconName, iconColor] = getStatusIcon(action, hasFailed);
+  const isAlert = hasFailed || isWarning;
+  const isLarge =
+    title.length <= MAX_LARGE_TITLE_LENGTH && detail.length <= MAX_LARGE_DETAIL_LENGTH;
+  const status = formatSaveState(saveState, detail);
+  return (
+    <PressTarget
+      label={`Event log. ${title}, ${status}`}
+      className={`flex-1 flex-row items-center gap-2.5 pl-4 ${hasFailed ? 'bg-danger-fill' : ''}`}
+      onPress={() => navigator.navigate('EventLog', { jobId })}
+    >
+      <Icon name={iconName} color={iconColor} size={20} />
+      <View className="flex-1">
+        <Text
+          numberOfLines={2}
+          maxFontSizeMultiplier={isLarge ? 1.1 : 1}
+          className={
+            isLarge ? 'font-semibold leading-[19px]' : 'text-sm font-semibold leading-[17px]'
+          }
+        >
+          {title}
+        </Text>
+        <Text
+          isTabular
+          numberOfLines={2}
+          maxFontSizeMultiplier={isLarge ? 1.1 : 1}
+          color={isAlert ? iconColor : 'muted'}
+          className={`text-xs leading-[15px] ${isAlert ? 'font-bold' : ''}`}
+        >
+          {status}
+        </Text>
+      </View>
+    </PressTarget>
+  );
+}
+
+export function LastActionBar({ variant = 'card', ...props }: LastActionBarProps): ReactElement {
+  return (
+    <View testID="last-action-bar" className={VARIANT_CLASSES[variant]}>
+      <LastAction {...props} />
+      <UndoButton {...props} />
+    </View>
+  );
+}
