@@ -14,9 +14,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PressProvider } from '@/components/primitives/form/PressProvider';
 import { AppContext } from '@/hooks/use-app';
 import { ClockContext } from '@/hooks/use-clock';
-import { HapticsContext } from '@/hooks/use-haptics';
 import { FONT_ASSETS } from '@/lib/design/fonts';
 import type { Services } from '@/lib/services/services';
 import { createStores } from '@/lib/stores/create-stores';
@@ -53,7 +53,7 @@ export function App({ services, SafeArea = DeviceSafeArea }: AppProps): ReactEle
   if (!isReady) return null;
   return (
     <AppContext value={context}>
-      <HapticsContext value={services.haptics}>
+      <PressProvider haptics={services.haptics}>
         <ClockContext value={context.stores.clock}>
           <GestureHandlerRootView>
             <SafeArea>
@@ -64,7 +64,7 @@ export function App({ services, SafeArea = DeviceSafeArea }: AppProps): ReactEle
             </SafeArea>{' '}
           </GestureHandlerRootView>
         </ClockContext>
-      </HapticsContext>
+      </PressProvider>
     </AppContext>
   );
 }

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigationAction, Router } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { closeSubScreensOnTab, type TabState } from '@/lib/navigation/route-history';
 import type { Routes } from '@/lib/navigation/routes';
 
 import { ScreenFrame } from './ScreenFrame';
@@ -21,14 +23,24 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<Routes>();
 
+function extendRouter<State extends TabState, Action extends NavigationAction>(
+  router: Router<State, Action>,
+): Partial<Router<State, Action>> {
+  return {
+    getStateForAction(state, action, options) {
+      const nextState = router.getStateForAction(state, action, options);
+      return nextState?.stale === false ? closeSubScreensOnTab(nextState) : nextState;
+    },
+  };
+}
+
 export function AppNavigator(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={extendRouter}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => (
-        <ScreenFrame routeKey={route.key}>{children}</ScreenFrame>
-      )}
+      screenLayout={({ route, children }) => <ScreenFrame route={route}>{children}</ScreenFrame>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />

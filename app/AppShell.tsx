@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OnSceneAlerts } from '@/components/features/alerts/OnSceneAlerts';
 import { useWriteFailureToast } from '@/components/features/storage/use-write-failure-toast';
+import { ConfirmationProvider } from '@/components/primitives/feedback/ConfirmationProvider';
 import { ErrorBoundary } from '@/components/primitives/feedback/ErrorBoundary';
 import { SheetHost } from '@/components/primitives/feedback/SheetHost';
 import { ToastHost } from '@/components/primitives/feedback/ToastHost';
 import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
+import { useActiveJobId } from '@/hooks/use-job';
 import { type ColorScheme, PALETTES } from '@/lib/design/tokens';
 
 import { AppNavigator } from './AppNavigator';
@@ -28,26 +30,33 @@ const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
 export function AppShell(): ReactElement {
   const scheme = useColorSchemeSetting();
   const { bottom } = useSafeAreaInsets();
+  const hasActiveJob = useActiveJobId() !== null;
   useAppLifecycle();
   useWriteFailureToast();
   return (
     <ThemeScope scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ErrorBoundary
-        renderFallback={({ reset }) => (
-          <View className="flex-1" style={{ paddingBottom: bottom }}>
-            <RecoveryScreen onContinue={reset} />
-          </View>
-        )}
-      >
-        <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
-          <SheetHost>
-            <AppNavigator />
-          </SheetHost>
-          <OnSceneAlerts />
-        </NavigationContainer>
-      </ErrorBoundary>
-      <ToastHost />
+      <ConfirmationProvider>
+        <ToastHost isPersistent={hasActiveJob}>
+          <ErrorBoundary
+            renderFallback={({ reset }) => (
+              <View className="flex-1" style={{ paddingBottom: bottom }}>
+                <RecoveryScreen onContinue={reset} />
+              </View>
+            )}
+          >
+            <NavigationContainer
+              theme={NAVIGATION_THEMES[scheme]}
+              documentTitle={{ enabled: false }}
+            >
+              <SheetHost>
+                <AppNavigator />
+              </SheetHost>
+              <OnSceneAlerts />
+            </NavigationContainer>
+          </ErrorBoundary>
+        </ToastHost>
+      </ConfirmationProvider>
     </ThemeScope>
   );
 }

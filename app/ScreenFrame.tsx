@@ -3,10 +3,12 @@ import { Activity, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isRouteOpen } from '@/lib/navigation/route-history';
+import { isInHistory, isTabName, type TabState } from '@/lib/navigation/route-history';
+
+import { EdgeSwipeBack } from './EdgeSwipeBack';
 
 interface ScreenFrameProps {
-  routeKey: string;
+  route: { key: string; name: string };
   children: ReactNode;
 }
 
@@ -14,15 +16,16 @@ interface ScreenFrameProps {
  * Wraps every route, and applies the safe areas. A screen that can be returned to keeps its state
  * while hidden, with its effects and store subscriptions stopped. A closed sub-screen unmounts.
  */
-export function ScreenFrame({ routeKey, children }: ScreenFrameProps): ReactElement | null {
+export function ScreenFrame({ route, children }: ScreenFrameProps): ReactElement | null {
   const { top, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isOpen = useNavigationState((state) => isRouteOpen(state, routeKey));
+  const isTab = isTabName(route.name);
+  const isOpen = useNavigationState((state) => isTab || isInHistory(state as TabState, route.key));
   if (!isOpen && !isFocused) return null;
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-        {children}
+        {isTab ? children : <EdgeSwipeBack>{children}</EdgeSwipeBack>}{' '}
       </View>
     </Activity>
   );

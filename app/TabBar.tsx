@@ -5,19 +5,19 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { isTabName, type TabName } from '@/lib/navigation/route-history';
 
-const TABS: { name: string; icon: IconName }[] = [
+const TABS: { name: TabName; icon: IconName }[] = [
   { name: 'Dashboard', icon: 'view-dashboard' },
   { name: 'Job', icon: 'clipboard-pulse' },
-  { name: 'Jobs', icon: 'format-list-bulleted' },
+  { name: 'Jobs', icon: 'history' },
   { name: 'Settings', icon: 'cog' },
 ];
 
 /** On a sub-screen only the bottom safe area is drawn. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const currentName = state.routes[state.index]?.name;
-  if (!TABS.some(({ name }) => name === currentName))
-    return <View style={{ height: insets.bottom }} />;
+  if (!isTabName(currentName)) return <View style={{ height: insets.bottom }} />;
   return (
     <View
       role="tablist"

@@ -1,16 +1,22 @@
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` in place of Android's default back action while enabled. */
+/** The enabled handlers, latest last, for the iOS edge swipe. Null where there is no such gesture. */
+export const BackHandlersContext = createContext<Set<() => void> | null>(null);
+
+/** While enabled, calls `onBack` in place of the default for Android's back button and the edge swipe. */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const isActive = isEnabled && Platform.OS === 'android';
+  const swipeHandlers = useContext(BackHandlersContext);
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isActive) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    if (!isEnabled) return;
+    function handler(): boolean {
       handleBack();
       return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+    }
+    if (Platform.OS === 'android')
+      return BackHandler.addEventListener('hardwareBackPress', handler).remove;
+    swipeHandlers?.add(handler);
+    return () => void swipeHandlers?.delete(handler);
+  }, [isEnabled, swipeHandlers]);
 }

@@ -1,24 +1,22 @@
 import { useCallback } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { joinParts } from '@/lib/domain/text/text-format';
 
-import { useHaptics } from './use-haptics';
+import { useConfirmation } from './use-confirmation';
+import { useErrorToast } from './use-error-toast';
 
-const TOAST_DURATION_MS = 5000;
-
-export type ToastType = 'success' | 'warning' | 'error';
-export type ShowToast = (type: ToastType, title: string, message?: string) => void;
-
-export function useToast(): ShowToast {
-  const haptics = useHaptics();
+export function useToast(): (
+  type: 'success' | 'warning' | 'error',
+  title: string,
+  message?: string,
+) => void {
+  const showError = useErrorToast();
+  const showConfirmation = useConfirmation();
   return useCallback(
     (type, title, message) => {
-      haptics.playHaptic(type);
-      AccessibilityInfo.announceForAccessibility(joinParts([title, message], '. '));
-      Toast.show({ type, text1: title, text2: message, visibilityTime: TOAST_DURATION_MS });
+      if (type === 'success') showConfirmation(joinParts([title, message], '. '));
+      else showError(title, message);
     },
-    [haptics],
+    [showError, showConfirmation],
   );
 }

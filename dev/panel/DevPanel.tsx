@@ -3,10 +3,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/primitives/form/Button';
+import { PressProvider } from '@/components/primitives/form/PressProvider';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
-import { HapticsContext } from '@/hooks/use-haptics';
 
 import type { DevServices } from '../dev-services';
 import { AlertControls } from './AlertControls';
@@ -23,7 +23,7 @@ interface DevPanelProps {
 
 export function DevPanel({ services, onRelaunch, onClose }: DevPanelProps): ReactElement {
   return (
-    <HapticsContext value={services.haptics}>
+    <PressProvider haptics={services.haptics}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ThemeScope scheme="dark">
@@ -41,6 +41,6 @@ export function DevPanel({ services, onRelaunch, onClose }: DevPanelProps): Reac
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </HapticsContext>
+    </PressProvider>
   );
 }

@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/use-theme';
 import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
 
-import { acceptTap } from '../form/double-tap';
+import { useTapControl } from '../form/PressProvider';
 import { SheetFrameContext } from './sheet-frame-context';
 
 const HANDLE_HEIGHT = 14;
@@ -29,6 +29,7 @@ interface SheetFrameProps {
 /** The sliding panel and its backdrop. */
 export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactElement {
   const palette = usePalette();
+  const backdrop = useTapControl();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -37,7 +38,7 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
   const controls = useMemo(() => ({ setIsLocked }), []);
 
   function handleBackdropPress(event: GestureResponderEvent): void {
-    if (!acceptTap(event, true)) return;
+    if (!backdrop.acceptTap(event, true)) return;
     if (isLocked) Keyboard.dismiss();
     else onDismiss();
   }

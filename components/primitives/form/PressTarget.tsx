@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type Role } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
@@ -7,8 +7,7 @@ import { useHaptics } from '@/hooks/use-haptics';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { HapticType } from '@/lib/services/haptics';
 
-import { acceptTap, PRESS_DEBOUNCE_MS } from './double-tap';
-import { createLongPressGuard } from './long-press-guard';
+import { useTapControl } from './PressProvider';
 
 const LONG_PRESS_MS = 600;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
@@ -29,7 +28,7 @@ export interface PressTargetProps {
   children?: ReactNode;
 }
 
-/** The only pressable in the app: it gives the 64-point minimum, the haptic and the debounce. */
+/** The base of every control: it gives the 64-point minimum, the haptic and the debounce. */
 export function PressTarget({
   label,
   onPress,
@@ -44,16 +43,10 @@ export function PressTarget({
   children,
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
-  const lastPressMs = useRef(-Infinity);
-  const [longPressGuard] = useState(createLongPressGuard);
+  const control = useTapControl();
 
   function handlePress(event?: GestureResponderEvent): void {
-    if (longPressGuard.isActive()) return;
-    // A monotonic clock, so changing the device's time cannot disable a button.
-    const pressMs = performance.now();
-    if (isDebounced && pressMs - lastPressMs.current < PRESS_DEBOUNCE_MS) return;
-    if (!acceptTap(event, isDebounced)) return;
-    lastPressMs.current = pressMs;
+    if (!control.acceptTap(event, isDebounced)) return;
     haptics.playHaptic(haptic);
     onPress();
   }
@@ -74,7 +67,7 @@ export function PressTarget({
       accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
       onAccessibilityAction={onLongPress && handleLongPress}
       disabled={isDisabled}
-      onPressIn={onLongPress && (() => longPressGuard.setIsActive(false))}
+      onPressIn={onLongPress && (() => control.setIsLongPress(false))}
       onPress={handlePress}
       className={twMerge(
         'min-h-16 min-w-16 active:opacity-70 active:[transform:scaleX(0.97)_scaleY(0.97)]',
@@ -93,7 +86,7 @@ export function PressTarget({
     .maxDistance(MIN_TARGET_SIZE)
     .runOnJS(true)
     .onStart(() => {
-      longPressGuard.setIsActive(true);
+      control.setIsLongPress(true);
       handleLongPress();
     });
   return (

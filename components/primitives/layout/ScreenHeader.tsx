@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
+import { ConfirmationTextContext } from '@/hooks/use-confirmation';
+
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Button } from '../form/Button';
 
@@ -11,6 +14,27 @@ interface ScreenHeaderProps {
   onBack?: () => void;
   /** Action buttons, usually of size `compact`. */
   children?: ReactNode;
+}
+
+/** A confirmation takes the subtitle's position while it lasts, so it covers nothing. */
+function Subtitle({ text }: { text: string | undefined }): ReactElement | null {
+  const confirmation = useContext(ConfirmationTextContext);
+  if (confirmation) {
+    return (
+      <View testID="confirmation" className="flex-row items-center gap-1">
+        <Icon name="check-circle" color="success" size={16} />
+        <Text color="success" maxFontSizeMultiplier={1.3} className="shrink text-sm font-semibold">
+          {confirmation}
+        </Text>
+      </View>
+    );
+  }
+  if (!text) return null;
+  return (
+    <Text color="muted" maxFontSizeMultiplier={1.3} className="text-sm">
+      {text}
+    </Text>
+  );
 }
 
 export function ScreenHeader({
@@ -39,11 +63,7 @@ export function ScreenHeader({
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text color="muted" maxFontSizeMultiplier={1.3} className="text-sm">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
       {children}
     </View>

@@ -4,9 +4,9 @@ import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
+import { PressProvider } from '@/components/primitives/form/PressProvider';
 import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
 import { ClockContext } from '@/hooks/use-clock';
-import { HapticsContext } from '@/hooks/use-haptics';
 import { FONT_ASSETS } from '@/lib/design/fonts';
 import type { Haptics } from '@/lib/services/haptics';
 import type { Services } from '@/lib/services/services';
@@ -66,11 +66,11 @@ export function WatchApp({ services, screenSize }: WatchAppProps): ReactElement 
 
   return (
     <WatchContext value={context}>
-      <HapticsContext value={pressHaptics}>
+      <PressProvider haptics={pressHaptics}>
         <ClockContext value={clock}>
           <ThemeScope scheme="dark">{(areFontsLoaded || fontError) && <WatchScreens />}</ThemeScope>
         </ClockContext>
-      </HapticsContext>
+      </PressProvider>
     </WatchContext>
   );
 }
