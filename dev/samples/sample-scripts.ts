@@ -13,7 +13,7 @@ import type {
   Phase,
 } from '@/lib/domain/job/entry';
 import type { Outcome } from '@/lib/domain/job/job';
-import type { Vitals } from '@/lib/domain/vitals/vitals';
+import { EMPTY_VITALS, type Vitals } from '@/lib/domain/vitals/vitals';
 
 export type Scenario = 'trauma' | 'arrest' | 'standDown';
 type CreateContent = (time: KnownTime) => EntryContent;
@@ -55,8 +55,8 @@ function logInitialEvent(code: InitialEventCode, answer: InitialEventAnswer | nu
   return (time) => ({ kind: 'initialEvent', code, answer, ...time });
 }
 
-function logVitals(vitals: Omit<Vitals, 'scale2'>): CreateContent {
-  return (time) => ({ kind: 'vitals', ...vitals, scale2: false, isInHandover: true, ...time });
+function logVitals(vitals: Partial<Vitals>): CreateContent {
+  return (time) => ({ kind: 'vitals', ...EMPTY_VITALS, ...vitals, isInHandover: true, ...time });
 }
 
 export const SCRIPTS: Record<Scenario, Script> = {

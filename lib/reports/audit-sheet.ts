@@ -183,9 +183,13 @@ function buildFigureCells(job: CompletedJob): AuditRow {
   };
 }
 
-function buildNews2Cells(position: 'first' | 'last', snapshot?: VitalSnapshot): AuditRow {
+function buildNews2Cells(
+  job: CompletedJob,
+  position: 'first' | 'last',
+  snapshot?: VitalSnapshot,
+): AuditRow {
   if (!snapshot) return {};
-  const { score, band } = calculateNews2(snapshot);
+  const { score, band } = calculateNews2(snapshot, job);
   return {
     [`${position}_news2_score`]: score,
     [`${position}_news2_band`]: band,
@@ -195,7 +199,7 @@ function buildNews2Cells(position: 'first' | 'last', snapshot?: VitalSnapshot): 
 
 export function buildAuditRow(job: CompletedJob): AuditRow {
   const scoredSnapshots = getJobIndex(job).vitals.filter(
-    (snapshot) => calculateNews2(snapshot).isComplete,
+    (snapshot) => calculateNews2(snapshot, job).isComplete,
   );
   return {
     ...buildJobCells(summarizeJob(job)),
@@ -203,8 +207,8 @@ export function buildAuditRow(job: CompletedJob): AuditRow {
     ...buildTreatmentCells(job),
     ...buildArrestCells(job),
     ...buildFigureCells(job),
-    ...buildNews2Cells('first', scoredSnapshots[0]),
-    ...buildNews2Cells('last', scoredSnapshots.at(-1)),
+    ...buildNews2Cells(job, 'first', scoredSnapshots[0]),
+    ...buildNews2Cells(job, 'last', scoredSnapshots.at(-1)),
     correction_count: job.corrections.length,
   };
 }

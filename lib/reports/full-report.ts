@@ -69,7 +69,7 @@ function buildEventLines(job: Job): ReportLine[] {
 function buildVitalsLines(job: Job): ReportLine[] {
   const { vitals, timeStyle } = getJobIndex(job);
   return vitals.map((snapshot) => ({
-    ...buildVitalsLine(snapshot, formatClockTime(snapshot.time, timeStyle)),
+    ...buildVitalsLine(job, snapshot, formatClockTime(snapshot.time, timeStyle)),
     remark: getEntryTags(job, snapshot).join(', '),
   }));
 }

@@ -26,7 +26,7 @@ function buildRecordedLines(job: Job, section: AtmistSection, now: Timestamp): R
   if (section === 'S') {
     return vitals
       .filter((snapshot) => snapshot.isInHandover)
-      .map((snapshot) => buildVitalsLine(snapshot, formatEntryTime(snapshot)));
+      .map((snapshot) => buildVitalsLine(job, snapshot, formatEntryTime(snapshot)));
   }
   if (section !== 'T2') return [];
   const treatmentLines = entries.filter(isTreatment).map((entry) => ({

@@ -33,11 +33,11 @@ export function hasTimeLabel(entry: Entry): boolean {
   return entry.answer === null || entry.answer === 'yes';
 }
 
-export function buildVitalsLine(snapshot: VitalSnapshot, label: string): ReportLine {
+export function buildVitalsLine(job: Job, snapshot: VitalSnapshot, label: string): ReportLine {
   return {
     label,
     text: formatVitals(snapshot),
-    news2: { text: formatNews2(snapshot), band: calculateNews2(snapshot).band },
+    news2: { text: formatNews2(snapshot, job), band: calculateNews2(snapshot, job).band },
   };
 }
 

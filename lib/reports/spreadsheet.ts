@@ -56,6 +56,16 @@ const ORDERED_COLUMNS = [
   'remarks',
   'time_mode',
   'entered_at',
+  'gcs_eyes',
+  'gcs_verbal',
+  'gcs_motor',
+  'gcs_total',
+  'etco2_kpa',
+  'glucose_mmol_l',
+  'pain_score',
+  'pupil_left',
+  'pupil_right',
+  'unrecordable',
 ] as const;
 
 /** A reading whose column is not listed above is appended. */
@@ -74,12 +84,12 @@ function buildTimeCells(job: Job, time: Timestamp | null): SpreadsheetRow {
   };
 }
 
-function buildContentCells(entry: Entry): SpreadsheetRow {
+function buildContentCells(job: Job, entry: Entry): SpreadsheetRow {
   switch (entry.kind) {
     case 'phase':
       return { row_type: 'phase' };
     case 'vitals':
-      return { row_type: 'snapshot', ...buildVitalsCells(entry) };
+      return { row_type: 'snapshot', ...buildVitalsCells(entry, job) };
     case 'initialEvent':
       return { row_type: 'event', category: 'arrest', text: entry.answer };
     case 'event':
@@ -98,7 +108,7 @@ function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
   const enteredAt = formatIsoParts(entry.enteredAt);
   const orderWarning = entry.kind === 'phase' && getPhaseOrderWarning(job, entry);
   return {
-    ...buildContentCells(entry),
+    ...buildContentCells(job, entry),
     ...buildTimeCells(job, entry.time),
     code: getEntryCode(entry),
     label: escapeUserText(getEntryLabel(entry)),

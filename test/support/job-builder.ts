@@ -14,7 +14,7 @@ import type { ActiveJob, Outcome } from '@/lib/domain/job/job';
 import { addEntry, completeJob, createEntry, createJob } from '@/lib/domain/job/job-updates';
 import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { createTimestamp } from '@/lib/domain/time/timestamp';
-import type { Vitals } from '@/lib/domain/vitals/vitals';
+import { EMPTY_VITALS, type Vitals } from '@/lib/domain/vitals/vitals';
 import { systemClock } from '@/lib/services/clock';
 
 /** Accepts `HH:mm[:ss]` on 10 January 2027, or an ISO time. The offset is British time's. */
@@ -55,9 +55,9 @@ export function buildInitialEvent(
 
 /** Scores 0 on every NEWS2 parameter. */
 export const NORMAL_VITALS: Vitals = {
+  ...EMPTY_VITALS,
   rr: 16,
   spo2: 98,
-  scale2: false,
   onOxygen: false,
   sbp: 120,
   dbp: 80,
@@ -65,6 +65,8 @@ export const NORMAL_VITALS: Vitals = {
   tempC: 37,
   acvpu: 'A',
 };
+
+export const ADULT = { isUnder16OrPregnant: false };
 
 export function buildVitals(
   time: string,

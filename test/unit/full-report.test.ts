@@ -110,7 +110,7 @@ test('Definitions gives the limits of NEWS2 if the job has vitals', () => {
 
 test('Vitals includes a snapshot whose isInHandover is false', () => {
   expect(getLines(buildJob([buildVitals('10:15', { isInHandover: false })]), 'Vitals')).toEqual([
-    '10:15:00 RR 16, SpO₂ 98% on air, BP 120/80, pulse 70, 37.0 °C, ACVPU A\nNEWS2: 0 · green · Scale 1',
+    '10:15:00 RR 16, SpO₂ 98% on air, BP 120/80, pulse 70, 37.0 °C, ACVPU A\nNEWS2: 0 · green (adult score) · Scale 1',
   ]);
 });
 

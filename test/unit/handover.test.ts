@@ -51,7 +51,7 @@ Not recorded
 S - SIGNS
 Pale
 10:15 RR 22, SpO₂ 95% on air, BP 105/68, pulse 115, 38.5 °C, ACVPU A
-    NEWS2: 7 · red · Scale 1
+    NEWS2: 7 · red (adult score) · Scale 1
 
 T - TREATMENT
 10:17 Fentanyl 50 micrograms IV
@@ -78,7 +78,9 @@ test('Signs omits a snapshot whose isInHandover is false', () => {
 
 test('Signs names Scale 2', () => {
   const job = buildJob([buildVitals('10:10', { scale2: true })]);
-  expect(getLines(job, 'Signs')).toEqual([expect.stringContaining('NEWS2: 0 · green · Scale 2')]);
+  expect(getLines(job, 'Signs')).toEqual([
+    expect.stringContaining('NEWS2: 0 · green (adult score) · Scale 2'),
+  ]);
 });
 
 test('Treatment is in time order, with no-time entries last', () => {

@@ -1,7 +1,7 @@
 import { calculateNews2 } from '@/lib/domain/vitals/news2';
 import { formatNews2 } from '@/lib/domain/vitals/vitals-format';
 
-import { NORMAL_VITALS } from '../support/job-builder';
+import { ADULT, NORMAL_VITALS } from '../support/job-builder';
 
 const ACCEPTANCE_VITALS = {
   ...NORMAL_VITALS,
@@ -39,7 +39,7 @@ const THRESHOLDS = [
 
 describe.each(THRESHOLDS)('$name', ({ parameter, context, pairs }) => {
   test.each([...pairs])('%s scores %i', (value, expectedPoints) => {
-    const { points } = calculateNews2({ ...NORMAL_VITALS, ...context, [parameter]: value });
+    const { points } = calculateNews2({ ...NORMAL_VITALS, ...context, [parameter]: value }, ADULT);
     expect(points[parameter]).toBe(expectedPoints);
   });
 });
@@ -55,27 +55,29 @@ test.each([
   { score: 7, band: 'red', vitals: { rr: 25, pulse: 135, sbp: 105 } },
   { score: 7, band: 'red', vitals: ACCEPTANCE_VITALS },
 ])('a score of $score from $vitals is $band', ({ score, band, vitals }) => {
-  expect(calculateNews2({ ...NORMAL_VITALS, ...vitals })).toMatchObject({ score, band });
+  expect(calculateNews2({ ...NORMAL_VITALS, ...vitals }, ADULT)).toMatchObject({ score, band });
 });
 
 test('a parameter at 3 is flagged in the red band too', () => {
-  expect(formatNews2({ ...ACCEPTANCE_VITALS, acvpu: 'V' })).toBe(
-    'NEWS2: 10 · red · Scale 1 · 3 points for consciousness',
+  expect(formatNews2({ ...ACCEPTANCE_VITALS, acvpu: 'V' }, ADULT)).toBe(
+    'NEWS2: 10 · red (adult score) · Scale 1 · 3 points for consciousness',
   );
 });
 
 test.each(['rr', 'spo2', 'onOxygen', 'sbp', 'pulse', 'acvpu', 'tempC'])(
   'a set without %s is incomplete, with that parameter missing',
   (parameter) => {
-    const { missing, score, band } = calculateNews2({ ...NORMAL_VITALS, [parameter]: null });
+    const { missing, score, band } = calculateNews2({ ...NORMAL_VITALS, [parameter]: null }, ADULT);
     expect({ missing, score, band }).toEqual({ missing: [parameter] });
   },
 );
 
 test('diastolic pressure is not required for a score', () => {
-  expect(calculateNews2({ ...NORMAL_VITALS, dbp: null }).score).toBe(0);
+  expect(calculateNews2({ ...NORMAL_VITALS, dbp: null }, ADULT).score).toBe(0);
 });
 
 test('Scale 2 SpO₂ above 92% has no points while onOxygen is unknown', () => {
-  expect(calculateNews2({ spo2: 97, scale2: true }).points.spo2).toBeNull();
+  expect(
+    calculateNews2({ ...NORMAL_VITALS, onOxygen: null, spo2: 97, scale2: true }, ADULT).points.spo2,
+  ).toBeNull();
 });

@@ -1,9 +1,9 @@
 import { formatNews2, formatVitals } from '@/lib/domain/vitals/vitals-format';
 
-import { NORMAL_VITALS } from '../support/job-builder';
+import { ADULT, NORMAL_VITALS } from '../support/job-builder';
 
 test('the text of an incomplete set names the missing parameters and the scale', () => {
-  expect(formatNews2({ ...NORMAL_VITALS, scale2: true, pulse: null, tempC: null })).toBe(
+  expect(formatNews2({ ...NORMAL_VITALS, scale2: true, pulse: null, tempC: null }, ADULT)).toBe(
     'No NEWS2 · Missing: pulse, temperature · Scale 2',
   );
 });

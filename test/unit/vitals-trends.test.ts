@@ -2,10 +2,10 @@ import { buildTrends } from '@/components/features/vitals/vitals-trends';
 import type { EntryContent } from '@/lib/domain/job/entry';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 
-import { buildJob, buildVitals, parseTime } from '../support/job-builder';
+import { ADULT, buildJob, buildVitals, parseTime } from '../support/job-builder';
 
 function getTrend(label: string, contents: EntryContent[]) {
-  return buildTrends(getJobIndex(buildJob(contents)).vitals).find(
+  return buildTrends(getJobIndex(buildJob(contents)).vitals, ADULT).find(
     (trend) => trend.label === label,
   )!;
 }

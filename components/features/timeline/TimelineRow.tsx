@@ -69,7 +69,7 @@ export function TimelineRow({ job, entry, originTime }: TimelineRowProps): React
           </Text>
         ) : null}
         {entry.kind === 'vitals' && (
-          <News2Chip text={formatNews2(entry)} band={calculateNews2(entry).band} />
+          <News2Chip text={formatNews2(entry, job)} band={calculateNews2(entry, job).band} />
         )}
         <EntryTags tags={findEntryTags(job, entry)} />
       </View>

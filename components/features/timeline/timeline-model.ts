@@ -96,7 +96,7 @@ export function buildTimelineModel(job: Job, now: Timestamp): TimelineModel | nu
 /** Returns a short name for `entry` on the chart. */
 export function getChartLabel(job: Job, entry: Entry): string {
   if (entry.kind === 'vitals') {
-    const result = calculateNews2(entry);
+    const result = calculateNews2(entry, job);
     return result.isComplete ? `NEWS2 ${result.score}` : 'No score';
   }
   if (entry.kind !== 'event' || entry.category === 'drug') return getEntryLabel(entry);

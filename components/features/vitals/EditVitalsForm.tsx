@@ -74,7 +74,12 @@ export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps
           onPress={removeSnapshot}
         />
       </VitalsFormHeader>
-      <VitalsFormView defaultInput={savedInput} onChange={setInput} onSubmit={saveChanges} />
+      <VitalsFormView
+        jobId={jobId}
+        defaultInput={savedInput}
+        onChange={setInput}
+        onSubmit={saveChanges}
+      />
     </>
   );
 }

@@ -96,6 +96,7 @@ export function NewVitalsForm({ jobId, onClose }: NewVitalsFormProps): ReactElem
         />
       </VitalsFormHeader>
       <VitalsFormView
+        jobId={jobId}
         defaultInput={draft.input}
         onChange={(input) => updateDraft({ input })}
         onSubmit={handleSubmit}

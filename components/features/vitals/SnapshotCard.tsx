@@ -18,6 +18,7 @@ import { setSnapshotInHandover } from '@/lib/domain/vitals/vitals-snapshots';
 import { useEditEntry } from '../entries/use-edit-entry';
 import { News2Chip } from './News2Chip';
 import { ParameterPoints } from './ParameterPoints';
+import { useNews2Patient } from './use-news2-patient';
 
 interface SnapshotCardProps {
   jobId: string;
@@ -33,7 +34,7 @@ export const SnapshotCard = memo(function SnapshotCard({
   const clockTime = useJobSelector(jobId, (job) =>
     formatClockTime(snapshot.time, getJobIndex(job).timeStyle, 'HH:mm'),
   );
-  const result = calculateNews2(snapshot);
+  const result = calculateNews2(snapshot, useNews2Patient(jobId));
   const scoreText = formatNews2Result(result);
   const flagText = formatNews2Flag(result);
   return (

@@ -10,6 +10,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
+import type { News2Patient } from '@/lib/domain/vitals/news2';
 import { buildTrends, type Trend, type TrendPoint } from './vitals-trends';
 
 const CHART_HEIGHT = 48;
@@ -74,11 +75,17 @@ function TrendChart({ label, values, staleTime, lines }: Trend): ReactElement {
 }
 
 /** `snapshots` must be in time order. */
-export function TrendCharts({ snapshots }: { snapshots: VitalSnapshot[] }): ReactElement {
+export function TrendCharts({
+  snapshots,
+  patient,
+}: {
+  snapshots: VitalSnapshot[];
+  patient: News2Patient;
+}): ReactElement {
   const { hasLargeText } = useWindowLayout();
   return (
     <TileGrid columnCount={hasLargeText ? 1 : 2}>
-      {buildTrends(snapshots).map((trend) => (
+      {buildTrends(snapshots, patient).map((trend) => (
         <TrendChart key={trend.label} {...trend} />
       ))}
     </TileGrid>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { FieldError } from '@/components/primitives/form/FieldError';
-import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { calculateNews2, type News2Patient } from '@/lib/domain/vitals/news2';
 import { formatNews2Result, NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
 import { parseVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 
@@ -14,11 +14,16 @@ const STATUS_CLASSES = 'min-h-[60px] rounded-xl px-3 py-1';
 
 interface VitalsFormStatusProps {
   input: VitalsInput;
+  patient: News2Patient;
   errorMessage: string | null;
 }
 
 /** The live score or, in its place and next to the fields, an error. No control moves between them. */
-export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps): ReactElement {
+export function VitalsFormStatus({
+  input,
+  patient,
+  errorMessage,
+}: VitalsFormStatusProps): ReactElement {
   if (errorMessage) {
     return (
       <Card
@@ -28,7 +33,7 @@ export function VitalsFormStatus({ input, errorMessage }: VitalsFormStatusProps)
       </Card>
     );
   }
-  const result = calculateNews2(parseVitalsInput(input));
+  const result = calculateNews2(parseVitalsInput(input), patient);
   return (
     <Card
       accessible

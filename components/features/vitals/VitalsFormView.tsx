@@ -11,6 +11,7 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { READINGS } from '@/lib/domain/vitals/readings';
 
 import { ReadingTiles } from './ReadingTiles';
+import { useNews2Patient } from './use-news2-patient';
 import { useVitalsForm, type VitalsFormOptions } from './use-vitals-form';
 import { VitalsFormStatus } from './VitalsFormStatus';
 import { VitalsOptions } from './VitalsOptions';
@@ -25,8 +26,12 @@ function useIsTwoStep(): boolean {
   return hasLargeText || height - top - bottom < ONE_STEP_MIN_HEIGHT;
 }
 
-export function VitalsFormView(options: VitalsFormOptions): ReactElement {
+export function VitalsFormView({
+  jobId,
+  ...options
+}: VitalsFormOptions & { jobId: string }): ReactElement {
   const isTwoStep = useIsTwoStep();
+  const patient = useNews2Patient(jobId);
   const form = useVitalsForm(options, isTwoStep);
   const { input, cursor } = form;
   const isOptionsStep = isTwoStep && form.step === 'options';
@@ -37,7 +42,7 @@ export function VitalsFormView(options: VitalsFormOptions): ReactElement {
   return (
     <>
       <ScrollColumn className="py-0">
-        <VitalsFormStatus input={input} errorMessage={form.errorMessage} />
+        <VitalsFormStatus patient={patient} input={input} errorMessage={form.errorMessage} />
         <View className="gap-2">
           <ReadingTiles
             input={input}

@@ -19,6 +19,7 @@ import { NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
 
 import { SnapshotCard } from './SnapshotCard';
 import { TrendCharts } from './TrendCharts';
+import { useNews2Patient } from './use-news2-patient';
 
 function formatTimeRange(snapshots: VitalSnapshot[]): string {
   return [snapshots[0], snapshots.at(-1)]
@@ -29,6 +30,7 @@ function formatTimeRange(snapshots: VitalSnapshot[]): string {
 /** The latest snapshot comes first, then the trends, then the earlier snapshots, newest first. */
 function SnapshotList({ jobId }: { jobId: string }): ReactElement {
   const snapshots = useJobSelector(jobId, (job) => getJobIndex(job).vitals);
+  const patient = useNews2Patient(jobId);
   const [latest, ...earlier] = [...snapshots].reverse();
   if (!latest) {
     return (
@@ -60,7 +62,7 @@ function SnapshotList({ jobId }: { jobId: string }): ReactElement {
           {earlier.length > 0 && (
             <>
               <SectionLabel>{`Trends · ${formatTimeRange(snapshots)}`}</SectionLabel>
-              <TrendCharts snapshots={snapshots} />
+              <TrendCharts snapshots={snapshots} patient={patient} />
               <SectionLabel>Earlier</SectionLabel>
             </>
           )}

@@ -1,6 +1,6 @@
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
-import { calculateNews2 } from '@/lib/domain/vitals/news2';
+import { calculateNews2, type News2Patient } from '@/lib/domain/vitals/news2';
 import {
   describeObservation,
   getObservationFields,
@@ -45,12 +45,12 @@ function createObservationSource(key: ObservationKey): TrendSource {
   };
 }
 
-function createNews2Source(): TrendSource {
+function createNews2Source(patient: News2Patient): TrendSource {
   return {
     label: 'NEWS2',
     minSpan: NEWS2_MIN_SPAN,
-    getText: (snapshot) => calculateNews2(snapshot).score?.toString(),
-    lineGetters: [(snapshot) => calculateNews2(snapshot).score ?? null],
+    getText: (snapshot) => calculateNews2(snapshot, patient).score?.toString(),
+    lineGetters: [(snapshot) => calculateNews2(snapshot, patient).score ?? null],
   };
 }
 
@@ -87,8 +87,8 @@ function buildTrend(source: TrendSource, snapshots: VitalSnapshot[]): Trend {
 }
 
 /** Returns a trend for each thing with a number. A missing value has no point, and is never 0. */
-export function buildTrends(snapshots: VitalSnapshot[]): Trend[] {
-  return [...OBSERVATION_KEYS.map(createObservationSource), createNews2Source()]
+export function buildTrends(snapshots: VitalSnapshot[], patient: News2Patient): Trend[] {
+  return [...OBSERVATION_KEYS.map(createObservationSource), createNews2Source(patient)]
     .map((source) => buildTrend(source, snapshots))
     .filter(({ lines }) => lines.some((points) => points.length > 0));
 }

@@ -6,12 +6,21 @@ export type News2Parameter = (typeof NEWS2_PARAMETERS)[number];
 export type News2Band = 'green' | 'amber' | 'orange' | 'red';
 export type News2Points = Record<News2Parameter, number | null>;
 
+/** The fact about a job that decides whether its vitals are scored. */
+export interface News2Patient {
+  isUnder16OrPregnant: boolean;
+}
+
 interface News2Breakdown {
+  /** While false, there are no points and no parameter is flagged, missing or unrecordable. */
+  isApplicable: boolean;
   /** Null for a parameter that cannot be scored. */
   points: News2Points;
   /** The parameters that score 3, which are flagged at every total. */
   flagged: News2Parameter[];
+  /** The parameters that were not taken. */
   missing: News2Parameter[];
+  unrecordable: News2Parameter[];
 }
 
 export type News2Result = News2Breakdown &
@@ -72,18 +81,36 @@ function getBand(score: number, hasFlaggedParameter: boolean): News2Band {
   return hasFlaggedParameter ? 'amber' : 'green';
 }
 
-export function calculateNews2(vitals: Partial<Vitals>): News2Result {
+const NOT_APPLICABLE_RESULT: News2Result = {
+  isApplicable: false,
+  isComplete: false,
+  points: getPoints({}),
+  flagged: [],
+  missing: [],
+  unrecordable: [],
+};
+
+/** `patient` is required, so that no caller can show a score in a job that must have none. */
+export function calculateNews2(vitals: Vitals, patient: News2Patient): News2Result {
+  if (patient.isUnder16OrPregnant) return NOT_APPLICABLE_RESULT;
   const points = getPoints(vitals);
-  const flagged = NEWS2_PARAMETERS.filter((parameter) => points[parameter] === 3);
-  const missing = NEWS2_PARAMETERS.filter((parameter) => !isPresent(vitals[parameter]));
-  if (missing.length > 0) return { isComplete: false, points, flagged, missing };
+  const absent = NEWS2_PARAMETERS.filter((parameter) => vitals[parameter] === null);
+  const unrecordable = absent.filter((parameter) =>
+    vitals.unrecordable.some((field) => field === parameter),
+  );
+  const breakdown = {
+    isApplicable: true,
+    points,
+    flagged: NEWS2_PARAMETERS.filter((parameter) => points[parameter] === 3),
+    missing: absent.filter((parameter) => !unrecordable.includes(parameter)),
+    unrecordable,
+  };
+  if (absent.length > 0) return { ...breakdown, isComplete: false };
   const score = NEWS2_PARAMETERS.reduce((sum, parameter) => sum + (points[parameter] ?? 0), 0);
   return {
+    ...breakdown,
     isComplete: true,
     score,
-    band: getBand(score, flagged.length > 0),
-    points,
-    flagged,
-    missing,
+    band: getBand(score, breakdown.flagged.length > 0),
   };
 }

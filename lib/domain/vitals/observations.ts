@@ -1,6 +1,7 @@
 import { joinParts } from '../text/text-format';
+import { formatGcsComponents, GCS_TYPE } from './gcs';
 import { formatReading, READING_FIELDS, type ReadingField, READINGS } from './readings';
-import type { Vitals } from './vitals';
+import { PUPIL_REACTION_FIELDS, type PupilField, type Vitals } from './vitals';
 
 type SingleReadingField = Exclude<ReadingField, 'sbp' | 'dbp'>;
 
@@ -14,6 +15,7 @@ export interface ObservationText {
   phrase: string;
 }
 
+const UNRECORDABLE_CELL = 'Unrec.';
 const LEADING_KEYS = ['rr', 'spo2', 'oxygen', 'bloodPressure', 'pulse', 'tempC', 'acvpu'] as const;
 
 /** In the order of a report's text. */
@@ -36,6 +38,8 @@ export function getObservationFields(key: ObservationKey): ReadingField[] {
 }
 
 function describeReading(field: ReadingField, vitals: Vitals): ObservationText | null {
+  if (vitals.unrecordable.includes(field))
+    return { cell: UNRECORDABLE_CELL, phrase: `${READINGS[field].name} unrecordable` };
   const cell = formatReading(field, vitals);
   return cell === null ? null : { cell, phrase: READINGS[field].phrase.replace('#', cell) };
 }
@@ -43,12 +47,31 @@ function describeReading(field: ReadingField, vitals: Vitals): ObservationText |
 function describeBloodPressure(vitals: Vitals): ObservationText | null {
   const { sbp, dbp } = vitals;
   if (sbp !== null && dbp !== null) return { cell: `${sbp}/${dbp}`, phrase: `BP ${sbp}/${dbp}` };
+  if (dbp === null && vitals.unrecordable.includes('sbp'))
+    return { cell: UNRECORDABLE_CELL, phrase: 'BP unrecordable' };
   const systolic = describeReading('sbp', vitals);
   const diastolic = describeReading('dbp', vitals);
   if (!diastolic) return systolic;
   return {
     cell: `${systolic?.cell ?? '–'}/${diastolic.cell}`,
     phrase: joinParts([systolic?.phrase, diastolic.phrase], ', '),
+  };
+}
+
+function describeGcs(vitals: Vitals): ObservationText | null {
+  const text = describeReading('gcs', vitals);
+  if (!text || !vitals.gcs) return text;
+  const components = formatGcsComponents(GCS_TYPE.formatInput(vitals.gcs));
+  return { ...text, phrase: `${text.phrase} (${components})` };
+}
+
+function describePupil(field: PupilField, vitals: Vitals): ObservationText | null {
+  const size = describeReading(field, vitals);
+  const reaction = vitals[PUPIL_REACTION_FIELDS[field]];
+  if (!reaction) return size;
+  return {
+    cell: joinParts([formatReading(field, vitals), reaction], ' '),
+    phrase: `${size?.phrase ?? READINGS[field].name} ${reaction}`,
   };
 }
 
@@ -64,6 +87,11 @@ export function describeObservation(key: ObservationKey, vitals: Vitals): Observ
         : { cell: 'Air', phrase: 'on air' };
     case 'acvpu':
       return vitals.acvpu && { cell: vitals.acvpu, phrase: `ACVPU ${vitals.acvpu}` };
+    case 'gcs':
+      return describeGcs(vitals);
+    case 'leftPupilMm':
+    case 'rightPupilMm':
+      return describePupil(key, vitals);
     default:
       return describeReading(key, vitals);
   }

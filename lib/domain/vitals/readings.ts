@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { GCS_TYPE } from './gcs';
 import { createDecimalType, createIntegerType, type ReadingType } from './reading-types';
 
 interface Reading<Value> {
@@ -49,11 +50,35 @@ const READING_TABLE = {
     type: createDecimalType(25, 45), name: 'temperature', label: 'Temperature', shortLabel: 'Temp',
     unit: '°C', phrase: '# °C', column: 'temperature_c', trendMinSpan: 2,
   },
+  gcs: {
+    type: GCS_TYPE, name: 'GCS', label: 'GCS', shortLabel: 'GCS',
+    unit: '/15', phrase: 'GCS #', column: 'gcs_total', trendMinSpan: 6,
+  },
+  etco2Kpa: {
+    type: createDecimalType(0, 20), name: 'EtCO₂', label: 'EtCO₂', shortLabel: 'EtCO₂',
+    unit: 'kPa', phrase: 'EtCO₂ # kPa', column: 'etco2_kpa', trendMinSpan: 2,
+  },
+  glucoseMmolL: {
+    type: createDecimalType(0.5, 50), name: 'glucose', label: 'Glucose', shortLabel: 'Glucose',
+    unit: 'mmol/L', phrase: 'glucose # mmol/L', column: 'glucose_mmol_l', trendMinSpan: 4,
+  },
+  painScore: {
+    type: createIntegerType(0, 10), name: 'pain', label: 'Pain', shortLabel: 'Pain',
+    unit: '/10', phrase: 'pain #/10', column: 'pain_score', trendMinSpan: 5,
+  },
+  leftPupilMm: {
+    type: createIntegerType(1, 9), name: 'left pupil', label: 'Left pupil', shortLabel: 'L pupil',
+    unit: 'mm', phrase: 'left pupil # mm', column: 'pupil_left', trendMinSpan: 4,
+  },
+  rightPupilMm: {
+    type: createIntegerType(1, 9), name: 'right pupil', label: 'Right pupil', shortLabel: 'R pupil',
+    unit: 'mm', phrase: 'right pupil # mm', column: 'pupil_right', trendMinSpan: 4,
+  },
 } as const satisfies Record<string, Reading<unknown>>;
 
 type ReadingTable = typeof READING_TABLE;
 export type ReadingField = keyof ReadingTable;
-export type ReadingColumn = ReadingTable[ReadingField]['column'];
+type ReadingColumn = ReadingTable[ReadingField]['column'];
 type ReadingValue<Field extends ReadingField> = z.infer<ReadingTable[Field]['type']['schema']>;
 
 /** Null for a reading that has no value. */

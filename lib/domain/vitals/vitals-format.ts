@@ -1,10 +1,11 @@
 import { joinParts } from '../text/text-format';
-import { calculateNews2, type News2Parameter, type News2Result } from './news2';
+import { calculateNews2, type News2Parameter, type News2Patient, type News2Result } from './news2';
 import { describeObservation, OBSERVATION_KEYS, type ObservationKey } from './observations';
 import { READINGS } from './readings';
 import type { Vitals } from './vitals';
 
 export const NEWS2_LIMITS = 'NEWS2 is not for under-16s or pregnancy.';
+export const NEWS2_NOT_APPLICABLE = 'NEWS2 not applicable';
 
 function getParameterName(parameter: News2Parameter): string {
   if (parameter === 'onOxygen') return 'air or oxygen';
@@ -29,11 +30,15 @@ export function formatVitals(vitals: Vitals): string {
   return joinParts(phrases, ', ');
 }
 
-/** Returns, for example, `NEWS2: 7 · red` or `Missing: temperature`. */
+/** Returns, for example, `NEWS2: 7 · red`, `Missing: temperature` or `Unrecordable: SpO₂`. */
 export function formatNews2Result(result: News2Result): string {
-  return result.isComplete
-    ? `NEWS2: ${result.score} · ${result.band}`
-    : `Missing: ${formatParameterNames(result.missing)}`;
+  if (!result.isApplicable) return NEWS2_NOT_APPLICABLE;
+  if (result.isComplete) return `NEWS2: ${result.score} · ${result.band}`;
+  const { missing, unrecordable } = result;
+  return joinParts([
+    unrecordable.length > 0 && `Unrecordable: ${formatParameterNames(unrecordable)}`,
+    missing.length > 0 && `Missing: ${formatParameterNames(missing)}`,
+  ]);
 }
 
 /** Returns, for example, `3 points for pulse`, or null if no parameter scores 3. */
@@ -41,12 +46,17 @@ export function formatNews2Flag({ flagged }: News2Result): string | null {
   return flagged.length > 0 ? `3 points for ${formatParameterNames(flagged)}` : null;
 }
 
-/** Returns, for example, `NEWS2: 7 · red · Scale 1` or `No NEWS2 · Missing: temperature · Scale 1`. */
-export function formatNews2(vitals: Vitals): string {
-  const result = calculateNews2(vitals);
+/**
+ * The text that is handed over: `NEWS2: 7 · red (adult score) · Scale 1`, or
+ * `No NEWS2 · Missing: temperature · Scale 1`.
+ */
+export function formatNews2(vitals: Vitals, patient: News2Patient): string {
+  const result = calculateNews2(vitals, patient);
+  if (!result.isApplicable)
+    return joinParts([NEWS2_NOT_APPLICABLE, vitals.scale2 && formatSpo2Scale(vitals)]);
+  const resultText = formatNews2Result(result);
   return joinParts([
-    !result.isComplete && 'No NEWS2',
-    formatNews2Result(result),
+    result.isComplete ? `${resultText} (adult score)` : `No NEWS2 · ${resultText}`,
     formatSpo2Scale(vitals),
     formatNews2Flag(result),
   ]);

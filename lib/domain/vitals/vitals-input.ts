@@ -11,6 +11,9 @@ import {
 } from './readings';
 import { EMPTY_VITALS, type Vitals, type VitalsOptions, vitalsOptionsSchema } from './vitals';
 
+/** The text of a reading that is marked Unrecordable. */
+export const UNRECORDABLE_TEXT = 'unrecordable';
+
 /** The vitals as they are being typed: each reading is text, and empty if it was not taken. */
 export const vitalsInputSchema = vitalsOptionsSchema.extend(mapReadings(() => z.string()));
 export type VitalsInput = z.infer<typeof vitalsInputSchema>;
@@ -18,7 +21,7 @@ export type VitalsInput = z.infer<typeof vitalsInputSchema>;
 /** Returns the user-facing reason that `input[field]` is rejected, or null. */
 export function findReadingError(field: ReadingField, input: VitalsInput): string | null {
   const text = input[field];
-  if (text === '') return null;
+  if (text === '' || text === UNRECORDABLE_TEXT) return null;
   const { type } = READINGS[field];
   if (type.parse(text) === null)
     return `${getReadingTitle(field)} must be ${type.range}, not ${text}.`;
@@ -37,20 +40,26 @@ export function hasObservation(input: VitalsInput): boolean {
   );
 }
 
-function getOptions({ scale2, onOxygen, acvpu }: VitalsOptions): VitalsOptions {
-  return { scale2, onOxygen, acvpu };
+function getOptions(options: VitalsOptions): VitalsOptions {
+  const { scale2, onOxygen, acvpu, leftPupilReaction, rightPupilReaction } = options;
+  return { scale2, onOxygen, acvpu, leftPupilReaction, rightPupilReaction };
 }
 
 /** A reading that cannot be parsed becomes null. */
 export function parseVitalsInput(input: VitalsInput): Vitals {
   const values = mapReadings((field) => READINGS[field].type.parse(input[field])) as ReadingValues;
-  return { ...values, ...getOptions(input) };
+  const unrecordable = READING_FIELDS.filter((field) => input[field] === UNRECORDABLE_TEXT);
+  return { ...values, ...getOptions(input), unrecordable };
 }
 
 export function createVitalsInput(values: Partial<Vitals>): VitalsInput {
   const vitals = { ...EMPTY_VITALS, ...values };
   return {
-    ...mapReadings((field) => formatReading(field, vitals, 'formatInput') ?? ''),
+    ...mapReadings((field) =>
+      vitals.unrecordable.includes(field)
+        ? UNRECORDABLE_TEXT
+        : (formatReading(field, vitals, 'formatInput') ?? ''),
+    ),
     ...getOptions(vitals),
   };
 }

@@ -15,15 +15,33 @@ export interface VitalsDraft {
   isTimeConfirmed: boolean;
 }
 
-/** Carries `scale2` over from the snapshot that was entered last, even if it was removed. */
+/**
+ * True if the snapshot that was entered last is on Scale 2, even if it was then removed, or if an
+ * earlier one has been edited to Scale 2 since.
+ */
+function isScale2Chosen(job: Job): boolean {
+  const snapshots = [...getRestorableEntries(job), ...job.entries]
+    .filter((entry) => entry.kind === 'vitals')
+    .sort((a, b) => a.enteredAt.epochMs - b.enteredAt.epochMs);
+  const lastSnapshot = snapshots.at(-1);
+  if (!lastSnapshot) return false;
+  const scale2Ids = new Set(snapshots.filter(({ scale2 }) => scale2).map(({ id }) => id));
+  return (
+    lastSnapshot.scale2 ||
+    job.corrections.some(
+      (correction) =>
+        correction.kind === 'entry' &&
+        correction.correctedAt.epochMs >= lastSnapshot.enteredAt.epochMs &&
+        correction.oldValue.kind === 'vitals' &&
+        !correction.oldValue.scale2 &&
+        scale2Ids.has(correction.oldValue.id),
+    )
+  );
+}
+
 export function createVitalsDraft(job: Job, now: Timestamp): VitalsDraft {
-  const scale2 =
-    [...getRestorableEntries(job), ...job.entries]
-      .filter((entry) => entry.kind === 'vitals')
-      .sort((a, b) => a.enteredAt.epochMs - b.enteredAt.epochMs)
-      .at(-1)?.scale2 ?? false;
   return {
-    input: createVitalsInput({ scale2 }),
+    input: createVitalsInput({ scale2: isScale2Chosen(job) }),
     entryTime:
       job.status === 'active'
         ? { timeMode: 'now', time: now }

@@ -6,7 +6,12 @@ const jobEndSchema = z.looseObject({ endedAt: instantSchema });
 const entrySchema = z.looseObject({ id: z.string(), enteredAt: instantSchema });
 
 const correctionSchema = z.discriminatedUnion('kind', [
-  z.looseObject({ kind: z.literal('entry'), correctedAt: instantSchema, oldValue: entrySchema }),
+  z.looseObject({
+    kind: z.literal('entry'),
+    correctedAt: instantSchema,
+    oldValue: entrySchema,
+    newValue: entrySchema.nullable(),
+  }),
   z.looseObject({
     kind: z.literal('jobEnd'),
     correctedAt: instantSchema,
@@ -21,12 +26,36 @@ const jobSchema = z.looseObject({
   corrections: z.array(correctionSchema),
 });
 
+type Entry = z.infer<typeof entrySchema>;
 type Correction = z.infer<typeof correctionSchema>;
 
 const NO_END_DETAILS = { notConveyedReason: null, lifeExtinctAt: null };
 
+const NO_ADDED_READINGS = {
+  gcs: null,
+  etco2Kpa: null,
+  glucoseMmolL: null,
+  painScore: null,
+  leftPupilMm: null,
+  leftPupilReaction: null,
+  rightPupilMm: null,
+  rightPupilReaction: null,
+  unrecordable: [],
+};
+
+function migrateEntry(entry: Entry): Entry {
+  return entry.kind === 'vitals' ? { ...entry, ...NO_ADDED_READINGS } : entry;
+}
+
 function migrateCorrection(correction: Correction): Correction {
-  if (correction.kind === 'entry') return correction;
+  if (correction.kind === 'entry') {
+    const { oldValue, newValue } = correction;
+    return {
+      ...correction,
+      oldValue: migrateEntry(oldValue),
+      newValue: newValue && migrateEntry(newValue),
+    };
+  }
   return {
     ...correction,
     oldValue: { ...correction.oldValue, ...NO_END_DETAILS },
@@ -71,6 +100,7 @@ export function migrateJob1To2(data: unknown): unknown {
     isUnder16OrPregnant: false,
     clockChanges: [],
     actions: [],
+    entries: job.entries.map(migrateEntry),
     corrections: addAdditionCorrections(job).map(migrateCorrection),
   };
 }

@@ -110,7 +110,7 @@ describe('layOutReport', () => {
       '------------------------------------------------',
       '10:15 RR 16, SpO2 98% on air, BP 120/80,',
       '      pulse 70, 37.0 C, ACVPU A',
-      '      NEWS2: 0 - green - Scale 1',
+      '      NEWS2: 0 - green (adult score) - Scale 1',
       '',
       'T - TREATMENT',
       '------------------------------------------------',
