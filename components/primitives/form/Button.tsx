@@ -50,6 +50,8 @@ export interface ButtonProps extends Omit<PressTargetProps, 'children'> {
   variant?: keyof typeof CONTENT_COLORS;
   size?: keyof typeof SIZES;
   icon?: IconName;
+  /** Is displayed in place of `label`, which screen readers still read. */
+  shortLabel?: string;
   /** A second line of text. */
   caption?: string;
   /** Shows only the icon. Screen readers still read `label`. */
@@ -61,6 +63,7 @@ export function Button({
   variant = 'secondary',
   size = 'regular',
   icon,
+  shortLabel,
   caption,
   isIconOnly = false,
   className,
@@ -85,7 +88,7 @@ export function Button({
             maxFontSizeMultiplier={maxFontScale}
             className={`text-center ${labelClasses}`}
           >
-            {label}
+            {shortLabel ?? label}
           </Text>
           {caption ? (
             <Text

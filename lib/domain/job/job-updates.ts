@@ -41,6 +41,7 @@ export function createJob({ headings, callSign = null, ...fields }: NewJobOption
     isUnder16OrPregnant: false,
     callSign,
     reference: null,
+    eta: null,
     entries: [],
     corrections: [],
     actions: [],

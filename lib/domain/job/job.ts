@@ -70,6 +70,8 @@ const jobBaseSchema = jobFactsSchema.extend({
   createdAt: timestampSchema,
   /** The user's own name for the job, such as a scenario and team. */
   reference: z.string().nullable(),
+  /** The estimated time of arrival at hospital, for the handover. Changing it is not a correction. */
+  eta: timestampSchema.nullable(),
   /** In entry order. A job has at most one entry per phase and per initial event code. */
   entries: z.array(entrySchema),
   corrections: z.array(correctionSchema),

@@ -88,15 +88,21 @@ export function formatRelativeDay(time: Timestamp, now: Timestamp): string {
   return RELATIVE_DAY_LABELS[dayDifference] ?? formatTimestamp(time, 'EEE d MMM');
 }
 
+/** Returns a duration as it is spoken: `40 min`, `1 h 14 min` or `3 days`. */
+export function formatSpokenDuration(seconds: number): string {
+  if (seconds < 0) return CHECK_TIMES_LABEL;
+  const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return `${Math.floor(hours / 24)} days`;
+  return hours >= 1 ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
+}
+
 /** Returns, for example, `8 min ago`, `2 h 5 min ago` or `in 3 min`. */
 export function formatRelativeTime(time: Timestamp, now: Timestamp): string {
   const seconds = getSecondsBetween(time, now);
   const minutes = Math.floor(Math.abs(seconds) / 60);
   if (minutes === 0) return seconds < 0 ? 'in under a minute' : 'just now';
-  const hours = Math.floor(minutes / 60);
-  let distance = `${minutes} min`;
-  if (hours >= 48) distance = `${Math.floor(hours / 24)} days`;
-  else if (hours >= 1) distance = `${hours} h ${minutes % 60} min`;
+  const distance = formatSpokenDuration(Math.abs(seconds));
   return seconds < 0 ? `in ${distance}` : `${distance} ago`;
 }
 

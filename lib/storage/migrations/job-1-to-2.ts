@@ -97,6 +97,7 @@ export function migrateJob1To2(data: unknown): unknown {
     ...NO_END_DETAILS,
     callSign: null,
     reference: null,
+    eta: null,
     isUnder16OrPregnant: false,
     clockChanges: [],
     actions: [],
