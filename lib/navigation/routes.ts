@@ -17,7 +17,8 @@ export type Routes = {
   Jobs: undefined;
   Settings: undefined;
   Report: { jobId: string; view: ReportView };
-  EventLog: { jobId: string };
+  /** Opens at the entry `entryId`, if it is given. */
+  EventLog: { jobId: string; entryId?: string };
   CompletedJob: { jobId: string };
   /** Edits the snapshot `snapshotId`, or adds one if it is absent. */
   VitalsForm: { jobId: string; snapshotId?: string };

@@ -37,7 +37,7 @@ test('ending a job asks first when confirmations are on', async () => {
 
 test('a complete job ends without a question when confirmations are off', async () => {
   await openEndJob(AT_PATIENT);
-  await press('Life extinct');
+  await press('Stand down');
   expect(screen.getByLabelText('Start Job')).toBeOnTheScreen();
 });
 

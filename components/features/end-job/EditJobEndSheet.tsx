@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
@@ -6,15 +7,17 @@ import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import { type CompletedJob, OUTCOMES } from '@/lib/domain/job/job';
+import { type CompletedJob, type JobEnd, OUTCOMES } from '@/lib/domain/job/job';
 import { correctJobEnd } from '@/lib/domain/job/job-end';
+import { normalizeJobEnd } from '@/lib/domain/job/job-updates';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
-import { getJobEndWarning, getPhaseTimes } from '@/lib/domain/job/phases';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { OUTCOME_ICONS } from '../job/appearance';
-import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
+import { type EndTimeField, EndTimeStep } from './EndTimeStep';
+import { isJobEndComplete, OutcomeFields } from './OutcomeFields';
+import { useRecordWarnings } from './use-record-warnings';
+import { WarningList } from './WarningList';
 
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({
   value,
@@ -24,58 +27,66 @@ const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({
 
 export function EditJobEndSheet({ job }: { job: CompletedJob }): ReactElement {
   const { updateJob } = useJobActions(job.id);
+  const getWarnings = useRecordWarnings(job.id);
   const { closeSheet } = useSheet();
   const getNow = useGetNow();
-  const [outcome, setOutcome] = useState(job.outcome);
-  const [endedAt, setEndedAt] = useState(job.endedAt);
-  const [isChoosingTime, setIsChoosingTime] = useState(false);
-  const layoutProps = {
-    title: 'Job end',
-    subtitle: 'Changes are kept as corrections',
-    icon: 'stop-circle-outline',
-    hasUnsavedInput: outcome !== job.outcome || endedAt !== job.endedAt,
-  } as const;
+  const [end, setEnd] = useState<JobEnd>(() => normalizeJobEnd(job));
+  const [timeField, setTimeField] = useState<EndTimeField | null>(null);
+  const hasUnsavedInput = !isEqual(normalizeJobEnd(end), normalizeJobEnd(job));
 
-  function changeTime(time: Timestamp): void {
-    setEndedAt(time);
-    setIsChoosingTime(false);
+  function finishTimeStep(nextEnd: JobEnd): void {
+    setEnd(nextEnd);
+    setTimeField(null);
   }
 
   function saveChanges(): void {
-    closeSheet();
-    updateJob((current) => correctJobEnd(current, { outcome, endedAt }, getNow()));
+    if (updateJob((current) => correctJobEnd(current, end, getNow()))) closeSheet();
   }
 
-  if (isChoosingTime) {
+  if (timeField) {
     return (
-      <ChooseTimeSheet
-        {...layoutProps}
+      <EndTimeStep
         jobId={job.id}
-        initialTime={endedAt}
-        confirmVerb="Use"
-        getWarning={(time) => getJobEndWarning(getPhaseTimes(job), time)}
-        onConfirm={changeTime}
-        secondaryActions={
-          <Button label="Back" icon="chevron-left" onPress={() => setIsChoosingTime(false)} />
-        }
+        end={end}
+        field={timeField}
+        hasUnsavedInput={hasUnsavedInput}
+        onDone={finishTimeStep}
       />
     );
   }
   return (
     <SheetLayout
-      {...layoutProps}
-      footer={<Button label="Save changes" variant="primary" onPress={saveChanges} />}
+      title="Job end"
+      subtitle="Changes are kept as corrections"
+      icon="stop-circle-outline"
+      hasUnsavedInput={hasUnsavedInput}
+      footer={
+        <Button
+          label="Save changes"
+          variant="primary"
+          isDisabled={!isJobEndComplete(end)}
+          onPress={saveChanges}
+        />
+      }
     >
+      <WarningList warnings={getWarnings(normalizeJobEnd(end))} />
       <OptionGroup
         label="Outcome"
         options={OUTCOME_OPTIONS}
-        value={outcome}
-        onSelect={setOutcome}
+        columnCount={2}
+        value={end.outcome}
+        onSelect={(outcome) => setEnd({ ...end, outcome })}
+      />
+      <OutcomeFields
+        jobId={job.id}
+        end={end}
+        onChange={setEnd}
+        onChooseRecognitionTime={() => setTimeField('lifeExtinctAt')}
       />
       <Button
         label="Change end time"
-        caption={formatTimestamp(endedAt, 'EEE d MMM, HH:mm:ss')}
-        onPress={() => setIsChoosingTime(true)}
+        caption={formatTimestamp(end.endedAt, 'EEE d MMM, HH:mm:ss')}
+        onPress={() => setTimeField('endedAt')}
       />
     </SheetLayout>
   );

@@ -1,59 +1,49 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
-import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
-import { useJob } from '@/hooks/use-job';
+import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { getEndJobWarnings } from '@/lib/domain/job/end-job-checks';
-import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
+import type { Outcome } from '@/lib/domain/job/job';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { formatCount } from '@/lib/domain/text/text-format';
 
 import { OUTCOME_ICONS } from '../job/appearance';
+import { JobDetailsSheet } from '../job/JobDetailsSheet';
+import { ConfirmEndSheet } from './ConfirmEndSheet';
+import { useEndJob } from './use-end-job';
+
+// The lower rows open over the Dashboard's End job button, so a repeated tap lands on one of them.
+// They must be the outcomes that always have a second step.
+const OUTCOME_HAS_DETAILS: Record<Outcome, boolean> = {
+  handover: false,
+  standDown: false,
+  notConveyed: true,
+  lifeExtinct: true,
+};
 
 export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
-  const { jobs, vitalsDraft } = useStores();
-  const job = useJob(jobId);
-  const { confirmations, requiredTimings } = useSettings((settings) => settings);
-  const { openSheet, closeSheet } = useSheet();
+  const { jobs } = useStores();
+  const entryCount = useJobSelector(jobId, (job) => job.entries.length);
+  const confirmations = useSettings((settings) => settings.confirmations);
+  const { getWarnings, endJobNow } = useEndJob(jobId);
+  const { openSheet } = useSheet();
   const navigator = useNavigator();
   const getNow = useGetNow();
 
-  function endJob(outcome: Outcome): void {
-    jobs.endJob(jobId, { outcome, endedAt: getNow() });
-    navigator.navigate('Dashboard');
-    if (outcome === 'handover') navigator.navigate('Report', { jobId, view: 'handover' });
-  }
-
   function selectOutcome(outcome: Outcome): void {
-    const hasVitalsDraft = vitalsDraft.getState().draftsByJobId[jobId] !== undefined;
-    const warnings = getEndJobWarnings(job, outcome, { requiredTimings, hasVitalsDraft });
-    if (!confirmations && warnings.length === 0) {
-      closeSheet();
-      endJob(outcome);
-      return;
-    }
-    openSheet(
-      <ConfirmSheet
-        title={`End as ${OUTCOME_LABELS[outcome].toLowerCase()}?`}
-        message="The clocks stop and the job moves to Jobs, where you can still correct it."
-        icon={OUTCOME_ICONS[outcome]}
-        confirmLabel={warnings.length > 0 ? 'End job anyway' : 'End job'}
-        onConfirm={() => endJob(outcome)}
-      >
-        {warnings.map(({ title, detail }) => (
-          <Notice key={title} tone="warning" title={title} message={detail} />
-        ))}
-      </ConfirmSheet>,
-    );
+    const end = { outcome, endedAt: getNow() };
+    if (confirmations || OUTCOME_HAS_DETAILS[outcome] || getWarnings(end).length > 0)
+      openSheet(<ConfirmEndSheet jobId={jobId} initialEnd={end} />);
+    else endJobNow(end);
   }
 
   function discardJob(): void {
@@ -65,7 +55,7 @@ export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
     openSheet(
       <ConfirmSheet
         title="Discard this job?"
-        message={`The job, its notes and its ${formatCount(job.entries.length, 'entry', 'entries')} are deleted. This cannot be undone.`}
+        message={`The job, its notes and its ${formatCount(entryCount, 'entry', 'entries')} are deleted. This cannot be undone.`}
         icon="trash-can-outline"
         confirmLabel="Discard job"
         isDestructive
@@ -81,7 +71,7 @@ export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
       icon="stop-circle-outline"
       tone="danger"
     >
-      {OUTCOMES.map((outcome) => (
+      {(Object.keys(OUTCOME_HAS_DETAILS) as Outcome[]).map((outcome) => (
         <ListRow
           key={outcome}
           title={OUTCOME_LABELS[outcome]}
@@ -90,12 +80,22 @@ export function EndJobSheet({ jobId }: { jobId: string }): ReactElement {
           onPress={() => selectOutcome(outcome)}
         />
       ))}
-      <Button
-        label="Started by accident? Discard"
-        variant="destructiveOutline"
-        className="border-transparent"
-        onPress={confirmDiscard}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          label="Discard"
+          caption="Started by accident"
+          variant="destructiveOutline"
+          className="flex-1 border-transparent px-1"
+          onPress={confirmDiscard}
+        />
+        <Button
+          label="Job details"
+          caption="Reference, simulation"
+          variant="ghost"
+          className="flex-1 px-1"
+          onPress={() => openSheet(<JobDetailsSheet jobId={jobId} />)}
+        />
+      </View>
     </SheetLayout>
   );
 }

@@ -23,6 +23,7 @@ interface EntryRowProps {
   /** The verb that starts the screen-reader label. */
   actionLabel: string;
   trailing: ReactNode;
+  isHighlighted: boolean;
   onPress: () => void;
 }
 
@@ -41,6 +42,7 @@ export function EntryRow({
   entry,
   actionLabel,
   trailing,
+  isHighlighted,
   onPress,
 }: EntryRowProps): ReactElement {
   const label = getNumberedLabel(job, entry);
@@ -56,7 +58,7 @@ export function EntryRow({
         [`${actionLabel} ${label}`, clockTime, qualifiers.join(' '), detail, ...tagLabels],
         ', ',
       )}
-      className={`${CARD_CLASSES} rounded-xl px-3 py-2 ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`}
+      className={`${CARD_CLASSES} rounded-xl px-3 py-2 ${isHighlighted ? 'border-2 border-primary' : ''} ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`}
       onPress={onPress}
     >
       <View className="min-w-[68px]">

@@ -17,6 +17,9 @@ import { CorrectionCard } from './CorrectionCard';
 import { EntryRow } from './EntryRow';
 import { useEditEntry } from './use-edit-entry';
 
+/** The rows left in view above the entry that the log opens at. */
+const LEADING_ROW_COUNT = 2;
+
 type LogItem = { key: string } & (
   | { type: 'heading'; title: string }
   | { type: 'entry' | 'removed'; entry: Entry }
@@ -49,11 +52,18 @@ function buildLogItems(job: Job): LogItem[] {
   ];
 }
 
-export function EventLog({ jobId }: { jobId: string }): ReactElement {
+interface EventLogProps {
+  jobId: string;
+  /** The entry to scroll to and highlight. */
+  entryId?: string;
+}
+
+export function EventLog({ jobId, entryId }: EventLogProps): ReactElement {
   const job = useJob(jobId);
   const editEntry = useEditEntry(jobId);
   const { restoreEntry } = useJobActions(jobId);
   const items = buildLogItems(job);
+  const entryIndex = items.findIndex((item) => 'entry' in item && item.entry.id === entryId);
 
   function renderItem(item: LogItem): ReactElement {
     switch (item.type) {
@@ -61,13 +71,18 @@ export function EventLog({ jobId }: { jobId: string }): ReactElement {
         return <SectionLabel>{item.title}</SectionLabel>;
       case 'correction':
         return (
-          <CorrectionCard correction={item.correction} timeStyle={getJobIndex(job).timeStyle} />
+          <CorrectionCard
+            jobId={jobId}
+            correction={item.correction}
+            timeStyle={getJobIndex(job).timeStyle}
+          />
         );
       case 'entry':
         return (
           <EntryRow
             job={job}
             entry={item.entry}
+            isHighlighted={item.entry.id === entryId}
             actionLabel="Edit"
             trailing={<Icon name="pencil-outline" color="muted" size={20} />}
             onPress={() => editEntry(item.entry)}
@@ -78,6 +93,7 @@ export function EventLog({ jobId }: { jobId: string }): ReactElement {
           <EntryRow
             job={job}
             entry={item.entry}
+            isHighlighted={item.entry.id === entryId}
             actionLabel="Restore"
             trailing={<Text className="text-sm font-semibold">Restore</Text>}
             onPress={() => restoreEntry(item.entry.id)}
@@ -98,6 +114,7 @@ export function EventLog({ jobId }: { jobId: string }): ReactElement {
   return (
     <FlashList
       data={items}
+      initialScrollIndex={entryIndex > LEADING_ROW_COUNT ? entryIndex - LEADING_ROW_COUNT : null}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => <View className="px-3 pb-2">{renderItem(item)}</View>}

@@ -66,7 +66,7 @@ function LastAction({ jobId, firstCorrectionIndex }: LastActionProps): ReactElem
     <PressTarget
       label={`Event log. ${title}, ${status}`}
       className={`flex-1 flex-row items-center gap-2.5 pl-4 ${hasFailed ? 'bg-danger-fill' : ''}`}
-      onPress={() => navigator.navigate('EventLog', { jobId })}
+      onPress={() => navigator.navigate('EventLog', { jobId, entryId: action.entry?.id })}
     >
       <Icon name={iconName} color={iconColor} size={20} />
       <View className="flex-1">

@@ -1,0 +1,29 @@
+import { useStores } from '@/hooks/use-app';
+import { useGetNow } from '@/hooks/use-clock';
+import { useJob } from '@/hooks/use-job';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { type EndJobWarning, getTimeWarnings } from '@/lib/domain/job/end-job-checks';
+import type { JobEnd } from '@/lib/domain/job/job';
+
+import { useWatchWarnings } from '../watch/use-watch-warnings';
+
+const UNSAVED_VITALS_WARNING: EndJobWarning = {
+  title: 'Vitals not saved',
+  message: 'A set of vitals was started and is not in the record.',
+};
+
+/** Returns a function that lists why the record may be wrong or incomplete if the job has `end`. */
+export function useRecordWarnings(jobId: string): (end: JobEnd) => EndJobWarning[] {
+  const job = useJob(jobId);
+  const getNow = useGetNow();
+  const watchWarnings = useWatchWarnings(jobId);
+  const hasVitalsDraft = useStoreSelector(
+    useStores().vitalsDraft,
+    ({ draftsByJobId }) => draftsByJobId[jobId] !== undefined,
+  );
+  return (end) => [
+    ...getTimeWarnings(job, end, getNow()),
+    ...(hasVitalsDraft ? [UNSAVED_VITALS_WARNING] : []),
+    ...watchWarnings,
+  ];
+}
