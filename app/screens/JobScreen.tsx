@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 
 import { ActiveDashboard } from '@/components/features/dashboard/ActiveDashboard';
 import { StartJobControls } from '@/components/features/dashboard/StartJobControls';
-import { SimulationBanner } from '@/components/features/job/SimulationBanner';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useActiveJobId } from '@/hooks/use-job';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 
 import { ActiveJobHeader } from './job/ActiveJobHeader';
 import { JobPanes } from './job/JobPanes';
+import type { ScreenProps } from './screen-props';
 
 function NoActiveJob(): ReactElement {
   return (
@@ -28,27 +27,21 @@ function NoActiveJob(): ReactElement {
   );
 }
 
-function ActiveJob({ jobId }: { jobId: string }): ReactElement {
-  // On a phone the header carries the simulation mark.
-  const { isTablet } = useWindowLayout();
-  return (
-    <>
-      {isTablet && <SimulationBanner jobId={jobId} />}
-      <SplitView
-        phoneSide="secondary"
-        primary={<ActiveDashboard jobId={jobId} />}
-        secondary={
-          <>
-            <ActiveJobHeader jobId={jobId} />
-            <JobPanes jobId={jobId} />
-          </>
-        }
-      />
-    </>
-  );
-}
-
-export function JobScreen(): ReactElement {
+export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
   const jobId = useActiveJobId();
-  return jobId ? <ActiveJob key={jobId} jobId={jobId} /> : <NoActiveJob />;
+  if (!jobId) return <NoActiveJob />;
+  const initialPane = route.params?.arrestJobId === jobId ? 'arrest' : 'timings';
+  return (
+    <SplitView
+      key={jobId}
+      phoneSide="secondary"
+      primary={<ActiveDashboard jobId={jobId} isBesidePanes />}
+      secondary={
+        <>
+          <ActiveJobHeader jobId={jobId} />
+          <JobPanes jobId={jobId} initialPane={initialPane} />
+        </>
+      }
+    />
+  );
 }

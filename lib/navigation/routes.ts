@@ -13,7 +13,8 @@ export type SettingsPageName =
 /** The first four routes are the tabs. The tab bar does not list the others. */
 export type Routes = {
   Dashboard: undefined;
-  Job: undefined;
+  /** The job `arrestJobId` opens on its Arrest pane. */
+  Job: { arrestJobId: string } | undefined;
   Jobs: undefined;
   Settings: undefined;
   Report: { jobId: string; view: ReportView };

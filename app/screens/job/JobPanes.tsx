@@ -30,8 +30,13 @@ const SEGMENTS: Segment<PaneName>[] = [
   { value: 'notes', label: 'Notes', icon: 'note-text-outline' },
 ];
 
-export function JobPanes({ jobId }: { jobId: string }): ReactElement {
-  const [paneName, setPaneName] = useState<PaneName>('timings');
+interface JobPanesProps {
+  jobId: string;
+  initialPane?: PaneName;
+}
+
+export function JobPanes({ jobId, initialPane = 'timings' }: JobPanesProps): ReactElement {
+  const [paneName, setPaneName] = useState(initialPane);
   const { isTablet } = useWindowLayout();
   const Pane = PANES[paneName];
 

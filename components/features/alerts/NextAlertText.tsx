@@ -16,7 +16,8 @@ export function NextAlertText({ jobId }: { jobId: string }): ReactElement | null
   if (!schedule) return null;
   return (
     <ClockText
-      color="hero-muted"
+      color="muted"
+      maxFontSizeMultiplier={1.15}
       className="text-sm"
       getText={({ epochMs }) => {
         const remainingMs = getNextAlert(schedule, epochMs).epochMs - epochMs;

@@ -17,19 +17,26 @@ export const SEGMENT_APPEARANCE: Record<ArrestSegmentType, { label: string; colo
 };
 
 /** The no-flow, CPR and ROSC periods, to scale. */
-export function ArrestBar({ job }: { job: Job }): ReactElement {
+export function ArrestBar({
+  job,
+  className = '',
+}: {
+  job: Job;
+  className?: string;
+}): ReactElement | null {
   // Rounded up, so a segment that has just opened already has a width.
   const nowMs = useClockSelector(
     ({ epochMs }) => (Math.floor(epochMs / REDRAW_INTERVAL_MS) + 1) * REDRAW_INTERVAL_MS,
   );
   const segments = getArrestSegments(job, nowMs);
+  if (segments.length === 0) return null;
   const labels = segments.map(({ type }) => SEGMENT_APPEARANCE[type].label);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Arrest periods: ${labels.join(', then ') || 'none yet'}`}
-      className={`h-2 flex-row gap-0.5 rounded-full ${segments.length > 0 ? '' : 'bg-border'}`}
+      aria-label={`Arrest periods: ${labels.join(', then ')}`}
+      className={`h-2 flex-row gap-0.5 rounded-full ${className}`}
     >
       {segments.map(({ type, startMs, endMs }) => (
         <View

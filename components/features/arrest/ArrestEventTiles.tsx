@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
@@ -7,7 +8,6 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getLatestRhythmCode, isMechanicalCprOn } from '@/lib/domain/arrest/arrest-controls';
 import {
   ARREST_EVENTS,
@@ -21,6 +21,7 @@ import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { ArrestDrugsSheet } from './ArrestDrugsSheet';
 import { ArrestTile, type ArrestTileProps } from './ArrestTile';
+import type { ArrestLayout } from './use-arrest-layout';
 import { useArrestLogging } from './use-arrest-logging';
 
 const RHYTHM_TILES = [
@@ -31,7 +32,7 @@ const RHYTHM_TILES = [
   { eventType: RHYTHM_EVENTS.sinus, text: 'Sinus' },
 ];
 
-interface EventTileProps extends Pick<ArrestTileProps, 'text' | 'tone'> {
+interface EventTileProps extends Pick<ArrestTileProps, 'text' | 'tone' | 'isSelected'> {
   jobId: string;
   eventType: EventType;
   /** Replaces logging at the current time. */
@@ -39,20 +40,16 @@ interface EventTileProps extends Pick<ArrestTileProps, 'text' | 'tone'> {
 }
 
 function EventTile({ jobId, eventType, onPress, ...tileProps }: EventTileProps): ReactElement {
-  const { count, isLatestRhythm } = useJobSelector(jobId, (job) => ({
-    count: getEventsByCode(job, eventType.code).length,
-    isLatestRhythm: getLatestRhythmCode(job) === eventType.code,
-  }));
+  const count = useJobSelector(jobId, (job) => getEventsByCode(job, eventType.code).length);
   const handlers = useArrestLogging(jobId, eventType);
   return (
     <ArrestTile
       {...tileProps}
       label={joinParts(
-        [eventType.label, count > 0 && `×${count}`, isLatestRhythm && 'latest'],
+        [eventType.label, count > 0 && `×${count}`, tileProps.isSelected && 'latest'],
         ', ',
       )}
       count={count}
-      isSelected={isLatestRhythm}
       onPress={onPress ?? handlers.onPress}
       onLongPress={handlers.onLongPress}
     />
@@ -98,33 +95,73 @@ function TorTile({ jobId }: { jobId: string }): ReactElement {
       jobId={jobId}
       eventType={ARREST_EVENTS.tor}
       text="TOR"
+      tone="danger"
       onPress={isActiveJob && confirmations ? openConfirmation : undefined}
     />
   );
 }
 
+const ROW_CLASSES: Record<Exclude<ArrestLayout, 'largeText'>, string> = {
+  short: 'flex-row gap-1',
+  tall: 'flex-row gap-1',
+  tablet: 'h-[72px] flex-row gap-1.5',
+};
+
 /** The CPR row and the rhythm row. */
-export function ArrestEventTiles({ jobId }: { jobId: string }): ReactElement {
+export function ArrestEventTiles({
+  jobId,
+  layout,
+}: {
+  jobId: string;
+  layout: ArrestLayout;
+}): ReactElement {
   const { openSheet } = useSheet();
-  const columnCount = useWindowLayout().hasLargeText ? 3 : 5;
+  const latestRhythmCode = useJobSelector(jobId, getLatestRhythmCode);
+  const cprTiles = [
+    <EventTile
+      key="cprStart"
+      jobId={jobId}
+      eventType={ARREST_EVENTS.cprStart}
+      text={'CPR\nstart'}
+    />,
+    <MechanicalCprTile key="mechanicalCpr" jobId={jobId} />,
+    <EventTile
+      key="reArrest"
+      jobId={jobId}
+      eventType={ARREST_EVENTS.reArrest}
+      text={'Re-\narrest'}
+    />,
+    <ArrestTile
+      key="moreDrugs"
+      label="More drugs"
+      text={'More\ndrugs'}
+      tone="drug"
+      onPress={() => openSheet(<ArrestDrugsSheet jobId={jobId} />)}
+    />,
+    <TorTile key="tor" jobId={jobId} />,
+  ];
+  const rhythmTiles = RHYTHM_TILES.map(({ eventType, text }) => (
+    <EventTile
+      key={eventType.code}
+      jobId={jobId}
+      eventType={eventType}
+      text={text}
+      isSelected={eventType.code === latestRhythmCode}
+    />
+  ));
+
+  if (layout === 'largeText') {
+    return (
+      <>
+        <TileGrid columnCount={3}>{rhythmTiles}</TileGrid>
+        <TileGrid columnCount={3}>{cprTiles}</TileGrid>
+      </>
+    );
+  }
   return (
     <>
-      <TileGrid columnCount={columnCount}>
-        <EventTile jobId={jobId} eventType={ARREST_EVENTS.cprStart} text={'CPR\nstart'} />
-        <MechanicalCprTile jobId={jobId} />
-        <EventTile jobId={jobId} eventType={ARREST_EVENTS.reArrest} text={'Re-\narrest'} />
-        <ArrestTile
-          label="More drugs"
-          text={'More\ndrugs'}
-          onPress={() => openSheet(<ArrestDrugsSheet jobId={jobId} />)}
-        />
-        <TorTile jobId={jobId} />
-      </TileGrid>
-      <TileGrid columnCount={columnCount}>
-        {RHYTHM_TILES.map(({ eventType, text }) => (
-          <EventTile key={eventType.code} jobId={jobId} eventType={eventType} text={text} />
-        ))}
-      </TileGrid>
+      <View className={ROW_CLASSES[layout]}>{cprTiles}</View>
+      <View className={ROW_CLASSES[layout]}>{rhythmTiles}</View>
     </>
   );
 }

@@ -16,7 +16,7 @@ export interface ArrestTileProps extends Omit<PressTargetProps, 'children' | 'cl
 
 /** A square button whose size does not depend on its count or selection. */
 export function ArrestTile({ text, count = 0, tone, ...props }: ArrestTileProps): ReactElement {
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isTablet } = useWindowLayout();
   const borderClasses = props.isSelected
     ? 'border-2 border-primary'
     : `border ${tone ? `border-${tone}-border` : 'border-border'}`;
@@ -28,7 +28,7 @@ export function ArrestTile({ text, count = 0, tone, ...props }: ArrestTileProps)
       <Text
         color={tone}
         maxFontSizeMultiplier={hasLargeText ? 1.3 : 1}
-        className="text-center text-sm font-semibold leading-[16px] tracking-[-0.2px]"
+        className={`text-center font-semibold ${isTablet ? 'text-base' : 'text-sm leading-[16px] tracking-[-0.2px]'}`}
       >
         {text}
       </Text>

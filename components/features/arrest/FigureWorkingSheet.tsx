@@ -22,6 +22,7 @@ import { getJobIndex } from '@/lib/domain/job/job-index';
 import { createCurrentPoint, type Interval, measureSeconds } from '@/lib/domain/time/durations';
 import { formatClockTime, formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
 
+import { ClockChangeNotice } from '../time/ClockChangeNotice';
 import { ArrestBar, SEGMENT_APPEARANCE } from './ArrestBar';
 import { ArrestNotes } from './ArrestNotes';
 import { InitialEventsSheet } from './InitialEventsSheet';
@@ -129,10 +130,11 @@ export function FigureWorkingSheet({ jobId, figureKey }: FigureWorkingSheetProps
       {isNegative && (
         <Notice
           tone="warning"
-          title="These times are out of order"
-          message="Correct the wrong one in the event log."
+          title="These times need checking"
+          message="They are out of order, or the clock was changed between them. Correct the wrong one in the event log."
         />
       )}
+      <ClockChangeNotice jobId={jobId} />
       {figure.intervals.map((interval) => (
         <IntervalCard key={interval.start.id} job={job} figure={figure} interval={interval} />
       ))}

@@ -16,7 +16,13 @@ import { getNextPhase, getPhaseTimes } from '@/lib/domain/job/phases';
 import { EndJobSheet } from '../end-job/EndJobSheet';
 import { PHASE_ICONS } from '../job/appearance';
 
-export function PhaseActions({ jobId }: { jobId: string }): ReactElement {
+export function PhaseActions({
+  jobId,
+  hasMark,
+}: {
+  jobId: string;
+  hasMark: boolean;
+}): ReactElement {
   const nextPhase = useJobSelector(jobId, (job) => getNextPhase(getPhaseTimes(job)));
   const { stampPhaseNow, logEventNow } = useJobActions(jobId);
   const { openSheet } = useSheet();
@@ -24,14 +30,16 @@ export function PhaseActions({ jobId }: { jobId: string }): ReactElement {
   const title = nextPhase ? PHASE_LABELS[nextPhase] : 'End job';
 
   return (
-    <View className={`flex-row gap-2 ${isShort ? 'min-h-20' : 'min-h-[104px]'}`}>
-      <Button
-        label="Mark"
-        icon="flag"
-        size="stacked"
-        className="w-20 rounded-2xl"
-        onPress={() => logEventNow(MARKER)}
-      />
+    <View className={`flex-row gap-2 ${isShort ? 'min-h-[72px]' : 'min-h-24'}`}>
+      {hasMark && (
+        <Button
+          label="Mark"
+          icon="flag"
+          size="stacked"
+          className="w-20 rounded-2xl"
+          onPress={() => logEventNow(MARKER)}
+        />
+      )}
       <PressTarget
         label={nextPhase ? `Next phase, ${title}` : title}
         className="flex-1 items-center justify-center rounded-2xl bg-primary p-2"

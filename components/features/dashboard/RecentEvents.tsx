@@ -8,10 +8,13 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Entry } from '@/lib/domain/job/entry';
 import { getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
+import { joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime } from '@/lib/domain/time/time-format';
+import { describeObservation } from '@/lib/domain/vitals/observations';
 
 import { getEntryTone } from '../job/appearance';
 
@@ -26,21 +29,34 @@ function getRecentEvents(job: Job): Entry[] {
     .sort((a, b) => (b.time?.epochMs ?? 0) - (a.time?.epochMs ?? 0));
 }
 
+/** Returns, for vitals, only the pressure, pulse and saturation: `112/70 · 104 · 99%`. */
+function formatShortDetail(entry: Entry): string {
+  if (entry.kind !== 'vitals') return getEntryDetail(entry);
+  return joinParts([
+    describeObservation('bloodPressure', entry)?.cell,
+    entry.pulse !== null && `${entry.pulse}`,
+    entry.spo2 !== null && `${entry.spo2}%`,
+  ]);
+}
+
 function RecentEventLine({ jobId, entry }: { jobId: string; entry: Entry }): ReactElement {
   const label = useJobSelector(jobId, (job) => getNumberedLabel(job, entry));
+  const { isShort } = useWindowLayout();
+  const detail = formatShortDetail(entry);
+  const sizeClass = isShort ? 'text-sm' : 'text-base';
   return (
-    <View className="flex-row items-center gap-2.5">
-      <Text isTabular color="muted" className="min-w-16 text-sm">
-        {formatClockTime(entry.time)}
+    <View className="flex-row items-center gap-2">
+      <Text isTabular color="muted" className={sizeClass}>
+        {formatClockTime(entry.time, undefined, 'HH:mm')}
       </Text>
       <Dot color={getEntryTone(entry)} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text className="shrink text-sm font-medium">{label}</Text>
-        {entry.kind === 'event' && (
-          <Text color="muted" className="shrink text-sm">
-            {getEntryDetail(entry)}
+        <Text className={`shrink font-medium ${sizeClass}`}>{label}</Text>
+        {detail ? (
+          <Text color="muted" className={`shrink ${sizeClass}`}>
+            {detail}
           </Text>
-        )}
+        ) : null}
       </View>
     </View>
   );
@@ -49,10 +65,11 @@ function RecentEventLine({ jobId, entry }: { jobId: string; entry: Entry }): Rea
 export function RecentEvents({ jobId }: { jobId: string }): ReactElement {
   const entries = useJobSelector(jobId, getRecentEvents);
   const navigator = useNavigator();
+  const { isShort } = useWindowLayout();
   return (
     <PressTarget
       label="Last five events. Open the event log"
-      className={`${CARD_CLASSES} gap-2 px-4 py-3`}
+      className={`${CARD_CLASSES} grow px-3.5 ${isShort ? 'gap-1 py-2' : 'gap-3 py-3'}`}
       onPress={() => navigator.navigate('EventLog', { jobId })}
     >
       <SectionLabel className="p-0">Last five events</SectionLabel>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
@@ -6,36 +7,20 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
-import { useServices, useStores } from '@/hooks/use-app';
-import { useGetNow } from '@/hooks/use-clock';
-import { useNavigator } from '@/hooks/use-navigator';
+import { useStores } from '@/hooks/use-app';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { createJob } from '@/lib/domain/job/job-updates';
+
+import { useStartJob } from './use-start-job';
 
 export function StartJobControls(): ReactElement {
-  const { createId } = useServices();
-  const { jobs, settings, nextJob } = useStores();
-  const { isSimulation, setIsSimulation } = useStoreSelector(nextJob, (state) => state);
-  const getNow = useGetNow();
-  const navigator = useNavigator();
+  const { isSimulation, setIsSimulation } = useStoreSelector(useStores().nextJob, (state) => state);
+  const { startJob, startArrestJob } = useStartJob();
   const { isShort } = useWindowLayout();
-
-  function startJob(): void {
-    if (!jobs.getState().isLoaded) {
-      navigator.navigate('StorageProblems');
-      return;
-    }
-    const { headings } = settings.getState().data;
-    jobs.startJob(createJob({ id: createId(), createdAt: getNow(), isSimulation, headings }));
-    setIsSimulation(false);
-  }
-
   return (
     <ActionBar>
       <SwitchRow
         title="Simulation"
-        subtitle="For training and debriefs"
         icon="school"
         tone="simulation"
         className={CARD_CLASSES}
@@ -43,9 +28,25 @@ export function StartJobControls(): ReactElement {
         onChange={setIsSimulation}
       />
       <PressTarget
+        label="Cardiac arrest, starts a job and stamps At patient"
+        haptic="success"
+        className={`flex-row items-center justify-center gap-2.5 rounded-2xl border border-danger-border bg-danger-fill px-3 ${isShort ? '' : 'min-h-[76px]'}`}
+        onPress={startArrestJob}
+      >
+        <Icon name="heart-flash" color="danger" size={32} />
+        <View className="shrink">
+          <Text color="danger" maxFontSizeMultiplier={1.3} className="text-xl font-bold">
+            Cardiac arrest
+          </Text>
+          <Text color="danger" maxFontSizeMultiplier={1.15} className="text-sm">
+            Starts a job and stamps At patient
+          </Text>
+        </View>
+      </PressTarget>
+      <PressTarget
         label="Start Job"
         haptic="success"
-        className={`flex-row items-center justify-center gap-2 rounded-2xl ${isShort ? 'min-h-24' : 'min-h-36'} ${isSimulation ? 'bg-simulation' : 'bg-primary'}`}
+        className={`flex-row items-center justify-center gap-2 rounded-2xl ${isShort ? 'min-h-20' : 'min-h-32'} ${isSimulation ? 'bg-simulation' : 'bg-primary'}`}
         onPress={startJob}
       >
         <Icon name="play" color="primary-foreground" size={40} />

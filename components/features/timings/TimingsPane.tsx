@@ -44,12 +44,12 @@ export function TimingsPane({ jobId }: { jobId: string }): ReactElement {
   const rows = hasLargeText ? LARGE_TEXT_ROWS : normalRows;
   return (
     <>
-      <ScrollColumn className="gap-1.5 py-1.5">
+      <ScrollColumn className="gap-1 py-1.5">
         <ClockChangeNotice jobId={jobId} />
         {rows.map((row) => (
           <View
             key={row[0]}
-            className={`grow flex-row gap-1.5 ${hasLargeText ? '' : 'min-h-16 basis-0'}`}
+            className={`grow flex-row gap-1 ${hasLargeText ? '' : 'min-h-16 basis-0'}`}
           >
             {row.map((phase) => (
               <PhaseRow key={phase} jobId={jobId} phase={phase} isHalfWidth={row.length > 1} />

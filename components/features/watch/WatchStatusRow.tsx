@@ -17,7 +17,6 @@ export function WatchStatusRow(): ReactElement {
       subtitle={summary}
       icon={icon}
       tone={tone}
-      className="border-y border-border"
       onPress={() => navigator.navigate('SettingsPage', { page: 'watch' })}
     />
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
@@ -36,22 +35,43 @@ function formatSummary(job: Job): string {
   return joinParts(parts.map(formatInitialEvent)) || 'Time of arrest, witness, bystander CPR, AED';
 }
 
-export function InitialEventsRow({ jobId }: { jobId: string }): ReactElement {
+/** A row with the answers so far or, on a short pane, a tile beside the figures. */
+export function InitialEventsButton({
+  jobId,
+  isTile,
+}: {
+  jobId: string;
+  isTile: boolean;
+}): ReactElement {
   const summary = useJobSelector(jobId, formatSummary);
   const { openSheet } = useSheet();
   return (
     <PressTarget
       label={`Initial events, ${summary}`}
-      className={`${CARD_CLASSES} flex-row items-center gap-1 rounded-xl px-2.5 py-1`}
+      className={`items-center gap-1 rounded-xl border border-border bg-card ${isTile ? 'w-16 justify-center' : 'flex-row pl-3 pr-1'}`}
       onPress={() => openSheet(<InitialEventsSheet jobId={jobId} />)}
     >
-      <View className="flex-1">
-        <Text className="font-semibold">Initial events</Text>
-        <Text color="muted" className="text-xs">
-          {summary}
-        </Text>
-      </View>
-      <Icon name="chevron-right" color="muted" />
+      {isTile ? (
+        <>
+          <Icon name="clock-start" />
+          <Text
+            maxFontSizeMultiplier={1}
+            className="text-center text-sm font-semibold leading-[16px]"
+          >
+            {'Initial\nevents'}
+          </Text>
+        </>
+      ) : (
+        <>
+          <View className="flex-1">
+            <Text className="font-semibold">Initial events</Text>
+            <Text color="muted" className="text-xs">
+              {summary}
+            </Text>
+          </View>
+          <Icon name="chevron-right" color="muted" />
+        </>
+      )}
     </PressTarget>
   );
 }

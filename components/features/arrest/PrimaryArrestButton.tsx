@@ -1,0 +1,155 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/primitives/display/Icon';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useClockSelector } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
+import type { ColorToken } from '@/lib/design/tokens';
+import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { getEventsByCode, getLastEventTime } from '@/lib/domain/job/job-index';
+import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, formatDuration } from '@/lib/domain/time/time-format';
+import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
+
+import { useArrestLogging } from './use-arrest-logging';
+
+export type ArrestButtonVariant = 'shock' | 'rosc' | 'drug';
+
+interface Appearance {
+  icon: IconName;
+  color: ColorToken;
+  classes: string;
+  /** The button's share of a single row. */
+  compactClasses: string;
+}
+
+const APPEARANCES: Record<ArrestButtonVariant, Appearance> = {
+  shock: {
+    icon: 'flash',
+    color: 'white',
+    classes: 'border-danger-solid bg-danger-solid',
+    compactClasses: 'flex-[1.15]',
+  },
+  rosc: {
+    icon: 'heart-pulse',
+    color: 'success',
+    classes: 'border-success-border bg-success-fill',
+    compactClasses: 'flex-1',
+  },
+  drug: {
+    icon: 'needle',
+    color: 'drug',
+    classes: 'border-drug-border bg-drug-fill',
+    compactClasses: 'flex-[1.5]',
+  },
+};
+const MAX_FONT_SCALE = 1.15;
+const LONG_NAME_LENGTH = 12;
+
+interface LastTimeProps {
+  lastTime: Timestamp | null;
+  isActiveJob: boolean;
+  color: ColorToken;
+  isCompact: boolean;
+}
+
+/** The time since the last timed entry or, in a completed job, its clock time. */
+function LastTime({ lastTime, isActiveJob, color, isCompact }: LastTimeProps): ReactElement {
+  const text = useClockSelector((now) =>
+    lastTime && isActiveJob
+      ? formatDuration(getSecondsBetween(lastTime, now))
+      : formatClockTime(lastTime, undefined, 'HH:mm'),
+  );
+  const isNumber = /^\d/.test(text);
+  const numberClasses = isCompact ? 'text-xl' : 'text-3xl';
+  const unitClasses = isCompact ? 'text-xs' : 'text-sm';
+  const hasUnit = isNumber && isActiveJob && (!isCompact || text.length <= '00:00'.length);
+  return (
+    <Text
+      isTabular
+      color={color}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={`font-bold ${isNumber ? numberClasses : 'text-sm'}`}
+    >
+      {isNumber && !isActiveJob && (
+        <Text color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} className={unitClasses}>
+          {'at '}
+        </Text>
+      )}
+      {text}
+      {hasUnit && (
+        <Text color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} className={unitClasses}>
+          {' ago'}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+interface PrimaryArrestButtonProps {
+  jobId: string;
+  eventType: EventType;
+  variant: ArrestButtonVariant;
+  /** For a row of three. */
+  isCompact: boolean;
+}
+
+export function PrimaryArrestButton({
+  jobId,
+  eventType,
+  variant,
+  isCompact,
+}: PrimaryArrestButtonProps): ReactElement {
+  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
+    count: getEventsByCode(job, eventType.code).length,
+    lastTime: getLastEventTime(job, eventType.code),
+    isActiveJob: job.status === 'active',
+  }));
+  const handlers = useArrestLogging(jobId, eventType);
+  const { icon, color, classes, compactClasses } = APPEARANCES[variant];
+  const name = eventType.label.replace(' (arrest)', '');
+  const countText = count > 0 && `×${count}`;
+  const isNameProminent = count === 0 && !isCompact && name.length <= LONG_NAME_LENGTH;
+  const smallNameClasses = name.length > LONG_NAME_LENGTH ? 'text-xs' : 'text-base';
+  const alignmentClasses = isCompact || count === 0 ? 'items-center' : 'px-3';
+
+  return (
+    <PressTarget
+      {...handlers}
+      label={joinParts([eventType.label, countText], ', ')}
+      className={`justify-center rounded-xl border ${classes} ${isCompact ? compactClasses : 'flex-1'} ${alignmentClasses}`}
+    >
+      <View className="flex-row items-center gap-1">
+        {!isCompact && <Icon name={icon} color={color} size={isNameProminent ? 24 : 18} />}
+        <Text
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className={
+            isNameProminent ? 'text-xl font-bold' : `shrink font-semibold ${smallNameClasses}`
+          }
+        >
+          {name}
+        </Text>
+        {countText && (
+          <Text
+            color={color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={`font-bold ${isCompact ? '' : 'ml-auto'}`}
+          >
+            {countText}
+          </Text>
+        )}
+      </View>
+      {count > 0 && (
+        <LastTime
+          lastTime={lastTime}
+          isActiveJob={isActiveJob}
+          color={color}
+          isCompact={isCompact}
+        />
+      )}
+    </PressTarget>
+  );
+}

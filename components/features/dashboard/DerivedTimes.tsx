@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ClockText } from '@/components/primitives/display/ClockText';
+import { Text } from '@/components/primitives/display/Text';
+import { useClockSelector } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import {
+  DERIVED_TIME_KEYS,
+  type DerivedTimeKey,
+  getDerivedTimeLabel,
+  getDerivedTimes,
+  getDurationSeconds,
+} from '@/lib/domain/time/derived-times';
+import { formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
+
+/** Texts that fit a quarter of the row. `pendingEnd` names the end that a started figure waits for. */
+const SHORT_TEXTS: Partial<Record<DerivedTimeKey, { label: string; pendingEnd: string }>> = {
+  scene: { label: 'Scene', pendingEnd: 'on leaving' },
+  patientContact: { label: 'Contact', pendingEnd: 'at hospital' },
+  total: { label: 'Total', pendingEnd: 'at end' },
+};
+
+interface DerivedTimeCellProps {
+  jobId: string;
+  timeKey: DerivedTimeKey;
+  isFullWidth: boolean;
+}
+
+function DerivedTimeCell({ jobId, timeKey, isFullWidth }: DerivedTimeCellProps): ReactElement {
+  const time = useJobSelector(jobId, (job) => getDerivedTimes(job)[timeKey]);
+  const label = useJobSelector(jobId, (job) => getDerivedTimeLabel(job, timeKey));
+  const isNegative = useClockSelector((now) => (getDurationSeconds(time, now) ?? 0) < 0);
+  const shortTexts = isFullWidth ? undefined : SHORT_TEXTS[timeKey];
+  const waitingText = (time.start && shortTexts?.pendingEnd) || `needs ${time.missingInput}`;
+  const columnClasses = shortTexts ? 'flex-1' : 'w-[102px]';
+  return (
+    <View
+      accessible
+      testID={`figure-${label}`}
+      className={
+        isFullWidth ? 'flex-row flex-wrap items-center justify-between gap-x-3' : columnClasses
+      }
+    >
+      <Text color="muted" maxFontSizeMultiplier={isFullWidth ? 2 : 1} className="text-xs">
+        {shortTexts?.label ?? label}
+      </Text>
+      {time.missingInput ? (
+        <Text
+          color="muted"
+          maxFontSizeMultiplier={isFullWidth ? 2 : 1}
+          className="py-1 pr-1 text-xs tracking-[-0.2px]"
+        >
+          {`${MISSING_VALUE} ${waitingText}`}
+        </Text>
+      ) : (
+        <ClockText
+          color={isNegative ? 'warning' : 'foreground'}
+          maxFontSizeMultiplier={isFullWidth ? 2 : 1}
+          className={`font-semibold ${isNegative ? 'py-1 text-xs' : 'text-lg'}`}
+          getText={(now) => formatDuration(getDurationSeconds(time, now))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** One row in the stopwatch panel or, with large text, a card with a line for each time. */
+export function DerivedTimes({ jobId }: { jobId: string }): ReactElement {
+  const { hasLargeText } = useWindowLayout();
+  return (
+    <View
+      className={
+        hasLargeText
+          ? 'gap-1 rounded-2xl border border-border bg-card px-3 py-2'
+          : 'flex-row pt-2.5'
+      }
+    >
+      {DERIVED_TIME_KEYS.map((timeKey) => (
+        <DerivedTimeCell key={timeKey} jobId={jobId} timeKey={timeKey} isFullWidth={hasLargeText} />
+      ))}
+    </View>
+  );
+}

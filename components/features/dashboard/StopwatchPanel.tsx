@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ClockText } from '@/components/primitives/display/ClockText';
+import { Text } from '@/components/primitives/display/Text';
+import { HeroSurface } from '@/components/primitives/layout/HeroSurface';
+import { useClockSelector } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { PHASES } from '@/lib/domain/job/entry';
+import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { getCurrentPhase, getPhaseTimes } from '@/lib/domain/job/phases';
+
+import { NextAlertText } from '../alerts/NextAlertText';
+import { useStopwatch } from '../job/use-stopwatch';
+import { DerivedTimes } from './DerivedTimes';
+
+function Stopwatch({ jobId }: { jobId: string }): ReactElement {
+  const { caption, isRunning, isAlerting, getText } = useStopwatch(jobId);
+  const { isShort } = useWindowLayout();
+  const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
+  const digitColor = isRunning ? 'foreground' : 'muted';
+  return (
+    <View accessible className={`flex-row items-center ${isShort ? 'h-12' : 'h-20'}`}>
+      <View className="flex-1 flex-row items-baseline gap-2.5">
+        <ClockText
+          testID="stopwatch"
+          color={isAlerting ? 'warning' : digitColor}
+          maxFontSizeMultiplier={1}
+          className={`font-bold ${isShort || hasHours ? 'text-4xl' : 'text-7xl tracking-[-2px]'}`}
+          getText={getText}
+        />
+        <Text
+          aria-live="polite"
+          color={isAlerting ? 'warning' : 'muted'}
+          maxFontSizeMultiplier={1.15}
+          className={`shrink leading-[20px] ${isAlerting ? 'font-semibold' : ''}`}
+        >
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The current phase, the stopwatch and the derived times. It is a card on a tablet. */
+export function StopwatchPanel({ jobId }: { jobId: string }): ReactElement {
+  const phaseTimes = useJobSelector(jobId, getPhaseTimes);
+  const isSimulation = useJobSelector(jobId, (job) => job.isSimulation);
+  const { isTablet, isShort, hasLargeText } = useWindowLayout();
+  const phase = getCurrentPhase(phaseTimes);
+  return (
+    <HeroSurface
+      tone={isSimulation ? 'simulation' : 'dark'}
+      isUnderStatusBar={!isTablet}
+      className={isTablet ? 'mx-3 mt-2 rounded-2xl' : 'rounded-b-3xl'}
+    >
+      <View className={`px-4 ${isShort ? 'pb-2 pt-1.5' : 'pb-3 pt-3'}`}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" maxFontSizeMultiplier={1.3} className="text-lg font-semibold">
+            {phase ? PHASE_LABELS[phase] : 'Job started'}
+          </Text>
+          {isSimulation && (
+            <Text maxFontSizeMultiplier={1.15} className="text-xs font-bold tracking-[0.6px]">
+              SIMULATION
+            </Text>
+          )}
+          <NextAlertText jobId={jobId} />
+        </View>
+        <Stopwatch jobId={jobId} />
+        {phase && (
+          <View className="flex-row gap-1">
+            {PHASES.map((other) => (
+              <View
+                key={other}
+                className={`h-1.5 flex-1 rounded-full ${phaseTimes[other] ? 'bg-hero-accent' : 'bg-outline opacity-50'}`}
+              />
+            ))}
+          </View>
+        )}
+        {!hasLargeText && <DerivedTimes jobId={jobId} />}
+      </View>
+    </HeroSurface>
+  );
+}
