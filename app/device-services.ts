@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { SystemTimePicker } from '@/components/primitives/form/SystemTimePicker';
 import { systemClock } from '@/lib/services/clock';
 import { createDeviceAlertService } from '@/lib/services/device-alerts';
+import { deviceDatabase } from '@/lib/services/device-database';
 import { deviceEncryption } from '@/lib/services/device-encryption';
 import { deviceFilePicking } from '@/lib/services/device-file-picking';
 import { createDeviceFileSharing } from '@/lib/services/device-file-sharing';
@@ -18,6 +19,7 @@ export type PhoneServices = Omit<Services, 'printer' | 'watchTransport'>;
 export function createPhoneServices(): PhoneServices {
   return {
     storage: AsyncStorage,
+    database: deviceDatabase,
     clock: systemClock,
     createId: randomUUID,
     haptics: deviceHaptics,

@@ -3,6 +3,7 @@ import { delMany, get, keys, set } from 'idb-keyval';
 
 import type { PhoneServices } from '@/app/device-services';
 import { systemClock } from '@/lib/services/clock';
+import { deviceDatabase } from '@/lib/services/device-database';
 import { deviceEncryption } from '@/lib/services/device-encryption';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
@@ -14,7 +15,7 @@ import { createBrowserFileSharing } from './fakes/browser-file-sharing';
 import { browserTextSharing } from './fakes/browser-text-sharing';
 import { BrowserTimePicker } from './fakes/BrowserTimePicker';
 
-// AsyncStorage uses localStorage in a browser, whose 5 MB cannot hold a long history.
+// AsyncStorage uses localStorage in a browser, whose 5 MB cannot hold a format 1 history.
 const indexedDbStorage: KeyValueStorage = {
   getItem: async (key) => (await get<string>(key)) ?? null,
   setItem: (key, value) => set(key, value),
@@ -26,6 +27,7 @@ export function createBrowserServices(): PhoneServices {
   patchBrowser();
   return {
     storage: indexedDbStorage,
+    database: deviceDatabase,
     clock: systemClock,
     createId: randomUUID,
     haptics: { playHaptic: () => undefined },

@@ -4,7 +4,11 @@ import { createPhoneServices } from '@/app/device-services';
 import type { Services } from '@/lib/services/services';
 
 import { createBrowserServices } from './browser-services';
-import { createFailableStorage, type FailableStorage } from './fakes/failable-storage';
+import {
+  createFailableDatabase,
+  createFailableStorage,
+  type FailableStorage,
+} from './fakes/failable-storage';
 import { createSimulatedPrinterService } from './fakes/simulated-printer';
 import { createSimulatedWatchTransport } from './fakes/simulated-watch';
 
@@ -16,9 +20,11 @@ export interface DevServices extends Services {
 
 export function createDevServices(): DevServices {
   const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+  const storage = createFailableStorage(services.storage);
   return {
     ...services,
-    storage: createFailableStorage(services.storage),
+    storage,
+    database: createFailableDatabase(services.database, storage.faults),
     printer: createSimulatedPrinterService(),
     watchTransport: createSimulatedWatchTransport(),
   };

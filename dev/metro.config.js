@@ -1,1 +1,6 @@
-module.exports = require('../metro.shared').createMetroConfig(__dirname);
+const config = require('../metro.shared').createMetroConfig(__dirname);
+
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

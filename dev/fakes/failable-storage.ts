@@ -1,9 +1,16 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { DatabaseService } from '@/lib/storage/database';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 
+type Faults = StoreApi<{ failsWrites: boolean }>;
+
 export interface FailableStorage extends KeyValueStorage {
-  faults: StoreApi<{ failsWrites: boolean }>;
+  faults: Faults;
+}
+
+function throwIfFailing(faults: Faults, target: string): void {
+  if (faults.getState().failsWrites) throw new Error(`Simulated write failure for ${target}`);
 }
 
 export function createFailableStorage(storage: KeyValueStorage): FailableStorage {
@@ -14,9 +21,25 @@ export function createFailableStorage(storage: KeyValueStorage): FailableStorage
     getAllKeys: () => storage.getAllKeys(),
     multiRemove: (keys) => storage.multiRemove(keys),
     async setItem(key, value) {
-      if (faults.getState().failsWrites)
-        throw new Error(`Simulated write failure for key "${key}"`);
+      throwIfFailing(faults, `key "${key}"`);
       await storage.setItem(key, value);
+    },
+  };
+}
+
+export function createFailableDatabase(database: DatabaseService, faults: Faults): DatabaseService {
+  return {
+    async openConnection() {
+      const connection = await database.openConnection();
+      return {
+        execAsync: (sql) => connection.execAsync(sql),
+        getAllAsync: (sql, parameters) => connection.getAllAsync(sql, parameters),
+        closeAsync: () => connection.closeAsync(),
+        async runAsync(sql, parameters) {
+          throwIfFailing(faults, 'the database');
+          return connection.runAsync(sql, parameters);
+        },
+      };
     },
   };
 }

@@ -10,8 +10,8 @@ import { TileGrid } from '@/components/primitives/layout/TileGrid';
 
 import type { DevServices } from '../dev-services';
 import {
-  damageStoredJob,
   eraseStorage,
+  storeDamagedJob,
   storeLongLabels,
   storeRunningJob,
   storeSampleHistory,
@@ -28,7 +28,8 @@ const STORAGE_ACTIONS: Record<string, (services: DevServices) => Promise<void>> 
   '500 past jobs': (services) => storeSampleHistory(services, { jobCount: 500, eventCount: 50 }),
   '5,000 past jobs': (services) => storeSampleHistory(services, { jobCount: 5000, eventCount: 50 }),
   'Long labels': storeLongLabels,
-  'Damaged job': damageStoredJob,
+  'Damaged job': (services) => storeDamagedJob(services, { isListed: false }),
+  'Damaged listed job': (services) => storeDamagedJob(services, { isListed: true }),
   'Erase everything': eraseStorage,
 };
 

@@ -1,8 +1,14 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 import type { Services } from '@/lib/services/services';
-import type { ActiveState } from '@/lib/storage/active-state';
-import { createJobRepository } from '@/lib/storage/job-repository';
-import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
+import { EMPTY_ACTIVE_STATE } from '@/lib/storage/active-state';
+import { createDatabase, runStatements, type SqlStatement } from '@/lib/storage/database';
+import {
+  createListStatement,
+  createRecordStatement,
+  createSaveStatements,
+  SETUP_SQL,
+} from '@/lib/storage/job-tables';
+import { ACTIVE_STATE_KEY, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
 import { ACTIVE_STATE_RECORD, JOB_RECORD, SETTINGS_RECORD } from '@/lib/storage/record-types';
 
@@ -14,18 +20,20 @@ import {
   type SampleServices,
 } from './sample-jobs';
 
-type StorageServices = SampleServices & Pick<Services, 'storage'>;
+type StorageServices = SampleServices & Pick<Services, 'storage' | 'database'>;
+
+function writeToDatabase(services: StorageServices, statements: SqlStatement[]): Promise<void> {
+  return createDatabase(services.database, SETUP_SQL).runTransaction((transaction) =>
+    runStatements(transaction, statements),
+  );
+}
 
 /** Replaces the active job. */
 export async function storeRunningJob(
   services: StorageServices,
   options: RunningJobOptions,
 ): Promise<void> {
-  const state: ActiveState = {
-    activeJob: createRunningJob(services, options),
-    pendingJobs: [],
-    lastJobSummary: null,
-  };
+  const state = { ...EMPTY_ACTIVE_STATE, activeJob: createRunningJob(services, options) };
   await services.storage.setItem(ACTIVE_STATE_KEY, serializeRecord(ACTIVE_STATE_RECORD, state));
 }
 
@@ -33,12 +41,10 @@ export async function storeSampleHistory(
   services: StorageServices,
   { jobCount, eventCount }: HistoryOptions,
 ): Promise<void> {
-  for (let index = 0; index < jobCount; index += 1) {
-    const job = createPastJob(services, index, eventCount);
-    await services.storage.setItem(getJobKey(job.id), serializeRecord(JOB_RECORD, job));
-  }
-  // Listing builds the summary shards for the new job keys.
-  await createJobRepository(services.storage).listJobs(async () => undefined);
+  const statements = Array.from({ length: jobCount }, (_, index) =>
+    createSaveStatements(createPastJob(services, index, eventCount)),
+  );
+  await writeToDatabase(services, statements.flat());
 }
 
 /** Puts a drug, an intervention and a note heading with long names first in their lists. */
@@ -80,11 +86,22 @@ export async function storeLongLabels({ storage }: StorageServices): Promise<voi
   await storage.setItem(SETTINGS_KEY, serializeRecord(SETTINGS_RECORD, settings));
 }
 
-export async function damageStoredJob(services: StorageServices): Promise<void> {
-  const job = createPastJob(services, 0);
-  await services.storage.setItem(getJobKey(job.id), serializeRecord(JOB_RECORD, job).slice(0, 400));
+/** A listed job's damage is found when it is opened, and an unlisted one's when Jobs is. */
+export async function storeDamagedJob(
+  services: StorageServices,
+  { isListed }: { isListed: boolean },
+): Promise<void> {
+  const job = { ...createPastJob(services, 0), isSimulation: false };
+  await writeToDatabase(services, [
+    createRecordStatement(job.id, serializeRecord(JOB_RECORD, job).slice(0, 400)),
+    ...(isListed ? [createListStatement(job)] : []),
+  ]);
 }
 
-export async function eraseStorage({ storage }: StorageServices): Promise<void> {
-  await storage.multiRemove(await storage.getAllKeys());
+export async function eraseStorage(services: StorageServices): Promise<void> {
+  await services.storage.multiRemove(await services.storage.getAllKeys());
+  await writeToDatabase(services, [
+    { sql: 'DELETE FROM jobs', parameters: [] },
+    { sql: 'DELETE FROM job_list', parameters: [] },
+  ]);
 }

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { AppPage } from '../support/app-page';
-import { damageStoredJob, delayStorageReads } from '../support/storage-faults';
+import { delayStorageReads } from '../support/storage-faults';
 import type { ScreenScenario } from './screen-scenario';
 
 async function scrollToChart(app: AppPage, subject: string) {
@@ -48,8 +48,8 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await capture('export-progress');
     await app.press('Cancel export');
     await restoreReads();
-    await damageStoredJob(app.page);
-    await app.press('Export', /^Text/);
+    await app.pressDevControls('Damaged listed job');
+    await app.press('Jobs', 'Select', 'Select all', 'Export', /^Text/);
     await expect(app.getControl('Share anyway')).toBeVisible();
     await capture('export-unreadable-job');
     await app.press('Cancel', 'Done', 'Audit', /Change period$/, 'All time');

@@ -1,61 +1,34 @@
 import type { Page } from '@playwright/test';
 
-import { getJobKey, JOB_KEY_PREFIX, PRINTERS_KEY } from '@/lib/storage/keys';
+import { PRINTERS_KEY } from '@/lib/storage/keys';
 
 const READ_DELAY_MS = 500;
 
-/** Slows the preview's storage, so that progress stays on screen. Returns the function that undoes it. */
+/** Slows reads of whole jobs, so that progress stays on screen. Returns the function that undoes it. */
 export async function delayStorageReads(page: Page) {
   const restore = await page.evaluateHandle((delayMs) => {
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function (key) {
-      const request = get.call(this, key);
-      request.addEventListener('success', (event) => {
-        event.stopImmediatePropagation();
-        setTimeout(() => request.onsuccess?.(event), delayMs);
-      });
-      return request;
+    // The preview's database runs in a worker, which is sent the SQL of each statement.
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      const isJobRead = JSON.stringify(message).includes('SELECT id, record');
+      setTimeout(() => postMessage.call(this, message), isJobRead ? delayMs : 0);
     };
-    return () => void (IDBObjectStore.prototype.get = get);
+    return () => void (Worker.prototype.postMessage = postMessage);
   }, READ_DELAY_MS);
-  return () => restore.evaluate((restoreGet) => restoreGet());
+  return () => restore.evaluate((restorePostMessage) => restorePostMessage());
 }
 
-function openDatabase(page: Page) {
-  return page.evaluateHandle(async () => {
-    const request = indexedDB.open('keyval-store');
-    await new Promise((resolve) => (request.onsuccess = resolve));
-    return request.result;
-  });
-}
-
-async function readStoredValues(page: Page, keyPrefix: string): Promise<string[]> {
-  return (await openDatabase(page)).evaluate(async (database, prefix) => {
-    const keyRange = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-    const request = database.transaction('keyval').objectStore('keyval').getAll(keyRange);
-    await new Promise((resolve) => (request.onsuccess = resolve));
-    return request.result;
-  }, keyPrefix);
-}
-
-async function writeStoredValue(page: Page, key: string, value: string) {
-  await (
-    await openDatabase(page)
-  ).evaluate(
-    async (database, entry) => {
-      const transaction = database.transaction('keyval', 'readwrite');
+function writeStoredValue(page: Page, key: string, value: string) {
+  return page.evaluate(
+    async (entry) => {
+      const request = indexedDB.open('keyval-store');
+      await new Promise((resolve) => (request.onsuccess = resolve));
+      const transaction = request.result.transaction('keyval', 'readwrite');
       transaction.objectStore('keyval').put(entry.value, entry.key);
       await new Promise((resolve) => (transaction.oncomplete = resolve));
     },
     { key, value },
   );
-}
-
-/** Corrupts the record of one real job and leaves its summary, so that it is still listed. */
-export async function damageStoredJob(page: Page) {
-  const records = await readStoredValues(page, JOB_KEY_PREFIX);
-  const job = records.map((record) => JSON.parse(record).data).find((data) => !data.isSimulation);
-  await writeStoredValue(page, getJobKey(job.id), '{');
 }
 
 /** Stores the printers as a later version would, and relaunches the app. */

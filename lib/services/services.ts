@@ -1,4 +1,5 @@
 import type { PrinterService } from '@/lib/printing/printer-service';
+import type { DatabaseService } from '@/lib/storage/database';
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
 import type { WatchTransport } from '@/lib/watch/protocol/watch-transport';
 
@@ -15,6 +16,7 @@ import type { TimePickerComponent } from './time-picker';
 /** Every device dependency. Each entry point passes its own implementations to `App`. */
 export interface Services {
   storage: KeyValueStorage;
+  database: DatabaseService;
   clock: Clock;
   createId: () => string;
   haptics: Haptics;

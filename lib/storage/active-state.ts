@@ -5,10 +5,21 @@ import { jobSummarySchema } from '@/lib/domain/job/job-summary';
 
 export const activeStateSchema = z.object({
   activeJob: activeJobSchema.nullable(),
-  /** Ended or corrected jobs whose own key has not been written yet. */
+  /** Ended or corrected jobs that the database does not have yet. */
   pendingJobs: z.array(completedJobSchema),
-  /** Lets the idle Dashboard show the last job without reading history. */
-  lastJobSummary: jobSummarySchema.nullable(),
+  /** Deleted or discarded jobs whose data is still to be erased. */
+  deletedJobIds: z.array(z.string()),
+  lastJobId: z.string().nullable(),
+  /** Lets the idle Dashboard show the last job without the database. If null, it is rebuilt. */
+  lastJobSummary: jobSummarySchema.nullable().catch(null),
 });
 
 export type ActiveState = z.infer<typeof activeStateSchema>;
+
+export const EMPTY_ACTIVE_STATE: ActiveState = {
+  activeJob: null,
+  pendingJobs: [],
+  deletedJobIds: [],
+  lastJobId: null,
+  lastJobSummary: null,
+};

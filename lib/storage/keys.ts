@@ -1,21 +1,22 @@
-import { formatTimestamp } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
-
 export const ACTIVE_STATE_KEY = 'active-state';
 export const SETTINGS_KEY = 'settings';
 export const PRINTERS_KEY = 'printers';
 export const WATCH_KEY = 'watch';
 
+/** Names the database among the keys whose writes have failed. */
+export const DATABASE_KEY = 'database';
+
+/** Names a job in reports of unreadable records. Format 1 stored each job under this key. */
 export const JOB_KEY_PREFIX = 'job:';
-export const SHARD_KEY_PREFIX = 'summaries:';
 export const QUARANTINE_KEY_PREFIX = 'quarantine:';
 
 export function getJobKey(jobId: string): string {
   return JOB_KEY_PREFIX + jobId;
 }
 
-export function getShardKey(createdAt: Timestamp): string {
-  return SHARD_KEY_PREFIX + formatTimestamp(createdAt, 'yyyy-MM');
+/** Returns null unless `key` is a job's. */
+export function getJobIdFromKey(key: string): string | null {
+  return key.startsWith(JOB_KEY_PREFIX) ? key.slice(JOB_KEY_PREFIX.length) : null;
 }
 
 export function getQuarantineKey(originalKey: string, uniqueId: string): string {

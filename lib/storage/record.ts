@@ -15,7 +15,9 @@ export type UnreadableRecord =
   | { status: 'invalid' | 'newerVersion'; key: string; rawValue: string }
   | { status: 'readFailed'; key: string };
 
-export type ReadResult<T> = { status: 'valid'; data: T } | { status: 'missing' } | UnreadableRecord;
+type ParseResult<T> = { status: 'valid'; data: T } | UnreadableRecord;
+
+export type ReadResult<T> = ParseResult<T> | { status: 'missing' };
 
 function getVersion({ migrations }: RecordType<unknown>): number {
   return migrations.length + 1;
@@ -25,7 +27,7 @@ export function serializeRecord<T>(type: RecordType<T>, data: T): string {
   return JSON.stringify({ schemaVersion: getVersion(type), data });
 }
 
-function parseRecord<T>(key: string, rawValue: string, type: RecordType<T>): ReadResult<T> {
+export function parseRecord<T>(key: string, rawValue: string, type: RecordType<T>): ParseResult<T> {
   try {
     const { schemaVersion, data } = envelopeSchema.parse(JSON.parse(rawValue));
     if (schemaVersion > getVersion(type)) return { status: 'newerVersion', key, rawValue };

@@ -1,4 +1,4 @@
-import type { ActiveState } from '@/lib/storage/active-state';
+import { type ActiveState, EMPTY_ACTIVE_STATE } from '@/lib/storage/active-state';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
 import { ACTIVE_STATE_RECORD } from '@/lib/storage/record-types';
 
@@ -8,13 +8,11 @@ import {
   type PersistentStore,
 } from './persistent-store';
 
-const EMPTY_STATE: ActiveState = { activeJob: null, pendingJobs: [], lastJobSummary: null };
-
 export function createActiveStateStore(
   dependencies: PersistenceDependencies,
 ): PersistentStore<ActiveState> {
   return createPersistentStore(
-    { key: ACTIVE_STATE_KEY, type: ACTIVE_STATE_RECORD, defaultData: EMPTY_STATE },
+    { key: ACTIVE_STATE_KEY, type: ACTIVE_STATE_RECORD, defaultData: EMPTY_ACTIVE_STATE },
     dependencies,
   );
 }

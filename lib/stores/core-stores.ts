@@ -1,11 +1,14 @@
 import { syncNotesWithHeadings } from '@/lib/domain/job/notes';
 import type { Services } from '@/lib/services/services';
 import type { ActiveState } from '@/lib/storage/active-state';
+import { createDatabase } from '@/lib/storage/database';
 import { createJobRepository } from '@/lib/storage/job-repository';
+import { SETUP_SQL } from '@/lib/storage/job-tables';
 
 import { createActiveStateStore } from './active-state-store';
 import { type ClockStore, createClockStore } from './clock-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
+import { createJobMigrationStore, type JobMigrationStore } from './job-migration-store';
 import { createJobStore, type JobStore } from './job-store';
 import type { PersistentStore } from './persistent-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -17,6 +20,7 @@ export interface CoreStores {
   storageStatus: StorageStatusStore;
   settings: SettingsStore;
   activeState: PersistentStore<ActiveState>;
+  jobMigration: JobMigrationStore;
   history: HistoryStore;
   jobs: JobStore;
 }
@@ -33,14 +37,17 @@ export interface FeatureStore {
 
 export function createCoreStores({
   storage,
+  database: databaseService,
   clock,
   createId,
-}: Pick<Services, 'storage' | 'clock' | 'createId'>): CoreStores {
+}: Pick<Services, 'storage' | 'database' | 'clock' | 'createId'>): CoreStores {
   const storageStatus = createStorageStatusStore(storage);
-  const repository = createJobRepository(storage);
+  const database = createDatabase(databaseService, SETUP_SQL);
+  const repository = createJobRepository(storage, database);
   const settings = createSettingsStore({ storage, storageStatus, createId });
   const activeState = createActiveStateStore({ storage, storageStatus, createId });
-  const history = createHistoryStore(repository, storageStatus);
+  const jobMigration = createJobMigrationStore(repository, storageStatus);
+  const history = createHistoryStore({ database, activeState, jobMigration, storageStatus });
   const jobs = createJobStore({ activeState, repository, history, storageStatus });
 
   // The active job follows the note headings. Completed jobs keep their own copy.
@@ -53,5 +60,13 @@ export function createCoreStores({
     }));
   });
 
-  return { clock: createClockStore(clock), storageStatus, settings, activeState, history, jobs };
+  return {
+    clock: createClockStore(clock),
+    storageStatus,
+    settings,
+    activeState,
+    jobMigration,
+    history,
+    jobs,
+  };
 }

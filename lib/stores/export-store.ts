@@ -47,7 +47,7 @@ function attemptCleanUp(deleteFiles: () => void): void {
 }
 
 export function createExportStore(
-  { jobs, history, activeState }: CoreStores,
+  { jobs }: CoreStores,
   { fileSharing, clock, createId }: Pick<Services, 'fileSharing' | 'clock' | 'createId'>,
 ): ExportStore {
   // A correction replaces the job's summary, which drops its entry here.
@@ -93,6 +93,9 @@ export function createExportStore(
     attemptCleanUp(fileSharing.deleteAllFiles);
   }
 
+  // An exported file may hold a job that has since been deleted or discarded.
+  jobs.addEraser(async () => clearCache());
+
   return {
     async writeExport(format, summaries, options) {
       const { createWriter, mimeType } = EXPORT_FORMATS[format];
@@ -131,21 +134,9 @@ export function createExportStore(
       return options.signal.aborted ? null : builder.buildAudit();
     },
 
-    // An exported file may hold a job that has since been deleted or discarded.
     start() {
       clearCache();
-      const unsubscribeHistory = history.subscribe(({ summaries }, previous) => {
-        if (summaries.length < previous.summaries.length) clearCache();
-      });
-      const unsubscribeActiveState = activeState.subscribe(({ data }, previous) => {
-        const previousId = previous.data.activeJob?.id;
-        if (!previousId || data.activeJob?.id === previousId) return;
-        if (!data.pendingJobs.some(({ id }) => id === previousId)) clearCache();
-      });
-      return () => {
-        unsubscribeHistory();
-        unsubscribeActiveState();
-      };
+      return () => undefined;
     },
   };
 }

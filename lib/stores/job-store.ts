@@ -2,21 +2,30 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ActiveJob, CompletedJob, Job, JobEnd } from '@/lib/domain/job/job';
+import { resumeJob } from '@/lib/domain/job/job-end';
 import { summarizeJob } from '@/lib/domain/job/job-summary';
 import { completeJob } from '@/lib/domain/job/job-updates';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import type { ActiveState } from '@/lib/storage/active-state';
-import type { JobReference, JobRepository } from '@/lib/storage/job-repository';
-import { getJobKey, JOB_KEY_PREFIX } from '@/lib/storage/keys';
+import type { JobRepository, JobTransaction } from '@/lib/storage/job-repository';
+import { getJobKey } from '@/lib/storage/keys';
 import { isUnreadable, type ReadResult } from '@/lib/storage/record';
 
+import { activateJob, addPendingJob, markJobsDeleted } from './active-state-updates';
 import type { HistoryStore } from './history-store';
+import { createJobArchiver, type JobEraser } from './job-archiver';
 import type { PersistentState, PersistentStore } from './persistent-store';
 import type { StorageStatusStore } from './storage-status-store';
 
+export const MAX_CACHED_JOB_COUNT = 20;
+
 export interface JobState extends PersistentState<ActiveState> {
-  /** Completed jobs that were opened or ended since launch, as stored under their own keys. */
-  cachedJobs: Record<string, CompletedJob>;
+  /** The completed jobs that were most recently opened or ended, as the database has them. */
+  cachedJobs: CompletedJob[];
 }
+
+/** `erasing`: the jobs are gone for good, but their data is still to be overwritten. */
+export type DeletionResult = 'deleted' | 'erasing' | 'failed';
 
 export interface JobStore extends StoreApi<JobState> {
   /** Returns false if a job is already active or the active state is unreadable. */
@@ -25,14 +34,24 @@ export interface JobStore extends StoreApi<JobState> {
   updateJob(jobId: string, getNextJob: (job: Job) => Job): boolean;
   endJob(jobId: string, end: JobEnd): void;
   discardJob(jobId: string): void;
-  /** Returns the latest value of a job without caching it. */
+  /** Resolves to false unless the job is the last one, is readable, and no other is active. */
+  resumeJob(jobId: string, resumedAt: Timestamp): Promise<boolean>;
+  /** Returns the latest value of each job, in order, with one query and without caching. */
+  readJobs(jobIds: string[]): Promise<ReadResult<Job>[]>;
   readJob(jobId: string): Promise<ReadResult<Job>>;
   /** As `readJob`, and keeps the job in memory for `selectJob` and `updateJob`. */
   loadJob(jobId: string): Promise<ReadResult<Job>>;
-  /** Resolves to true once no trace of `jobs` is left in storage. */
-  deleteJobs(jobs: JobReference[]): Promise<boolean>;
-  /** Moves saved pending jobs to their own keys. */
-  archivePendingJobs(): Promise<void>;
+  /** Deletes all of the jobs or, with `failed`, none. */
+  deleteJobs(jobIds: string[]): Promise<DeletionResult>;
+  /** Registers the removal of whatever another store holds about deleted or discarded jobs. */
+  addEraser(eraser: JobEraser): void;
+  /**
+   * Saves everything that `task` saves or, if anything rejects, nothing. It never saves the active
+   * job. Other reads and queries wait for it, so `task` must read only through its argument.
+   */
+  importJobs<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T>;
+  /** Brings the database up to date with the saved active state. Resolves to whether it is. */
+  syncDatabase(): Promise<boolean>;
 }
 
 interface JobStoreDependencies {
@@ -42,8 +61,11 @@ interface JobStoreDependencies {
   storageStatus: StorageStatusStore;
 }
 
-function findOpenJob({ activeJob, pendingJobs }: ActiveState, jobId: string): Job | undefined {
-  return activeJob?.id === jobId ? activeJob : pendingJobs.find(({ id }) => id === jobId);
+function findJob(state: ActiveState, cachedJobs: CompletedJob[], jobId: string): Job | undefined {
+  if (state.activeJob?.id === jobId) return state.activeJob;
+  if (state.deletedJobIds.includes(jobId)) return undefined;
+  const hasId = ({ id }: Job): boolean => id === jobId;
+  return state.pendingJobs.find(hasId) ?? cachedJobs.find(hasId);
 }
 
 export function selectActiveJobId(state: JobState): string | null {
@@ -51,128 +73,133 @@ export function selectActiveJobId(state: JobState): string | null {
 }
 
 export function selectJob(state: JobState, jobId: string): Job | undefined {
-  return findOpenJob(state.data, jobId) ?? state.cachedJobs[jobId];
+  return findJob(state.data, state.cachedJobs, jobId);
 }
 
 /** Returns the job as it would be read after a restart. */
 export function selectSavedJob(state: JobState, jobId: string): Job | undefined {
-  return findOpenJob(state.savedData, jobId) ?? state.cachedJobs[jobId];
+  return findJob(state.savedData, state.cachedJobs, jobId);
 }
 
-function addPendingJob(state: ActiveState, job: CompletedJob): ActiveState {
-  const isLastJob = state.activeJob?.id === job.id || state.lastJobSummary?.id === job.id;
-  return {
-    activeJob: state.activeJob?.id === job.id ? null : state.activeJob,
-    pendingJobs: [...state.pendingJobs.filter(({ id }) => id !== job.id), job],
-    lastJobSummary: isLastJob ? summarizeJob(job) : state.lastJobSummary,
-  };
-}
-
-function removeJobs(state: ActiveState, jobIds: Set<string>): ActiveState {
-  return {
-    ...state,
-    pendingJobs: state.pendingJobs.filter(({ id }) => !jobIds.has(id)),
-    lastJobSummary: jobIds.has(state.lastJobSummary?.id ?? '') ? null : state.lastJobSummary,
-  };
-}
-
-/**
- * Every change to a job is one write of the active state. An ended or corrected job stays there,
- * as a pending job, until its own key and summary are written, so a kill at any point loses nothing.
- */
+/** Every change to a job is one write of the active state. The database follows it. */
 export function createJobStore({
   activeState,
   repository,
   history,
   storageStatus,
 }: JobStoreDependencies): JobStore {
-  const store = createStore<JobState>()(() => ({ ...activeState.getState(), cachedJobs: {} }));
-  const { setWriteFailed, reportUnreadable, clearUnreadable } = storageStatus.getState();
-  // Archiving, loading and deleting must not interleave, or a stale or deleted job could return.
+  const store = createStore<JobState>()(() => ({ ...activeState.getState(), cachedJobs: [] }));
+  const { reportUnreadable, clearUnreadable } = storageStatus.getState();
+  // Loading must not interleave with the database's writes, or a stale or deleted job could be cached.
   const mutex = new Mutex();
 
   function cacheJob(job: CompletedJob): void {
-    store.setState(({ cachedJobs }) => ({ cachedJobs: { ...cachedJobs, [job.id]: job } }));
+    const otherJobs = store.getState().cachedJobs.filter(({ id }) => id !== job.id);
+    store.setState({ cachedJobs: [...otherJobs, job].slice(-MAX_CACHED_JOB_COUNT) });
   }
 
-  async function archiveSavedJobs(): Promise<void> {
-    const { data, savedData } = activeState.getState();
-    let hasFailed = false;
-    // Only saved values qualify: a job key must never be newer than the stored active state.
-    for (const job of data.pendingJobs.filter((pending) =>
-      savedData.pendingJobs.includes(pending),
-    )) {
-      try {
-        await repository.saveJob(job);
-      } catch {
-        hasFailed = true;
-        continue;
-      }
-      cacheJob(job);
-      activeState.update((state) => ({
-        ...state,
-        pendingJobs: state.pendingJobs.filter((pending) => pending !== job),
-      }));
-    }
-    setWriteFailed(JOB_KEY_PREFIX, hasFailed);
+  function evictJobs(jobIds: ReadonlySet<string>): void {
+    store.setState({ cachedJobs: store.getState().cachedJobs.filter(({ id }) => !jobIds.has(id)) });
+  }
+
+  const archiver = createJobArchiver({ activeState, repository, storageStatus, cacheJob });
+  archiver.addEraser(async (jobIds) => {
+    evictJobs(jobIds);
+    jobIds.forEach((jobId) => clearUnreadable(getJobKey(jobId)));
+  });
+
+  function getResultFromMemory(jobId: string): ReadResult<Job> | undefined {
+    const job = selectJob(store.getState(), jobId);
+    if (job) return { status: 'valid', data: job };
+    return store.getState().data.deletedJobIds.includes(jobId) ? { status: 'missing' } : undefined;
+  }
+
+  async function readJobs(jobIds: string[]): Promise<ReadResult<Job>[]> {
+    const results = new Map(jobIds.map((jobId) => [jobId, getResultFromMemory(jobId)]));
+    const storedIds = jobIds.filter((jobId) => !results.get(jobId));
+    const storedResults = storedIds.length > 0 ? await repository.readJobs(storedIds) : [];
+    storedIds.forEach((jobId, index) => {
+      const result = storedResults[index];
+      results.set(jobId, result);
+      if (result && isUnreadable(result)) reportUnreadable(result);
+      else clearUnreadable(getJobKey(jobId));
+    });
+    return jobIds.map((jobId) => results.get(jobId) ?? { status: 'missing' });
   }
 
   async function readJob(jobId: string): Promise<ReadResult<Job>> {
-    const job = selectJob(store.getState(), jobId);
-    if (job) return { status: 'valid', data: job };
-    const result = await repository.readJob(jobId);
-    if (isUnreadable(result)) reportUnreadable(result);
-    else clearUnreadable(getJobKey(jobId));
-    return result;
+    const [result] = await readJobs([jobId]);
+    return result ?? { status: 'missing' };
   }
 
-  async function loadJob(jobId: string): Promise<ReadResult<Job>> {
-    const isInMemory = selectJob(store.getState(), jobId) !== undefined;
+  async function readAndCacheJob(jobId: string): Promise<ReadResult<Job>> {
+    const resultInMemory = getResultFromMemory(jobId);
+    if (resultInMemory) return resultInMemory;
     const result = await readJob(jobId);
-    if (!isInMemory && result.status === 'valid' && result.data.status === 'completed')
-      cacheJob(result.data);
+    if (result.status === 'valid' && result.data.status === 'completed') cacheJob(result.data);
     return result;
   }
 
-  async function deleteJobs(jobs: JobReference[]): Promise<boolean> {
-    // An unreadable active state may hold a pending copy that would bring a job back.
-    if (!activeState.getState().isLoaded) return false;
-    try {
-      await repository.deleteJobs(jobs);
-    } catch {
-      return false;
-    }
-    const jobIds = new Set(jobs.map(({ id }) => id));
-    const keptEntries = Object.entries(store.getState().cachedJobs).filter(
-      ([id]) => !jobIds.has(id),
-    );
-    store.setState({ cachedJobs: Object.fromEntries(keptEntries) });
-    activeState.update((state) => removeJobs(state, jobIds));
-    if (!(await activeState.flush())) return false;
-    history.getState().removeSummaries(jobIds);
-    jobIds.forEach((jobId) => clearUnreadable(getJobKey(jobId)));
-    return true;
+  // A job in memory, such as the active one, does not wait for the database.
+  async function loadJob(jobId: string): Promise<ReadResult<Job>> {
+    return getResultFromMemory(jobId) ?? mutex.runExclusive(() => readAndCacheJob(jobId));
   }
 
-  function archivePendingJobs(): Promise<void> {
-    return mutex.runExclusive(archiveSavedJobs);
+  function syncDatabase(): Promise<boolean> {
+    return mutex.runExclusive(archiver.syncDatabase);
+  }
+
+  async function refreshLastJobSummary(): Promise<void> {
+    const { lastJobId } = activeState.getState().data;
+    if (lastJobId === null) return;
+    await loadJob(lastJobId);
+    const job = selectJob(store.getState(), lastJobId);
+    if (job?.status !== 'completed') return;
+    activeState.update((state) =>
+      state.lastJobId === job.id ? { ...state, lastJobSummary: summarizeJob(job) } : state,
+    );
+  }
+
+  async function importJobs<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T> {
+    // A pending job or a deletion left in the stored active state would undo the import at launch.
+    const isSynced = (await activeState.flush()) && (await archiver.syncDatabase());
+    if (!isSynced || !(await activeState.flush()))
+      throw new Error('The database is not up to date with the active state');
+    const savedIds = new Set<string>();
+    try {
+      return await repository.runTransaction((transaction) =>
+        task({
+          ...transaction,
+          saveJobs(jobs) {
+            const inactiveJobs = jobs.filter(
+              ({ id }) => id !== selectActiveJobId(store.getState()),
+            );
+            inactiveJobs.forEach(({ id }) => savedIds.add(id));
+            return transaction.saveJobs(inactiveJobs);
+          },
+        }),
+      );
+    } finally {
+      evictJobs(savedIds);
+      history.notifyChanged();
+      void refreshLastJobSummary();
+    }
   }
 
   activeState.subscribe((state, previous) => {
     store.setState(state);
-    const changedJobs = state.data.pendingJobs.filter(
-      (job) => !previous.data.pendingJobs.includes(job),
-    );
-    if (changedJobs.length > 0) history.getState().upsertSummaries(changedJobs.map(summarizeJob));
-    if (state.savedData !== previous.savedData) void archivePendingJobs();
+    if (state.savedData !== previous.savedData) void syncDatabase();
+    if (!previous.isLoaded && !state.data.lastJobSummary) void refreshLastJobSummary();
   });
 
   return {
     ...store,
+    readJobs,
     readJob,
-    archivePendingJobs,
-    loadJob: (jobId) => mutex.runExclusive(() => loadJob(jobId)),
-    deleteJobs: (jobs) => mutex.runExclusive(() => deleteJobs(jobs)),
+    loadJob,
+    syncDatabase,
+    addEraser: archiver.addEraser,
+    importJobs: (task) => mutex.runExclusive(() => importJobs(task)),
 
     startJob(job) {
       if (store.getState().data.activeJob) return false;
@@ -201,8 +228,23 @@ export function createJobStore({
 
     discardJob(jobId) {
       activeState.update((state) =>
-        state.activeJob?.id === jobId ? { ...state, activeJob: null } : state,
+        state.activeJob?.id === jobId ? markJobsDeleted(state, [jobId]) : state,
       );
+    },
+
+    async resumeJob(jobId, resumedAt) {
+      await loadJob(jobId);
+      const job = selectJob(store.getState(), jobId);
+      const { activeJob, lastJobId } = store.getState().data;
+      if (activeJob || lastJobId !== jobId || job?.status !== 'completed') return false;
+      return activeState.update((state) => activateJob(state, resumeJob(job, resumedAt)));
+    },
+
+    async deleteJobs(jobIds) {
+      if (!(await activeState.commit((state) => markJobsDeleted(state, jobIds)))) return 'failed';
+      await syncDatabase();
+      const isErased = (await activeState.flush()) && !store.getState().data.deletedJobIds.length;
+      return isErased ? 'deleted' : 'erasing';
     },
   };
 }

@@ -27,6 +27,8 @@ export interface PersistentStore<T> extends StoreApi<PersistentState<T>> {
   load(options?: { quarantineNewerVersion: boolean }): Promise<void>;
   /** Applies `getNextData` and starts a write. Returns false, changing nothing, unless loaded. */
   update(getNextData: (data: T) => T): boolean;
+  /** As `update`, but changes `data` only once the write has succeeded. Resolves to whether it has. */
+  commit(getNextData: (data: T) => T): Promise<boolean>;
   /** Writes the latest data if it is unsaved. Resolves to whether it is now in storage. */
   flush(): Promise<boolean>;
 }
@@ -78,19 +80,40 @@ export function createPersistentStore<T>(
     store.setState({ data, savedData: data, isLoaded: true });
   }
 
+  async function writeValue(data: T): Promise<boolean> {
+    try {
+      await storage.setItem(key, serializeRecord(type, data));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   async function writeData(): Promise<boolean> {
     const { data, savedData, isLoaded } = store.getState();
     // A rejected write may still have reached storage, so equality with `savedData` is not enough.
     if (data === savedData && !storageStatus.getState().failedKeys.includes(key)) return isLoaded;
-    try {
-      await storage.setItem(key, serializeRecord(type, data));
-    } catch {
-      setWriteFailed(key, true);
-      return false;
+    const isWritten = await writeValue(data);
+    if (isWritten) store.setState({ savedData: data });
+    setWriteFailed(key, !isWritten);
+    return isWritten;
+  }
+
+  async function commitData(getNextData: (data: T) => T): Promise<boolean> {
+    const { data, isLoaded } = store.getState();
+    if (!isLoaded) return false;
+    const savedData = getNextData(data);
+    const isWritten = await writeValue(savedData);
+    if (isWritten) {
+      // An `update` during the write has its own write queued.
+      const latestData = store.getState().data;
+      store.setState({
+        savedData,
+        data: latestData === data ? savedData : getNextData(latestData),
+      });
     }
-    store.setState({ savedData: data });
-    setWriteFailed(key, false);
-    return true;
+    setWriteFailed(key, !isWritten);
+    return isWritten;
   }
 
   function flush(): Promise<boolean> {
@@ -101,6 +124,7 @@ export function createPersistentStore<T>(
     ...store,
     key,
     flush,
+    commit: (getNextData) => mutex.runExclusive(() => commitData(getNextData)),
     load: (options) => mutex.runExclusive(() => readData(options?.quarantineNewerVersion ?? false)),
     update(getNextData) {
       const { data, isLoaded } = store.getState();

@@ -11,7 +11,7 @@ interface StorageStatusState {
   setWriteFailed: (key: string, hasFailed: boolean) => void;
   reportUnreadable: (record: UnreadableRecord) => void;
   clearUnreadable: (key: string) => void;
-  /** Reports the records that earlier launches moved to quarantine keys. */
+  /** Reports the records that earlier launches moved to quarantine keys. Never rejects. */
   loadQuarantinedRecords: () => Promise<void>;
 }
 
@@ -42,9 +42,9 @@ export function createStorageStatusStore(storage: KeyValueStorage): StorageStatu
     },
 
     async loadQuarantinedRecords() {
-      const keys = await storage.getAllKeys();
+      const keys = await storage.getAllKeys().catch(() => []);
       for (const key of keys.filter((other) => other.startsWith(QUARANTINE_KEY_PREFIX))) {
-        const rawValue = await storage.getItem(key);
+        const rawValue = await storage.getItem(key).catch(() => null);
         if (rawValue !== null) get().reportUnreadable({ status: 'invalid', key, rawValue });
       }
     },

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { getJobKey } from '@/lib/storage/keys';
-
 import { press } from '../support/app-driver';
 import {
   getSharedJobIds,
@@ -34,8 +32,8 @@ test('the audit sheet has the jobs of the chosen period', async () => {
 });
 
 test('an unreadable job is reported', async () => {
-  const { storage } = await openJobs();
-  storage.values.set(getJobKey(STAND_DOWN_JOB.id), '{');
+  const { database } = await openJobs();
+  database.setRecord(STAND_DOWN_JOB.id, '{');
   await press('Audit');
   expect(screen.getByText('1 job could not be read')).toBeOnTheScreen();
 });

@@ -1,9 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { summarizeJob } from '@/lib/domain/job/job-summary';
-import { SHARD_RECORD } from '@/lib/storage/job-repository';
-import { getJobKey, getShardKey } from '@/lib/storage/keys';
-import { serializeRecord } from '@/lib/storage/record';
 import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
 
 import type { FakeServices } from '../fakes/fake-services';
@@ -14,11 +10,9 @@ import { createStoredServices } from '../support/stored-services';
 
 const READ_DELAY_MS = 5000;
 
-function delayReads({ storage }: FakeServices) {
-  const { getItem } = storage;
-  storage.getItem = async (key) => {
-    await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
-    return getItem(key);
+function delayReads({ database }: FakeServices) {
+  database.delayRead = async (sql) => {
+    if (sql.includes('record')) await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
   };
 }
 
@@ -77,8 +71,8 @@ test('a tap on the backdrop does not cancel an export', async () => {
 });
 
 test('an unreadable job is named before anything is shared', async () => {
-  const { storage, fileSharing } = await openJobs();
-  storage.values.set(getJobKey(STAND_DOWN_JOB.id), '{');
+  const { database, fileSharing } = await openJobs();
+  database.setRecord(STAND_DOWN_JOB.id, '{');
   await pressInOrder('Select', 'Select all', 'Export', /^Text/);
   expect(screen.getByText('10 Jan 2027, 07:00 · Stand down')).toBeOnTheScreen();
   expect(fileSharing.sharedFiles).toHaveLength(0);
@@ -87,18 +81,11 @@ test('an unreadable job is named before anything is shared', async () => {
 });
 
 test('an export of more than MAX_EXPORT_JOB_COUNT jobs is rejected with the reason', async () => {
-  const services = createStoredServices({});
-  const summary = summarizeJob(STAND_DOWN_JOB);
-  const summaries = Array.from({ length: MAX_EXPORT_JOB_COUNT + 1 }, (_, index) => ({
-    ...summary,
+  const completedJobs = Array.from({ length: MAX_EXPORT_JOB_COUNT + 1 }, (_, index) => ({
+    ...STAND_DOWN_JOB,
     id: `job-${index}`,
   }));
-  services.storage.values.set(
-    getShardKey(summary.createdAt),
-    serializeRecord(SHARD_RECORD, summaries),
-  );
-  for (const { id } of summaries) services.storage.values.set(getJobKey(id), '');
-  await launchApp(services);
+  await launchApp(createStoredServices({ completedJobs }));
   await pressInOrder('Jobs', 'Select', 'Select all', 'Export');
   expect(screen.getByText(/up to 10,000 jobs, and this has 10,001/)).toBeOnTheScreen();
   expect(screen.queryByTestId('sheet')).toBeNull();

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { getJobKey } from '@/lib/storage/keys';
-
 import { press, pressAndroidBack, relaunchApp, setWindowSize } from '../support/app-driver';
 import {
   getSharedJobIds,
@@ -35,9 +33,9 @@ describe('select mode', () => {
   });
 
   test('a checked job that the filter hides is not deleted', async () => {
-    const { storage } = await openJobs();
+    const { database } = await openJobs();
     await pressInOrder('Select', 'Select all', 'Handover', 'Delete', 'Delete 1 job');
-    expect(storage.values.has(getJobKey(STAND_DOWN_JOB.id))).toBe(true);
+    expect(database.getJobIds()).toContain(STAND_DOWN_JOB.id);
   });
 
   if (Platform.OS === 'android') {
@@ -56,7 +54,7 @@ describe('delete', () => {
   test('removes the jobs from storage and from the export cache', async () => {
     const services = await openJobs([HANDOVER_JOB, STAND_DOWN_JOB]);
     await pressInOrder('Select', 'Select all', 'Export', /^Text/, 'Delete', 'Delete 2 jobs');
-    expect(JSON.stringify([...services.storage.values])).not.toMatch(
+    expect(JSON.stringify([...services.storage.values]) + services.database.dumpText()).not.toMatch(
       new RegExp(`${HANDOVER_JOB.id}|${STAND_DOWN_JOB.id}`),
     );
     expect(services.fileSharing.cachedFiles.size).toBe(0);
@@ -72,9 +70,9 @@ describe('delete', () => {
 
   test('a failure is reported and keeps the selection', async () => {
     const { storage } = await openJobs();
-    storage.shouldFail = (operation) => operation === 'remove';
+    storage.shouldFail = (operation) => operation === 'write';
     await pressInOrder('Select', 'Select all', 'Delete', 'Delete 4 jobs');
-    expect(screen.getByText('Could not finish deleting')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing was deleted')).toBeOnTheScreen();
     expect(screen.getByText('4 selected')).toBeOnTheScreen();
   });
 });

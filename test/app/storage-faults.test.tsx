@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ACTIVE_STATE_KEY, getJobKey, JOB_KEY_PREFIX, SETTINGS_KEY } from '@/lib/storage/keys';
+import { ACTIVE_STATE_KEY, SETTINGS_KEY } from '@/lib/storage/keys';
 
 import { createFakeServices } from '../fakes/fake-services';
 import {
@@ -62,8 +62,7 @@ describe('a slow or failed write', () => {
 
   test('a job whose final write failed survives the next job and a restart', async () => {
     const services = await startJob();
-    services.storage.shouldFail = (operation, key) =>
-      operation === 'write' && key.startsWith(JOB_KEY_PREFIX);
+    services.database.shouldFail = () => true;
     await endJob('Stand down');
     await press('Start Job');
     await press('Next phase, Activation');
@@ -134,7 +133,7 @@ describe('an unreadable record', () => {
     const services = createStoredServices({
       completedJobs: [buildCompletedJob([], '10:00', 'standDown')],
     });
-    services.storage.values.set(getJobKey('other'), rawValue);
+    services.database.setRecord('other', rawValue);
     await launchApp(services);
     await press('Jobs');
     expect(screen.getByLabelText(/^1 saved record cannot be read/)).toBeOnTheScreen();
@@ -146,14 +145,14 @@ describe('an unreadable record', () => {
     const job = buildCompletedJob([], '10:00', 'standDown');
     const services = await launchApp(createStoredServices({ completedJobs: [job] }));
     await press('Jobs');
-    services.storage.values.set(getJobKey(job.id), '{');
+    services.database.setRecord(job.id, '{');
     await press(/^Stand down, /);
     expect(screen.getByText('This job cannot be read')).toBeOnTheScreen();
   });
 
   test('a failed listing is not shown as an empty history', async () => {
     const services = await launchApp();
-    services.storage.shouldFail = (operation) => operation === 'list';
+    services.database.shouldFail = (operation) => operation === 'read';
     await press('Jobs');
     expect(screen.getByText('Jobs could not be read')).toBeOnTheScreen();
   });

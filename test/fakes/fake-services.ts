@@ -8,13 +8,18 @@ import type { AuthenticationResult } from '@/lib/services/device-lock';
 import { createFakeAlertService } from './fake-alerts';
 import { createFakeFilePicking } from './fake-file-picking';
 import { createFakeFileSharing } from './fake-file-sharing';
+import { createMemoryDatabase } from './memory-database';
 import { createMemoryStorage } from './memory-storage';
 import { nodeEncryption } from './node-encryption';
 
 /** The clock follows Jest's fake timers. */
-export function createFakeServices(storage = createMemoryStorage()) {
+export function createFakeServices(
+  storage = createMemoryStorage(),
+  database = createMemoryDatabase(),
+) {
   return {
     storage,
+    database,
     clock: { ...systemClock },
     createId: () => randomUUID(),
     haptics: { playHaptic: jest.fn() },

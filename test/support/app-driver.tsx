@@ -50,10 +50,11 @@ export async function launchApp(services = createFakeServices()) {
 }
 
 /** Kills the app, and launches it on a copy of what is in storage at that moment. */
-export function relaunchApp({ storage }: FakeServices) {
+export function relaunchApp({ storage, database }: FakeServices) {
   const storedValues = new Map(storage.values);
+  const storedDatabase = database.copyCommitted();
   screen.unmount();
-  return launchApp(createFakeServices(createMemoryStorage(storedValues)));
+  return launchApp(createFakeServices(createMemoryStorage(storedValues), storedDatabase));
 }
 
 export async function setAppState(status: AppStateStatus) {

@@ -1,8 +1,9 @@
 import type { ActiveJob, CompletedJob } from '@/lib/domain/job/job';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
-import { ACTIVE_STATE_KEY, getJobKey, SETTINGS_KEY } from '@/lib/storage/keys';
+import { EMPTY_ACTIVE_STATE } from '@/lib/storage/active-state';
+import { ACTIVE_STATE_KEY, SETTINGS_KEY } from '@/lib/storage/keys';
 import { serializeRecord } from '@/lib/storage/record';
-import { ACTIVE_STATE_RECORD, JOB_RECORD, SETTINGS_RECORD } from '@/lib/storage/record-types';
+import { ACTIVE_STATE_RECORD, SETTINGS_RECORD } from '@/lib/storage/record-types';
 
 import { createFakeServices } from '../fakes/fake-services';
 
@@ -19,13 +20,13 @@ export function createStoredServices({ activeJob, completedJobs = [], settings }
   if (activeJob)
     values.set(
       ACTIVE_STATE_KEY,
-      serializeRecord(ACTIVE_STATE_RECORD, { activeJob, pendingJobs: [], lastJobSummary: null }),
+      serializeRecord(ACTIVE_STATE_RECORD, { ...EMPTY_ACTIVE_STATE, activeJob }),
     );
   if (settings)
     values.set(
       SETTINGS_KEY,
       serializeRecord(SETTINGS_RECORD, { ...DEFAULT_SETTINGS, ...settings }),
     );
-  for (const job of completedJobs) values.set(getJobKey(job.id), serializeRecord(JOB_RECORD, job));
+  services.database.storeJobs(completedJobs);
   return services;
 }

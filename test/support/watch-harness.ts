@@ -1,12 +1,14 @@
 import type { Job } from '@/lib/domain/job/job';
 import { createJob } from '@/lib/domain/job/job-updates';
 import { type Clock, getNow } from '@/lib/services/clock';
+import { DATABASE_KEY } from '@/lib/storage/keys';
 import { createCoreStores } from '@/lib/stores/core-stores';
 import { createWatchStore } from '@/lib/watch/phone/watch-store';
 import type { TransportListener, WatchTransport } from '@/lib/watch/protocol/watch-transport';
 import { getDisplayedJob, getUndoTarget } from '@/lib/watch/wrist/outbox';
 import { createOutboxStore } from '@/lib/watch/wrist/outbox-store';
 
+import { createMemoryDatabase } from '../fakes/memory-database';
 import { createMemoryStorage } from '../fakes/memory-storage';
 
 const START_EPOCH_MS = Date.parse('2027-01-10T10:00:00Z');
@@ -51,8 +53,13 @@ export async function createWatchHarness() {
   const toPhone: string[] = [];
   const toWatch: string[] = [];
 
-  async function launchPhone(values: Map<string, string>, failedReadKey?: string) {
-    const app = createProcess(values, toWatch);
+  async function launchPhone(
+    values: Map<string, string>,
+    database = createMemoryDatabase(),
+    failedReadKey?: string,
+  ) {
+    const app = { ...createProcess(values, toWatch), database };
+    database.shouldFail = (operation) => operation === 'read' && failedReadKey === DATABASE_KEY;
     app.storage.shouldFail = (operation, key) => operation === 'read' && key === failedReadKey;
     const services = { ...app, clock, createId };
     const core = createCoreStores(services);
@@ -102,7 +109,8 @@ export async function createWatchHarness() {
       harness.phone.kill();
       harness.phone.stop?.();
       const values = options.isReinstall ? new Map() : harness.phone.storage.values;
-      harness.phone = await launchPhone(values, options.failedReadKey);
+      const database = options.isReinstall ? undefined : harness.phone.database.copyCommitted();
+      harness.phone = await launchPhone(values, database, options.failedReadKey);
     },
 
     async restartWatch() {

@@ -28,19 +28,21 @@ async function openWithValue(damagedKey: string, rawValue: string) {
     Object.entries(fixture.phone).map(([key, record]) => [key, JSON.stringify(record)]),
   );
   values.set(damagedKey, rawValue);
-  const stores = createStores(createFakeServices(createMemoryStorage(values)));
+  const services = createFakeServices(createMemoryStorage(values));
+  const stores = createStores(services);
   await stores.loadStores();
-  await stores.history.getState().loadSummaries();
+  const summaries = await stores.history.listJobs();
   const jobResult = await stores.jobs.readJob(JOB_ID);
   stores.retryWrites();
-  await stores.jobs.archivePendingJobs();
-  return { stores, values, jobResult };
+  await stores.jobs.syncDatabase();
+  const records = services.database.query('SELECT record FROM jobs').map(({ record }) => record);
+  return { stores, storedValues: [...values.values(), ...records], summaries, jobResult };
 }
 
 describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {
   test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is kept in storage', async (key) => {
-    const { values } = await openWithValue(key, rawValue);
-    expect([...values.values()]).toContain(rawValue);
+    const { storedValues } = await openWithValue(key, rawValue);
+    expect(storedValues).toContain(rawValue);
   });
 
   test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is reported', async (key) => {
@@ -53,8 +55,8 @@ describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {
   test.each([...LAUNCH_KEYS, SHARD_KEY])(
     'in %s leaves the completed job listed and readable',
     async (key) => {
-      const { stores, jobResult } = await openWithValue(key, rawValue);
-      expect(stores.history.getState().summaries.map(({ id }) => id)).toContain(JOB_ID);
+      const { summaries, jobResult } = await openWithValue(key, rawValue);
+      expect(summaries.map(({ id }) => id)).toContain(JOB_ID);
       expect(jobResult.status).toBe('valid');
     },
   );

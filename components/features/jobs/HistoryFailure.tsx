@@ -5,7 +5,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 
 export function HistoryFailure(): ReactElement {
-  const { loadSummaries } = useStores().history.getState();
+  const { history } = useStores();
   return (
     <EmptyState
       icon="database-alert"
@@ -13,7 +13,7 @@ export function HistoryFailure(): ReactElement {
       title="Jobs could not be read"
       message="Nothing has been changed or deleted."
     >
-      <Button label="Try again" icon="refresh" onPress={() => void loadSummaries()} />
+      <Button label="Try again" icon="refresh" onPress={history.notifyChanged} />
     </EmptyState>
   );
 }

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
-import { useStores } from '@/hooks/use-app';
-import { useStoreSelector } from '@/hooks/use-store-selector';
+import { useJobCount } from '@/hooks/use-history';
 import type { ReportView } from '@/lib/navigation/routes';
 
 import { JobLoader } from '../job/JobLoader';
@@ -12,9 +11,7 @@ import { ReportPanel } from '../report/ReportPanel';
 /** The report beside the job list, on a tablet. */
 export function JobDetail({ jobId }: { jobId: string | null }): ReactElement {
   const [view, setView] = useState<ReportView>('report');
-  const isListed = useStoreSelector(useStores().history, ({ summaries }) =>
-    summaries.some(({ id }) => id === jobId),
-  );
+  const isListed = useJobCount({ jobIds: jobId ? [jobId] : [] }).data !== 0;
   return (
     <View className="flex-1 border-l border-border">
       {jobId && isListed ? (

@@ -31,14 +31,15 @@ export function SelectionCard({ selection, canSelectAll }: SelectionCardProps): 
 
   async function deleteSelectedJobs(): Promise<void> {
     setIsDeleting(true);
-    const isDeleted = await jobs.deleteJobs(selectedJobs);
+    const result = await jobs.deleteJobs(selectedJobs.map(({ id }) => id));
     setIsDeleting(false);
-    if (isDeleted) {
-      exitSelectMode();
-      showToast('success', `${jobCountText} deleted`);
-    } else {
-      showToast('error', 'Could not finish deleting', 'The jobs are still selected. Try again.');
+    if (result === 'failed') {
+      showToast('error', 'Nothing was deleted', 'Storage may be full. Free some and try again.');
+      return;
     }
+    exitSelectMode();
+    if (result === 'deleted') showToast('success', `${jobCountText} deleted`);
+    else showToast('error', `${jobCountText} removed`, 'Erasing finishes once storage has room.');
   }
 
   function confirmDeletion(): void {

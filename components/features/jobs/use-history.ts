@@ -1,12 +1,10 @@
-import { useEffect } from 'react';
+import { type HistoryQuery, useJobSummaries } from '@/hooks/use-history';
+import type { JobSummary } from '@/lib/domain/job/job-summary';
 
-import { useStores } from '@/hooks/use-app';
-import { useStoreSelector } from '@/hooks/use-store-selector';
-import type { HistoryState } from '@/lib/stores/history-store';
+const NO_SUMMARIES: JobSummary[] = [];
 
-/** Returns the summaries of completed jobs, and starts to read them if nothing has yet. */
-export function useHistory(): Pick<HistoryState, 'status' | 'summaries'> {
-  const { history } = useStores();
-  useEffect(() => void history.getState().loadSummaries(), [history]);
-  return useStoreSelector(history, ({ status, summaries }) => ({ status, summaries }));
+/** Returns the summaries of all completed jobs. */
+export function useHistory(): { status: HistoryQuery<unknown>['status']; summaries: JobSummary[] } {
+  const { status, data } = useJobSummaries({});
+  return { status, summaries: data ?? NO_SUMMARIES };
 }

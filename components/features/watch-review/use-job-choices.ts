@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { useStores } from '@/hooks/use-app';
+import type { HistoryQuery } from '@/hooks/use-history';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getJobStartTime } from '@/lib/domain/job/job-index';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
-import type { HistoryState } from '@/lib/stores/history-store';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
 import { useHistory } from '../jobs/use-history';
@@ -44,7 +44,7 @@ function createChoice(
 /** Returns the active job, then the completed jobs that started nearest to `event`. */
 export function useJobChoices(event: EntryEvent): {
   choices: JobChoice[];
-  status: HistoryState['status'];
+  status: HistoryQuery<unknown>['status'];
 } {
   const activeJob = useStoreSelector(useStores().jobs, ({ data }) => data.activeJob);
   const { status, summaries } = useHistory();

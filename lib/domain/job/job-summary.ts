@@ -12,7 +12,6 @@ const MAX_COMPLAINT_LENGTH = 60;
 /** What the job list shows. It can always be rebuilt from the job. */
 export const jobSummarySchema = z.object({
   id: z.string(),
-  /** Immutable, unlike `startedAt`, so it selects the storage shard. */
   createdAt: timestampSchema,
   startedAt: timestampSchema,
   outcome: z.enum(OUTCOMES),
@@ -53,10 +52,4 @@ export function summarizeJob(job: CompletedJob): JobSummary {
     sceneSeconds: getDurationSeconds(scene, job.endedAt),
     totalSeconds: getDurationSeconds(total, job.endedAt),
   };
-}
-
-/** Merges by id, preferring `updates`, and sorts newest first. */
-export function mergeSummaries(summaries: JobSummary[], updates: JobSummary[]): JobSummary[] {
-  const summariesById = new Map([...summaries, ...updates].map((summary) => [summary.id, summary]));
-  return [...summariesById.values()].sort((a, b) => b.startedAt.epochMs - a.startedAt.epochMs);
 }

@@ -5,7 +5,7 @@ import { migrateJob1To2 } from './job-1-to-2';
 const activeStateSchema = z.looseObject({
   activeJob: z.unknown(),
   pendingJobs: z.array(z.unknown()),
-  lastJobSummary: z.looseObject({}).nullable(),
+  lastJobSummary: z.looseObject({ id: z.string() }).nullable().catch(null),
 });
 
 export function migrateActiveState1To2(data: unknown): unknown {
@@ -14,12 +14,9 @@ export function migrateActiveState1To2(data: unknown): unknown {
     ...state,
     activeJob: state.activeJob && migrateJob1To2(state.activeJob),
     pendingJobs: state.pendingJobs.map(migrateJob1To2),
-    lastJobSummary: state.lastJobSummary && {
-      ...state.lastJobSummary,
-      callSign: null,
-      reference: null,
-      complaint: null,
-      keyEvents: [],
-    },
+    deletedJobIds: [],
+    lastJobId: state.lastJobSummary?.id ?? null,
+    // The job store rebuilds it from the job, with the fields that format 1 lacked.
+    lastJobSummary: null,
   };
 }

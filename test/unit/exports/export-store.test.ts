@@ -1,7 +1,6 @@
 import type { CompletedJob } from '@/lib/domain/job/job';
 import { addEntry, createEntry } from '@/lib/domain/job/job-updates';
 import type { ExportFormat } from '@/lib/reports/export-formats';
-import { getJobKey } from '@/lib/storage/keys';
 import { createCoreStores } from '@/lib/stores/core-stores';
 import { createExportStore } from '@/lib/stores/export-store';
 
@@ -30,12 +29,11 @@ async function createTestContext(completedJobs: CompletedJob[]) {
   const core = createCoreStores(services);
   const store = createExportStore(core, services);
   await core.activeState.load();
-  await core.history.getState().loadSummaries();
   store.start?.();
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: jest.fn() };
-  const getSummaries = () => core.history.getState().summaries;
-  const writeExport = (format: ExportFormat) => store.writeExport(format, getSummaries(), options);
+  const writeExport = async (format: ExportFormat) =>
+    store.writeExport(format, await core.history.listJobs(), options);
   return {
     ...services,
     ...core,
@@ -43,7 +41,7 @@ async function createTestContext(completedJobs: CompletedJob[]) {
     controller,
     options,
     writeExport,
-    auditJobs: () => store.auditJobs(getSummaries(), options),
+    auditJobs: async () => store.auditJobs(await core.history.listJobs(), options),
     async shareExport(format: ExportFormat) {
       await (await writeExport(format))?.share();
       return services.fileSharing.sharedFiles.at(-1)!;
@@ -116,7 +114,7 @@ describe.each(FORMATS)('%s export', (format) => {
 
   async function createContextWithUnreadableJob() {
     const context = await createTestContext(jobs);
-    context.storage.values.set(getJobKey(jobs[1]!.id), '{');
+    context.database.setRecord(jobs[1]!.id, '{');
     return context;
   }
 
@@ -159,11 +157,13 @@ describe.each(FORMATS)('%s export', (format) => {
 
 describe('cache', () => {
   test('is cleared when an active job is discarded', async () => {
-    const { jobs, store, fileSharing } = await createTestContext([]);
+    const { activeState, jobs, store, fileSharing } = await createTestContext([]);
     const job = buildJob();
     jobs.startJob(job);
     await store.writeJobSpreadsheet(job);
     jobs.discardJob(job.id);
+    await activeState.flush();
+    await jobs.syncDatabase();
     expect(fileSharing.cachedFiles.size).toBe(0);
   });
 
@@ -180,7 +180,7 @@ describe('cache', () => {
     const job = createJob('2027-01-03');
     const { jobs, fileSharing } = await createTestContext([job]);
     fileSharing.failingOperation = 'delete';
-    expect(await jobs.deleteJobs([job])).toBe(true);
+    expect(await jobs.deleteJobs([job.id])).toBe('deleted');
   });
 });
 

@@ -5,60 +5,98 @@ import type { Job } from '@/lib/domain/job/job';
 import { addEntry, createEntry, createJob, removeEntry } from '@/lib/domain/job/job-updates';
 import { DAY_MS } from '@/lib/domain/time/timestamp';
 import { getNow } from '@/lib/services/clock';
-import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
+import type { DatabaseService } from '@/lib/storage/database';
+import { getJobKey } from '@/lib/storage/keys';
 import { createStores, type Stores } from '@/lib/stores/create-stores';
 import { selectJob, selectSavedJob } from '@/lib/stores/job-store';
 import { serializeMessage, type WatchEvent } from '@/lib/watch/protocol/protocol';
 import type { TransportListener } from '@/lib/watch/protocol/watch-transport';
 
 import { createFakeServices } from '../../fakes/fake-services';
-import { type CallOutcome, createQueuedStorage, type QueuedStorage } from './queued-storage';
+import { createMemoryDatabase } from '../../fakes/memory-database';
+import fixture from '../../fixtures/storage-format-1.json';
+import { type CallOutcome, CallQueue } from './call-queue';
+import { createDisk, createManifestStorage, type Disk, type Patches } from './manifest-storage';
+import { createQueuedDatabase } from './queued-database';
+
+export const DAMAGED_JOB_VALUE = 'a damaged format 1 job';
 
 /** What the user and the watch have been told, which a restart must honour. */
-export interface Model {
+interface Model {
   /** The job of each entry that was shown as saved or acknowledged to the watch. */
   savedEntryJobIds: Map<string, string>;
   undoneEntryIds: Set<string>;
-  /** Jobs that the user asked to delete or discard, whether or not that finished. */
-  deletionRequestedJobIds: Set<string>;
+  /** The jobs of each deletion or discard, whether or not it finished. */
+  deletionRequests: string[][];
   deletedJobIds: Set<string>;
+  /** Deleted jobs of which no data should be left even before the next launch. */
+  erasedJobIds: Set<string>;
+  hasDamagedJob: boolean;
 }
 
-export type WrapStorage = (storage: KeyValueStorage) => KeyValueStorage;
+export interface SimulationOptions {
+  /** With any, the first launch migrates them and one damaged job. */
+  format1JobCount: number;
+  patches: Patches;
+  wrapDatabase: (database: DatabaseService) => DatabaseService;
+}
 
 /** Runs the real stores over queued storage, and records in `model` what they report. */
 export class Simulation {
-  readonly values = new Map<string, string>();
+  readonly disk: Disk;
+  readonly database = createMemoryDatabase();
   readonly model: Model = {
     savedEntryJobIds: new Map(),
     undoneEntryIds: new Set(),
-    deletionRequestedJobIds: new Set(),
+    deletionRequests: [],
     deletedJobIds: new Set(),
+    erasedJobIds: new Set(),
+    hasDamagedJob: false,
   };
 
-  private readonly jobs: Job[] = [];
+  private readonly jobs: Pick<Job, 'id' | 'createdAt'>[] = [];
+  private listedJobIds: string[] = [];
   private readonly watchEvents: WatchEvent[] = [];
   private idCount = 0;
   private epochMs = Date.UTC(2027, 0, 10);
   private readonly clock = { getEpochMs: () => this.epochMs, getUtcOffsetMinutes: () => 0 };
-  private storage!: QueuedStorage;
+  private queue = new CallQueue();
   private stores!: Stores;
   private watchListener: TransportListener | undefined;
 
-  constructor(private readonly wrapStorage: WrapStorage) {
+  constructor(private readonly options: SimulationOptions) {
+    this.disk = createDisk(this.createFormat1Values());
     this.launch();
   }
 
   private createId = () => `<${(this.idCount += 1)}>`;
 
+  private createFormat1Values() {
+    const [template] = fixture.phone['active-state'].data.pendingJobs;
+    const values = new Map<string, string>();
+    for (let index = 0; index < this.options.format1JobCount; index += 1) {
+      const entries = template.entries.map((entry) => ({ ...entry, id: this.createId() }));
+      const data = { ...template, id: this.createId(), entries };
+      values.set(getJobKey(data.id), JSON.stringify({ schemaVersion: 1, data }));
+      values.set('summaries:2026-10', [...values.keys()].join());
+      values.set(getJobKey('damaged'), DAMAGED_JOB_VALUE);
+      entries.forEach(({ id }) => this.model.savedEntryJobIds.set(id, data.id));
+      this.model.hasDamagedJob = true;
+      this.jobs.push(data);
+    }
+    return values;
+  }
+
   /** Abandons every queued storage call and timer, as a kill does. */
   launch() {
     jest.clearAllTimers();
     this.watchListener = undefined;
-    this.storage = createQueuedStorage(this.values);
+    this.queue = new CallQueue();
+    this.database.rollBack();
     const stores = createStores({
       ...createFakeServices(),
-      storage: this.wrapStorage(this.storage),
+      storage: createManifestStorage(this.disk, this.queue, this.options.patches),
+      database: this.options.wrapDatabase(createQueuedDatabase(this.database, this.queue)),
       clock: this.clock,
       createId: this.createId,
       watchTransport: {
@@ -72,7 +110,10 @@ export class Simulation {
     });
     this.stores = stores;
     stores.jobs.subscribe(() => this.recordSavedEntries());
-    void stores.loadStores().then(() => stores.watch.start?.());
+    void stores.loadStores().then(() => {
+      stores.startMaintenance();
+      stores.watch.start?.();
+    });
   }
 
   private recordSavedEntries() {
@@ -107,28 +148,39 @@ export class Simulation {
     );
   }
 
-  private getListedJobs(indexes: number[]) {
-    const { summaries } = this.stores.history.getState();
-    return [...new Set(indexes.flatMap((index) => summaries[index % summaries.length] ?? []))];
+  /** Picks from the list as it was last shown and from the last job, as a user can. */
+  private pickJobIds(indexes: number[]) {
+    const { activeJob, lastJobId } = this.stores.jobs.getState().data;
+    const jobIds = [...this.listedJobIds, lastJobId].filter((id) => id !== activeJob?.id);
+    return [...new Set(indexes.flatMap((index) => jobIds[index % jobIds.length] ?? []))];
   }
 
-  async runPendingWork() {
-    jest.runOnlyPendingTimers();
+  /** Lets the stores run until they are waiting for queued calls. */
+  async waitForCalls() {
     await waitForMicrotasks();
   }
 
+  runTimers() {
+    jest.runOnlyPendingTimers();
+  }
+
   settleCall(index: number, outcome: CallOutcome) {
-    this.storage.settleCall(index, outcome);
+    this.queue.settleCall(index, outcome);
+  }
+
+  async settleCalls(callCount: number) {
+    for (let count = 0; count < callCount && this.queue.settleCall(0, 'succeed'); count += 1)
+      await this.waitForCalls();
   }
 
   async settleAllCalls() {
-    while (this.storage.settleCall(0, 'succeed') || jest.getTimerCount() > 0)
-      await this.runPendingWork();
+    this.runTimers();
+    await this.waitForCalls();
+    await this.settleCalls(Infinity);
   }
 
   startJob() {
-    // Twelve days apart, so that jobs share some monthly shards and not others.
-    this.epochMs += 12 * DAY_MS;
+    this.epochMs += DAY_MS;
     const job = createJob({
       id: this.createId(),
       createdAt: getNow(this.clock),
@@ -158,10 +210,15 @@ export class Simulation {
     if (job) this.stores.jobs.endJob(job.id, { outcome: 'handover', endedAt: getNow(this.clock) });
   }
 
+  resumeJob() {
+    const { lastJobId } = this.stores.jobs.getState().data;
+    if (lastJobId) void this.stores.jobs.resumeJob(lastJobId, getNow(this.clock));
+  }
+
   discardJob() {
     const job = this.getActiveJob();
     if (!job) return;
-    this.model.deletionRequestedJobIds.add(job.id);
+    this.model.deletionRequests.push([job.id]);
     this.stores.jobs.discardJob(job.id);
     void this.stores.activeState
       .flush()
@@ -169,26 +226,26 @@ export class Simulation {
   }
 
   openJobs() {
-    void this.stores.history.getState().loadSummaries();
+    this.stores.history.listJobs().then(
+      (summaries) => (this.listedJobIds = summaries.map(({ id }) => id)),
+      () => (this.listedJobIds = []),
+    );
   }
 
   correctJob(index: number) {
-    for (const { id } of this.getListedJobs([index]))
-      void this.stores.jobs.loadJob(id).then(() => this.addMarker(id));
+    for (const jobId of this.pickJobIds([index]))
+      void this.stores.jobs.loadJob(jobId).then(() => this.addMarker(jobId));
   }
 
   deleteJobs(indexes: number[]) {
-    const summaries = this.getListedJobs(indexes);
-    if (summaries.length === 0) return;
-    summaries.forEach(({ id }) => this.model.deletionRequestedJobIds.add(id));
-    void this.stores.jobs.deleteJobs(summaries).then((isDeleted) => {
-      if (isDeleted) summaries.forEach(({ id }) => this.model.deletedJobIds.add(id));
+    const jobIds = this.pickJobIds(indexes);
+    if (jobIds.length === 0) return;
+    this.model.deletionRequests.push(jobIds);
+    void this.stores.jobs.deleteJobs(jobIds).then((result) => {
+      if (result !== 'failed') jobIds.forEach((id) => this.model.deletedJobIds.add(id));
+      if (result === 'deleted') jobIds.forEach((id) => this.model.erasedJobIds.add(id));
+      this.listedJobIds = this.listedJobIds.filter((id) => !this.model.deletedJobIds.has(id));
     });
-  }
-
-  retryStorage() {
-    this.stores.retryWrites();
-    void this.stores.loadStores();
   }
 
   /** Adds a shock for any job so far, and resends every earlier watch event with it. */

@@ -109,10 +109,12 @@ const STEPS: Record<string, Step> = {
   killPhone: (harness) => harness.restartPhone(),
   killWatch: (harness) => harness.restartWatch(),
   failPhoneStorage(harness, _model, choice) {
-    const prefix = pickItem(['', 'active-state', 'watch', 'job:'], choice)!;
+    const prefix = pickItem(['', 'active-state', 'watch', 'database'], choice)!;
     harness.phone.storage.shouldFail = (_operation, key) => key.startsWith(prefix);
+    harness.phone.database.shouldFail = () => 'database'.startsWith(prefix);
   },
-  restorePhoneStorage: (harness) => (harness.phone.storage.shouldFail = () => false),
+  restorePhoneStorage: ({ phone }) =>
+    (phone.storage.shouldFail = phone.database.shouldFail = () => false),
   startOrEndJob(harness, model) {
     const job = getActiveJob(harness);
     if (job) harness.endJob(job.id);

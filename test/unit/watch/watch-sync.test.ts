@@ -1,5 +1,5 @@
 import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
-import { getJobKey, WATCH_KEY } from '@/lib/storage/keys';
+import { ACTIVE_STATE_KEY, DATABASE_KEY, WATCH_KEY } from '@/lib/storage/keys';
 import { MAX_FIELD_LENGTH, serializeMessage } from '@/lib/watch/protocol/protocol';
 
 import {
@@ -57,13 +57,13 @@ describe('acknowledgement', () => {
     expect(harness.getDisplayedJob()?.counts.shock).toBe(1);
   });
 
-  test.each(['job', 'active-state'])(
+  test.each([DATABASE_KEY, ACTIVE_STATE_KEY])(
     'is withheld, with no review item, if %s is unreadable',
     async (record) => {
       await tapShock();
       harness.endJob(jobId);
       await flushPromises();
-      await harness.restartPhone({ failedReadKey: record === 'job' ? getJobKey(jobId) : record });
+      await harness.restartPhone({ failedReadKey: record });
       await harness.synchronize();
       expect(harness.getReviewItems()).toEqual([]);
       expect(harness.getPendingEvents()).toHaveLength(1);
