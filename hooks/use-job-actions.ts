@@ -6,15 +6,19 @@ import type { Job, JobFacts } from '@/lib/domain/job/job';
 import { correctJobFacts } from '@/lib/domain/job/job-facts';
 import {
   addEntries,
+  addEntry,
   createEntry,
   editEntry,
   removeEntry,
   restoreEntry,
 } from '@/lib/domain/job/job-updates';
+import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
+import { selectJob } from '@/lib/stores/job-store';
 
 import { useServices, useStores } from './use-app';
 import { useGetNow } from './use-clock';
-import { useToast } from './use-toast';
+import { useErrorToast } from './use-error-toast';
+import { useHaptics } from './use-haptics';
 
 /** Each returns false, after showing the reason, if the store refused the change. */
 export interface JobActions {
@@ -35,17 +39,22 @@ export function useJobActions(jobId: string): JobActions {
   const { createId } = useServices();
   const { jobs } = useStores();
   const getNow = useGetNow();
-  const showToast = useToast();
+  const showError = useErrorToast();
+  const haptics = useHaptics();
 
   return useMemo(() => {
     function updateJob(getNextJob: (job: Job) => Job): boolean {
       if (jobs.updateJob(jobId, getNextJob)) return true;
-      showToast(
-        'error',
-        'Not recorded',
-        'This job cannot be changed until its saved data can be read.',
-      );
+      showError('Not recorded', 'This job cannot be changed until its saved data can be read.');
       return false;
+    }
+
+    /** A phase out of order is saved. The last-action bar says why it vibrates. */
+    function saveContent(content: EntryContent, getNextJob: (job: Job) => Job): boolean {
+      if (!updateJob(getNextJob)) return false;
+      const job = content.kind === 'phase' && selectJob(jobs.getState(), jobId);
+      if (job && getPhaseOrderWarning(job, content)) haptics.playHaptic('warning');
+      return true;
     }
 
     function addContents(contents: EntryContent[]): boolean {
@@ -55,7 +64,9 @@ export function useJobActions(jobId: string): JobActions {
     }
 
     function addContent(content: EntryContent): boolean {
-      return addContents([content]);
+      return saveContent(content, (job) =>
+        addEntry(job, createEntry(content, createId(), getNow())),
+      );
     }
 
     function getCurrentTime(): KnownTime {
@@ -68,12 +79,12 @@ export function useJobActions(jobId: string): JobActions {
       addEntries: addContents,
       correctFacts: (facts) => updateJob((job) => correctJobFacts(job, facts, getNow())),
       editEntry: (entryId, content) =>
-        updateJob((job) => editEntry(job, entryId, content, getNow())),
+        saveContent(content, (job) => editEntry(job, entryId, content, getNow())),
       removeEntry: (entryId) => updateJob((job) => removeEntry(job, entryId, 'removed', getNow())),
       restoreEntry: (entryId) => updateJob((job) => restoreEntry(job, entryId, getNow())),
       stampPhaseNow: (phase) => addContent({ kind: 'phase', phase, ...getCurrentTime() }),
       logEventNow: (eventType) =>
         addContent({ kind: 'event', ...createEventDetails(eventType), ...getCurrentTime() }),
     };
-  }, [jobId, jobs, createId, getNow, showToast]);
+  }, [jobId, jobs, createId, getNow, showError, haptics]);
 }

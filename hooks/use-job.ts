@@ -16,9 +16,19 @@ const EMPTY_JOB = createJob({
   headings: [],
 });
 
+function memoizeSelector<T>(selector: (job: Job) => T): (job: Job) => T {
+  let last: { job: Job; selection: T } | undefined;
+  return (job) => {
+    if (last?.job !== job) last = { job, selection: selector(job) };
+    return last.selection;
+  };
+}
+
+/** `selector` must be pure. It runs once per version of the job, and not again when a write ends. */
 export function useJobSelector<T>(jobId: string, selector: (job: Job) => T): T {
+  const select = useMemo(() => memoizeSelector(selector), [selector]);
   return useStoreSelector(useStores().jobs, (state) =>
-    selector(selectJob(state, jobId) ?? EMPTY_JOB),
+    select(selectJob(state, jobId) ?? EMPTY_JOB),
   );
 }
 
@@ -30,7 +40,11 @@ export function useJob(jobId: string): Job {
 /** Returns the job with only the entries that match, so a change to any other causes no render. */
 export function useJobSubset(jobId: string, isIncluded: (entry: Entry) => boolean): Job {
   const entries = useJobSelector(jobId, (job) => job.entries.filter(isIncluded));
-  const fields = useJobSelector(jobId, (job) => ({ ...job, entries: EMPTY_JOB.entries }));
+  const fields = useJobSelector(jobId, (job) => ({
+    ...job,
+    entries: EMPTY_JOB.entries,
+    actions: EMPTY_JOB.actions,
+  }));
   return useMemo(() => ({ ...fields, entries }), [fields, entries]);
 }
 

@@ -1,8 +1,14 @@
 import { MARKER } from '@/lib/domain/catalogue/catalogue';
-import { findEntryTags } from '@/lib/domain/job/entry-format';
-import { addEntry } from '@/lib/domain/job/job-updates';
+import type { EntryContent } from '@/lib/domain/job/entry';
+import { findEntryTags, getEntryTags } from '@/lib/domain/job/entry-format';
+import type { Job } from '@/lib/domain/job/job';
+import { correctJobEnd } from '@/lib/domain/job/job-end';
+import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
+import { undoLastChange } from '@/lib/domain/job/undo';
 
-import { buildEvent, buildJob } from '../support/job-builder';
+import { buildCompletedJob, buildEvent, buildJob, parseTime } from '../support/job-builder';
+
+const NOW = parseTime('10:30');
 
 test('a marker without a label has a warning tag', () => {
   const job = buildJob([buildEvent(MARKER, '10:00')]);
@@ -24,3 +30,59 @@ test.each([
   const warnings = findEntryTags(job, watchEntry).filter(({ isWarning }) => isWarning);
   expect(warnings.map(({ label }) => label)).toEqual(expected);
 });
+
+describe('the tags of an edited entry', () => {
+  const DOSE = { dose: '1', unit: 'mg' };
+
+  function getTagsAfterEdit(job: Job, content: EntryContent) {
+    const editedJob = editEntry(job, job.entries[0].id, content, NOW);
+    return getEntryTags(editedJob, editedJob.entries[0]);
+  }
+
+  test.each([
+    [
+      'a marker’s first label',
+      buildEvent(MARKER, '10:00'),
+      buildEvent(MARKER, '10:00', { detail: 'Seizure' }),
+    ],
+    ['a marker turned into a drug', buildEvent(MARKER, '10:00'), buildEvent('txa', '10:00')],
+    ['a first dose', buildEvent('txa', '10:00'), buildEvent('txa', '10:00', DOSE)],
+  ])('are empty after %s during the job', (_name, oldContent, newContent) => {
+    expect(getTagsAfterEdit(buildJob([oldContent]), newContent)).toEqual([]);
+  });
+
+  test.each([
+    ['dose', buildEvent('txa', '10:00', { ...DOSE, dose: '2' })],
+    ['time', buildEvent('txa', '10:01', DOSE)],
+    ['drug', buildEvent('morphine', '10:00', DOSE)],
+  ])('say corrected after a changed %s', (_name, content) => {
+    const job = buildJob([buildEvent('txa', '10:00', DOSE)]);
+    expect(getTagsAfterEdit(job, content)).toEqual(['corrected']);
+  });
+
+  test('say corrected after a first dose in a completed job', () => {
+    const job = buildCompletedJob([buildEvent('txa', '10:00')], '10:20');
+    expect(getTagsAfterEdit(job, buildEvent('txa', '10:00', DOSE))).toEqual(['corrected']);
+  });
+
+  test('are empty once the edit is undone', () => {
+    const job = buildJob([buildEvent('txa', '10:00')]);
+    const editedJob = editEntry(job, job.entries[0].id, buildEvent('txa', '10:01'), NOW);
+    expect(getEntryTags(undoLastChange(editedJob, NOW), job.entries[0])).toEqual([]);
+  });
+});
+
+test.each(['09:55', '10:20', '10:45'])(
+  'with the end at %s, only the dose added after End job is tagged entered afterwards',
+  (endTime) => {
+    const job = addEntry(
+      buildCompletedJob([buildEvent('txa', '10:00')], '10:20'),
+      createEntry(buildEvent('morphine', null), 'added', NOW),
+    );
+    const movedJob = correctJobEnd(job, { outcome: 'handover', endedAt: parseTime(endTime) }, NOW);
+    expect(movedJob.entries.map((entry) => getEntryTags(movedJob, entry))).toEqual([
+      [],
+      ['entered afterwards'],
+    ]);
+  },
+);

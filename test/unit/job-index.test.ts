@@ -1,5 +1,8 @@
+import fc from 'fast-check';
+
 import { getEntryLabel } from '@/lib/domain/job/entry-format';
 import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
+import { addEntry } from '@/lib/domain/job/job-updates';
 
 import { buildEvent, buildJob } from '../support/job-builder';
 
@@ -16,6 +19,21 @@ test('entries sort by time, with equal times in entry order and no-time entries 
     'Rocuronium',
     'Morphine',
   ]);
+});
+
+test('an index kept up to date entry by entry equals one built afterwards', () => {
+  const time = fc.option(fc.constantFrom('10:00', '10:01', '10:02'));
+  fc.assert(
+    fc.property(fc.array(time), (times) => {
+      const expectedJob = buildJob(times.map((value) => buildEvent('txa', value)));
+      let job = { ...expectedJob, entries: expectedJob.entries.slice(0, 0) };
+      for (const entry of expectedJob.entries) {
+        getJobIndex(job);
+        job = addEntry(job, entry);
+      }
+      expect(getJobIndex(job)).toEqual(getJobIndex(expectedJob));
+    }),
+  );
 });
 
 test('the dose count includes no-time doses', () => {

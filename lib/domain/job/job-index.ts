@@ -24,14 +24,57 @@ export interface JobIndex {
 
 // Jobs are immutable, so an index stays valid for as long as its job is referenced.
 const indexCache = new WeakMap<Job, JobIndex>();
+const sortedEntriesCache = new WeakMap<Entry[], Entry[]>();
 
 function getSortKey(entry: Entry): number {
   return entry.time?.epochMs ?? Number.MAX_SAFE_INTEGER;
 }
 
-function buildJobIndex(job: Job): JobIndex {
+function getSortedEntries(entries: Entry[]): Entry[] {
   // The sort is stable, so equal times keep entry order.
-  const entries = [...job.entries].sort((a, b) => getSortKey(a) - getSortKey(b));
+  const sortedEntries =
+    sortedEntriesCache.get(entries) ?? [...entries].sort((a, b) => getSortKey(a) - getSortKey(b));
+  sortedEntriesCache.set(entries, sortedEntries);
+  return sortedEntries;
+}
+
+/** Returns `[...entries, entry]`, and carries the time order over so that a tap needs no sort. */
+export function concatEntry(entries: Entry[], entry: Entry): Entry[] {
+  const nextEntries = [...entries, entry];
+  const sortedEntries = sortedEntriesCache.get(entries)?.slice();
+  if (sortedEntries) {
+    const index = sortedEntries.findLastIndex((other) => getSortKey(other) <= getSortKey(entry));
+    sortedEntries.splice(index + 1, 0, entry);
+    sortedEntriesCache.set(nextEntries, sortedEntries);
+  }
+  return nextEntries;
+}
+
+function addToIndex(index: JobIndex, entry: Entry): void {
+  switch (entry.kind) {
+    case 'phase':
+      index.phases[entry.phase] = entry;
+      return;
+    case 'initialEvent':
+      index.initialEvents[entry.code] = entry;
+      return;
+    case 'vitals':
+      index.vitals.push(entry);
+      return;
+    case 'event': {
+      const sameCodeEvents = index.eventsByCode.get(entry.code) ?? [];
+      sameCodeEvents.push(entry);
+      index.eventsByCode.set(entry.code, sameCodeEvents);
+      index.events.push(entry);
+      return;
+    }
+    default:
+      return entry satisfies never;
+  }
+}
+
+function buildJobIndex(job: Job): JobIndex {
+  const entries = getSortedEntries(job.entries);
   const times = [job.createdAt, job.endedAt, ...entries.map((entry) => entry.time)];
   const index: JobIndex = {
     entries,
@@ -42,22 +85,14 @@ function buildJobIndex(job: Job): JobIndex {
     initialEvents: {},
     timeStyle: getTimeStyle(times.filter((time) => time !== null)),
   };
-  for (const entry of entries) {
-    if (entry.kind === 'phase') index.phases[entry.phase] = entry;
-    else if (entry.kind === 'initialEvent') index.initialEvents[entry.code] = entry;
-    else if (entry.kind === 'vitals') index.vitals.push(entry);
-    else {
-      const sameCodeEvents = index.eventsByCode.get(entry.code) ?? [];
-      sameCodeEvents.push(entry);
-      index.eventsByCode.set(entry.code, sameCodeEvents);
-      index.events.push(entry);
-    }
-  }
+  for (const entry of entries) addToIndex(index, entry);
   return index;
 }
 
 export function getJobIndex(job: Job): JobIndex {
-  const index = indexCache.get(job) ?? buildJobIndex(job);
+  const cachedIndex = indexCache.get(job);
+  if (cachedIndex) return cachedIndex;
+  const index = buildJobIndex(job);
   indexCache.set(job, index);
   return index;
 }

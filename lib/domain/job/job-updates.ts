@@ -15,6 +15,7 @@ import type {
   JobEnd,
   StoredJobEnd,
 } from './job';
+import { concatEntry } from './job-index';
 import { syncNotesWithHeadings } from './notes';
 import { findFallbackStamp } from './superseded-stamps';
 
@@ -116,7 +117,7 @@ export function addWatchAction<T extends Job>(job: T, { id, enteredAt }: Entry):
 
 function appendEntry<T extends Job>(job: T, entry: Entry, correctedAt: Timestamp): T {
   if (hasConflictingEntry(job, entry)) return job;
-  const nextJob = { ...job, entries: [...job.entries, entry] };
+  const nextJob = { ...job, entries: concatEntry(job.entries, entry) };
   return job.status === 'active'
     ? nextJob
     : addCorrection(nextJob, { type: 'added', correctedAt, oldValue: entry, newValue: entry });

@@ -1,9 +1,6 @@
 import type { PhaseStamp, Timing } from './entry';
-import type { EntryCorrection, Job } from './job';
-
-function getEntryCorrections(job: Job): EntryCorrection[] {
-  return job.corrections.filter((correction) => correction.kind === 'entry');
-}
+import { getEntryCorrections } from './entry-history';
+import type { Job } from './job';
 
 /** True if the user cleared the phase of `stamp` after `stamp.time`. */
 export function isClearedAfter(job: Job, stamp: PhaseStamp): boolean {

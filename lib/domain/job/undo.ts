@@ -75,11 +75,16 @@ function reverseEntryCorrection(
   if (type === 'restored') return removeEntry(job, oldValue.id, 'undone', correctedAt);
   const current = findEntry(job, oldValue.id);
   if (!current) return job;
-  return addCorrection(replaceEntry(job, oldValue), {
+  // `isInHandover` is set outside any action, so no Undo changes it.
+  const newValue =
+    oldValue.kind === 'vitals' && current.kind === 'vitals'
+      ? { ...oldValue, isInHandover: current.isInHandover }
+      : oldValue;
+  return addCorrection(replaceEntry(job, newValue), {
     type: 'undone',
     correctedAt,
     oldValue: current,
-    newValue: oldValue,
+    newValue,
   });
 }
 
