@@ -53,3 +53,25 @@ test('a clock tick re-renders only time text', async () => {
   await advanceTime(1000);
   expect(new Set(await trackRenders(() => advanceTime(1000)))).toEqual(new Set(['ClockText']));
 });
+
+test('bystander CPR and then the arrest, each 10 min earlier, give no-flow 0:00', async () => {
+  await openArrestPane();
+  await press(/^Initial events/);
+  for (const choice of ['Bystander CPR: Yes, set time', 'Time of arrest: Choose time']) {
+    for (const name of [choice, '10 min, earlier', /^Save/]) await press(name);
+  }
+  await press('Done');
+  expect(screen.getByTestId('arrest-figure-noFlow')).toHaveTextContent('0:00');
+});
+
+test('bystander CPR logged after ROSC does not restart low-flow', async () => {
+  await openArrestPane([ARREST, CPR_START, ROSC]);
+  for (const name of [/^Initial events/, 'Bystander CPR: Yes, now', 'Done']) await press(name);
+  expectControl('Low-flow, 11:00, to ROSC');
+});
+
+test('Shock shows the time since the last one', async () => {
+  await openArrestPane([buildEvent(ARREST_EVENTS.shock, '10:28')]);
+  await advanceTime(1000);
+  expect(screen.getByLabelText('Shock, ×1')).toHaveTextContent(/2:00ago$/);
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ClockText } from '@/components/primitives/display/ClockText';
 import { Icon, type IconName } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
@@ -57,34 +58,32 @@ interface LastTimeProps {
 
 /** The time since the last timed entry or, in a completed job, its clock time. */
 function LastTime({ lastTime, isActiveJob, color, isCompact }: LastTimeProps): ReactElement {
-  const text = useClockSelector((now) =>
+  const getText = (now: Timestamp): string =>
     lastTime && isActiveJob
       ? formatDuration(getSecondsBetween(lastTime, now))
-      : formatClockTime(lastTime, undefined, 'HH:mm'),
-  );
-  const isNumber = /^\d/.test(text);
-  const numberClasses = isCompact ? 'text-xl' : 'text-3xl';
-  const unitClasses = isCompact ? 'text-xs' : 'text-sm';
-  const hasUnit = isNumber && isActiveJob && (!isCompact || text.length <= '00:00'.length);
+      : formatClockTime(lastTime, undefined, 'HH:mm');
+  const isNumber = useClockSelector((now) => /^\d/.test(getText(now)));
+  const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
+  const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const numberClass = isCompact ? 'text-xl' : 'text-3xl';
   return (
-    <Text
-      isTabular
-      color={color}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`font-bold ${isNumber ? numberClasses : 'text-sm'}`}
-    >
+    <View className="flex-row items-baseline gap-1">
       {isNumber && !isActiveJob && (
-        <Text color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} className={unitClasses}>
-          {'at '}
+        <Text {...textProps} className="text-xs">
+          at
         </Text>
       )}
-      {text}
-      {hasUnit && (
-        <Text color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} className={unitClasses}>
-          {' ago'}
+      <ClockText
+        {...textProps}
+        className={`font-bold ${isNumber ? numberClass : 'text-sm'}`}
+        getText={getText}
+      />
+      {isNumber && isActiveJob && !hasHours && (
+        <Text {...textProps} className="text-xs">
+          ago
         </Text>
       )}
-    </Text>
+    </View>
   );
 }
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
 import { useClockSelector, useGetNow } from '@/hooks/use-clock';
 import { useJobSubset } from '@/hooks/use-job';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { affectsArrestFigures } from '@/lib/domain/arrest/arrest-times';
 import type { Entry } from '@/lib/domain/job/entry';
-import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time/time-format';
+import { formatDuration } from '@/lib/domain/time/time-format';
 import { isTourniquetEvent } from '@/lib/domain/time/tourniquet-time';
 
 import { getRunningClocks, type RunningClock } from './running-clocks';
@@ -17,24 +18,15 @@ function affectsClocks(entry: Entry): boolean {
 }
 
 function ClockValue({ clock }: { clock: RunningClock }): ReactElement {
-  const text = useClockSelector((now) => formatDuration(clock.getSeconds(now)));
-  const { isNarrow } = useWindowLayout();
-  if (text === CHECK_TIMES_LABEL) {
-    return (
-      <Text color="warning" className="py-1 text-sm font-bold">
-        {text}
-      </Text>
-    );
-  }
+  const isNegative = useClockSelector((now) => (clock.getSeconds(now) ?? 0) < 0);
+  const numberClass = useWindowLayout().isNarrow ? 'text-xl' : 'text-2xl';
   return (
-    <Text
-      isTabular
-      color={clock.tone}
+    <ClockText
+      color={isNegative ? 'warning' : clock.tone}
       maxFontSizeMultiplier={1.5}
-      className={`font-bold ${isNarrow ? 'text-xl' : 'text-2xl'}`}
-    >
-      {text}
-    </Text>
+      className={`font-bold ${isNegative ? 'py-1 text-sm' : numberClass}`}
+      getText={(now) => formatDuration(clock.getSeconds(now))}
+    />
   );
 }
 

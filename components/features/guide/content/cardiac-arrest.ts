@@ -10,12 +10,16 @@ export const CARDIAC_ARREST_SECTION: GuideSection = {
   tone: 'danger',
   topics: [
     {
+      heading: 'Straight to Arrest',
+      text: 'With no job running, Cardiac arrest on the Dashboard starts a job, stamps At patient and opens Arrest. Shock and the drug buttons then show their count and the time since the last one.',
+    },
+    {
       heading: 'One tap',
       text: 'Shock, ROSC, CPR start, Mech. CPR on and off (mechanical CPR), Re-arrest, TOR, the rhythms and the arrest drugs log the time at once. Hold a button to choose a time or add a dose. More drugs has the other arrest drugs. If TOR asks you to confirm, it keeps the time of your first tap.',
     },
     {
       heading: 'Initial events',
-      text: 'Record the time of arrest, whether it was witnessed, bystander CPR and bystander AED. If it was not witnessed, figures measured from the arrest are labelled “from time found”.',
+      text: 'Record the time of arrest, whether it was witnessed, bystander CPR and bystander AED. If it was not witnessed, figures measured from the arrest are labelled “from time found”. Bystander CPR timed after crew CPR, ROSC or TOR makes no-flow read “Check times”.',
     },
     {
       heading: 'No-flow',
@@ -31,7 +35,7 @@ export const CARDIAC_ARREST_SECTION: GuideSection = {
     },
     {
       heading: 'Total time in arrest',
-      text: `${ARREST_FIGURE_DEFINITIONS.totalInArrest} It appears after a re-arrest.`,
+      text: `${ARREST_FIGURE_DEFINITIONS.totalInArrest} It appears once CPR starts for a second time.`,
     },
     {
       heading: 'An example',

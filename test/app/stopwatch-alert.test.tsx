@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, launchApp, press } from '../support/app-driver';
+import { buildJob, buildPhase } from '../support/job-builder';
+import { createStoredServices } from '../support/stored-services';
+
+beforeEach(async () => {
+  await launchApp(
+    createStoredServices({ activeJob: buildJob([buildPhase('onScene', '09:50:05')]) }),
+  );
+});
+
+test.each(['Dashboard', 'Job'])('the alert replaces the stopwatch caption on %s', async (tab) => {
+  await press(tab);
+  await advanceTime(5000);
+  expect(screen.getByText('10 minutes on scene')).toBeOnTheScreen();
+  expect(screen.queryByText('on scene')).toBeNull();
+});
+
+test('the caption returns 30 seconds after the alert', async () => {
+  await advanceTime(35_000);
+  expect(screen.getByText('on scene')).toBeOnTheScreen();
+});
