@@ -91,6 +91,25 @@ test('a double tap on Now logs one dose and presses nothing beneath the sheet', 
   await expect(app.getControl('Fentanyl, ×1')).toBeVisible();
 });
 
+for (const heightFraction of [0.05, 0.5, 0.95]) {
+  test(`with confirmations off, two slow taps ${heightFraction} down End job end nothing`, async ({
+    app,
+    page,
+  }) => {
+    await app.press('Settings', /^Confirmation prompts/, 'Dashboard', 'Start Job');
+    await app.press(...Array<RegExp>(6).fill(/^Next phase/));
+    const { x, y, width, height } = (await app.getControl(/^End job/).boundingBox())!;
+    const position = [x + width / 2, y + height * heightFraction] as const;
+    await page.mouse.click(...position);
+    await expect(app.getText('How did it end?')).toBeVisible();
+    await app.skipDebounce();
+    await app.waitForAnimations();
+    await page.mouse.click(...position);
+    await page.reload();
+    await expect(app.getByTestId('stopwatch')).toBeVisible();
+  });
+}
+
 test('a sheet opens with Reduce Motion on', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActiveDashboard } from '@/components/features/dashboard/ActiveDashboard';
 import { StartJobControls } from '@/components/features/dashboard/StartJobControls';
+import { ResumeJobButton } from '@/components/features/end-job/ResumeJobButton';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
@@ -21,6 +22,7 @@ function NoActiveJob(): ReactElement {
           title="No job running"
           message="Start a job to stamp its phases and log drugs, interventions, vitals and notes."
         />
+        <ResumeJobButton />
       </ScrollColumn>
       <StartJobControls />
     </ReadingColumn>

@@ -60,6 +60,49 @@ export const jobScenarios: Record<string, ScreenScenario> = {
     await capture('dashboard-last-job');
   },
 
+  async lastAction(app, capture) {
+    await app.pressDevControls('Running trauma job');
+    await app.press('Job', /^Activation/, '10 min, earlier', /^Save/);
+    await capture('bar-changed');
+    await app.press('Undo');
+    await capture('bar-undone');
+    await app.press('Arrest', /^Shock/);
+    await capture('bar-shock');
+    await app.press(/^Adrenaline/);
+    await capture('bar-adrenaline');
+  },
+
+  async outcomes(app, capture) {
+    await app.press('Start Job', 'Next phase, Activation', 'Job', /^At patient/, 'End job');
+    await app.press(/^Job details/);
+    await app.getField('Reference').fill('Scenario 2, team B');
+    await capture('job-details');
+    await app.press('Save', 'End job', 'Not conveyed', 'Refused');
+    await capture('end-not-conveyed');
+    await app.press('Cancel', 'End job', 'Life extinct', 'Choose time', '5 min, earlier', /^Use/);
+    await capture('end-life-extinct');
+    await app.press('End job', 'Job');
+    await capture('job-none-resume');
+    await app.press(/Resume$/);
+    await capture('resume-job');
+    await app.press('Resume job');
+    await capture('job-resumed');
+    await app.press('Settings', /^Call sign/);
+    await capture('call-sign');
+  },
+
+  async eraseText(app, capture) {
+    await app.press('Start Job', 'Mark', /^Event log/);
+    for (const label of ['Jo Bloggs fitting', 'Seizure']) {
+      await app.press(/^Edit Marker/);
+      await app.getField('Label').fill(label);
+      await app.press('Save changes');
+    }
+    await capture('event-log-corrections');
+    await app.getControl('Erase text').first().click();
+    await capture('erase-text');
+  },
+
   async longLabels(app, capture) {
     await app.pressDevControls('Long labels', 'Running trauma job');
     await app.press('Job', 'Drugs', /^Prothrombin/);

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { MARKER } from '@/lib/domain/catalogue/catalogue';
+
 import {
   doubleTap,
   getSharedText,
@@ -47,6 +49,22 @@ test('Undo takes the last entry out of its count', async () => {
   await press('Undo');
   await openPane('Drugs');
   expect(screen.getByLabelText('Fentanyl')).not.toHaveTextContent(/×/);
+});
+
+test('Undo after moving a stamp restores its time and keeps the later dose', async () => {
+  await launchWithDose();
+  for (const name of ['Job', /^Activation/, '10 min, earlier', /^Save/, 'Undo', /^Event log/])
+    await press(name);
+  expect(screen.getByLabelText('Edit Activation, 09:00:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Edit Fentanyl/)).toBeOnTheScreen();
+});
+
+test('the bar confirms an Undo, and names what the next one would reverse', async () => {
+  await launchWithDose();
+  await press('Undo');
+  expect(screen.getByTestId('last-action-bar')).toHaveTextContent(
+    /Undone: Fentanyl.*Next Undo: Activation/,
+  );
 });
 
 test('an undone entry can be restored with its time and dose', async () => {
@@ -134,6 +152,61 @@ test('a completed job offers no Now', async () => {
 test('a completed job cannot have its original entries undone', async () => {
   await openCompletedJob();
   expect(screen.getByLabelText('Undo')).toBeDisabled();
+});
+
+describe('Undo in a completed job', () => {
+  async function removeDose() {
+    await openCompletedJob();
+    for (const name of [/^Event log/, /^Edit Fentanyl/, 'Remove', 'Back']) await press(name);
+  }
+
+  test('reverses what was done since Correct was opened', async () => {
+    await removeDose();
+    await press('Undo');
+    await press(/^Event log/);
+    expect(screen.getByLabelText(/^Edit Fentanyl/)).toBeOnTheScreen();
+  });
+
+  test('does not reach an earlier visit to Correct', async () => {
+    await removeDose();
+    await press('Back');
+    await press('Correct');
+    expect(screen.getByLabelText('Undo')).toBeDisabled();
+  });
+});
+
+test('a dose added to a completed job is listed in Corrections', async () => {
+  const services = await openCompletedJob();
+  for (const name of ['Drugs', 'Morphine', 'No time', 'Back']) await press(name);
+  expect(await getSharedText(services)).toMatch(/Added after the job ended\s+Now: Morphine/);
+});
+
+test('the event log names its job', async () => {
+  await openCompletedJob();
+  await press(/^Event log/);
+  expect(screen.getByText('10 Jan 09:00 · Hospital handover')).toBeOnTheScreen();
+});
+
+test('a name that was edited out is not exported once it is erased', async () => {
+  const activeJob = buildJob([buildEvent(MARKER, '09:30', { detail: 'Jo Bloggs' })]);
+  const services = await launchApp(createStoredServices({ activeJob }));
+  await press(/^Event log/);
+  await press(/^Edit Marker/);
+  await typeText('Label', 'Seizure');
+  for (const name of ['Save changes', 'Erase text', 'Seizure', 'Erase', 'Back', 'Job', 'Report'])
+    await press(name);
+  expect(await getSharedText(services)).toMatch(
+    /Was: Marker, text erased.*\s+Now: Marker, Seizure/,
+  );
+});
+
+test('Job end lists a dose that a new end time leaves after the end', async () => {
+  await openCompletedJob();
+  await press('Job end');
+  await press(/^Change end time/);
+  await pickTime('09:10');
+  await press('Use 09:10:00');
+  expect(screen.getByText('Fentanyl, dose 1 · 09:15:00')).toBeOnTheScreen();
 });
 
 test('a correction to a completed job survives a restart while another job is active', async () => {

@@ -9,6 +9,7 @@ import {
   endJob,
   getSharedText,
   launchApp,
+  pickTime,
   press,
   relaunchApp,
 } from '../support/app-driver';
@@ -90,6 +91,76 @@ test('End job points out vitals that were typed and not saved', async () => {
   for (const name of ['Close', 'Vitals', 'New vitals', '9', /^Close/, 'End job', 'Stand down'])
     await press(name);
   expect(screen.getByText('Vitals not saved')).toBeOnTheScreen();
+});
+
+test('End job lists a dose in the future even when confirmations are off', async () => {
+  await openEndJob([...AT_PATIENT, buildEvent('morphine', '11:29')]);
+  await press('Hospital handover');
+  expect(screen.getByText('Times in the future')).toBeOnTheScreen();
+});
+
+test('End job points out that a watch used in the job is out of range', async () => {
+  const activeJob = buildJob(AT_PATIENT, { watchEventIds: ['tap'] });
+  const services = createStoredServices({ activeJob, settings: { confirmations: false } });
+  services.watchTransport.link.setState({ isPaired: true, isOutOfRange: true });
+  await launchApp(services);
+  for (const name of ['Job', 'End job', 'Hospital handover']) await press(name);
+  expect(screen.getByText('The watch is out of range or asleep')).toBeOnTheScreen();
+});
+
+test('Not conveyed needs a reason', async () => {
+  await openEndJob(AT_PATIENT);
+  await press('Not conveyed');
+  expect(screen.getByLabelText('End job')).toBeDisabled();
+});
+
+test('a job ended as Not conveyed keeps its reason', async () => {
+  await openEndJob(AT_PATIENT);
+  for (const name of ['Not conveyed', 'Refused', 'End job', /^Not conveyed/, 'Correct', 'Job end'])
+    await press(name);
+  expect(screen.getByLabelText('Refused')).toBeChecked();
+});
+
+test('Life extinct keeps a chosen time of recognition', async () => {
+  await openEndJob(AT_PATIENT);
+  await press('Life extinct');
+  await press('Choose time');
+  await pickTime('09:58');
+  for (const name of ['Use 09:58:00', 'End job', /^Life extinct/, 'Correct', 'Job end'])
+    await press(name);
+  expect(screen.getByLabelText('At 09:58:00')).toBeChecked();
+});
+
+test('Life extinct offers the time of TOR, and does not assume it', async () => {
+  await openEndJob([...AT_PATIENT, buildEvent(ARREST_EVENTS.tor, '09:57')]);
+  await press('Life extinct');
+  expect(screen.getByLabelText('At TOR 09:57:00')).not.toBeChecked();
+});
+
+describe('a job ended by mistake', () => {
+  async function endAndResume() {
+    const services = await openEndJob(AT_PATIENT);
+    for (const name of ['Stand down', 'Job', /Resume$/, 'Resume job']) await press(name);
+    return services;
+  }
+
+  test('is active again after Resume and a restart', async () => {
+    await relaunchApp(await endAndResume());
+    expect(screen.getByLabelText('Next phase, Leaving scene')).toBeOnTheScreen();
+  });
+
+  test('lists its former end as a correction', async () => {
+    const services = await endAndResume();
+    await press('Report');
+    expect(await getSharedText(services)).toMatch(/Job resumed\s+Was: Job end, stand down/);
+  });
+
+  test('cannot be resumed while another job is active', async () => {
+    await openEndJob(AT_PATIENT);
+    for (const name of ['Stand down', 'Start Job', 'Jobs', /^Stand down, /, 'Correct', 'Job end'])
+      await press(name);
+    expect(screen.queryByLabelText(/Resume$/)).toBeNull();
+  });
 });
 
 test('ending as a handover opens the handover', async () => {

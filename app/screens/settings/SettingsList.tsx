@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CallSignRow } from '@/components/features/job/CallSignRow';
 import { AppLockRow } from '@/components/features/lock/AppLockRow';
 import { StorageNotice } from '@/components/features/storage/StorageNotice';
 import { Card } from '@/components/primitives/display/Card';
@@ -65,6 +66,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
         />
         <SectionLabel>During a job</SectionLabel>
         <Card>
+          <CallSignRow />
           <SwitchRow
             title="Keep screen awake"
             subtitle="While a job is running"

@@ -16,6 +16,7 @@ import { formatTimestamp } from '@/lib/domain/time/time-format';
 import { OUTCOME_ICONS } from '../job/appearance';
 import { type EndTimeField, EndTimeStep } from './EndTimeStep';
 import { isJobEndComplete, OutcomeFields } from './OutcomeFields';
+import { ResumeJobButton } from './ResumeJobButton';
 import { useRecordWarnings } from './use-record-warnings';
 import { WarningList } from './WarningList';
 
@@ -88,6 +89,7 @@ export function EditJobEndSheet({ job }: { job: CompletedJob }): ReactElement {
         caption={formatTimestamp(end.endedAt, 'EEE d MMM, HH:mm:ss')}
         onPress={() => setTimeField('endedAt')}
       />
+      {!hasUnsavedInput && <ResumeJobButton jobId={job.id} />}
     </SheetLayout>
   );
 }

@@ -12,19 +12,27 @@ export const MARKS_AND_CORRECTIONS_SECTION: GuideSection = {
     },
     {
       heading: 'Was it saved?',
-      text: 'The last-entry bar names your latest entry and says Saved once it is stored. Undo takes that entry back. A second tap on the same button within about half a second is ignored.',
+      text: 'The last-action bar names what you did last and says Saved once it is stored. It also warns when a phase is out of order. A second tap on the same button within about half a second is ignored.',
+    },
+    {
+      heading: 'Undo',
+      text: 'Undo reverses the action that the bar names: an addition, edit, clear, removal or restoration. Tap it again to reverse the one before, up to 100. In a completed job it reaches only what you have done since you tapped Correct.',
     },
     {
       heading: 'The event log',
-      text: 'Tap the last-entry bar or the last five events to see every entry in time order. Tap an entry to change it or Remove it. A removed entry leaves every count and figure, and can be restored from Removed entries.',
+      text: 'Tap the last-action bar to see every entry in time order, with that one outlined. Tap an entry to change it or Remove it. A removed entry leaves every count and figure, and can be restored from Removed entries.',
     },
     {
       heading: 'After the job',
-      text: 'Open the job from Jobs and tap Correct to add or change entries. Job end changes the outcome or the end time, for a job that was left running.',
+      text: 'Open the job from Jobs and tap Correct to add or change entries. Anything you add is listed as a correction and tagged “entered afterwards”. Job end changes the outcome or the end time.',
     },
     {
       heading: 'Corrections are kept',
-      text: 'The job keeps the old value, the new value and the time of each correction. The full report and the spreadsheet list them; the handover does not. Earlier wording of a note is not kept.',
+      text: 'The job keeps the old value, the new value and the time of each correction. The full report and the spreadsheet list them; the handover does not. Earlier wording of a note or reference is not kept. Filling in a marker, dose or energy during the job does not tag the entry “corrected”.',
+    },
+    {
+      heading: 'Erase text',
+      text: 'To take out a name typed by mistake, open the event log and tap Erase text, on the entry or beside one of its corrections. The text becomes “text erased” everywhere in the job. It cannot be undone, and Undo goes back no further.',
     },
   ],
 };

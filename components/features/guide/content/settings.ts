@@ -10,6 +10,10 @@ export const SETTINGS_SECTION: GuideSection = {
       text: 'Choose Light or Dark, or System to follow the device. Text follows the device’s text size.',
     },
     {
+      heading: 'Call sign',
+      text: 'Each new job takes a copy, which appears on its handover and exports.',
+    },
+    {
       heading: 'Keep screen awake',
       text: 'It stops the screen from locking by itself while a job is running.',
     },

@@ -8,7 +8,7 @@ export const SIMULATION_AND_DEBRIEF_SECTION: GuideSection = {
   topics: [
     {
       heading: 'Running a simulation',
-      text: 'Switch on Simulation before you tap Start Job. Everything works as in a real job. The switch goes off again for the next job.',
+      text: 'Switch on Simulation before you tap Start Job. Everything works as in a real job. The switch goes off again for the next job. If you set it wrongly, change it under Details in the event log, during the job or after it.',
     },
     {
       heading: 'It is always marked',

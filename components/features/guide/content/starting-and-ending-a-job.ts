@@ -23,12 +23,24 @@ export const STARTING_AND_ENDING_A_JOB_SECTION: GuideSection = {
       text: 'It has six panes: Timings, Drugs, Interventions, Arrest, Vitals and Notes. On a small phone, slide the row sideways to reach them all. A tablet shows the Dashboard beside the pane.',
     },
     {
+      heading: 'Reference and call sign',
+      text: 'Tap Details in the event log, or Job details under End job, to give the job a reference, such as a scenario and team. Each job copies your call sign from Settings.',
+    },
+    {
       heading: 'End job',
-      text: 'Tap End job at the top of the Job tab, then choose Hospital handover, Stand down or Life extinct. You are told about missing required timings and notes, at patient not stamped, markers without a label, unsaved vitals, and an arrest with no ROSC or TOR. End job anyway ends it as it is.',
+      text: 'Tap End job at the top of the Job tab, then choose how it ended. Not conveyed asks for the reason, and Life extinct offers to record when it was recognised.',
+    },
+    {
+      heading: 'What End job checks',
+      text: 'It lists missing required timings and notes, at patient not stamped, markers without a label, an arrest with no ROSC or TOR, times that are out of order or in the future, unsaved input, watch entries to review and a watch that is out of range. End job anyway ends it as it is.',
+    },
+    {
+      heading: 'Ended by mistake',
+      text: 'Until you start another job, the Job tab offers “Ended by mistake? Resume”. The job carries on, and its ending is kept as a correction.',
     },
     {
       heading: 'Started by accident',
-      text: 'Tap End job, then “Started by accident? Discard”. The job and everything in it is deleted.',
+      text: 'Tap End job, then Discard. The job and everything in it is deleted.',
     },
   ],
 };

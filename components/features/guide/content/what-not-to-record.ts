@@ -12,7 +12,7 @@ export const WHAT_NOT_TO_RECORD_SECTION: GuideSection = {
     },
     {
       heading: 'Free text is not checked',
-      text: 'Notes, details and marker labels are stored and shared exactly as typed. Clearing a note removes its text. A detail or label that you edit stays in the job’s corrections, and only deleting the job removes it.',
+      text: 'Notes, references, details and marker labels are stored and shared exactly as typed. Clearing a note or reference removes its text. A detail or label that you edit stays in the job’s corrections until you tap Erase text in the event log.',
     },
     {
       heading: 'Still confidential',
