@@ -8,6 +8,7 @@ import { PROJECT_ROOT } from '../support/native-config';
 const MODULES = [
   { directory: 'modules/accessory-link', name: 'AccessoryLink' },
   { directory: 'modules/interval-notifications', name: 'IntervalNotifications' },
+  { directory: 'modules/private-directory', name: 'PrivateDirectory' },
 ];
 
 function findMatches(filePath: string, pattern: RegExp) {
@@ -37,12 +38,22 @@ test('IntervalNotification has the same fields in Swift and TypeScript', () => {
   );
 });
 
-test('autolinking finds both modules', () => {
-  const output = execFileSync(
+function resolveAutolinking() {
+  return execFileSync(
     'node_modules/.bin/expo-modules-autolinking',
     ['resolve', '--platform', 'apple', '--json'],
     { cwd: PROJECT_ROOT, encoding: 'utf8' },
   );
+}
+
+test('AsyncStorage is built from its patched source, not from the precompiled framework', () => {
+  expect(JSON.parse(resolveAutolinking()).configuration.buildFromSource).toContain(
+    '@react-native-async-storage/async-storage',
+  );
+});
+
+test('autolinking finds every local module', () => {
+  const output = resolveAutolinking();
   for (const { name } of MODULES) {
     expect(output).toContain(`"podName":"${name}"`);
     expect(output).toContain(`"${name}Module"`);
