@@ -22,9 +22,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="tablist"
       aria-label="Main"
-      className="flex-row border-t border-border bg-card"
+      className="flex-row bg-card"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      <View className="absolute inset-x-0 top-0 h-px bg-border" />
       {TABS.map(({ name, icon }) => {
         const isSelected = name === currentName;
         const color = isSelected ? 'foreground' : 'muted';

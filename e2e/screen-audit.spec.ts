@@ -1,34 +1,44 @@
+import { getDeviceInsets } from '../dev/device-insets';
 import { ALL_SCENARIOS } from './scenarios/all-scenarios';
 import { expect, test } from './support/app-page';
-import { auditScreen, auditText } from './support/screen-audit';
+import { VIEWPORTS } from './support/devices';
+import { findClippedText, findContrastProblems, findTargetProblems } from './support/screen-audit';
+import { findVisibilityProblems } from './support/visibility-audit';
 
-const SMALL_PHONE = { width: 360, height: 640 };
-
+// Contrast depends on the theme and not on the size, so it is checked once per theme.
 const SETUPS = [
   {
     name: 'small phone, dark',
-    audit: auditScreen,
-    use: { viewport: SMALL_PHONE, colorScheme: 'dark' },
+    checks: [findTargetProblems, findContrastProblems],
+    use: { viewport: VIEWPORTS.smallPhone, colorScheme: 'dark', navigationBar: 'buttons' },
   },
-  { name: 'phone, light', audit: auditScreen, use: { viewport: { width: 390, height: 844 } } },
-  { name: 'tablet, light', audit: auditScreen, use: { viewport: { width: 1180, height: 820 } } },
+  {
+    name: 'phone, light',
+    checks: [findTargetProblems, findContrastProblems],
+    use: { viewport: VIEWPORTS.phone },
+  },
+  { name: 'tablet, light', checks: [findTargetProblems], use: { viewport: VIEWPORTS.tablet } },
+  { name: 'phone, 130% text', checks: [], use: { viewport: VIEWPORTS.phone, fontScale: 1.3 } },
   {
     name: 'small phone, 200% text',
-    audit: auditText,
-    use: { viewport: SMALL_PHONE, fontScale: 2 },
+    checks: [],
+    use: { viewport: VIEWPORTS.smallPhone, fontScale: 2 },
   },
 ] as const;
 
-for (const { name: setupName, audit, use } of SETUPS) {
+for (const { name: setupName, checks, use } of SETUPS) {
   test.describe(setupName, () => {
     test.use(use);
     for (const { name, runScenario } of ALL_SCENARIOS) {
-      test(`${name} passes the screen audit`, async ({ app, page }) => {
+      test(`${name} passes the screen audit`, async ({ app, page, navigationBar }) => {
         test.slow();
         const problems: string[] = [];
         await runScenario(app, async (stateName) => {
           await app.waitForAnimations();
-          problems.push(...(await audit(page)).map((problem) => `${stateName}: ${problem}`));
+          const insets = getDeviceInsets(page.viewportSize()!, navigationBar);
+          const found = await page.evaluate(findVisibilityProblems, insets);
+          for (const check of [findClippedText, ...checks]) found.push(...(await check(page)));
+          problems.push(...found.map((problem) => `${stateName}: ${problem}`));
         });
         expect(problems).toEqual([]);
       });

@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, TextInput, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, TextInput, View } from 'react-native';
+
+import { ScrollArea } from '../layout/ScrollArea';
 
 const FIELD_CLEARANCE = 8;
 
@@ -21,16 +23,15 @@ export function SheetBody({ children }: { children: ReactNode }): ReactElement {
   }
 
   return (
-    <ScrollView
+    <ScrollArea
       ref={scrollView}
-      className="shrink grow-0"
-      keyboardShouldPersistTaps="handled"
+      className="shrink"
       alwaysBounceVertical={false}
       onLayout={revealFocusedField}
     >
       <View ref={content} collapsable={false} className="gap-2 px-3">
         {children}
       </View>
-    </ScrollView>
+    </ScrollArea>
   );
 }

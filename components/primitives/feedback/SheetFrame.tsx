@@ -18,7 +18,6 @@ import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
 import { useTapControl } from '../form/PressProvider';
 import { SheetFrameContext } from './sheet-frame-context';
 
-const HANDLE_HEIGHT = 14;
 const TOP_CLEARANCE = 8;
 
 interface SheetFrameProps {
@@ -61,18 +60,16 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
           animationConfigs={animationConfigs}
           // With the system setting, the library leaves a sheet closed when Reduce Motion is on.
           overrideReduceMotion={ReduceMotion.Never}
-          enablePanDownToClose={!isLocked}
           // A gloved tap often slides, and must not become a drag.
           enableContentPanningGesture={false}
-          onClose={onDismiss}
-          handleComponent={SheetHandle}
+          handleComponent={null}
           backgroundComponent={null}
           style={[styles.sheet, { backgroundColor: palette.card }]}
         >
           <BottomSheetView>
             <View
               style={{
-                maxHeight: height - insets.top - HANDLE_HEIGHT - TOP_CLEARANCE,
+                maxHeight: height - insets.top - TOP_CLEARANCE,
                 // The library's own keyboard offset is wrong after a rotation.
                 paddingBottom: Math.max(keyboardHeight, insets.bottom),
               }}
@@ -86,15 +83,6 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
   );
 }
 
-function SheetHandle(): ReactElement {
-  return (
-    <View className="items-center justify-end" style={styles.handle}>
-      <View className="h-1 w-10 rounded-full bg-outline" />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  handle: { height: HANDLE_HEIGHT },
 });

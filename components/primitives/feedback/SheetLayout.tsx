@@ -18,7 +18,7 @@ export interface SheetLayoutProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Makes Close and Android's back button ask first, and disables the backdrop and the drag. */
+  /** Makes Close and Android's back button ask first, and disables the backdrop. */
   hasUnsavedInput?: boolean;
   /** Scrolls when the sheet is taller than the space above the keyboard. */
   children?: ReactNode;
@@ -65,11 +65,11 @@ export function SheetLayout({
   );
 
   return (
-    <View role="dialog" aria-label={title} testID="sheet" className="shrink gap-1 pb-3">
-      <View className="flex-row items-center gap-3 pl-4">
+    <View role="dialog" aria-label={title} testID="sheet" className="shrink gap-1 pb-2 pt-1">
+      <View className="flex-row items-center gap-3 pl-4 pr-3">
         {icon && <IconTile name={icon} tone={tone} />}
         <View className="flex-1">
-          <Text role="heading" maxFontSizeMultiplier={1.5} className="text-xl font-semibold">
+          <Text role="heading" maxFontSizeMultiplier={1.5} className="text-xl font-bold">
             {title}
           </Text>
           {subtitle ? (

@@ -25,6 +25,7 @@ export interface PressTargetProps {
   isDebounced?: boolean;
   haptic?: HapticType;
   className?: string;
+  testID?: string;
   children?: ReactNode;
 }
 
@@ -40,6 +41,7 @@ export function PressTarget({
   isDebounced = true,
   haptic = 'light',
   className,
+  testID,
   children,
 }: PressTargetProps): ReactElement {
   const haptics = useHaptics();
@@ -59,6 +61,7 @@ export function PressTarget({
   // Two axes: NativeWind compiles a plain `scale()` to a prop that crashes Android.
   const pressable = (
     <Pressable
+      testID={testID}
       role={role}
       aria-label={label}
       aria-selected={role === 'tab' ? isSelected : undefined}

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { ScrollArea } from '../layout/ScrollArea';
 import { PressTarget } from './PressTarget';
 
 export interface Segment<T> {
@@ -26,8 +27,17 @@ interface SegmentTabProps<T> {
   onChange: (value: T) => void;
 }
 
+const MAX_FULL_SIZE_LABEL_LENGTH = 10;
+
+/** A long label under an icon is smaller, so that six segments fit in 390 points. */
+function getLabelClasses({ icon, label }: Segment<unknown>): string {
+  if (!icon) return 'px-2 text-sm font-semibold';
+  if (label.length <= MAX_FULL_SIZE_LABEL_LENGTH) return 'text-xs font-medium';
+  return 'px-0.5 text-[11px] font-medium leading-[16px] tracking-[-0.5px]';
+}
+
 function SegmentTab<T>({ segment, isSelected, onChange }: SegmentTabProps<T>): ReactElement {
-  const color = isSelected ? 'foreground' : 'muted';
+  const color = isSelected ? 'primary-foreground' : 'muted';
   return (
     <PressTarget
       role="tab"
@@ -36,19 +46,11 @@ function SegmentTab<T>({ segment, isSelected, onChange }: SegmentTabProps<T>): R
       haptic="selection"
       isDebounced={false}
       onPress={() => onChange(segment.value)}
-      className={twMerge(
-        'grow items-center justify-center gap-0.5 border-t-[3px]',
-        isSelected ? 'border-primary bg-card' : 'border-transparent',
-      )}
+      className="grow items-center justify-center gap-0.5"
     >
+      {isSelected && <View className="absolute inset-x-0 inset-y-1 rounded-xl bg-primary" />}
       {segment.icon && <Icon name={segment.icon} color={color} />}
-      <Text
-        color={color}
-        maxFontSizeMultiplier={1.3}
-        className={
-          segment.icon ? 'text-xs font-medium tracking-[-0.5px]' : 'px-2 text-sm font-semibold'
-        }
-      >
+      <Text color={color} maxFontSizeMultiplier={1.3} className={getLabelClasses(segment)}>
         {segment.label}
       </Text>
     </PressTarget>
@@ -63,16 +65,25 @@ export function SegmentedControl<T>({
   onChange,
   className,
 }: SegmentedControlProps<T>): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const position = segments.findIndex((segment) => segment.value === value) / (segments.length - 1);
+
+  // Brings a selected segment near either end fully into view.
+  useEffect(() => {
+    if (position < 0.25) scrollView.current?.scrollTo({ x: 0 });
+    if (position > 0.75) scrollView.current?.scrollToEnd();
+  }, [position]);
+
   return (
-    <ScrollView
+    <ScrollArea
+      ref={scrollView}
       horizontal
       role="tablist"
       aria-label={label}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className={twMerge('shrink-0 grow-0 rounded-xl bg-border', className)}
-      contentContainerClassName="grow"
+      className={twMerge('overflow-hidden rounded-2xl bg-border', className)}
+      contentContainerClassName={segments[0]?.icon ? 'grow' : 'grow px-1'}
     >
       {segments.map((segment) => (
         <SegmentTab
@@ -82,6 +93,6 @@ export function SegmentedControl<T>({
           onChange={onChange}
         />
       ))}
-    </ScrollView>
+    </ScrollArea>
   );
 }
