@@ -13,6 +13,7 @@ const LAYERS = [
   ['hooks'],
   ['lib/stores', 'lib/watch/phone', 'lib/watch/wrist'],
   [
+    'lib/backup',
     'lib/reports',
     'lib/storage',
     'lib/services',
@@ -35,6 +36,8 @@ const layerZones = LAYERS.map((layer, index) => ({
  */
 const SHARED_FEATURES = [
   'jobs',
+  'backup',
+  'retention',
   'report',
   'timeline',
   'vitals',
@@ -50,6 +53,7 @@ const SHARED_FEATURES = [
   'storage',
   'time',
   'job',
+  'lock',
 ];
 
 const featureZones = readdirSync(`${__dirname}/components/features`).map((feature) => ({

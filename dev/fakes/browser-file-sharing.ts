@@ -20,7 +20,10 @@ function createFile(fileName: string): ExportFile {
       if (pendingChunks.length >= MAX_PENDING_CHUNKS) flushChunks();
     },
     close: flushChunks,
-    share: async (mimeType) => downloadBlob(fileName, new Blob(blobs, { type: mimeType })),
+    async share(mimeType) {
+      downloadBlob(fileName, new Blob(blobs, { type: mimeType }));
+      return 'unknown';
+    },
     // Garbage collection frees the blobs.
     delete: () => undefined,
   };

@@ -1,11 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, type FileHandle, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
-import type { ExportFile, FileSharing } from './file-sharing';
+import type { ExportFile, FileSharing, ShareResult } from './file-sharing';
 
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
+}
+
+// Only React Native's own share sheet reports a cancellation, and it takes a file only on iOS.
+async function shareFile({ uri, name }: File, mimeType: string): Promise<ShareResult> {
+  if (Platform.OS === 'ios') {
+    const { action } = await Share.share({ url: uri });
+    return action === Share.sharedAction ? 'sent' : 'cancelled';
+  }
+  await shareAsync(uri, { mimeType, dialogTitle: name });
+  return 'unknown';
 }
 
 function createFile(fileName: string): ExportFile {
@@ -27,7 +38,7 @@ function createFile(fileName: string): ExportFile {
       if (!handle) throw new Error(`Cannot append to closed file "${fileName}"`);
       handle.writeBytes(bytes);
     },
-    share: (mimeType) => shareAsync(file.uri, { mimeType, dialogTitle: fileName }),
+    share: (mimeType) => shareFile(file, mimeType),
     delete() {
       close();
       directory.delete();

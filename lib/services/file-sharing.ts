@@ -1,10 +1,13 @@
+/** Android does not say what the user did with its share sheet. */
+export type ShareResult = 'sent' | 'cancelled' | 'unknown';
+
 /** A file in the export cache, open for writing. Any call can throw. */
 export interface ExportFile {
   appendBytes(bytes: Uint8Array): void;
   /** Ends writing. Call it before `share`. */
   close(): void;
-  /** Resolves when the share sheet closes, whether or not the user sent the file. */
-  share(mimeType: string): Promise<void>;
+  /** Resolves when the share sheet closes. On iOS it can stay pending after a cancelled dialog. */
+  share(mimeType: string): Promise<ShareResult>;
   delete(): void;
 }
 

@@ -2,7 +2,8 @@ import { type JobSummary, jobSummarySchema } from '@/lib/domain/job/job-summary'
 
 import { type Database, runStatements, type SqlStatement } from './database';
 import { type JobFilter, type ListOverrides, selectListRows } from './job-list-query';
-import { createListStatement, IN_JSON_ARRAY, selectRecords } from './job-tables';
+import { createListStatement, selectRecords } from './job-tables';
+import { markBackedUp } from './job-versions';
 import { getJobKey } from './keys';
 import { parseRecord, type UnreadableRecord } from './record';
 import { JOB_RECORD } from './record-types';
@@ -164,13 +165,7 @@ export function createJobList({
       return row?.revision ?? 0;
     },
 
-    async markBackedUp(jobIds, checkpoint) {
-      await database.runTransaction((transaction) =>
-        transaction.runAsync(
-          `UPDATE job_list SET is_backed_up = 1 WHERE id ${IN_JSON_ARRAY} AND revision <= ?`,
-          [JSON.stringify(jobIds), checkpoint],
-        ),
-      );
-    },
+    markBackedUp: (jobIds, checkpoint) =>
+      database.runTransaction((transaction) => markBackedUp(transaction, jobIds, checkpoint)),
   };
 }

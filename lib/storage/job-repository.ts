@@ -4,6 +4,7 @@ import type { CompletedJob } from '@/lib/domain/job/job';
 
 import { type Database, runStatements, type SqlConnection } from './database';
 import { createDeleteStatements, createSaveStatements, selectRecords } from './job-tables';
+import { type JobVersions, markBackedUp, saveVersions, selectVersions } from './job-versions';
 import type { KeyValueStorage } from './key-value-storage';
 import { getJobKey } from './keys';
 import { moveJobKeys, prepareJobKeys } from './migrations/job-keys-to-database';
@@ -14,6 +15,9 @@ export interface JobTransaction {
   /** One result for each of `jobIds`, in order. */
   readJobs(jobIds: string[]): Promise<ReadResult<CompletedJob>[]>;
   saveJobs(jobs: CompletedJob[]): Promise<void>;
+  readVersions(jobIds: string[]): Promise<Map<string, JobVersions>>;
+  saveVersions(versionIdsByJobId: Record<string, string[]>): Promise<void>;
+  markBackedUp(jobIds: string[]): Promise<void>;
 }
 
 /** The completed jobs in the database, and any that are still under format 1 keys. */
@@ -80,6 +84,9 @@ export function createJobRepository(storage: KeyValueStorage, database: Database
         task({
           readJobs: (jobIds) => selectJobs(connection, jobIds),
           saveJobs: (jobs) => runStatements(connection, jobs.flatMap(createSaveStatements)),
+          readVersions: (jobIds) => selectVersions(connection, jobIds),
+          saveVersions: (versionIds) => saveVersions(connection, versionIds),
+          markBackedUp: (jobIds) => markBackedUp(connection, jobIds),
         }),
       ),
   };

@@ -27,6 +27,11 @@ export const SETUP_SQL = `
     summary TEXT NOT NULL,
     search_text TEXT NOT NULL
   );
+  CREATE TABLE IF NOT EXISTS job_versions (
+    id TEXT PRIMARY KEY NOT NULL,
+    revision INTEGER NOT NULL,
+    version_ids TEXT NOT NULL
+  );
   CREATE INDEX IF NOT EXISTS job_list_by_start ON job_list (
     started_at_ms, id, month_index, outcome, is_simulation, call_sign, is_backed_up
   );
@@ -81,7 +86,7 @@ export function createSaveStatements(job: CompletedJob): SqlStatement[] {
 }
 
 export function createDeleteStatements(jobIds: string[]): SqlStatement[] {
-  return ['jobs', 'job_list'].map((table) => ({
+  return ['jobs', 'job_list', 'job_versions'].map((table) => ({
     sql: `DELETE FROM ${table} WHERE id ${IN_JSON_ARRAY}`,
     parameters: [JSON.stringify(jobIds)],
   }));

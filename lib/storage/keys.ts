@@ -1,5 +1,6 @@
 export const ACTIVE_STATE_KEY = 'active-state';
 export const SETTINGS_KEY = 'settings';
+export const BACKUP_KEY = 'backup';
 export const PRINTERS_KEY = 'printers';
 export const WATCH_KEY = 'watch';
 

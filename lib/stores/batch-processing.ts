@@ -4,7 +4,6 @@ const TIME_SLICE_MS = 25;
 
 export interface BatchOptions {
   signal: AbortSignal;
-  /** Called at most once for each percent of the items. */
   onProgress: (processedCount: number) => void;
 }
 
@@ -25,4 +24,9 @@ export async function processInTimeSlices<T>(
       sliceStartMs = performance.now();
     }
   }
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The task was aborted');
 }

@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/services';
 import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
 import { type AppLockStore, createAppLockStore } from './app-lock-store';
+import { type BackupStore, createBackupStore } from './backup-store';
 import { createClockMonitor } from './clock-monitor';
 import {
   type CoreStores,
@@ -10,6 +11,7 @@ import {
   type FeatureStore,
   type Persistence,
 } from './core-stores';
+import { createExportCache } from './export-cache';
 import { createExportStore, type ExportStore } from './export-store';
 import { createNextJobStore, type NextJobStore } from './next-job-store';
 import { createPrinterStore, type PrinterStore } from './printer-store';
@@ -21,6 +23,7 @@ export interface Stores extends CoreStores, StorageMaintenance {
   vitalsDraft: VitalsDraftStore;
   alerts: AlertStore;
   appLock: AppLockStore;
+  backup: BackupStore;
   exports: ExportStore;
   printers: PrinterStore;
   watch: WatchStore;
@@ -31,10 +34,12 @@ export interface Stores extends CoreStores, StorageMaintenance {
 
 export function createStores(services: Services): Stores {
   const core = createCoreStores(services);
+  const exportCache = createExportCache(services.fileSharing);
   const features = {
     alerts: createAlertStore(core, services),
     appLock: createAppLockStore(core, services),
-    exports: createExportStore(core, services),
+    backup: createBackupStore(core, services, exportCache),
+    exports: createExportStore(core, services, exportCache),
     printers: createPrinterStore(core, services),
     watch: createWatchStore(core, services),
   };

@@ -10,11 +10,12 @@ import {
   type ExportFormat,
 } from '@/lib/reports/export-formats';
 import { getNow } from '@/lib/services/clock';
-import type { ExportFile } from '@/lib/services/file-sharing';
+import type { ShareResult } from '@/lib/services/file-sharing';
 import type { Services } from '@/lib/services/services';
 
 import { type BatchOptions, processInTimeSlices } from './batch-processing';
 import type { CoreStores, FeatureStore } from './core-stores';
+import type { ExportCache } from './export-cache';
 
 /** At two files a job, this keeps an archive within the 65,535 entries that ZIP allows. */
 export const MAX_EXPORT_JOB_COUNT = 10_000;
@@ -22,7 +23,7 @@ export const MAX_EXPORT_JOB_COUNT = 10_000;
 export interface WrittenExport {
   /** The jobs that the file names as unreadable, in place of their entries. */
   unreadableJobs: JobSummary[];
-  share: () => Promise<void>;
+  share: () => Promise<ShareResult>;
 }
 
 export interface ExportStore extends FeatureStore {
@@ -38,17 +39,10 @@ export interface ExportStore extends FeatureStore {
   auditJobs(summaries: JobSummary[], options: BatchOptions): Promise<Audit | null>;
 }
 
-function attemptCleanUp(deleteFiles: () => void): void {
-  try {
-    deleteFiles();
-  } catch {
-    // The next launch deletes whatever is left.
-  }
-}
-
 export function createExportStore(
   { jobs }: CoreStores,
-  { fileSharing, clock, createId }: Pick<Services, 'fileSharing' | 'clock' | 'createId'>,
+  { clock, createId }: Pick<Services, 'clock' | 'createId'>,
+  { writeFile, deleteFile, deleteAllFiles }: ExportCache,
 ): ExportStore {
   // A correction replaces the job's summary, which drops its entry here.
   const factsCache = new WeakMap<JobSummary, AuditFacts>();
@@ -74,27 +68,8 @@ export function createExportStore(
     return `${stem}.${EXPORT_FORMATS[format].extension}`;
   }
 
-  async function writeFile(
-    fileName: string,
-    writeContent: (appendBytes: ExportFile['appendBytes']) => Promise<void> | void,
-  ): Promise<ExportFile> {
-    const file = fileSharing.createFile(fileName);
-    try {
-      await writeContent(file.appendBytes);
-      file.close();
-      return file;
-    } catch (error) {
-      attemptCleanUp(file.delete);
-      throw error;
-    }
-  }
-
-  function clearCache(): void {
-    attemptCleanUp(fileSharing.deleteAllFiles);
-  }
-
   // An exported file may hold a job that has since been deleted or discarded.
-  jobs.addEraser(async () => clearCache());
+  jobs.addEraser(async () => deleteAllFiles());
 
   return {
     async writeExport(format, summaries, options) {
@@ -112,7 +87,7 @@ export function createExportStore(
         if (!options.signal.aborted) await writer.finish();
       });
       if (!options.signal.aborted) return { unreadableJobs, share: () => file.share(mimeType) };
-      attemptCleanUp(file.delete);
+      deleteFile(file);
       return null;
     },
 
@@ -135,7 +110,7 @@ export function createExportStore(
     },
 
     start() {
-      clearCache();
+      deleteAllFiles();
       return () => undefined;
     },
   };

@@ -49,7 +49,7 @@ export interface JobStore extends StoreApi<JobState> {
    * Saves everything that `task` saves or, if anything rejects, nothing. It never saves the active
    * job. Other reads and queries wait for it, so `task` must read only through its argument.
    */
-  importJobs<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T>;
+  runTransaction<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T>;
   /** Brings the database up to date with the saved active state. Resolves to whether it is. */
   syncDatabase(): Promise<boolean>;
 }
@@ -160,7 +160,7 @@ export function createJobStore({
     );
   }
 
-  async function importJobs<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T> {
+  async function runTransaction<T>(task: (transaction: JobTransaction) => Promise<T>): Promise<T> {
     // A pending job or a deletion left in the stored active state would undo the import at launch.
     const isSynced = (await activeState.flush()) && (await archiver.syncDatabase());
     if (!isSynced || !(await activeState.flush()))
@@ -199,7 +199,7 @@ export function createJobStore({
     loadJob,
     syncDatabase,
     addEraser: archiver.addEraser,
-    importJobs: (task) => mutex.runExclusive(() => importJobs(task)),
+    runTransaction: (task) => mutex.runExclusive(() => runTransaction(task)),
 
     startJob(job) {
       if (store.getState().data.activeJob) return false;

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
 import { createDeviceFileSharing } from '@/lib/services/device-file-sharing';
 
@@ -8,14 +9,25 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 // expo-file-system's JavaScript runs unchanged above the in-memory native module that it ships.
 const fileSharing = createDeviceFileSharing();
+const nativeShare = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
 async function shareChunks(...chunks: number[][]) {
   const file = fileSharing.createFile('job.csv');
   for (const chunk of chunks) file.appendBytes(new Uint8Array(chunk));
   file.close();
-  await file.share('text/csv');
-  return { file, sharedFile: new File(jest.mocked(shareAsync).mock.lastCall![0]) };
+  const result = await file.share('text/csv');
+  const uri =
+    Platform.OS === 'ios'
+      ? nativeShare.mock.lastCall![0].url!
+      : jest.mocked(shareAsync).mock.lastCall![0];
+  return { file, result, sharedFile: new File(uri) };
 }
+
+test('a cancelled share is reported only where the platform can tell', async () => {
+  nativeShare.mockResolvedValueOnce({ action: Share.dismissedAction });
+  const { result } = await shareChunks([1]);
+  expect(result).toBe(Platform.OS === 'ios' ? 'cancelled' : 'unknown');
+});
 
 test('the share sheet receives a file with every chunk', async () => {
   const { sharedFile } = await shareChunks([1, 2], [3]);

@@ -1,4 +1,4 @@
-import type { FileSharing } from '@/lib/services/file-sharing';
+import type { FileSharing, ShareResult } from '@/lib/services/file-sharing';
 
 type FileOperation = 'create' | 'append' | 'close' | 'share' | 'delete';
 
@@ -8,6 +8,7 @@ export interface FakeFileSharing extends FileSharing {
   sharedFiles: { fileName: string; mimeType: string; bytes: Buffer }[];
   /** Set to make that operation throw. */
   failingOperation: FileOperation | null;
+  shareResult: ShareResult;
 }
 
 export function createFakeFileSharing(): FakeFileSharing {
@@ -19,6 +20,7 @@ export function createFakeFileSharing(): FakeFileSharing {
     cachedFiles: new Map(),
     sharedFiles: [],
     failingOperation: null,
+    shareResult: 'sent',
     createFile(fileName) {
       throwIfFailing('create');
       const chunks: Uint8Array[] = [];
@@ -32,6 +34,7 @@ export function createFakeFileSharing(): FakeFileSharing {
         async share(mimeType) {
           throwIfFailing('share');
           fake.sharedFiles.push({ fileName, mimeType, bytes: Buffer.concat(chunks) });
+          return fake.shareResult;
         },
         delete() {
           throwIfFailing('delete');

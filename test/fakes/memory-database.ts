@@ -28,7 +28,7 @@ export interface MemoryDatabase extends DatabaseService {
   dispose(): void;
 }
 
-const TABLES = ['jobs', 'job_list', 'sqlite_sequence'];
+const TABLES = ['jobs', 'job_list', 'job_versions', 'sqlite_sequence'];
 
 /** A real SQLite in memory, created on first use. */
 export function createMemoryDatabase(): MemoryDatabase {

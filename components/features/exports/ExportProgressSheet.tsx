@@ -1,10 +1,7 @@
-import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Text } from '@/components/primitives/display/Text';
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
-import { SheetFrameContext } from '@/components/primitives/feedback/sheet-frame-context';
-import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
-import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
@@ -15,7 +12,7 @@ import type { ExportFormat } from '@/lib/reports/export-formats';
 import type { WrittenExport } from '@/lib/stores/export-store';
 
 import { FORMAT_APPEARANCE } from './format-appearance';
-import { JobProgress } from './JobProgress';
+import { ProgressSheet } from './ProgressSheet';
 import { useExportFeedback } from './use-export-feedback';
 
 const MAX_LISTED_JOBS = 5;
@@ -49,61 +46,27 @@ function IncompleteExportSheet({ writtenExport }: { writtenExport: WrittenExport
   );
 }
 
-/** Runs the export while it is open. Closing it in any way cancels the export. */
 export function ExportProgressSheet({ format, summaries }: ExportProgressSheetProps): ReactElement {
   const { writeExport } = useStores().exports;
-  const { openSheet, closeSheet } = useSheet();
+  const { openSheet } = useSheet();
   const { shareExport, reportWriteFailure } = useExportFeedback();
-  const [processedCount, setProcessedCount] = useState(0);
-  const abortController = useRef<AbortController>(null);
-  const frame = useContext(SheetFrameContext);
   const { label, icon } = FORMAT_APPEARANCE[format];
 
-  // A stray tap on the backdrop must not cancel a long export.
-  useEffect(() => frame?.setIsLocked(true), [frame]);
-
-  const handleWritten = useEffectEvent((writtenExport: WrittenExport) => {
-    if (writtenExport.unreadableJobs.length > 0) {
-      openSheet(<IncompleteExportSheet writtenExport={writtenExport} />);
-      return;
-    }
-    closeSheet();
-    shareExport(writtenExport);
-  });
-
-  const handleFailure = useEffectEvent(() => {
-    closeSheet();
-    reportWriteFailure();
-  });
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    abortController.current = controller;
-    writeExport(format, summaries, { signal, onProgress: setProcessedCount }).then(
-      (writtenExport) => writtenExport && handleWritten(writtenExport),
-      () => !signal.aborted && handleFailure(),
-    );
-    return () => controller.abort();
-  }, [writeExport, format, summaries]);
-
-  function cancelExport(): void {
-    abortController.current?.abort();
-    closeSheet();
+  function handleWritten(writtenExport: WrittenExport | null): void {
+    if (!writtenExport) return;
+    if (writtenExport.unreadableJobs.length === 0) shareExport(writtenExport);
+    else openSheet(<IncompleteExportSheet writtenExport={writtenExport} />);
   }
 
   return (
-    <SheetLayout
+    <ProgressSheet
       title={`Exporting ${label.toLowerCase()}`}
-      subtitle="Keep the app open"
       icon={icon}
-      footer={<Button label="Cancel export" onPress={cancelExport} />}
-    >
-      <JobProgress
-        label="Export progress"
-        processedCount={processedCount}
-        jobCount={summaries.length}
-      />
-    </SheetLayout>
+      cancelLabel="Cancel export"
+      jobCount={summaries.length}
+      runTask={(options) => writeExport(format, summaries, options)}
+      onDone={handleWritten}
+      onError={reportWriteFailure}
+    />
   );
 }

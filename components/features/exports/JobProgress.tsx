@@ -12,7 +12,7 @@ interface JobProgressProps {
 }
 
 export function JobProgress({ label, processedCount, jobCount }: JobProgressProps): ReactElement {
-  const fraction = processedCount / jobCount;
+  const fraction = processedCount / Math.max(jobCount, 1);
   return (
     <View className="gap-2 px-1 py-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

@@ -12,6 +12,7 @@ import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/text/text-format';
 import {
   ACTIVE_STATE_KEY,
+  BACKUP_KEY,
   PRINTERS_KEY,
   QUARANTINE_KEY_PREFIX,
   SETTINGS_KEY,
@@ -22,6 +23,7 @@ import type { UnreadableRecord } from '@/lib/storage/record';
 const RECORD_NAMES: Record<string, string> = {
   [ACTIVE_STATE_KEY]: 'The running job',
   [SETTINGS_KEY]: 'Settings',
+  [BACKUP_KEY]: 'Recovery keys',
   [PRINTERS_KEY]: 'Saved printers',
   [WATCH_KEY]: 'Watch entries to review',
 };

@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from '../display/ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'tone' | 'className'
+  'title' | 'subtitle' | 'icon' | 'tone' | 'className' | 'isDisabled'
 > {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
