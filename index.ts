@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { createPhoneServices } from '@/app/device-services';
 import { createDevicePrinterService } from '@/lib/printing/device-printer';
 import type { Services } from '@/lib/services/services';
+import { registerWatchTask } from '@/lib/watch/phone/background-task';
 import { createDeviceWatchTransport } from '@/lib/watch/protocol/device-transport';
 
 const services: Services = {
@@ -13,4 +14,5 @@ const services: Services = {
   watchTransport: createDeviceWatchTransport(),
 };
 
+registerWatchTask(services);
 registerRootComponent(() => createElement(App, { services }));

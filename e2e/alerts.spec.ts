@@ -16,10 +16,7 @@ async function recordPlayedSounds(page: Page) {
   return soundUrls;
 }
 
-test('acceptance check 11: with an interval of 5 minutes, a sound plays at 5:00', async ({
-  app,
-  page,
-}) => {
+test('with an interval of 5 minutes, a sound plays at 5:00', async ({ app, page }) => {
   const soundUrls = await recordPlayedSounds(page);
   await app.press(/^On-scene alert/, '5 min', 'Back', 'Start Job', 'Job');
   await app.setClock('10:12:00');

@@ -14,16 +14,20 @@ const SDK_VERSIONS = {
   'android.targetSdkVersion': '35',
 };
 
+const META_DATA = {
+  'com.google.android.wearable.standalone': 'false',
+  // The watch schedules its own on-scene alerts, so the phone's must not be mirrored to it.
+  'com.google.android.wearable.notificationBridgeMode': 'NO_BRIDGING',
+};
+
 const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     modConfig.modResults.manifest['uses-feature'] = [
       { $: { 'android:name': 'android.hardware.type.watch', 'android:required': 'true' } },
     ];
-    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-      AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults),
-      'com.google.android.wearable.standalone',
-      'false',
-    );
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    for (const [name, value] of Object.entries(META_DATA))
+      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, value);
     return modConfig;
   });
 

@@ -7,7 +7,7 @@ import type {
   TransportListener,
   WatchTransport,
 } from '@/lib/watch/protocol/watch-transport';
-import type { WatchServices } from '@/watch/wear-os/app/WatchApp';
+import type { WatchServices } from '@/lib/watch/wrist/wrist';
 
 interface SimulatedLink {
   isPaired: boolean;

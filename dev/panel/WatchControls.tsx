@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { PALETTES } from '@/lib/design/tokens';
+import { createWrist } from '@/lib/watch/wrist/wrist';
 import { WatchApp } from '@/watch/wear-os/app/WatchApp';
 
 import type { DevServices } from '../dev-services';
@@ -14,11 +15,16 @@ import { createSimulatedWatchServices } from '../fakes/simulated-watch';
 /** The smallest round Wear OS display. */
 const SCREEN_SIZE = 192;
 
+function SimulatedWatch({ services }: { services: DevServices }): ReactElement {
+  const wrist = useMemo(() => createWrist(createSimulatedWatchServices(services)), [services]);
+  useEffect(() => wrist.start(), [wrist]);
+  return <WatchApp wrist={wrist} screenSize={SCREEN_SIZE} />;
+}
+
 /** Closing the panel kills the watch app, and opening it launches the app on its stored outbox. */
 export function WatchControls({ services }: { services: DevServices }): ReactElement {
   const { link } = services.watchTransport;
   const { isPaired, isOutOfRange } = useStore(link);
-  const watchServices = useMemo(() => createSimulatedWatchServices(services), [services]);
   return (
     <>
       <SectionLabel>Watch</SectionLabel>
@@ -38,7 +44,7 @@ export function WatchControls({ services }: { services: DevServices }): ReactEle
           />
           <View style={styles.bezel}>
             <View testID="watch" style={styles.display}>
-              <WatchApp services={watchServices} screenSize={SCREEN_SIZE} />
+              <SimulatedWatch services={services} />
             </View>
           </View>
         </>

@@ -17,6 +17,6 @@ export interface AlertService {
   requestPermission(): Promise<void>;
   /** Opens the page of the system's settings that resolves `permission`. */
   openSystemSettings(permission: AlertPermission): Promise<void>;
-  /** Replaces all of the app's notifications with `plan`. Calls must not overlap. */
+  /** Replaces all of the app's notifications with `plan`. */
   setNotifications(plan: NotificationPlan): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AlarmType,
@@ -11,8 +12,8 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
-import { type Alert, formatAlertTitle } from '@/lib/domain/time/alert-schedule';
-import { MINUTE_MS } from '@/lib/domain/time/timestamp';
+import { type Alert, formatAlertTitle, getAlertId } from '@/lib/domain/time/alert-schedule';
+import { MINUTE_MS, SECOND_MS } from '@/lib/domain/time/timestamp';
 import { getIntervalNotifications } from '@/modules/interval-notifications';
 
 import { playAlertSound } from './alert-sound';
@@ -25,6 +26,7 @@ const ICON_NAME = 'notification_icon';
 const STOPWATCH_NOTIFICATION_ID = 'on-scene-stopwatch';
 // Android drops an app's new notifications once 50 are displayed.
 const ALERT_TIMEOUT_MS = 5 * MINUTE_MS;
+const MAX_CLOCK_DRIFT_MS = 5 * SECOND_MS;
 
 // Android fixes a channel's sound and importance at creation: changing either needs a new id.
 const ALERT_CHANNEL: AndroidChannel = {
@@ -69,12 +71,8 @@ function openSystemSettings(permission: AlertPermission): Promise<void> {
   return notifee.openNotificationSettings(permission === 'muted' ? ALERT_CHANNEL.id : undefined);
 }
 
-function getNotificationId({ epochMs, minutesOnScene }: Alert): string {
-  return `alert-${epochMs}-${minutesOnScene}`;
-}
-
 function getAlertContent(alert: Alert): { id: string; title: string; body: string } {
-  return { id: getNotificationId(alert), title: formatAlertTitle(alert), body: 'On-scene alert' };
+  return { id: getAlertId(alert), title: formatAlertTitle(alert), body: 'On-scene alert' };
 }
 
 /**
@@ -98,7 +96,7 @@ async function createAndroidNotification(alert: Alert): Promise<void> {
         category: AndroidCategory.ALARM,
         smallIcon: ICON_NAME,
         visibility: AndroidVisibility.PUBLIC,
-        // After a reboot, or without exact alarms, the notification can appear later than this.
+        // Without exact alarms, the notification can appear later than this.
         timestamp: alert.epochMs,
         showTimestamp: true,
         timeoutAfter: ALERT_TIMEOUT_MS,
@@ -136,35 +134,52 @@ async function setStopwatchNotification(startEpochMs: number | null): Promise<vo
   });
 }
 
+/** Changes when the user or the network sets the clock. */
+function getClockOffsetMs(): number {
+  return Date.now() - performance.now();
+}
+
 export function createDeviceAlertService(): AlertService {
   // The library requires a handler. A press only opens the app, which the system does itself.
   notifee.onBackgroundEvent(() => Promise.resolve());
 
-  const scheduledIds = new Set<string>();
-  let isInitialized = false;
+  const mutex = new Mutex();
+  const scheduledAlerts = new Map<string, Alert>();
+  /** The offset under which `scheduledAlerts` were scheduled, or null before the first plan. */
+  let clockOffsetMs: number | null = null;
 
-  async function initializeNotifications(): Promise<void> {
-    // After a force stop, Android has dropped the alarms that the library still lists as pending.
+  /**
+   * After a force stop, Android has dropped the alarms that the library still lists as pending.
+   * After a clock change, the delay of each iOS notification no longer ends at its alert's time.
+   */
+  async function resetStaleNotifications(): Promise<void> {
+    const offsetMs = getClockOffsetMs();
+    if (clockOffsetMs !== null && Math.abs(offsetMs - clockOffsetMs) <= MAX_CLOCK_DRIFT_MS) return;
     await notifee.cancelAllNotifications();
+    scheduledAlerts.clear();
     await notifee.createChannels([ALERT_CHANNEL, STOPWATCH_CHANNEL]);
-    isInitialized = true;
+    clockOffsetMs = offsetMs;
   }
 
   /** Sends only the difference, because iOS suspends the app soon after it leaves the screen. */
   async function setAlertNotifications(alerts: Alert[]): Promise<void> {
-    const plannedIds = alerts.map(getNotificationId);
-    const obsoleteIds = [...scheduledIds].filter((id) => !plannedIds.includes(id));
+    const obsoleteIds = [...scheduledAlerts]
+      .filter(
+        ([id, { epochMs }]) =>
+          !alerts.some((alert) => getAlertId(alert) === id && alert.epochMs === epochMs),
+      )
+      .map(([id]) => id);
     if (obsoleteIds.length > 0) await notifee.cancelAllNotifications(obsoleteIds);
-    obsoleteIds.forEach((id) => scheduledIds.delete(id));
+    obsoleteIds.forEach((id) => scheduledAlerts.delete(id));
 
     for (const alert of alerts) {
-      const id = getNotificationId(alert);
+      const id = getAlertId(alert);
       // The library rejects a past trigger, and time has passed since `alerts` was computed.
-      if (scheduledIds.has(id) || alert.epochMs <= Date.now()) continue;
+      if (scheduledAlerts.has(id) || alert.epochMs <= Date.now()) continue;
       await (Platform.OS === 'ios'
         ? createIosNotification(alert)
         : createAndroidNotification(alert));
-      scheduledIds.add(id);
+      scheduledAlerts.set(id, alert);
     }
   }
 
@@ -175,10 +190,11 @@ export function createDeviceAlertService(): AlertService {
     async requestPermission() {
       await notifee.requestPermission({ alert: true, sound: true, badge: false });
     },
-    async setNotifications({ alerts, stopwatchStartEpochMs }) {
-      if (!isInitialized) await initializeNotifications();
-      await setAlertNotifications(alerts);
-      if (Platform.OS === 'android') await setStopwatchNotification(stopwatchStartEpochMs);
-    },
+    setNotifications: ({ alerts, stopwatchStartEpochMs }) =>
+      mutex.runExclusive(async () => {
+        await resetStaleNotifications();
+        await setAlertNotifications(alerts);
+        if (Platform.OS === 'android') await setStopwatchNotification(stopwatchStartEpochMs);
+      }),
   };
 }

@@ -10,6 +10,7 @@ import {
   getNextAlert,
   getRunningOnSceneEpochMs,
   getUpcomingAlerts,
+  SCHEDULED_ALERT_COUNT,
 } from '@/lib/domain/time/alert-schedule';
 import { isClockSetBack } from '@/lib/domain/time/clock-changes';
 import { SECOND_MS } from '@/lib/domain/time/timestamp';
@@ -18,10 +19,10 @@ import type { Services } from '@/lib/services/services';
 
 import type { CoreStores, FeatureStore } from './core-stores';
 
-// iOS keeps only 64 pending notifications.
-const SCHEDULED_ALERT_COUNT = 60;
 // An older alert is dropped: it would announce a time that the stopwatch no longer shows.
 const MAX_ALERT_DELAY_MS = 10 * SECOND_MS;
+// Longer than MAX_ALERT_DELAY_MS, so that the app and the notification never both sound an alert.
+const BACKUP_DELAY_MS = 12 * SECOND_MS;
 const EMPTY_PLAN: NotificationPlan = { alerts: [], stopwatchStartEpochMs: null };
 
 /** `failed` means that the last call to the notification system was rejected. */
@@ -43,8 +44,8 @@ export interface AlertStore extends StoreApi<AlertState>, FeatureStore {
 }
 
 /**
- * Each alert has one source. In the foreground the app sounds the next alert itself, and only the
- * later ones are notifications, so they survive a crash. In the background all are notifications.
+ * Every alert is scheduled as a notification. In the foreground the app sounds the next one itself
+ * and then cancels its notification, which is delayed so that it sounds only after a crash.
  */
 export function createAlertStore(
   { clock: clockStore, activeState, settings }: CoreStores,
@@ -66,7 +67,10 @@ export function createAlertStore(
     const { schedule } = store.getState();
     const afterEpochMs = Math.max(handledEpochMs, clock.getEpochMs());
     const alerts = schedule ? getUpcomingAlerts(schedule, afterEpochMs, SCHEDULED_ALERT_COUNT) : [];
-    return { alerts: isForeground ? alerts.slice(1) : alerts, stopwatchStartEpochMs };
+    const [nextAlert, ...laterAlerts] = alerts;
+    if (!isForeground || !nextAlert) return { alerts, stopwatchStartEpochMs };
+    const backupAlert = { ...nextAlert, epochMs: nextAlert.epochMs + BACKUP_DELAY_MS };
+    return { alerts: [backupAlert, ...laterAlerts], stopwatchStartEpochMs };
   }
 
   function syncNotifications(): Promise<void> {
@@ -125,7 +129,7 @@ export function createAlertStore(
     syncNotifications,
 
     setIsForeground(nextIsForeground) {
-      // An alert that became due since the last tick has no notification.
+      // An alert that became due since the last tick would be left out of the next plan.
       playDueAlert();
       isForeground = nextIsForeground;
       handledEpochMs = Math.max(handledEpochMs, clock.getEpochMs());

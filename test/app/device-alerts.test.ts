@@ -79,6 +79,32 @@ test('a new plan cancels and creates only what differs', async () => {
   expect(getNativeScheduleFunction()).toHaveBeenCalledTimes(3);
 });
 
+test('an alert whose time moves is scheduled again', async () => {
+  const service = createDeviceAlertService();
+  await service.setNotifications(
+    buildPlan({ ...firstAlert, epochMs: firstAlert.epochMs + 12_000 }),
+  );
+  await service.setNotifications(buildPlan(firstAlert));
+  expect(getPendingTitles()).toEqual(['5 minutes on scene']);
+  expect(getNativeScheduleFunction()).toHaveBeenCalledTimes(2);
+});
+
+test('after a clock change, an alert that is still planned is scheduled again', async () => {
+  const service = createDeviceAlertService();
+  await service.setNotifications(buildPlan(thirdAlert));
+  jest.setSystemTime(onSceneEpochMs - 3_600_000);
+  await service.setNotifications(buildPlan(thirdAlert));
+  expect(getNativeScheduleFunction()).toHaveBeenCalledTimes(2);
+});
+
+test('of two overlapping plans the later applies', async () => {
+  const service = createDeviceAlertService();
+  await Promise.all(
+    [firstAlert, secondAlert].map((alert) => service.setNotifications(buildPlan(alert))),
+  );
+  expect(getPendingTitles()).toEqual(['10 minutes on scene']);
+});
+
 test('an empty plan removes every notification', async () => {
   const service = createDeviceAlertService();
   await service.setNotifications(buildPlan(firstAlert));

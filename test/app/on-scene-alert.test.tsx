@@ -40,7 +40,7 @@ function getNotificationTimes({ alerts }: FakeServices, count: number) {
 }
 
 describe('in the foreground', () => {
-  test('acceptance check 11: with an interval of 5 minutes, a sound plays at 5:00', async () => {
+  test('with an interval of 5 minutes, a sound plays at 5:00', async () => {
     const { alerts } = await launchApp();
     await press(/^On-scene alert/);
     await press('5 min');
@@ -92,11 +92,15 @@ describe('in the foreground', () => {
     expect(alerts.playSound).toHaveBeenCalledTimes(1);
   });
 
-  test('the alert that the app will sound has no notification', async () => {
+  test('the next alert has a delayed notification, which sounds if the app crashes', async () => {
     const services = await launchOnScene();
-    expect(getNotificationTimes(services, 1)).toEqual(['10:10:00']);
+    expect(getNotificationTimes(services, 2)).toEqual(['10:05:12', '10:10:00']);
+  });
+
+  test('sounding an alert cancels its notification', async () => {
+    const services = await launchOnScene();
     await advanceTo('10:05:00');
-    expect(getNotificationTimes(services, 1)).toEqual(['10:15:00']);
+    expect(getNotificationTimes(services, 1)).toEqual(['10:10:12']);
   });
 });
 
@@ -167,7 +171,7 @@ describe('changes during a job', () => {
   test('a back-dated on scene moves the notifications', async () => {
     const services = await launchOnScene();
     await backDateOnScene('09:48');
-    expect(getNotificationTimes(services, 2)).toEqual(['10:08:00', '10:13:00']);
+    expect(getNotificationTimes(services, 2)).toEqual(['10:03:12', '10:08:00']);
   });
 
   test('a changed interval counts from on scene, not from the change', async () => {
@@ -176,7 +180,8 @@ describe('changes during a job', () => {
     await press('Settings');
     await press(/^On-scene alert/);
     await press('5 min');
-    expect(getNotificationTimes(services, 1)).toEqual(['10:15:00']);
+    expect(getNotificationTimes(services, 1)).toEqual(['10:10:12']);
+    await press('Dashboard');
     await advanceTo('10:10:00');
     expect(services.alerts.playSound).toHaveBeenCalledTimes(1);
     expect(screen.getByText('10 minutes on scene')).toBeOnTheScreen();
@@ -200,7 +205,7 @@ describe('changes during a job', () => {
       async () => {
         await press('Job');
         await press('End job');
-        await press('Started by accident? Discard');
+        await press('Discard');
         await press('Discard job');
       },
     ],

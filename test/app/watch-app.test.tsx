@@ -5,6 +5,7 @@ import { createSimulatedWatchServices } from '@/dev/fakes/simulated-watch';
 import type { ActiveJob } from '@/lib/domain/job/job';
 import type { Settings } from '@/lib/domain/settings/settings';
 import { createStores } from '@/lib/stores/create-stores';
+import { createWrist } from '@/lib/watch/wrist/wrist';
 import { WatchApp } from '@/watch/wear-os/app/WatchApp';
 
 import { createFakeAlertService } from '../fakes/fake-alerts';
@@ -27,8 +28,12 @@ async function launchWatch(activeJob?: ActiveJob, settings?: Partial<Settings>) 
     alerts: createFakeAlertService(),
     haptics: phoneServices.haptics,
   };
+  let stopWrist: (() => void) | undefined;
   async function renderWatch() {
-    render(<WatchApp services={services} screenSize={192} />);
+    stopWrist?.();
+    const wrist = createWrist(services);
+    stopWrist = wrist.start();
+    render(<WatchApp wrist={wrist} screenSize={192} />);
     await advanceTime(0);
   }
   await renderWatch();
@@ -83,6 +88,14 @@ test('Undo works out of range on an entry that the phone already has', async () 
   link.setState({ isOutOfRange: true });
   await press('Undo, Shock');
   expect(screen.getByLabelText('Shock')).toBeOnTheScreen();
+});
+
+test('Undo reaches only the last tap', async () => {
+  await launchWatch(buildJob());
+  await press('Activation, Next phase');
+  await press('Shock');
+  await press('Undo, Shock');
+  expect(screen.getByLabelText('Undo, Nothing to undo')).toBeDisabled();
 });
 
 test('waiting entries survive a kill', async () => {

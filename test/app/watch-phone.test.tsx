@@ -1,14 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  type PhoneMessage,
-  serializeMessage,
-  type WatchEvent,
-} from '@/lib/watch/protocol/protocol';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import { type PhoneMessage, serializeMessage } from '@/lib/watch/protocol/protocol';
+import type { WatchAction } from '@/lib/watch/wrist/outbox-store';
 
 import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 import { advanceTime, launchApp, press, relaunchApp } from '../support/app-driver';
-import { buildCompletedJob, buildEvent, buildJob, parseTime } from '../support/job-builder';
+import {
+  buildCompletedJob,
+  buildEvent,
+  buildJob,
+  buildPhase,
+  parseTime,
+} from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
 /** Launches the phone app with a watch in range. `messages` collects what the watch receives. */
@@ -21,11 +25,19 @@ async function launchWithWatch(services = createFakeServices()) {
   return { services, messages };
 }
 
-async function sendDose({ watchTransport }: FakeServices, jobId: string, time: string) {
-  const drug = { type: 'drug', code: 'fentanyl', label: 'Fentanyl' } as const;
-  const event: WatchEvent = { ...drug, id: 'dose', jobId, time: parseTime(time) };
+async function sendEvent(
+  { watchTransport }: FakeServices,
+  jobId: string,
+  time: string,
+  action: WatchAction,
+) {
+  const event = { ...action, id: 'tap', jobId, time: parseTime(time) };
   watchTransport.watchEnd.sendMessage(serializeMessage({ knownRevision: 0, events: [event] }));
   await advanceTime(0);
+}
+
+function sendDose(services: FakeServices, jobId: string, time: string) {
+  return sendEvent(services, jobId, time, { type: 'drug', code: 'fentanyl', label: 'Fentanyl' });
 }
 
 test('the idle Dashboard follows the state of the watch', async () => {
@@ -45,6 +57,60 @@ test('the same drug from both devices within 30 seconds is flagged, not merged',
   expect(
     screen.getByLabelText('Edit Fentanyl, dose 2, 09:55:20, watch, possible duplicate'),
   ).toBeOnTheScreen();
+});
+
+test('a shock from both devices within 30 seconds is flagged', async () => {
+  const activeJob = buildJob([buildEvent(ARREST_EVENTS.shock, '09:55:00')]);
+  const { services } = await launchWithWatch(createStoredServices({ activeJob }));
+  await sendEvent(services, activeJob.id, '09:55:30', { type: 'shock' });
+  await press(/^Event log/);
+  expect(screen.getByLabelText(/^Edit Shock 2.*possible duplicate$/)).toBeOnTheScreen();
+});
+
+describe('a stamp from a watch whose clock is slow, for a phase that the phone stamped', () => {
+  async function openReview() {
+    const activeJob = buildJob([buildPhase('onScene', '09:55')], { createdAt: parseTime('09:50') });
+    const { services } = await launchWithWatch(createStoredServices({ activeJob }));
+    await sendEvent(services, activeJob.id, '02:55', { type: 'phase', phase: 'onScene' });
+    await press(/^1 watch entry to review/);
+  }
+
+  test('is listed for review with the cause', async () => {
+    await openReview();
+    expect(screen.getByText(/^Timed before its job was started/)).toBeOnTheScreen();
+  });
+
+  test('is reported as not used when it is added', async () => {
+    await openReview();
+    await press('Add to a job');
+    await press(/^Current job/);
+    await press('Add to this job');
+    expect(screen.getByText('Not used: On scene')).toBeOnTheScreen();
+  });
+});
+
+describe('an entry that joins a job after its handover', () => {
+  const NOTICE = '1 watch change to check, Fentanyl added after the job ended';
+
+  async function receiveLateDose() {
+    const endedJob = buildCompletedJob([buildPhase('activation', '09:00')], '09:50');
+    const { services } = await launchWithWatch(createStoredServices({ completedJobs: [endedJob] }));
+    await sendDose(services, endedJob.id, '09:49');
+    return services;
+  }
+
+  test('is announced on the Dashboard, also after a restart', async () => {
+    await relaunchApp(await receiveLateDose());
+    expect(screen.getByLabelText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('is no longer announced once dismissed', async () => {
+    await receiveLateDose();
+    await press(NOTICE);
+    await press('Dismiss');
+    await press('Back');
+    expect(screen.queryByLabelText(NOTICE)).toBeNull();
+  });
 });
 
 describe('the drugs on the watch', () => {
@@ -74,7 +140,7 @@ describe('an entry timed after its job ended', () => {
   const REVIEW_NOTICE = /^1 watch entry to review/;
 
   async function receiveLateDose() {
-    const endedJob = buildCompletedJob([], '09:30');
+    const endedJob = buildCompletedJob([buildPhase('activation', '09:00')], '09:30');
     const { services } = await launchWithWatch(
       createStoredServices({ activeJob: buildJob(), completedJobs: [endedJob] }),
     );

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { parseNativeSource, type SgNode } from '../support/native-parser';
 
-const SOURCE_DIRECTORIES = ['modules', 'watch/apple'];
+const SOURCE_DIRECTORIES = ['modules', 'watch/apple/App'];
 
 function listSources(extension: string) {
   return SOURCE_DIRECTORIES.flatMap((directory) =>

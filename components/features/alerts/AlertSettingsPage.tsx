@@ -10,10 +10,10 @@ import { type Option, OptionGroup } from '@/components/primitives/form/OptionGro
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useServices } from '@/hooks/use-app';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { ALERT_INTERVAL_RANGE } from '@/lib/validations/alert-interval-form';
 
@@ -34,7 +34,7 @@ export function AlertSettingsPage(): ReactElement {
   const { status, resolveStatus } = useNotificationStatus();
   const { alerts } = useServices();
   const { openSheet } = useSheet();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   const actionLabel = intervalMinutes > 0 && status && NOTIFICATION_STATUS_TEXT[status].actionLabel;
   // The system's permission prompt must never appear during a job.
@@ -48,7 +48,7 @@ export function AlertSettingsPage(): ReactElement {
   function playSound(): void {
     alerts
       .playSound()
-      .catch(() => showToast('error', 'The sound could not play', 'End any call and try again.'));
+      .catch(() => showError('The sound could not play', 'End any call and try again.'));
   }
 
   return (
@@ -83,8 +83,8 @@ export function AlertSettingsPage(): ReactElement {
           />
         </Card>
         <Text color="muted" className="px-1 text-sm">
-          Counts from on scene until leaving scene. With SceneStamp on screen it plays at media
-          volume, even in silent mode.
+          Counts from on scene until leaving scene or hospital arrival. With SceneStamp on screen it
+          plays at media volume, even in silent mode.
         </Text>
       </ScrollColumn>
       <ActionBar>

@@ -1,11 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 
 import { useStores } from '@/hooks/use-app';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { useHaptics } from '@/hooks/use-haptics';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
-import { useToast } from '@/hooks/use-toast';
 import { formatAlertTitle } from '@/lib/domain/time/alert-schedule';
 import type { AlertState } from '@/lib/stores/alert-store';
 
@@ -29,18 +30,21 @@ function hasSchedulingFailed({ schedule, notificationStatus }: AlertState): bool
   return schedule !== null && notificationStatus === 'failed';
 }
 
-function useAlertToasts(): void {
+function useAlertFeedback(): void {
   const { alerts } = useStores();
-  const showToast = useToast();
+  const haptics = useHaptics();
+  const showError = useErrorToast();
   useEffect(
     () =>
       alerts.subscribe((state, previous) => {
-        if (state.lastAlert && state.lastAlert !== previous.lastAlert)
-          showToast('warning', formatAlertTitle(state.lastAlert));
+        if (state.lastAlert && state.lastAlert !== previous.lastAlert) {
+          haptics.playHaptic('warning');
+          AccessibilityInfo.announceForAccessibility(formatAlertTitle(state.lastAlert));
+        }
         if (hasSchedulingFailed(state) && !hasSchedulingFailed(previous))
-          showToast('error', 'The alert may not sound when locked', 'Keep SceneStamp on screen.');
+          showError('The alert may not sound when locked', 'Keep SceneStamp on screen.');
       }),
-    [alerts, showToast],
+    [alerts, haptics, showError],
   );
 }
 
@@ -50,10 +54,10 @@ function KeepAwake(): null {
   return null;
 }
 
-/** Mounted once. Gives each alert its haptic and visible cue, and keeps the screen on in a job. */
+/** Mounted once. Gives each alert its haptic and announcement, and keeps the screen on in a job. */
 export function OnSceneAlerts(): ReactElement | null {
   useForegroundTracking();
-  useAlertToasts();
+  useAlertFeedback();
   const isJobActive = useActiveJobId() !== null;
   const isKeepAwakeOn = useSettings(({ keepAwake }) => keepAwake);
   return isJobActive && isKeepAwakeOn ? <KeepAwake /> : null;

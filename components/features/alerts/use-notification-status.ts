@@ -1,6 +1,6 @@
 import { useServices, useStores } from '@/hooks/use-app';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { useToast } from '@/hooks/use-toast';
 import type { NotificationStatus } from '@/lib/stores/alert-store';
 
 interface NotificationStatusControls {
@@ -12,7 +12,7 @@ interface NotificationStatusControls {
 export function useNotificationStatus(): NotificationStatusControls {
   const service = useServices().alerts;
   const store = useStores().alerts;
-  const showToast = useToast();
+  const showError = useErrorToast();
   const status = useStoreSelector(store, ({ notificationStatus }) => notificationStatus);
 
   async function resolveStatus(): Promise<void> {
@@ -20,11 +20,7 @@ export function useNotificationStatus(): NotificationStatusControls {
       if (status === 'notAsked') await service.requestPermission();
       else if (status !== null && status !== 'failed') await service.openSystemSettings(status);
     } catch {
-      showToast(
-        'error',
-        'That did not open',
-        'Allow SceneStamp’s notifications in system settings.',
-      );
+      showError('That did not open', 'Allow SceneStamp’s notifications in system settings.');
     }
     await store.syncNotifications();
   }

@@ -7,9 +7,9 @@ import { OptionTile } from '@/components/primitives/form/OptionTile';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useStores } from '@/hooks/use-app';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSettings } from '@/hooks/use-settings';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getWatchDrugs, MAX_WATCH_DRUG_COUNT } from '@/lib/watch/phone/phone-state';
@@ -22,7 +22,7 @@ export function WatchSettingsPage(): ReactElement {
   const drugs = useSettings((settings) => settings.drugs.filter(({ isHidden }) => !isHidden));
   const watchDrugs = useSettings(getWatchDrugs);
   const updateSettings = useUpdateSettings();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { hasLargeText } = useWindowLayout();
   const { summary, advice, icon, tone } = LINK_STATUS_TEXT[status];
   const codes = watchDrugs.map(({ code }) => code);
@@ -30,7 +30,7 @@ export function WatchSettingsPage(): ReactElement {
   function toggleDrug(code: string): void {
     const isSelected = codes.includes(code);
     if (!isSelected && codes.length >= MAX_WATCH_DRUG_COUNT) {
-      showToast('warning', `The watch holds ${MAX_WATCH_DRUG_COUNT} drugs`, 'Untick one first.');
+      showError(`The watch holds ${MAX_WATCH_DRUG_COUNT} drugs`, 'Untick one first.');
       return;
     }
     updateSettings((settings) => {

@@ -2,6 +2,9 @@ import type { PhaseTimes } from '../job/phases';
 import { getStopwatch } from './derived-times';
 import { MINUTE_MS, type Timestamp } from './timestamp';
 
+/** iOS and watchOS keep only 64 pending notifications. */
+export const SCHEDULED_ALERT_COUNT = 60;
+
 export interface AlertSchedule {
   onSceneEpochMs: number;
   intervalMinutes: number;
@@ -57,6 +60,11 @@ export function getUpcomingAlerts(
 ): Alert[] {
   const firstOrdinal = countAlertsUpTo(schedule, epochMs) + 1;
   return Array.from({ length: count }, (_, index) => getAlert(schedule, firstOrdinal + index));
+}
+
+/** Apple presents only one of the phone's and the watch's notifications if their ids are equal. */
+export function getAlertId({ minutesOnScene }: Alert): string {
+  return `alert-${minutesOnScene}`;
 }
 
 export function formatAlertTitle({ minutesOnScene }: Alert): string {

@@ -1,8 +1,9 @@
 import { ARREST_EVENTS, createEventDetails } from '@/lib/domain/catalogue/catalogue';
 import type { Entry, PhaseStamp } from '@/lib/domain/job/entry';
-import type { Job } from '@/lib/domain/job/job';
+import { getEntryCorrections } from '@/lib/domain/job/entry-history';
+import type { CorrectionType, Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
-import { addCorrection, addEntry, removeEntry } from '@/lib/domain/job/job-updates';
+import { addCorrection, addEntry, addWatchAction, removeEntry } from '@/lib/domain/job/job-updates';
 import { getSupersededStamps, isClearedAfter } from '@/lib/domain/job/superseded-stamps';
 import { MINUTE_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 
@@ -11,6 +12,7 @@ import type { ReviewReason } from './inbox';
 
 /** The clocks of a phone and its watch may differ by this much. */
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+const EDIT_TYPES: CorrectionType[] = ['edited', 'filled', 'erased'];
 
 /** The entry takes the event's id and the watch's time. */
 export function createWatchEntry(event: EntryEvent, isReceivedLate = false): Entry {
@@ -50,9 +52,13 @@ function mergePhaseStamp(
   const correction = { type: 'superseded', correctedAt } as const;
   if (isCurrentKept || isClearedAfter(job, stamp))
     return addCorrection(job, { ...correction, oldValue: stamp, newValue: current });
-  if (!current) return addEntry(job, stamp);
+  if (!current) return addEntry(job, stamp, correctedAt);
   const entries = job.entries.map((entry) => (entry === current ? stamp : entry));
-  return addCorrection({ ...job, entries }, { ...correction, oldValue: current, newValue: stamp });
+  return addCorrection(addWatchAction({ ...job, entries }, stamp), {
+    ...correction,
+    oldValue: current,
+    newValue: stamp,
+  });
 }
 
 function addWatchEventIds(job: Job, eventIds: string[]): Job {
@@ -68,12 +74,8 @@ export function findReviewReason(job: Job, event: EntryEvent, now: Timestamp): R
 }
 
 function isEditedOnPhone(job: Job, entryId: string): boolean {
-  return job.corrections.some(
-    (correction) =>
-      correction.kind === 'entry' &&
-      correction.type !== 'restored' &&
-      correction.oldValue.id === entryId &&
-      correction.newValue?.id === entryId,
+  return getEntryCorrections(job).some(
+    ({ type, oldValue }) => oldValue.id === entryId && EDIT_TYPES.includes(type),
   );
 }
 
@@ -91,7 +93,7 @@ export function mergeEntryEvent(job: Job, event: EntryEvent, receivedAt: Timesta
   const nextJob = addWatchEventIds(job, [event.id]);
   return entry.kind === 'phase'
     ? mergePhaseStamp(nextJob, entry, isBeforeJobStart(job, event), receivedAt)
-    : addEntry(nextJob, entry);
+    : addEntry(nextJob, entry, receivedAt);
 }
 
 /** Also records the target's id, so that a target that arrives later is ignored. */

@@ -2,7 +2,8 @@ import { ARREST_EVENTS, type Drug } from '@/lib/domain/catalogue/catalogue';
 import { PHASES } from '@/lib/domain/job/entry';
 import { getEntryCode, getEntryLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
-import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
+import { getEventsByCode } from '@/lib/domain/job/job-index';
+import { getAlignedStamps } from '@/lib/domain/job/phases';
 import type { Settings } from '@/lib/domain/settings/settings';
 
 import type { PhoneState, WatchJob } from '../protocol/protocol';
@@ -30,7 +31,8 @@ function getUndoableEntries(job: Job): WatchJob['undoableEntries'] {
 }
 
 function createWatchJob(job: Job, drugs: Drug[], { reviewItems }: Inbox): WatchJob {
-  const { phases } = getJobIndex(job);
+  // The times that the phone's stopwatch and alert use, so that the two devices agree.
+  const phases = getAlignedStamps(job);
   return {
     id: job.id,
     isSimulation: job.isSimulation,

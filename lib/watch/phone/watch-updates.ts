@@ -1,5 +1,6 @@
 import type { Entry } from '@/lib/domain/job/entry';
 import { getEntryLabel } from '@/lib/domain/job/entry-format';
+import { getEntryCorrections } from '@/lib/domain/job/entry-history';
 import type { Job } from '@/lib/domain/job/job';
 
 import type { WatchEvent } from '../protocol/protocol';
@@ -11,9 +12,7 @@ function createUpdate(type: WatchUpdate['type'], job: Job, entry: Entry): WatchU
 
 /** Returns the entry if the last change to it was an undo while it was one of the job's entries. */
 function findUndoneEntry(job: Job, entryId: string): Entry | undefined {
-  const corrections = job.corrections
-    .filter((correction) => correction.kind === 'entry')
-    .filter(({ oldValue }) => oldValue.id === entryId);
+  const corrections = getEntryCorrections(job).filter(({ oldValue }) => oldValue.id === entryId);
   const wasUnused = corrections.at(-2)?.type === 'superseded';
   const last = corrections.at(-1);
   return last?.type === 'undone' && !wasUnused ? last.oldValue : undefined;

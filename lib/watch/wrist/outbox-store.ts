@@ -35,8 +35,9 @@ export interface OutboxStore {
   storageStatus: StorageStatusStore;
   /** Resolves to whether the event is in storage. An unsaved event is still kept and sent. */
   recordEvent: (jobId: string, action: WatchAction) => Promise<boolean>;
-  /** Retries a failed read or write, sends every pending event and requests a snapshot. */
+  /** Retries a failed read or write, sends every pending event and requests the phone's state. */
   synchronize: () => Promise<void>;
+  receiveMessage: (text: string) => Promise<void>;
   /** Loads the outbox and connects. Returns the function that stops it. */
   start: () => () => void;
 }
@@ -56,20 +57,27 @@ export function createOutboxStore({
   let isRunning = false;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  function isRetryNeeded(): boolean {
+    const { data, isLoaded } = outbox.getState();
+    return !isLoaded || data.events.length > 0 || storageStatus.getState().failedKeys.length > 0;
+  }
+
   async function synchronize(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
     await outbox.load();
-    const isSaved = await outbox.flush();
+    await outbox.flush();
     if (!isRunning) return;
     const { data } = outbox.getState();
     clearTimeout(timeoutId);
-    if (data.events.length > 0 || !isSaved) {
+    if (isRetryNeeded()) {
       const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      timeoutId = setTimeout(() => void synchronize(nextDelayMs), retryDelayMs);
+      timeoutId = setTimeout(() => {
+        if (isRetryNeeded()) void synchronize(nextDelayMs);
+      }, retryDelayMs);
     }
     createOutboxMessages(data).forEach((message) => watchTransport.sendMessage(message));
   }
 
-  async function handleMessage(text: string): Promise<void> {
+  async function receiveMessage(text: string): Promise<void> {
     const message = parsePhoneMessage(text);
     if (!message) return;
     await outbox.load();
@@ -82,6 +90,7 @@ export function createOutboxStore({
   return {
     outbox,
     storageStatus,
+    receiveMessage,
     synchronize: () => synchronize(),
 
     async recordEvent(jobId, action) {
@@ -95,7 +104,7 @@ export function createOutboxStore({
     start() {
       isRunning = true;
       const unsubscribe = watchTransport.subscribe({
-        onMessage: (text) => void handleMessage(text),
+        onMessage: (text) => void receiveMessage(text),
         onStatus(status) {
           if (status === 'connected') void synchronize();
         },

@@ -63,7 +63,7 @@ export function applyPhoneMessage(outbox: Outbox, message: PhoneMessage): Outbox
   };
 }
 
-/** Returns at least one message, because an empty one requests a snapshot. */
+/** Returns at least one message, because an empty one requests the phone's state. */
 export function createOutboxMessages(outbox: Outbox): string[] {
   const messageCount = Math.max(1, Math.ceil(outbox.events.length / MAX_EVENTS_PER_MESSAGE));
   return Array.from({ length: messageCount }, (_, index) => {

@@ -6,12 +6,19 @@ import {
   type AlertSchedule,
   getAlertSchedule,
   getUpcomingAlerts,
+  SCHEDULED_ALERT_COUNT,
 } from '@/lib/domain/time/alert-schedule';
 import type { Services } from '@/lib/services/services';
 import type { PersistentState } from '@/lib/stores/persistent-store';
+
 import { getDisplayedJob, getDisplayedPhaseTimes, type Outbox } from './outbox';
 
-const SCHEDULED_ALERT_COUNT = 30;
+interface WatchAlerts {
+  /** Brings the notifications up to date with the outbox. Never rejects. */
+  updateNotifications: () => Promise<void>;
+  /** Shows the system's prompt if it has never been shown. Never rejects. */
+  requestPermission: () => Promise<void>;
+}
 
 function getOutboxSchedule(outbox: Outbox): AlertSchedule | null {
   const job = getDisplayedJob(outbox);
@@ -21,12 +28,12 @@ function getOutboxSchedule(outbox: Outbox): AlertSchedule | null {
 
 /**
  * Schedules the watch's own on-scene alerts as notifications, because its display is usually off
- * and the phone may be out of range. Returns the function that stops following `outbox`.
+ * and the phone may be out of range.
  */
-export function startWatchAlerts(
+export function createWatchAlerts(
   outbox: StoreApi<PersistentState<Outbox>>,
   { alerts: service, clock }: Pick<Services, 'alerts' | 'clock'>,
-): () => void {
+): WatchAlerts {
   const mutex = new Mutex();
   let appliedSchedule: AlertSchedule | null | undefined;
 
@@ -45,12 +52,10 @@ export function startWatchAlerts(
     if ((await service.getPermission()) === 'notAsked') await service.requestPermission();
   }
 
-  function runTask(task: () => Promise<void>): void {
+  return {
     // After a failure the display still shows each alert, and the next change tries again.
-    mutex.runExclusive(task).catch(() => undefined);
-  }
-
-  runTask(requestPermission);
-  runTask(updateNotifications);
-  return outbox.subscribe(() => runTask(updateNotifications));
+    updateNotifications: () => mutex.runExclusive(updateNotifications).catch(() => undefined),
+    // Outside the mutex, so that an unanswered prompt does not delay the notifications.
+    requestPermission: () => requestPermission().catch(() => undefined),
+  };
 }

@@ -9,18 +9,15 @@ import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
 import { ClockContext } from '@/hooks/use-clock';
 import { FONT_ASSETS } from '@/lib/design/fonts';
 import type { Haptics } from '@/lib/services/haptics';
-import type { Services } from '@/lib/services/services';
 import { createClockStore } from '@/lib/stores/clock-store';
-import { createOutboxStore, type OutboxServices } from '@/lib/watch/wrist/outbox-store';
-import { startWatchAlerts } from '@/lib/watch/wrist/watch-alerts';
+import type { Wrist } from '@/lib/watch/wrist/wrist';
 
 import { WatchContext, type WatchContextValue } from '../components/watch-context';
 import { WatchScreens } from './WatchScreens';
 
-export type WatchServices = OutboxServices & Pick<Services, 'haptics' | 'alerts'>;
-
 interface WatchAppProps {
-  services: WatchServices;
+  /** Started by the caller, because it outlives the screens. */
+  wrist: Wrist;
   /** The height of the display, in points. */
   screenSize: number;
 }
@@ -34,8 +31,8 @@ function createPressHaptics(haptics: Haptics): Haptics {
   };
 }
 
-export function WatchApp({ services, screenSize }: WatchAppProps): ReactElement {
-  const store = useMemo(() => createOutboxStore(services), [services]);
+export function WatchApp({ wrist, screenSize }: WatchAppProps): ReactElement {
+  const { services, store } = wrist;
   const clock = useMemo(() => createClockStore(services.clock), [services]);
   const pressHaptics = useMemo(() => createPressHaptics(services.haptics), [services]);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -53,8 +50,7 @@ export function WatchApp({ services, screenSize }: WatchAppProps): ReactElement 
     [store, screenSize, services],
   );
 
-  useEffect(() => store.start(), [store]);
-  useEffect(() => startWatchAlerts(store.outbox, services), [store, services]);
+  useEffect(() => void wrist.requestAlertPermission(), [wrist]);
   useEffect(() => clock.getState().startTicking(), [clock]);
 
   useEffect(() => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { WatchJob } from '@/lib/watch/protocol/protocol';
+import { formatCountedLabel } from '@/lib/watch/wrist/wrist-text';
 
-import { formatCountedLabel } from './counted-label';
 import { useOutbox, useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';
 import { WatchText } from './WatchText';

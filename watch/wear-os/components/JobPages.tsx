@@ -7,8 +7,8 @@ import { getNextPhase } from '@/lib/domain/job/phases';
 import { getEventNames } from '@/lib/watch/protocol/event-names';
 import type { WatchJob } from '@/lib/watch/protocol/protocol';
 import { getDisplayedPhaseTimes, getUndoTarget } from '@/lib/watch/wrist/outbox';
+import { formatCountedLabel } from '@/lib/watch/wrist/wrist-text';
 
-import { formatCountedLabel } from './counted-label';
 import { CompactHeader, StopwatchHeader } from './StopwatchHeader';
 import { useOutbox, useWatch } from './watch-context';
 import { WatchButton } from './WatchButton';

@@ -3,32 +3,17 @@ import { View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { useClockSelector } from '@/hooks/use-clock';
-import { PHASE_LABELS } from '@/lib/domain/job/labels';
-import { getCurrentPhase, type PhaseTimes } from '@/lib/domain/job/phases';
-import { joinParts } from '@/lib/domain/text/text-format';
+import type { PhaseTimes } from '@/lib/domain/job/phases';
 import { formatAlertTitle, getAlertSchedule, getNextAlert } from '@/lib/domain/time/alert-schedule';
-import { getDurationSeconds, getStopwatch } from '@/lib/domain/time/derived-times';
-import { formatStopwatch } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
 import type { WatchJob } from '@/lib/watch/protocol/protocol';
 import { getDisplayedPhaseTimes } from '@/lib/watch/wrist/outbox';
+import { formatCaption, formatElapsedTime } from '@/lib/watch/wrist/wrist-text';
 
 import { SyncStatus } from './SyncStatus';
 import { useOutbox } from './watch-context';
 import { MAX_WATCH_FONT_SCALE, WatchText } from './WatchText';
 
 const ALERT_DISPLAY_MS = 15_000;
-
-function formatElapsedTime(phaseTimes: PhaseTimes, now: Timestamp): string {
-  return formatStopwatch(getDurationSeconds(getStopwatch(phaseTimes, null), now));
-}
-
-function formatCaption(phaseTimes: PhaseTimes): string {
-  const phase = getCurrentPhase(phaseTimes);
-  if (!phase) return 'Job started';
-  const { label } = getStopwatch(phaseTimes, null);
-  return joinParts([PHASE_LABELS[phase], phase !== 'onScene' && label]);
-}
 
 /** Returns the title of an on-scene alert that has just become due, or null. */
 function useAlertTitle(phaseTimes: PhaseTimes): string | null {
