@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { JobLoader } from '@/components/features/job/JobLoader';
 import { ReportPanel } from '@/components/features/report/ReportPanel';
+import { WatchJobNotice } from '@/components/features/watch/WatchReviewNotice';
 import { ReadingColumn } from '@/components/primitives/layout/ReadingColumn';
 
 import type { ScreenProps } from './screen-props';
@@ -16,6 +17,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
           view={view}
           onChangeView={(nextView) => navigation.setParams({ view: nextView })}
           onBack={navigation.goBack}
+          notices={<WatchJobNotice jobId={jobId} />}
         />
       </ReadingColumn>
     </JobLoader>

@@ -70,7 +70,7 @@ type AuditColumn = (typeof AUDIT_COLUMNS)[number];
 type AuditRow = CsvRow<AuditColumn>;
 type AuditFigure = Pick<JobFigure, 'label' | 'seconds' | 'remarks'> & { column: AuditColumn };
 
-const FIGURE_COLUMNS: Record<JobFigure['key'], AuditColumn> = {
+const FIGURE_COLUMNS: Partial<Record<JobFigure['key'], AuditColumn>> = {
   sinceCall: 'time_since_call_seconds',
   scene: 'scene_seconds',
   patientContact: 'patient_contact_seconds',
@@ -170,7 +170,10 @@ function getAuditFigures(job: CompletedJob): AuditFigure[] {
       'At patient to PHEA induction',
       patientToPheaSeconds,
     ),
-    ...jobFigures.map((figure) => ({ ...figure, column: FIGURE_COLUMNS[figure.key] })),
+    ...jobFigures.flatMap((figure) => {
+      const column = FIGURE_COLUMNS[figure.key];
+      return column ? { ...figure, column } : [];
+    }),
   ];
 }
 

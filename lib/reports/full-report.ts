@@ -2,15 +2,17 @@ import {
   ARREST_FIGURE_DEFINITIONS,
   ARREST_FIGURE_LABELS,
   getArrestFigureKeys,
+  getArrestNotes,
   hasArrestRecord,
 } from '@/lib/domain/arrest/arrest-times';
-import { PHASES } from '@/lib/domain/job/entry';
+import { CALL_TIMINGS, type Entry, PHASES } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryDetail,
   getEntryTags,
   getNumberedLabel,
 } from '@/lib/domain/job/entry-format';
+import { isUnlabelledMarker } from '@/lib/domain/job/entry-history';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { ATMIST_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
@@ -18,26 +20,40 @@ import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
 import { hasNoteText } from '@/lib/domain/job/notes';
 import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockChange } from '@/lib/domain/time/clock-changes';
 import { formatClockTime, getTimeStyle, MISSING_VALUE } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { TOURNIQUET_TIME_LABEL } from '@/lib/domain/time/tourniquet-time';
 import { NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
 
-import { getDerivedFigures } from './job-figures';
+import { describeDoses, groupEvents } from './event-groups';
+import { getArrestFigures, getDerivedFigures, type JobFigure } from './job-figures';
 import {
-  buildArrestFigureLines,
-  buildFigureLine,
   buildHeaderLines,
   buildNoteLines,
   buildVitalsLine,
+  describeFigure,
   fillEmptyLines,
   hasTimeLabel,
-  isTreatment,
+  LIFE_EXTINCT_LABEL,
 } from './report-lines';
 import type { ReportDocument, ReportLine, ReportSection } from './report-model';
+import { formatReportLine } from './report-text';
+
+const TOURNIQUET_DEFINITION = 'The sum of the periods in which at least one tourniquet was on.';
+
+/** Phases and vitals have sections of their own. */
+const IS_LISTED_AS_EVENT: Record<Entry['kind'], boolean> = {
+  phase: false,
+  vitals: false,
+  event: true,
+  initialEvent: true,
+};
 
 function buildTimingLines(job: Job): ReportLine[] {
   const { phases, timeStyle } = getJobIndex(job);
-  const phaseLines = PHASES.map((phase): ReportLine => {
+  const timings = [...CALL_TIMINGS.filter((timing) => phases[timing]), ...PHASES];
+  const phaseLines = timings.map((phase): ReportLine => {
     const stamp = phases[phase];
     if (!stamp) return { label: PHASE_LABELS[phase], text: MISSING_VALUE };
     const warning = getPhaseOrderWarning(job, stamp);
@@ -47,18 +63,37 @@ function buildTimingLines(job: Job): ReportLine[] {
       remark: joinParts([...getEntryTags(job, stamp), warning?.toLowerCase()], ', '),
     };
   });
-  if (!job.endedAt) return phaseLines;
-  return [...phaseLines, { label: 'Job ended', text: formatClockTime(job.endedAt, timeStyle) }];
+  const buildEndLines = (label: string, time: Timestamp | null): ReportLine[] =>
+    time ? [{ label, text: formatClockTime(time, timeStyle) }] : [];
+  return [
+    ...phaseLines,
+    ...buildEndLines(LIFE_EXTINCT_LABEL, job.lifeExtinctAt),
+    ...buildEndLines('Job ended', job.endedAt),
+    ...job.clockChanges.map((change) => ({ text: formatClockChange(change, timeStyle) })),
+  ];
 }
 
-function buildDurationLines(job: Job, now: Timestamp): ReportLine[] {
-  return getDerivedFigures(job, now).map((figure) => buildFigureLine(figure, now));
+function buildFigureLines(figures: JobFigure[], now: Timestamp): ReportLine[] {
+  return figures.map((figure) => ({ label: figure.label, ...describeFigure(figure, now) }));
+}
+
+function buildDrugTotalLines(job: Job): ReportLine[] {
+  const doses = getJobIndex(job).events.filter(({ category }) => category === 'drug');
+  return groupEvents(doses).map((group) => ({
+    label: group[0].label,
+    ...describeDoses(job, group),
+  }));
+}
+
+function buildArrestLines(job: Job, now: Timestamp): ReportLine[] {
+  const noteLines = getArrestNotes(job).map((text) => ({ text }));
+  return [...buildFigureLines(getArrestFigures(job, now), now), ...noteLines];
 }
 
 function buildEventLines(job: Job): ReportLine[] {
   const { entries, timeStyle } = getJobIndex(job);
   return entries
-    .filter(({ kind }) => kind === 'event' || kind === 'initialEvent')
+    .filter(({ kind }) => IS_LISTED_AS_EVENT[kind])
     .map((entry) => ({
       label: hasTimeLabel(entry) ? formatClockTime(entry.time, timeStyle) : undefined,
       text: joinParts([getNumberedLabel(job, entry), getEntryDetail(entry)], ': '),
@@ -77,13 +112,16 @@ function buildVitalsLines(job: Job): ReportLine[] {
 /** Refers to the vitals and events instead of repeating them, so no dose can be counted twice. */
 function buildAtmistLines(job: Job): ReportLine[] {
   const { vitals, entries } = getJobIndex(job);
+  const hasTreatment = entries.some(
+    (entry) => IS_LISTED_AS_EVENT[entry.kind] && !isUnlabelledMarker(entry),
+  );
   return ATMIST_SECTIONS.map((section) => {
     const lines = [
       ...buildNoteLines(job, section),
       ...(section === 'S' && vitals.length > 0 ? [{ text: 'See Vitals' }] : []),
-      ...(section === 'T2' && entries.some(isTreatment) ? [{ text: 'See Events' }] : []),
+      ...(section === 'T2' && hasTreatment ? [{ text: 'See Events' }] : []),
     ];
-    const texts = fillEmptyLines(lines).map(({ text }) => text);
+    const texts = fillEmptyLines(lines).map((line) => formatReportLine(line, 'fields'));
     return { label: ATMIST_LABELS[section], text: texts.join('\n') };
   });
 }
@@ -113,27 +151,31 @@ function buildCorrectionLines(job: Job): ReportLine[] {
   });
 }
 
-function buildDefinitionLines(job: Job): ReportLine[] {
+function buildDefinitionLines(job: Job, durations: JobFigure[]): ReportLine[] {
   const figureKeys = hasArrestRecord(job) ? getArrestFigureKeys(job) : [];
   const lines = figureKeys.map((key) => ({
     label: ARREST_FIGURE_LABELS[key],
     text: ARREST_FIGURE_DEFINITIONS[key],
   }));
+  if (durations.some(({ key }) => key === 'tourniquet'))
+    lines.push({ label: TOURNIQUET_TIME_LABEL, text: TOURNIQUET_DEFINITION });
   if (getJobIndex(job).vitals.length === 0) return lines;
   return [...lines, { label: 'NEWS2', text: `Royal College of Physicians, 2017. ${NEWS2_LIMITS}` }];
 }
 
 export function buildFullReport(job: Job, now: Timestamp): ReportDocument {
+  const durations = getDerivedFigures(job, now);
   const sections: ReportSection[] = [
     { title: 'Timings', layout: 'fields', lines: buildTimingLines(job) },
-    { title: 'Durations', layout: 'fields', lines: buildDurationLines(job, now) },
+    { title: 'Durations', layout: 'fields', lines: buildFigureLines(durations, now) },
+    { title: 'Drug totals', layout: 'fields', lines: buildDrugTotalLines(job) },
+    { title: 'Cardiac arrest', layout: 'fields', lines: buildArrestLines(job, now) },
     { title: 'Events', layout: 'times', lines: fillEmptyLines(buildEventLines(job)) },
-    { title: 'Cardiac arrest', layout: 'fields', lines: buildArrestFigureLines(job, now) },
     { title: 'Vitals', layout: 'times', lines: buildVitalsLines(job) },
     { title: 'ATMIST', layout: 'fields', lines: buildAtmistLines(job) },
     { title: 'Other notes', layout: 'fields', lines: buildUnmappedNoteLines(job) },
     { title: 'Corrections', layout: 'times', lines: buildCorrectionLines(job) },
-    { title: 'Definitions', layout: 'fields', lines: buildDefinitionLines(job) },
+    { title: 'Definitions', layout: 'fields', lines: buildDefinitionLines(job, durations) },
   ];
   return {
     title: 'Job report',

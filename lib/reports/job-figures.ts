@@ -9,16 +9,19 @@ import type { Job } from '@/lib/domain/job/job';
 import { joinParts } from '@/lib/domain/text/text-format';
 import {
   DERIVED_TIME_KEYS,
-  DERIVED_TIME_LABELS,
+  type DerivedTime,
   type DerivedTimeKey,
+  getDerivedTimeLabel,
   getDerivedTimes,
   getDurationSeconds,
+  getTimeSinceEmergencyCall,
 } from '@/lib/domain/time/derived-times';
 import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
+import { calculateTourniquetTime, TOURNIQUET_TIME_LABEL } from '@/lib/domain/time/tourniquet-time';
 
 export interface JobFigure {
-  key: DerivedTimeKey | ArrestFigureKey;
+  key: DerivedTimeKey | ArrestFigureKey | 'sinceEmergencyCall' | 'tourniquet';
   label: string;
   /** Never negative: null if an input is missing or the times are out of order. */
   seconds: number | null;
@@ -43,20 +46,46 @@ function createFigure(
   };
 }
 
+function createDerivedFigure(
+  fields: Pick<JobFigure, 'key' | 'label'>,
+  time: DerivedTime,
+  now: Timestamp,
+): JobFigure {
+  const qualifiers = joinParts([
+    time.isRunning && 'running',
+    time.missingInput && `needs ${time.missingInput}`,
+  ]);
+  return createFigure({ ...fields, qualifiers }, (at) => getDurationSeconds(time, at), now);
+}
+
+function getEmergencyCallFigures(job: Job, now: Timestamp): JobFigure[] {
+  const time = getTimeSinceEmergencyCall(job);
+  const fields = { key: 'sinceEmergencyCall', label: 'Since 999 call' } as const;
+  return time ? [createDerivedFigure(fields, time, now)] : [];
+}
+
+function getTourniquetFigures(job: Job, now: Timestamp): JobFigure[] {
+  const time = calculateTourniquetTime(job, now);
+  if (!time) return [];
+  return [
+    createFigure(
+      { key: 'tourniquet', label: TOURNIQUET_TIME_LABEL, qualifiers: time.qualifier ?? '' },
+      (at) => calculateTourniquetTime(job, at)?.seconds ?? null,
+      now,
+    ),
+  ];
+}
+
+/** Returns the four derived times, with the 999 call's and the tourniquet's if the job has them. */
 export function getDerivedFigures(job: Job, now: Timestamp): JobFigure[] {
   const derivedTimes = getDerivedTimes(job);
-  return DERIVED_TIME_KEYS.map((key) => {
-    const time = derivedTimes[key];
-    const qualifiers = joinParts([
-      time.isRunning && 'running',
-      time.missingInput && `needs ${time.missingInput}`,
-    ]);
-    return createFigure(
-      { key, label: DERIVED_TIME_LABELS[key], qualifiers },
-      (at) => getDurationSeconds(time, at),
-      now,
-    );
-  });
+  return [
+    ...getEmergencyCallFigures(job, now),
+    ...DERIVED_TIME_KEYS.map((key) =>
+      createDerivedFigure({ key, label: getDerivedTimeLabel(job, key) }, derivedTimes[key], now),
+    ),
+    ...getTourniquetFigures(job, now),
+  ];
 }
 
 export function getArrestFigures(job: Job, now: Timestamp): JobFigure[] {

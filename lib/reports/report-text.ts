@@ -13,13 +13,12 @@ export function formatSectionTitle({ letter, title }: ReportSection): string {
   return joinParts([letter, title.toUpperCase()], ' - ');
 }
 
-/** Returns the line as plain text, with newlines where its text has them and before NEWS2. */
+/** Returns the line as plain text, with newlines where its text has them and before NEWS2 and details. */
 export function formatReportLine(line: ReportLine, layout: ReportSection['layout']): string {
-  const body = joinParts([line.label, line.text], layout === 'fields' ? ': ' : ' ');
-  return joinParts(
-    [joinParts([body, line.remark && `(${line.remark})`], ' '), line.news2?.text],
-    '\n',
-  );
+  const { label, heading, text, figure, remark, time, news2, details = [] } = line;
+  const value = joinParts([heading && `${heading}:`, text, figure, remark && `(${remark})`], ' ');
+  const body = joinParts([label, joinParts([value, time], ', ')], layout === 'fields' ? ': ' : ' ');
+  return joinParts([body, news2?.text, ...details], '\n');
 }
 
 function formatSection(section: ReportSection): string {

@@ -12,5 +12,5 @@ test('a running arrest figure in an open handover stays current', async () => {
   for (const name of ['Job', 'Report', 'Handover']) await press(name);
   setClock('10:14:59');
   await advanceTime(1000);
-  expect(screen.getByTestId('report-document')).toHaveTextContent(/Low-flow 25:00 \(running\)/);
+  expect(screen.getByTestId('report-document')).toHaveTextContent(/Low-flow 25:00 running/);
 });

@@ -59,6 +59,73 @@ test('Timings lists every phase, and the job end', () => {
   ]);
 });
 
+test('the times and drug totals come before the full list', () => {
+  const job = buildJob([buildEvent('txa', '10:20'), buildVitals('10:25')]);
+  expect(buildFullReport(job, NOW).sections.map(({ title }) => title)).toEqual([
+    'Timings',
+    'Durations',
+    'Drug totals',
+    'Events',
+    'Vitals',
+    'ATMIST',
+    'Definitions',
+  ]);
+});
+
+test('the header gives the reason for not conveying, the call sign and the reference', () => {
+  const job = buildCompletedJob([], '10:30', 'notConveyed', { callSign: 'M1', reference: 'Red' });
+  expect(buildFullReport({ ...job, notConveyedReason: 'refused' }, NOW).headerLines).toEqual(
+    expect.arrayContaining([
+      'Not conveyed (refused) · Patient not reached',
+      'Call sign: M1',
+      'Reference: Red',
+    ]),
+  );
+});
+
+test('Timings begins with the incident and the 999 call, if they are recorded', () => {
+  const job = buildJob([buildPhase('incident', '09:50'), buildPhase('emergencyCall', '09:52')]);
+  expect(getLines(job, 'Timings')?.slice(0, 3)).toEqual([
+    'Incident: 09:50:00',
+    '999 call: 09:52:00',
+    'Activation: —',
+  ]);
+});
+
+test('Timings gives the time at which life extinct was recognised', () => {
+  const job = {
+    ...buildCompletedJob([], '10:30', 'lifeExtinct'),
+    lifeExtinctAt: parseTime('10:20'),
+  };
+  expect(getLines(job, 'Timings')).toContain('Life extinct recognised: 10:20:00');
+});
+
+test('Timings says when and by how much the clock went back', () => {
+  const change = {
+    from: parseTime('10:30'),
+    to: parseTime('10:20'),
+    precedingEntryIds: [],
+    correctionCount: 0,
+    confirmedAt: null,
+  };
+  expect(getLines(buildJob([], { clockChanges: [change] }), 'Timings')).toContain(
+    'The clock went back 10:00, from 10:30:00 to 10:20:00.',
+  );
+});
+
+test('Durations tells the time since the 999 call from the time since activation', () => {
+  const job = buildJob([buildPhase('emergencyCall', '09:50'), buildPhase('activation', '10:00')]);
+  expect(getLines(job, 'Durations')?.slice(0, 2)).toEqual([
+    'Since 999 call: 1:10:00 (running)',
+    'Since activation: 1:00:00 (running)',
+  ]);
+});
+
+test('Durations says that a tourniquet with no off is still on', () => {
+  const job = buildCompletedJob([buildEvent('tourniquet-on', '10:00')], '10:30');
+  expect(getLines(job, 'Durations')).toContain('Tourniquet time: — (still on)');
+});
+
 test('Durations says which are running and what the others need', () => {
   expect(getLines(buildJob([buildPhase('activation', '10:00')]), 'Durations')).toEqual([
     'Time since call: 1:00:00 (running)',
@@ -126,7 +193,7 @@ test('ATMIST has the mapped notes, and refers to the vitals and events', () => {
   ]);
 });
 
-test('ATMIST does not count a marker as treatment', () => {
+test('ATMIST does not count an unlabelled marker as treatment', () => {
   const job = buildJob([buildEvent(MARKER, '10:20')]);
   expect(getLines(job, 'ATMIST')).toContain('Treatment: Not recorded');
 });

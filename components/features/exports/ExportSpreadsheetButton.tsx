@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/primitives/form/Button';
+import { Button, type ButtonProps } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useJob } from '@/hooks/use-job';
 
 import { useExportFeedback } from './use-export-feedback';
 
-export function ExportSpreadsheetButton({ jobId }: { jobId: string }): ReactElement {
+interface ExportSpreadsheetButtonProps extends Pick<ButtonProps, 'size' | 'className'> {
+  jobId: string;
+}
+
+export function ExportSpreadsheetButton({
+  jobId,
+  ...buttonProps
+}: ExportSpreadsheetButtonProps): ReactElement {
   const { writeJobSpreadsheet } = useStores().exports;
   const job = useJob(jobId);
   const { shareExport, reportWriteFailure } = useExportFeedback();
   return (
     <Button
       label="Export spreadsheet"
+      shortLabel="Spreadsheet"
       icon="table"
-      size="stacked"
-      className="flex-1"
+      {...buttonProps}
       onPress={() => void writeJobSpreadsheet(job).then(shareExport, reportWriteFailure)}
     />
   );

@@ -4,13 +4,18 @@ import { View } from 'react-native';
 import { Button } from '@/components/primitives/form/Button';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
+import { useNavigator } from '@/hooks/use-navigator';
 import { useShareText } from '@/hooks/use-share-text';
+import { useSheet } from '@/hooks/use-sheet';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ReportView } from '@/lib/navigation/routes';
+import { canHaveEta } from '@/lib/reports/handover/handover';
 import type { ReportDocument } from '@/lib/reports/report-model';
 import { formatReportText, formatShareTitle } from '@/lib/reports/report-text';
 
 import { ExportSpreadsheetButton } from '../exports/ExportSpreadsheetButton';
 import { usePrintDocument } from '../printers/use-print-document';
+import { EtaSheet } from './EtaSheet';
 import { buildViewDocument } from './view-document';
 
 interface ReportActionsProps {
@@ -22,6 +27,13 @@ export function ReportActions({ jobId, view }: ReportActionsProps): ReactElement
   const job = useJob(jobId);
   const getNow = useGetNow();
   const shareText = useShareText();
+  const navigator = useNavigator();
+  const { openSheet } = useSheet();
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const buttonProps = {
+    size: isNarrow || hasLargeText ? 'compact' : 'stacked',
+    className: 'shrink grow',
+  } as const;
 
   // Called by each action, so that running figures are current when they leave the app.
   function buildDocument(): ReportDocument {
@@ -47,21 +59,35 @@ export function ReportActions({ jobId, view }: ReportActionsProps): ReactElement
         />
       ))}
       <View className="flex-row gap-2">
+        {job.status === 'completed' && (
+          <Button
+            label="Correct"
+            icon="pencil-outline"
+            {...buttonProps}
+            onPress={() => navigator.navigate('CompletedJob', { jobId })}
+          />
+        )}
+        {canHaveEta(job) && (
+          <Button
+            label="ETA"
+            icon="clock-fast"
+            {...buttonProps}
+            onPress={() => openSheet(<EtaSheet jobId={jobId} />)}
+          />
+        )}
         <Button
           label="Share text"
           icon="share-variant"
           variant={hasPrinter ? 'secondary' : 'primary'}
-          size="stacked"
-          className="flex-1"
+          {...buttonProps}
           onPress={shareDocument}
         />
-        <ExportSpreadsheetButton jobId={jobId} />
+        <ExportSpreadsheetButton jobId={jobId} {...buttonProps} />
         <Button
           label={progressText ?? (isPrinted ? 'Printed' : 'Print')}
           icon={isPrinted ? 'printer-check' : 'printer'}
           variant={hasPrinter ? 'primary' : 'secondary'}
-          size="stacked"
-          className="flex-1"
+          {...buttonProps}
           onPress={() => printDocument()}
         />
       </View>

@@ -8,7 +8,7 @@ import {
 } from '@/lib/printing/layout/transliterate';
 import { formatPrintableLines, wrapText } from '@/lib/printing/layout/wrap-text';
 import { buildFullReport } from '@/lib/reports/full-report';
-import { buildHandover } from '@/lib/reports/handover';
+import { buildHandover } from '@/lib/reports/handover/handover';
 
 import { buildEvent, buildJob, buildVitals, parseTime } from '../../support/job-builder';
 
@@ -114,8 +114,8 @@ describe('layOutReport', () => {
       '',
       'T - TREATMENT',
       '------------------------------------------------',
-      '10:17 Fentanyl 50 micrograms IV, before the',
-      '      splint was applied',
+      'Fentanyl 50 micrograms IV (before the splint was',
+      '  applied), 10:17',
       '',
       '================================================',
       '                 End of report',

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/primitives/display/Text';
+import { joinParts } from '@/lib/domain/text/text-format';
+import type { ReportLine } from '@/lib/reports/report-model';
+
+import { LineText } from './LineText';
+
+export function HandoverLine({ line }: { line: ReportLine }): ReactElement {
+  const { label, text, remark, news2, time } = line;
+  const spokenLine = {
+    ...line,
+    text: joinParts([label, text], ' '),
+    remark: joinParts([remark, news2?.text]),
+  };
+  if (!time) return <LineText line={spokenLine} size="text-lg" />;
+  return (
+    <View accessible className="flex-row items-start gap-2">
+      <LineText line={spokenLine} size="text-lg" />
+      <Text isTabular color="muted" className="max-w-[35%] pt-0.5 text-right text-sm">
+        {time}
+      </Text>
+    </View>
+  );
+}

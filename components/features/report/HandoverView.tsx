@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Card } from '@/components/primitives/display/Card';
+import { Text } from '@/components/primitives/display/Text';
+import { useJob } from '@/hooks/use-job';
+import { buildHandover } from '@/lib/reports/handover/handover';
+
+import { HandoverSection } from './HandoverSection';
+import { useDocumentTime } from './use-document-time';
+
+interface HandoverViewProps {
+  jobId: string;
+  notices: ReactNode;
+}
+
+export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElement {
+  const job = useJob(jobId);
+  const { caption, sections } = buildHandover(job, useDocumentTime(job));
+  return (
+    <Card testID="report-document" className="mx-3 flex-1">
+      <ScrollView persistentScrollbar contentContainerClassName="px-2.5">
+        <View className="gap-1.5 pb-1.5 pt-1.5">
+          {notices}
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text className="shrink text-lg font-bold">{caption.name}</Text>
+            <Text isTabular color="muted" className="shrink text-sm">
+              {caption.status}
+              {caption.eta && ' · '}
+              {caption.eta && <Text className="text-lg font-bold">{caption.eta}</Text>}
+            </Text>
+          </View>
+        </View>
+        {sections.map((section) => (
+          <HandoverSection key={section.title} section={section} />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}

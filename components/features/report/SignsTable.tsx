@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/primitives/display/Text';
+import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
+import type { ReportLine, ReportNews2 } from '@/lib/reports/report-model';
+import { formatReportLine } from '@/lib/reports/report-text';
+
+import { News2Chip } from '../vitals/News2Chip';
+
+interface SignsTableProps {
+  columns: string[];
+  /** The first and latest sets, or the only one. Each has a `tableRow`. */
+  lines: ReportLine[];
+}
+
+interface ColumnProps {
+  title: string;
+  cells: (string | undefined)[];
+}
+
+function Column({ title, cells }: ColumnProps): ReactElement {
+  return (
+    <View className="items-center">
+      <Text color="muted" className="text-xs">
+        {title}
+      </Text>
+      {cells.map((cell, index) => (
+        <Text key={index} className={index === cells.length - 1 ? 'text-lg font-bold' : 'text-lg'}>
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function News2Row({ score, band, qualifiers }: ReportNews2): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      {score && <News2Chip text={score} band={band} />}
+      {qualifiers ? (
+        <Text color="muted" className="flex-1 text-xs">
+          {qualifiers}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The first and latest vitals side by side, then the rest of the latest set and its score. */
+export function SignsTable({ columns, lines }: SignsTableProps): ReactElement {
+  const latest = lines.at(-1);
+  const otherText = latest?.tableRow?.otherText;
+  return (
+    <View accessible aria-label={lines.map((line) => formatReportLine(line, 'times')).join('. ')}>
+      <View className="flex-row items-end justify-between">
+        <Text isTabular color="muted" className="text-sm leading-6">
+          {lines.map(({ label }) => label).join('\n')}
+        </Text>
+        {columns.map((title, index) => (
+          <Column
+            key={title}
+            title={title}
+            cells={lines.map(({ tableRow }) => tableRow?.cells[index])}
+          />
+        ))}
+      </View>
+      {otherText ? <Text className="text-lg">{keepUnitsTogether(otherText)}</Text> : null}
+      {latest?.news2 && <News2Row {...latest.news2} />}
+    </View>
+  );
+}
