@@ -3,8 +3,11 @@ import { createContext, type ReactElement } from 'react';
 import { useRequiredContext } from './use-required-context';
 
 export interface SheetControls {
-  /** Replaces any open sheet. `content` renders at the app root, outside the caller's tree. */
-  openSheet: (content: ReactElement) => void;
+  /**
+   * Replaces any open sheet. `content` renders at the app root, outside the caller's tree.
+   * `onClose` runs when it is closed or replaced, and not when the whole app unmounts.
+   */
+  openSheet: (content: ReactElement, onClose?: () => void) => void;
   closeSheet: () => void;
 }
 

@@ -1,6 +1,7 @@
 import {
   ARREST_EVENTS,
   createEventDetails,
+  getDefaultUnit,
   type EventType,
   RHYTHM_EVENTS,
 } from '@/lib/domain/catalogue/catalogue';
@@ -45,7 +46,7 @@ function logItem(code: string, dose?: string): CreateContent {
     kind: 'event',
     ...createEventDetails(item),
     dose,
-    unit: item.unit,
+    unit: getDefaultUnit(item) ?? 'g',
     route: 'IV',
     ...time,
   });

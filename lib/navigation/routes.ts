@@ -6,6 +6,7 @@ export type SettingsPageName =
   | 'headings'
   | 'atmist'
   | 'catalogue'
+  | 'induction'
   | 'printers'
   | 'watch'
   | 'guide';

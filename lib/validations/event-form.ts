@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { ROUTES } from '@/lib/domain/catalogue/event-details';
+import { eventInputSchema, doseInputSchema } from '@/lib/domain/catalogue/event-input';
 
 const MAX_DETAIL_LENGTH = 500;
-const MAX_DOSE_LENGTH = 10;
+export const MAX_DOSE_LENGTH = 10;
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 // A comma before exactly three digits could be a decimal comma or a thousands separator.
 const AMBIGUOUS_COMMA_PATTERN = /^0*[1-9]\d{0,2},\d{3}$/;
@@ -39,10 +39,12 @@ export const doseSchema = z
     return z.NEVER;
   });
 
-export const eventFormSchema = z.object({
-  dose: doseSchema,
-  unit: z.string().nullable(),
-  route: z.enum(ROUTES).nullable(),
+export const eventFormSchema = eventInputSchema.extend({
+  doses: z.array(
+    doseInputSchema
+      .extend({ dose: doseSchema })
+      .refine(({ dose, unit }) => !dose || unit, { path: ['dose'], message: 'Choose the unit.' }),
+  ),
   detail: z
     .string()
     .trim()
@@ -53,5 +55,4 @@ export const eventFormSchema = z.object({
     .transform((text) => text || null),
 });
 
-export type EventFormInput = z.input<typeof eventFormSchema>;
 export type EventFormOutput = z.output<typeof eventFormSchema>;

@@ -3,23 +3,25 @@ import { z } from 'zod';
 import {
   ARREST_EVENTS,
   type CatalogueItem,
-  DOSE_UNITS,
   type Drug,
+  DRUG_UNITS,
+  drugSchema,
   type Intervention,
-  INTERVENTION_GROUPS,
+  interventionSchema,
   MARKER,
+  MAX_LABEL_LENGTH,
+  OTHER_TYPES,
   RHYTHM_EVENTS,
 } from '@/lib/domain/catalogue/catalogue';
+import { getComparisonKey } from '@/lib/domain/catalogue/names';
 import { INITIAL_EVENT_LABELS } from '@/lib/domain/job/labels';
 import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
 import type { NoteHeading } from '@/lib/domain/settings/settings';
 
-const MAX_NAME_LENGTH = 60;
-
-const ARREST_LABELS = [
+const ARREST_NAMES: ReservedName[] = [
   ...Object.values({ ...ARREST_EVENTS, ...RHYTHM_EVENTS }).map(({ label }) => label),
   ...Object.values(INITIAL_EVENT_LABELS),
-];
+].map((name) => ({ name, message: `“${name}” is already on the Arrest pane.` }));
 
 /** A name that is in use, and the error that a duplicate of it gets. */
 interface ReservedName {
@@ -28,22 +30,14 @@ interface ReservedName {
 }
 
 export type HeadingFormValues = Omit<NoteHeading, 'id'>;
-export type DrugFormValues = Pick<Drug, 'label' | 'unit' | 'isArrestDrug'>;
+export type DrugFormValues = Omit<Drug, 'category' | 'code' | 'isHidden'>;
 export type InterventionFormValues = Pick<Intervention, 'label' | 'group'>;
-
-/** Ignores case, whitespace and the zero-width spaces that pasted text can contain. */
-function getComparisonKey(name: string): string {
-  return name
-    .normalize('NFKC')
-    .replace(/[\s\u200b]/g, '')
-    .toLowerCase();
-}
 
 function findNameError(name: string, reservedNames: ReservedName[]): string | undefined {
   const key = getComparisonKey(name);
   if (key === '') return 'Enter a name.';
-  if (name.length > MAX_NAME_LENGTH)
-    return `Keep the name to ${MAX_NAME_LENGTH} characters. This one has ${name.length}.`;
+  if (name.length > MAX_LABEL_LENGTH)
+    return `Keep the name to ${MAX_LABEL_LENGTH} characters. This one has ${name.length}.`;
   return reservedNames.find((reserved) => getComparisonKey(reserved.name) === key)?.message;
 }
 
@@ -57,16 +51,28 @@ export function createNameSchema(reservedNames: ReservedName[]): z.ZodType<strin
     });
 }
 
+/** The name of an Other drug or Other intervention. */
+export const otherNameFormSchema = z.object({
+  name: createNameSchema([
+    ...ARREST_NAMES,
+    ...Object.values(OTHER_TYPES).map(({ label }) => ({ name: label, message: 'Enter its name.' })),
+  ]),
+});
+
 function createItemNameSchema(otherItems: CatalogueItem[]): z.ZodType<string, string> {
   return createNameSchema([
-    ...otherItems.map(({ label, category, isHidden }) => ({
+    ...otherItems.map(({ label, category, group, isHidden }) => ({
       name: label,
       message: isHidden
-        ? `“${label}” is already a hidden ${category}. Show it from the end of the ${category} list.`
+        ? `“${label}” is already a hidden ${category}. Show it from the end of ${group}.`
         : `“${label}” is already in the ${category} list.`,
     })),
-    ...ARREST_LABELS.map((name) => ({ name, message: `“${name}” is already on the Arrest pane.` })),
+    ...ARREST_NAMES,
     { name: MARKER.label, message: `“${MARKER.label}” is what the Mark button records.` },
+    ...Object.values(OTHER_TYPES).map(({ label }) => ({
+      name: label,
+      message: `“${label}” is already a button.`,
+    })),
   ]);
 }
 
@@ -88,10 +94,9 @@ export function createHeadingFormSchema(
 export function createDrugFormSchema(
   otherItems: CatalogueItem[],
 ): z.ZodType<DrugFormValues, DrugFormValues> {
-  return z.object({
+  return drugSchema.omit({ category: true, code: true, isHidden: true }).extend({
     label: createItemNameSchema(otherItems),
-    unit: z.enum(DOSE_UNITS, 'Choose a unit.'),
-    isArrestDrug: z.boolean(),
+    unit: z.enum(DRUG_UNITS, 'Choose a unit.'),
   });
 }
 
@@ -100,6 +105,6 @@ export function createInterventionFormSchema(
 ): z.ZodType<InterventionFormValues, InterventionFormValues> {
   return z.object({
     label: createItemNameSchema(otherItems),
-    group: z.enum(INTERVENTION_GROUPS),
+    group: interventionSchema.shape.group,
   });
 }

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { SYRINGE_COLOR_VALUES } from '@/lib/design/syringe-colors';
 
 import type { FakeServices } from '../fakes/fake-services';
 import {
@@ -10,6 +12,7 @@ import {
   startJob,
   typeText,
 } from '../support/app-driver';
+import { pressItem } from '../support/drug-driver';
 import { buildCompletedJob, buildEvent } from '../support/job-builder';
 import { openSettingsPage } from '../support/settings-driver';
 import { createStoredServices } from '../support/stored-services';
@@ -66,7 +69,7 @@ describe('between jobs', () => {
     await press(/^Heprin,/);
     await typeText('Name', 'Heparin');
     await press('Save');
-    expect(getButtonLabels(/^Hepa?rin,/)).toEqual(['Heparin, units']);
+    expect(getButtonLabels(/^Hepa?rin,/)).toEqual(['Heparin, units · Medical']);
   });
 
   test('a built-in drug cannot be renamed', async () => {
@@ -82,13 +85,14 @@ describe('between jobs', () => {
   });
 
   test('the buttons follow the order of the list', async () => {
+    await press('Reorder Ketamine');
     await press('Move Ketamine up');
     await openPaneAfterRestart('Drugs');
     expect(getButtonLabels(/^(Fentanyl|Ketamine)$/)).toEqual(['Ketamine', 'Fentanyl']);
   });
 
   test('In Arrest gives a drug a button on the Arrest pane', async () => {
-    await press(/^Atropine,/);
+    await pressItem('Atropine');
     await press(/^In Arrest/);
     await press('Save');
     await openPaneAfterRestart('Arrest');
@@ -103,11 +107,80 @@ describe('between jobs', () => {
     await press('Breathing');
     await press('Save');
     await openPaneAfterRestart('Interventions');
-    expect(getButtonLabels(/^(Chest \w+|IV access)$/)).toEqual([
-      'Chest drain',
-      'Chest seal',
-      'IV access',
+    await press('Breathing');
+    expect(getButtonLabels(/^Chest/)).toEqual(['Chest drain', 'Chest seal']);
+  });
+
+  test('the arrows stay mounted while their row moves, and take fast repeated taps', async () => {
+    await press('Reorder TXA');
+    const arrow = screen.getByLabelText('Move TXA up');
+    for (let tapIndex = 0; tapIndex < 3; tapIndex++) fireEvent.press(arrow);
+    expect(getButtonLabels(/^Reorder/)[0]).toBe('Reorder TXA');
+  });
+
+  test('a drug moves to another group', async () => {
+    await press(/^Ketamine,/);
+    await press('PHEA');
+    await press('Save');
+    await openPaneAfterRestart('Drugs');
+    await press('PHEA');
+    expect(screen.getByLabelText('Ketamine')).toBeOnTheScreen();
+  });
+
+  test('a pinned drug is under Common', async () => {
+    await pressItem('Naloxone');
+    await press(/^Pin to Common/);
+    await press('Save');
+    await openPaneAfterRestart('Drugs');
+    expect(screen.getByLabelText('Naloxone')).toBeOnTheScreen();
+  });
+
+  test('a drug’s button has the chosen syringe colour', async () => {
+    await press(/^TXA,/);
+    await press('Anticholinergic, green');
+    await press('Save');
+    await openPaneAfterRestart('Drugs');
+    const stripe = within(screen.getByLabelText('TXA')).getByTestId('syringe-stripe');
+    expect(stripe).toHaveStyle({ backgroundColor: SYRINGE_COLOR_VALUES.green });
+  });
+
+  test('search finds drugs of every group', async () => {
+    await typeText('Search drugs', 'INFUS');
+    expect(getButtonLabels(/ · /)).toEqual([
+      'Adrenaline infusion, mL/h · PHEA',
+      'Noradrenaline infusion, mL/h · PHEA',
     ]);
+  });
+
+  test('drugs selected under several groups are hidden together', async () => {
+    await press('Select');
+    await press(/^Morphine,/);
+    await press('PHEA');
+    await press('Select all');
+    await press('Hide 8');
+    await openPaneAfterRestart('Drugs');
+    expect(getButtonLabels(/^(Morphine|Rocuronium|Ketamine)$/)).toEqual(['Ketamine']);
+  });
+
+  test('a hidden drug stays on the watch list while others are ticked', async () => {
+    await press(/^Ketamine,/);
+    await press('Hide');
+    await openSettingsPage('Watch');
+    await press('Morphine');
+    expect(screen.getByLabelText('Ketamine (hidden)')).toBeChecked();
+  });
+
+  test('an added drug is confirmed once it is stored', async () => {
+    await addDrug('Heparin', 'units');
+    expect(screen.getByText('Heparin added to Medical')).toBeOnTheScreen();
+  });
+
+  test('no added drug is confirmed while writes fail', async () => {
+    services.storage.setItem = () => Promise.reject(new Error('Disk full'));
+    await addDrug('Heparin', 'units');
+    await addDrug('Insulin', 'units');
+    expect(screen.queryByText(/ added/)).toBeNull();
+    expect(screen.getByLabelText(/^Dismiss, Not saved/)).toBeOnTheScreen();
   });
 });
 
@@ -119,7 +192,7 @@ describe('during a job', () => {
 
   test('the page says why it has no reorder controls', () => {
     expect(screen.getByText('Buttons do not move during a job')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Move /)).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Reorder /)).not.toBeOnTheScreen();
   });
 
   test('a drug cannot be hidden', async () => {
@@ -127,14 +200,11 @@ describe('during a job', () => {
     expect(screen.queryByLabelText('Hide')).not.toBeOnTheScreen();
   });
 
-  test('an added drug becomes the last button at once', async () => {
+  test('an added drug goes after the other drugs at once', async () => {
     await addDrug('Heparin', 'units');
     await press('Back');
     await openPane('Drugs');
-    expect(getButtonLabels(/^(Heparin|Sodium bicarbonate)/)).toEqual([
-      'Sodium bicarbonate 8.4%',
-      'Heparin',
-    ]);
+    expect(getButtonLabels(/^(Heparin|Paracetamol)/)).toEqual(['Paracetamol', 'Heparin']);
   });
 
   test('a new unit applies to the next dose', async () => {

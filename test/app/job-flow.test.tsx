@@ -33,6 +33,7 @@ test('a job runs from Start Job, through a kill, to a shared report', async () =
   services = await relaunchApp(services);
   await openPane('Interventions');
   setClock('10:20:00');
+  await press('Fractures');
   await press('Pelvic binder');
   await press(/^Now/);
   setClock('10:40:00');

@@ -20,8 +20,8 @@ const NOTE_TEXT = 'Allergic to penicillin';
 
 function getHeadingTitles() {
   return screen
-    .getAllByLabelText(/^Move .* up$/)
-    .map(({ props }) => props.accessibilityLabel.slice('Move '.length, -' up'.length));
+    .getAllByLabelText(/^Reorder /)
+    .map(({ props }) => props.accessibilityLabel.slice('Reorder '.length));
 }
 
 async function addHeading(title: string) {
@@ -68,11 +68,13 @@ describe('the editor', () => {
   });
 
   test('an arrow moves a heading by one', async () => {
+    await press('Reorder Age, sex and weight');
     await press('Move Age, sex and weight down');
     expect(getHeadingTitles().slice(0, 2)).toEqual(['Time of incident', 'Age, sex and weight']);
   });
 
   test('a long-press on an arrow moves a heading to the top', async () => {
+    await press('Reorder Debrief');
     await longPress('Move Debrief up');
     expect(getHeadingTitles()[0]).toBe('Debrief');
   });

@@ -2,8 +2,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ArrestPane } from '@/components/features/arrest/ArrestPane';
-import { DrugsPane } from '@/components/features/events/DrugsPane';
-import { InterventionsPane } from '@/components/features/events/InterventionsPane';
+import { DrugsPane, InterventionsPane } from '@/components/features/events/CataloguePane';
 import { NotesPane } from '@/components/features/notes/NotesPane';
 import { TimingsPane } from '@/components/features/timings/TimingsPane';
 import { VitalsPane } from '@/components/features/vitals/VitalsPane';

@@ -89,6 +89,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           {renderPageRow('headings')}
           {renderPageRow('atmist')}
           {renderPageRow('catalogue')}
+          {renderPageRow('induction')}
         </Card>
         <SectionLabel>Devices</SectionLabel>
         <Card>

@@ -6,6 +6,10 @@ import { PrintersPage } from '@/components/features/printers/PrintersPage';
 import { AtmistPage } from '@/components/features/settings/AtmistPage';
 import { CataloguePage } from '@/components/features/settings/CataloguePage';
 import { HeadingsPage } from '@/components/features/settings/HeadingsPage';
+import {
+  formatInductionDrugs,
+  InductionDrugsPage,
+} from '@/components/features/settings/InductionDrugsPage';
 import { RequiredTimingsPage } from '@/components/features/settings/RequiredTimingsPage';
 import { WatchSettingsPage } from '@/components/features/watch/WatchSettingsPage';
 import type { IconName } from '@/components/primitives/display/Icon';
@@ -60,6 +64,12 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
     getSummary: ({ drugs, interventions }) =>
       `${formatCount(countVisible(drugs), 'drug')}, ${formatCount(countVisible(interventions), 'intervention')}`,
     Content: CataloguePage,
+  },
+  induction: {
+    title: 'Induction drugs',
+    icon: 'sleep',
+    getSummary: formatInductionDrugs,
+    Content: InductionDrugsPage,
   },
   printers: {
     title: 'Printers',

@@ -10,6 +10,7 @@ import type { ColorToken } from '@/lib/design/tokens';
 import { type ActionText, describeLastAction } from '@/lib/domain/job/action-format';
 
 import { getEntryTone } from '../job/appearance';
+import { AddAmountButton } from './AddAmountButton';
 import { formatSaveState } from './SaveStatus';
 import { UndoButton } from './UndoButton';
 import { useSaveState } from './use-save-state';
@@ -97,6 +98,7 @@ export function LastActionBar({ variant = 'card', ...props }: LastActionBarProps
   return (
     <View testID="last-action-bar" className={VARIANT_CLASSES[variant]}>
       <LastAction {...props} />
+      <AddAmountButton {...props} />
       <UndoButton {...props} />
     </View>
   );

@@ -1,19 +1,25 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useJobActions } from '@/hooks/use-job-actions';
+import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
-import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import {
+  createEventDetails,
+  type EventType,
+  isSameEventType,
+} from '@/lib/domain/catalogue/catalogue';
+import { createEventInput, type EventInput } from '@/lib/domain/catalogue/event-input';
 import type { EntryTime, JobEvent } from '@/lib/domain/job/entry';
 import { getEntryTime } from '@/lib/domain/job/job-updates';
 import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
+import { EraseTextButton } from '../job/EraseTextButton';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
-import { EventFields } from './EventFields';
+import { ConfirmButton } from './ConfirmButton';
+import { EventFormSheet } from './EventFormSheet';
 import { EventTypeSheet } from './EventTypeSheet';
 import { useEventForm } from './use-event-form';
 
@@ -27,16 +33,13 @@ interface EditEventSheetProps {
 export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElement {
   const { editEntry, removeEntry } = useJobActions(jobId);
   const { closeSheet } = useSheet();
-  const showToast = useToast();
-  const { form, resetDose, submitDetails } = useEventForm(event);
+  const drugs = useSettings((settings) => settings.drugs);
+  const { form, submitEvents } = useEventForm(createEventInput(event, drugs));
   const [step, setStep] = useState<Step>('details');
   const [eventType, setEventType] = useState<EventType>(event);
+  const [inputsByCode, setInputsByCode] = useState<Record<string, EventInput | undefined>>({});
   const [entryTime, setEntryTime] = useState(getEntryTime(event));
-  const layoutProps = {
-    ...CATEGORY_APPEARANCE[eventType.category],
-    title: eventType.label,
-    hasUnsavedInput: form.formState.isDirty || eventType !== event || entryTime.time !== event.time,
-  };
+  const hasUnsavedInput = !isSameEventType(eventType, event) || entryTime.time !== event.time;
 
   function openStep(nextStep: Step): void {
     Keyboard.dismiss();
@@ -48,37 +51,48 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
     setStep('details');
   }
 
+  /** A dose never carries over to another drug, but returns with the drug that it was typed for. */
   function changeType(nextType: EventType): void {
-    if (nextType.code !== eventType.code) resetDose(nextType);
+    const input = form.getValues();
+    const nextInputs = { ...inputsByCode, [eventType.code]: input };
+    const nextInput =
+      nextInputs[nextType.code] ?? createEventInput(createEventDetails(nextType), drugs);
+    form.reset({ ...nextInput, detail: input.detail }, { keepDefaultValues: true });
+    setInputsByCode(nextInputs);
     setEventType(nextType);
     setStep('details');
   }
 
   function saveChanges(): void {
-    submitDetails(eventType, (details) => {
-      closeSheet();
-      editEntry(event.id, { kind: 'event', ...details, ...entryTime });
+    submitEvents(eventType, ([details]) => {
+      if (editEntry(event.id, { kind: 'event', ...details, ...entryTime })) closeSheet();
     });
   }
 
   function removeEvent(): void {
     closeSheet();
-    if (removeEntry(event.id))
-      showToast('success', `Removed: ${event.label}`, 'You can restore it from the event log.');
+    removeEntry(event.id);
   }
 
   if (step === 'type') {
     return (
-      <EventTypeSheet current={eventType} onSelect={changeType} onBack={() => setStep('details')} />
+      <EventTypeSheet
+        jobId={jobId}
+        current={eventType}
+        onSelect={changeType}
+        onBack={() => setStep('details')}
+      />
     );
   }
 
   if (step === 'time') {
     return (
       <ChooseTimeSheet
-        {...layoutProps}
-        jobId={jobId}
+        {...CATEGORY_APPEARANCE[eventType.category]}
+        title={eventType.label}
         subtitle="Change the time"
+        hasUnsavedInput={hasUnsavedInput || form.formState.isDirty}
+        jobId={jobId}
         initialTime={entryTime.time}
         confirmVerb="Use"
         onConfirm={(time) => changeTime({ timeMode: 'chosen', time })}
@@ -98,35 +112,38 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
   }
 
   return (
-    <SheetLayout
-      {...layoutProps}
+    <EventFormSheet
+      form={form}
+      eventType={eventType}
       subtitle="Changes are kept as corrections"
-      footer={
-        <View className="flex-row gap-2">
-          <Button
-            label="Remove"
-            icon="trash-can-outline"
-            variant="destructiveOutline"
-            onPress={removeEvent}
-          />
-          <Button label="Save changes" variant="primary" className="flex-1" onPress={saveChanges} />
-        </View>
+      hasUnsavedInput={hasUnsavedInput}
+      actions={[
+        {
+          label: 'Change time',
+          caption: formatClockTime(entryTime.time),
+          onPress: () => openStep('time'),
+        },
+        {
+          label: eventType.category === 'marker' ? 'Choose what it was' : 'Change what it was',
+          onPress: () => openStep('type'),
+        },
+        {
+          label: 'Remove',
+          icon: 'trash-can-outline',
+          variant: 'destructiveOutline',
+          onPress: removeEvent,
+        },
+      ]}
+      confirmButton={
+        <ConfirmButton
+          form={form}
+          eventType={eventType}
+          label="Save changes"
+          onPress={saveChanges}
+        />
       }
     >
-      <View className="flex-row gap-2">
-        <Button
-          label="Change time"
-          caption={formatClockTime(entryTime.time)}
-          className="flex-1"
-          onPress={() => openStep('time')}
-        />
-        <Button
-          label={eventType.category === 'marker' ? 'Choose what it was' : 'Change what it was'}
-          className="flex-1"
-          onPress={() => openStep('type')}
-        />
-      </View>
-      <EventFields form={form} category={eventType.category} />
-    </SheetLayout>
+      <EraseTextButton jobId={jobId} entryId={event.id} />
+    </EventFormSheet>
   );
 }

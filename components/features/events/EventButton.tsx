@@ -1,20 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { CountBadge } from '@/components/primitives/display/CountBadge';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { useJobSelector } from '@/hooks/use-job';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { type Drug, type EventType, needsName } from '@/lib/domain/catalogue/catalogue';
+import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
+import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { formatLastTime } from '@/lib/domain/time/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
-import { useEventUsage } from './use-event-usage';
+import { SyringeStripe } from './SyringeStripe';
+
+/** A label that matches is set smaller on a phone, where it would otherwise break or overflow. */
+const WIDE_LABEL_PATTERN = /[^\s-]{12}|.{19}/;
+const MAX_FITTING_LABEL_LENGTH = 24;
 
 interface EventButtonProps {
   jobId: string;
-  eventType: EventType;
+  eventType: EventType & Partial<Pick<Drug, 'color'>>;
   onPress: () => void;
   onLongPress?: () => void;
   className?: string;
@@ -26,32 +34,57 @@ export function EventButton({
   eventType,
   onPress,
   onLongPress,
-  className,
+  className = '',
 }: EventButtonProps): ReactElement {
-  const { count, getLastTimeText } = useEventUsage(jobId, eventType.code);
-  const { tone } = CATEGORY_APPEARANCE[eventType.category];
+  const { category, code, label, color = null } = eventType;
+  const isOther = needsName(eventType);
+  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => {
+    const events = isOther ? getEventsByCode(job, code) : getEventsOfType(job, eventType);
+    return {
+      count: events.length,
+      lastTime: events.findLast(({ time }) => time)?.time ?? null,
+      isActiveJob: job.status === 'active',
+    };
+  });
+  const { hasLargeText } = useWindowLayout();
+  const { tone } = CATEGORY_APPEARANCE[category];
   const isUsed = count > 0;
+  const colorClasses = isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card';
+  // Where the minimum height has no room for the count, its line is reserved, so no button moves.
+  const isCountLineReserved = hasLargeText || label.length > MAX_FITTING_LABEL_LENGTH;
+  const countLineClass = hasLargeText ? 'h-8' : 'h-6';
 
-  // The count has its own line, and the minimum height has room for it, so no button moves.
   return (
     <PressTarget
-      label={joinParts([eventType.label, isUsed && `×${count}`], ', ')}
+      label={joinParts([label, isUsed && `×${count}`], ', ')}
       onPress={onPress}
       onLongPress={onLongPress}
-      className={twMerge(
-        'min-h-[76px] flex-1 justify-center rounded-xl border px-3 py-1',
-        isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card',
-        className,
-      )}
+      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-1.5 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
     >
-      <Text color={isUsed ? tone : 'foreground'} className="font-semibold leading-[20px]">
-        {eventType.label}
+      <SyringeStripe color={color} />
+      <Text
+        color={isUsed ? tone : 'foreground'}
+        maxFontSizeMultiplier={1.7}
+        className={
+          WIDE_LABEL_PATTERN.test(label)
+            ? 'text-sm font-semibold leading-[16px] tracking-[-0.2px]'
+            : 'font-semibold leading-[20px]'
+        }
+      >
+        {isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label}
       </Text>
-      {isUsed && (
-        <View className="flex-row flex-wrap items-center justify-between">
-          <ClockText color={tone} className="text-xs font-medium" getText={getLastTimeText} />
+      {isUsed ? (
+        <View className={`flex-row items-center justify-between ${countLineClass}`}>
+          <ClockText
+            color={tone}
+            maxFontSizeMultiplier={1.5}
+            className="text-xs font-medium"
+            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
+          />
           <CountBadge count={count} fill={tone} />
         </View>
+      ) : (
+        isCountLineReserved && <View className={countLineClass} />
       )}
     </PressTarget>
   );

@@ -6,8 +6,16 @@ import { SegmentedControl } from '@/components/primitives/form/SegmentedControl'
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { ARREST_EVENTS, type EventType, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+import {
+  ARREST_EVENTS,
+  type EventType,
+  needsName,
+  OTHER_TYPES,
+  RHYTHM_EVENTS,
+} from '@/lib/domain/catalogue/catalogue';
 import type { EventCategory } from '@/lib/domain/catalogue/event-details';
+
+import { NameEventSheet } from './NameEventSheet';
 
 type ListedCategory = Exclude<EventCategory, 'marker'>;
 
@@ -18,22 +26,41 @@ const SEGMENTS = [
 ] as const;
 
 interface EventTypeSheetProps {
+  jobId: string;
   current: EventType;
   onSelect: (eventType: EventType) => void;
   onBack: () => void;
 }
 
-export function EventTypeSheet({ current, onSelect, onBack }: EventTypeSheetProps): ReactElement {
+export function EventTypeSheet({
+  jobId,
+  current,
+  onSelect,
+  onBack,
+}: EventTypeSheetProps): ReactElement {
   const { drugs, interventions } = useSettings((settings) => settings);
   const { hasLargeText } = useWindowLayout();
   const [category, setCategory] = useState<ListedCategory>(
     current.category === 'marker' ? 'drug' : current.category,
   );
+  const [otherType, setOtherType] = useState<EventType | null>(null);
   const eventTypes: Record<ListedCategory, EventType[]> = {
-    drug: drugs.filter(({ isHidden }) => !isHidden),
-    intervention: interventions.filter(({ isHidden }) => !isHidden),
+    drug: [...drugs.filter(({ isHidden }) => !isHidden), OTHER_TYPES.drug],
+    intervention: [...interventions.filter(({ isHidden }) => !isHidden), OTHER_TYPES.intervention],
     arrest: [...Object.values(ARREST_EVENTS), ...Object.values(RHYTHM_EVENTS)],
   };
+
+  if (otherType) {
+    return (
+      <NameEventSheet
+        jobId={jobId}
+        otherType={otherType}
+        onSubmit={onSelect}
+        onBack={() => setOtherType(null)}
+      />
+    );
+  }
+
   return (
     <SheetLayout
       title="What was it?"
@@ -58,7 +85,7 @@ export function EventTypeSheet({ current, onSelect, onBack }: EventTypeSheetProp
             key={eventType.code}
             label={eventType.label}
             className="flex-1"
-            onPress={() => onSelect(eventType)}
+            onPress={() => (needsName(eventType) ? setOtherType(eventType) : onSelect(eventType))}
           />
         ))}
       </TileGrid>

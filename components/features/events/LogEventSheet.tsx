@@ -1,122 +1,130 @@
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
-import { Button } from '@/components/primitives/form/Button';
+import { Button, type ButtonProps } from '@/components/primitives/form/Button';
+import { useStores } from '@/hooks/use-app';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
-import type { EventDetails } from '@/lib/domain/catalogue/event-details';
+import { type EventType, isNamedByUser, needsName } from '@/lib/domain/catalogue/catalogue';
+import { INDUCTION_CODE } from '@/lib/domain/catalogue/default-catalogue';
+import type { EventDraft } from '@/lib/domain/catalogue/event-draft';
+import { createNewEventInput } from '@/lib/domain/catalogue/event-input';
+import { formatUsage } from '@/lib/domain/catalogue/event-usage';
 import type { EntryTime } from '@/lib/domain/job/entry';
-import { formatDose } from '@/lib/domain/job/entry-format';
-import type { Job } from '@/lib/domain/job/job';
-import { getEventsByCode, getLastEventTime } from '@/lib/domain/job/job-index';
-import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime } from '@/lib/domain/time/time-format';
-import type { Timestamp } from '@/lib/domain/time/timestamp';
-import { doseSchema } from '@/lib/validations/event-form';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
-import { EventFields } from './EventFields';
-import { useEventForm } from './use-event-form';
+import { AsLastKey } from './AsLastKey';
+import { ConfirmButton, formatFormEvents } from './ConfirmButton';
+import { EventFormSheet } from './EventFormSheet';
+import { NameEventSheet } from './NameEventSheet';
+import { type FormEvents, useEventForm } from './use-event-form';
 
 interface LogEventSheetProps {
-  jobId: string;
-  eventType: EventType;
-  /** The time that Now records, however long the dose takes to type. */
-  tappedAt: Timestamp;
+  draft: EventDraft;
+  /** True if the sheet was open when the app was killed. */
+  isRestored?: boolean;
 }
 
-function formatUsage(job: Job, { code, category }: EventType): string {
-  const count = getEventsByCode(job, code).length;
-  if (count === 0) return 'None logged yet';
-  const lastTime = getLastEventTime(job, code);
-  const countText =
-    category === 'drug' ? formatCount(count, 'dose') : formatCount(count, 'entry', 'entries');
-  return joinParts([`${countText} logged`, lastTime && `last at ${formatClockTime(lastTime)}`]);
-}
-
-export function LogEventSheet({ jobId, eventType, tappedAt }: LogEventSheetProps): ReactElement {
+function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): ReactElement {
+  const { jobId, eventType, tappedAt, input } = draft;
   const usage = useJobSelector(jobId, (job) => formatUsage(job, eventType));
   const isActiveJob = useJobSelector(jobId, (job) => job.status === 'active');
-  const { addEntry } = useJobActions(jobId);
+  const { addEntries } = useJobActions(jobId);
   const { closeSheet } = useSheet();
-  const { form, submitDetails } = useEventForm(createEventDetails(eventType));
-  const [dose, unit, route] = useWatch({ control: form.control, name: ['dose', 'unit', 'route'] });
-  const [detailsAwaitingTime, setDetailsAwaitingTime] = useState<EventDetails | null>(null);
-  const doseText = formatDose({ dose: doseSchema.safeParse(dose).data ?? null, unit, route });
-  const layoutProps = {
-    ...CATEGORY_APPEARANCE[eventType.category],
-    title: eventType.label,
-    hasUnsavedInput: form.formState.isDirty,
-  };
+  const { form, submitEvents } = useEventForm(input);
+  const [eventsAwaitingTime, setEventsAwaitingTime] = useState<FormEvents | null>(null);
 
-  function saveEvent(details: EventDetails, entryTime: EntryTime): void {
-    closeSheet();
-    addEntry({ kind: 'event', ...details, ...entryTime });
+  function saveEvents(events: FormEvents, entryTime: EntryTime): void {
+    // The job is written before closing clears the draft, so a kill between the two loses nothing.
+    if (addEntries(events.map((event) => ({ kind: 'event', ...event, ...entryTime }))))
+      closeSheet();
   }
 
   function submitWithTime(entryTime: EntryTime): void {
-    submitDetails(eventType, (details) => saveEvent(details, entryTime));
+    submitEvents(eventType, (events) => saveEvents(events, entryTime));
   }
 
   function startChoosingTime(): void {
     Keyboard.dismiss();
-    submitDetails(eventType, setDetailsAwaitingTime);
+    submitEvents(eventType, setEventsAwaitingTime);
   }
 
-  if (detailsAwaitingTime) {
+  const hasUnsavedInput = isRestored || isNamedByUser(eventType);
+
+  if (eventsAwaitingTime) {
     return (
       <ChooseTimeSheet
-        {...layoutProps}
+        {...CATEGORY_APPEARANCE[eventType.category]}
+        title={eventType.label}
+        subtitle={formatFormEvents(eventsAwaitingTime) || 'Choose time'}
+        hasUnsavedInput={hasUnsavedInput || form.formState.isDirty}
         jobId={jobId}
-        subtitle={doseText || 'Choose time'}
-        initialTime={isActiveJob ? tappedAt : null}
-        onConfirm={(time) => saveEvent(detailsAwaitingTime, { timeMode: 'chosen', time })}
+        initialTime={null}
+        defaultTime={tappedAt}
+        onConfirm={(time) => saveEvents(eventsAwaitingTime, { timeMode: 'chosen', time })}
         secondaryActions={
-          <Button label="Back" icon="chevron-left" onPress={() => setDetailsAwaitingTime(null)} />
+          <Button label="Back" icon="chevron-left" onPress={() => setEventsAwaitingTime(null)} />
         }
       />
     );
   }
 
+  const chooseTime: ButtonProps = {
+    label: 'Choose time',
+    icon: 'clock-edit-outline',
+    onPress: startChoosingTime,
+  };
+  const noTime: ButtonProps = {
+    label: 'No time',
+    icon: 'clock-remove-outline',
+    onPress: () => submitWithTime({ timeMode: 'none', time: null }),
+  };
+  const now: ButtonProps = {
+    label: `Now ${formatClockTime(tappedAt)}`,
+    onPress: () => submitWithTime({ timeMode: 'now', time: tappedAt }),
+  };
+  const { label, onPress } = isActiveJob ? now : chooseTime;
+  const hasInductionDoses = eventType.code === INDUCTION_CODE && input.doses.length > 0;
+  const subtitle = hasInductionDoses ? 'A drug with no dose is not logged' : usage;
+
   return (
-    <SheetLayout
-      {...layoutProps}
-      subtitle={usage}
-      footer={
-        <>
-          <View className="flex-row gap-2">
-            <Button
-              label="Choose time"
-              icon="clock-edit-outline"
-              variant={isActiveJob ? 'secondary' : 'primary'}
-              className="flex-1"
-              onPress={startChoosingTime}
-            />
-            <Button
-              label="No time"
-              icon="clock-remove-outline"
-              className="flex-1"
-              onPress={() => submitWithTime({ timeMode: 'none', time: null })}
-            />
-          </View>
-          {isActiveJob && (
-            <Button
-              label={`Now ${formatClockTime(tappedAt)}`}
-              caption={doseText}
-              variant="primary"
-              size="large"
-              onPress={() => submitWithTime({ timeMode: 'now', time: tappedAt })}
-            />
-          )}
-        </>
+    <EventFormSheet
+      form={form}
+      eventType={eventType}
+      subtitle={isRestored ? 'Not saved yet. The app closed with this open.' : subtitle}
+      hasUnsavedInput={hasUnsavedInput}
+      topKey={<AsLastKey jobId={jobId} eventType={eventType} form={form} />}
+      actions={isActiveJob ? [chooseTime, noTime] : [noTime]}
+      confirmButton={
+        <ConfirmButton form={form} eventType={eventType} label={label} onPress={onPress} />
       }
-    >
-      <EventFields form={form} category={eventType.category} />
-    </SheetLayout>
+    />
+  );
+}
+
+/** Logs a new event. Other drug and Other intervention first ask for a name. */
+export function LogEventSheet({
+  draft: initialDraft,
+  isRestored,
+}: LogEventSheetProps): ReactElement {
+  const { settings } = useStores();
+  const [draft, setDraft] = useState(initialDraft);
+
+  function setEventType(eventType: EventType): void {
+    const namedDraft = {
+      ...draft,
+      eventType,
+      input: createNewEventInput(eventType, settings.getState().data),
+    };
+    setDraft(namedDraft);
+  }
+
+  return needsName(draft.eventType) ? (
+    <NameEventSheet jobId={draft.jobId} otherType={draft.eventType} onSubmit={setEventType} />
+  ) : (
+    <NamedEventSheet draft={draft} isRestored={isRestored} />
   );
 }

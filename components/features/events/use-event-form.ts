@@ -2,56 +2,68 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useHaptics } from '@/hooks/use-haptics';
-import { useSettings } from '@/hooks/use-settings';
 import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
+import { INDUCTION_CODE } from '@/lib/domain/catalogue/default-catalogue';
 import type { EventDetails } from '@/lib/domain/catalogue/event-details';
-import {
-  type EventFormInput,
-  type EventFormOutput,
-  eventFormSchema,
-} from '@/lib/validations/event-form';
+import type { DoseInput, EventInput } from '@/lib/domain/catalogue/event-input';
+import { type EventFormOutput, eventFormSchema } from '@/lib/validations/event-form';
 
-export type EventForm = UseFormReturn<EventFormInput, unknown, EventFormOutput>;
+export type EventForm = UseFormReturn<EventInput, unknown, EventFormOutput>;
+
+/** The event itself, then for an induction each drug that has a dose. */
+export type FormEvents = [EventDetails, ...EventDetails[]];
 
 interface EventFormControls {
   form: EventForm;
-  /** Empties the dose and route, which must not carry over to a different drug. */
-  resetDose: (eventType: EventType) => void;
   /** Calls `onValid` if the form is valid, and otherwise shows its errors. */
-  submitDetails: (eventType: EventType, onValid: (details: EventDetails) => void) => void;
+  submitEvents: (eventType: EventType, onValid: (events: FormEvents) => void) => void;
 }
 
-export function useEventForm(initial: EventDetails): EventFormControls {
-  const haptics = useHaptics();
-  const drugs = useSettings((settings) => settings.drugs);
-
-  function getDefaultUnit({ code }: EventType): string | null {
-    return drugs.find((drug) => drug.code === code)?.unit ?? null;
+export function createFormEvents(
+  eventType: EventType,
+  { doses, route, detail }: EventFormOutput,
+): FormEvents {
+  const event = { ...createEventDetails(eventType), detail };
+  if (eventType.code === INDUCTION_CODE) {
+    const givenDoses = doses.filter(({ dose }) => dose);
+    return [
+      event,
+      ...givenDoses.map((dose): EventDetails => ({
+        ...dose,
+        category: 'drug',
+        route,
+        detail: null,
+      })),
+    ];
   }
+  const { dose = null, unit = null } = doses[0] ?? {};
+  return [{ ...event, dose, unit: dose && unit, route }];
+}
 
+/** Sets the text or the unit of the dose at `index`, and clears its error. */
+export function setDoseValue(
+  form: EventForm,
+  index: number,
+  field: keyof Pick<DoseInput, 'dose' | 'unit'>,
+  value: string | null,
+): void {
+  form.setValue(`doses.${index}.${field}`, value, { shouldDirty: true });
+  if (form.getFieldState(`doses.${index}.dose`).invalid) form.clearErrors(`doses.${index}.dose`);
+}
+
+export function useEventForm(initialInput: EventInput): EventFormControls {
+  const haptics = useHaptics();
   const form = useForm({
     resolver: zodResolver(eventFormSchema),
     shouldFocusError: false,
-    defaultValues: {
-      dose: initial.dose ?? '',
-      unit: initial.unit ?? getDefaultUnit(initial),
-      route: initial.route,
-      detail: initial.detail ?? '',
-    },
+    defaultValues: initialInput,
   });
-
   return {
     form,
-    resetDose(eventType) {
-      form.setValue('dose', '');
-      form.setValue('unit', getDefaultUnit(eventType));
-      form.setValue('route', null);
-    },
-    submitDetails(eventType, onValid) {
+    submitEvents(eventType, onValid) {
       // `handleSubmit` is asynchronous and re-renders the form first, so it runs only to show errors.
       const { data } = eventFormSchema.safeParse(form.getValues());
-      if (data)
-        return onValid({ ...createEventDetails(eventType), ...data, unit: data.dose && data.unit });
+      if (data) return onValid(createFormEvents(eventType, data));
       haptics.playHaptic('error');
       void form.handleSubmit(() => undefined)();
     },

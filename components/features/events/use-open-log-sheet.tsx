@@ -1,13 +1,28 @@
+import { useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useSheet } from '@/hooks/use-sheet';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { countPhoneEntries } from '@/lib/domain/catalogue/event-draft';
+import { createNewEventInput } from '@/lib/domain/catalogue/event-input';
 
 import { LogEventSheet } from './LogEventSheet';
 
-/** Returns a function that opens the time sheet, with Now fixed at the moment of the call. */
+/** Returns a function that opens the sheet for a new event, with Now fixed at the moment of the call. */
 export function useOpenLogSheet(jobId: string): (eventType: EventType) => void {
+  const { activeState, settings } = useStores();
   const { openSheet } = useSheet();
   const getNow = useGetNow();
-  return (eventType) =>
-    openSheet(<LogEventSheet jobId={jobId} eventType={eventType} tappedAt={getNow()} />);
+
+  return ({ category, code, label }) => {
+    const eventType = { category, code, label };
+    const { activeJob } = activeState.getState().data;
+    const draft = {
+      jobId,
+      phoneEntryCount: activeJob ? countPhoneEntries(activeJob) : 0,
+      eventType,
+      tappedAt: getNow(),
+      input: createNewEventInput(eventType, settings.getState().data),
+    };
+    openSheet(<LogEventSheet draft={draft} />);
+  };
 }

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
-import { ActionBar } from '@/components/primitives/layout/ActionBar';
-import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
@@ -12,17 +10,18 @@ import { moveHeading } from '@/lib/domain/settings/settings-updates';
 import { joinParts } from '@/lib/domain/text/text-format';
 
 import { formatAtmistMapping } from './AtmistOptions';
+import { EditableRow } from './EditableRow';
 import { HeadingSheet } from './HeadingSheet';
-import { ReorderableRow } from './ReorderableRow';
+import { ReorderableList } from './ReorderableList';
 
 export function HeadingsPage(): ReactElement {
   const headings = useSettings((settings) => settings.headings);
   const updateSettings = useUpdateSettings();
   const { openSheet } = useSheet();
   return (
-    <>
-      <ScrollColumn className="pt-0">
-        {headings.length === 0 ? (
+    <ReorderableList
+      header={
+        headings.length === 0 ? (
           <EmptyState
             icon="note-text-outline"
             title="No headings"
@@ -33,32 +32,31 @@ export function HeadingsPage(): ReactElement {
             Each heading is a field in Notes. A running job follows your changes and keeps its text.
             Completed jobs keep their own headings.
           </PageIntro>
-        )}
-        {headings.map((heading, index) => (
-          <ReorderableRow
-            key={heading.id}
+        )
+      }
+      rows={headings.map((heading) => ({
+        id: heading.id,
+        title: heading.title,
+        content: (
+          <EditableRow
             title={heading.title}
             subtitle={joinParts([
               formatAtmistMapping(heading.atmistSection),
               heading.isRequired && 'Required',
             ])}
-            canMoveUp={index > 0}
-            canMoveDown={index < headings.length - 1}
-            onEdit={() => openSheet(<HeadingSheet heading={heading} />)}
-            onMove={(direction) =>
-              updateSettings((settings) => moveHeading(settings, heading.id, direction))
-            }
+            onPress={() => openSheet(<HeadingSheet heading={heading} />)}
           />
-        ))}
-      </ScrollColumn>
-      <ActionBar>
+        ),
+      }))}
+      onMove={(id, direction) => updateSettings((settings) => moveHeading(settings, id, direction))}
+      actions={
         <Button
           label="Add heading"
           icon="plus"
           variant="primary"
           onPress={() => openSheet(<HeadingSheet />)}
         />
-      </ActionBar>
-    </>
+      }
+    />
   );
 }

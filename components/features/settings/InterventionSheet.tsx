@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
-import { Notice } from '@/components/primitives/feedback/Notice';
 import { NameField } from '@/components/primitives/form/NameField';
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { type Intervention, INTERVENTION_GROUPS } from '@/lib/domain/catalogue/catalogue';
-import { LAST_GROUP } from '@/lib/domain/catalogue/catalogue-updates';
+import type { GroupName } from '@/lib/domain/catalogue/catalogue-groups';
 import { createInterventionFormSchema } from '@/lib/validations/settings-forms';
 
 import { ItemSheetLayout } from './ItemSheetLayout';
@@ -15,13 +14,25 @@ import { useSettingsForm } from './use-settings-form';
 
 const GROUP_OPTIONS = INTERVENTION_GROUPS.map((group) => ({ value: group, label: group }));
 
-/** Edits `intervention`, or adds one if it is absent. */
-export function InterventionSheet({ intervention }: { intervention?: Intervention }): ReactElement {
-  const { code, otherItems, isJobActive, isLocked, canEditName, saveItem, announceSave } =
+interface InterventionSheetProps {
+  /** Absent when adding. */
+  intervention?: Intervention;
+  /** The displayed group, which a new intervention joins unless the user chooses another. */
+  groupName: GroupName;
+}
+
+export function InterventionSheet({
+  intervention,
+  groupName,
+}: InterventionSheetProps): ReactElement {
+  const { code, otherItems, isLocked, canEditName, saveItem, announceMove } =
     useItemEditor(intervention);
   const { control, isDirty, submitForm } = useSettingsForm(
     createInterventionFormSchema(otherItems),
-    intervention ?? { label: '', group: LAST_GROUP },
+    intervention ?? {
+      label: '',
+      group: INTERVENTION_GROUPS.find((name) => name === groupName) ?? 'Other',
+    },
   );
   const { field: group } = useController({ control, name: 'group' });
 
@@ -35,30 +46,20 @@ export function InterventionSheet({ intervention }: { intervention?: Interventio
         submitForm(
           (settings, values) =>
             saveItem(settings, { ...values, category: 'intervention', code, isHidden }),
-          ({ label }) => announceSave(label, isHidden),
+          (values) => announceMove({ ...values, isHidden }),
         )
       }
     >
       {canEditName && <NameField control={control} name="label" />}
-      {isJobActive ? (
-        <Notice
-          tone="neutral"
-          icon="lock-outline"
-          title={`It goes last, under ${LAST_GROUP}`}
-          message="Choose its group when the job has ended."
-        />
-      ) : (
-        <>
-          <SectionLabel>Group</SectionLabel>
-          <OptionGroup
-            label="Group"
-            options={GROUP_OPTIONS}
-            columnCount={2}
-            value={group.value}
-            onSelect={group.onChange}
-          />
-        </>
-      )}
+
+      <SectionLabel>Group</SectionLabel>
+      <OptionGroup
+        label="Group"
+        options={GROUP_OPTIONS}
+        columnCount={2}
+        value={group.value}
+        onSelect={group.onChange}
+      />
     </ItemSheetLayout>
   );
 }

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
+import { useActiveJobId } from '@/hooks/use-job';
+import { useSettings } from '@/hooks/use-settings';
 import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
+import { canShowDuringJob } from '@/lib/domain/catalogue/catalogue-updates';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 
@@ -26,6 +30,10 @@ export function ItemSheetLayout({
   children,
 }: ItemSheetLayoutProps): ReactElement {
   const isHidden = item?.isHidden ?? false;
+  const isJobActive = useActiveJobId() !== null;
+  const mustStayHidden = useSettings(
+    (settings) => isJobActive && item?.isHidden === true && !canShowDuringJob(settings, item),
+  );
   return (
     <SheetLayout
       {...CATEGORY_APPEARANCE[category]}
@@ -34,7 +42,7 @@ export function ItemSheetLayout({
       hasUnsavedInput={hasUnsavedInput}
       footer={
         <View className="flex-row gap-2">
-          {item && !isLocked && (
+          {item && !isLocked && !mustStayHidden && (
             <Button
               label={isHidden ? 'Show' : 'Hide'}
               icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
@@ -51,6 +59,14 @@ export function ItemSheetLayout({
         </View>
       }
     >
+      {mustStayHidden && (
+        <Notice
+          tone="warning"
+          icon="lock-outline"
+          title="Show it when the job has ended"
+          message="It would move the buttons on Arrest. To log it now, tap Other drug and type its name."
+        />
+      )}
       {children}
     </SheetLayout>
   );

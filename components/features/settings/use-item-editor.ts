@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { useServices } from '@/hooks/use-app';
 import { useActiveJobId } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
-import { useToast } from '@/hooks/use-toast';
 import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
 import {
+  findBuiltInItem,
   getCatalogueItems,
-  isBuiltInItem,
   saveCatalogueItem,
   saveCatalogueItemDuringJob,
 } from '@/lib/domain/catalogue/catalogue-updates';
 import type { Settings } from '@/lib/domain/settings/settings';
+
+import { useAnnounceSave } from './use-announce-save';
 
 interface ItemEditor {
   code: string;
@@ -22,13 +23,13 @@ interface ItemEditor {
   canEditName: boolean;
   saveItem: (settings: Settings, item: CatalogueItem) => Settings;
   /** Confirms a save that moves the item's row, usually out of view. */
-  announceSave: (label: string, isHidden: boolean) => void;
+  announceMove: (savedItem: Pick<CatalogueItem, 'label' | 'group' | 'isHidden'>) => void;
 }
 
 /** The state that the drug and intervention sheets share. `item` is absent when adding. */
 export function useItemEditor(item: CatalogueItem | undefined): ItemEditor {
   const { createId } = useServices();
-  const showToast = useToast();
+  const announceSave = useAnnounceSave();
   const [code] = useState(() => item?.code ?? createId());
   const otherItems = useSettings((settings) =>
     getCatalogueItems(settings).filter((other) => other.code !== code),
@@ -40,12 +41,13 @@ export function useItemEditor(item: CatalogueItem | undefined): ItemEditor {
     otherItems,
     isJobActive,
     isLocked,
-    canEditName: !item || (!isBuiltInItem(item) && !isLocked),
+    canEditName: !item || (!findBuiltInItem(code) && !isLocked),
     saveItem: isJobActive ? saveCatalogueItemDuringJob : saveCatalogueItem,
-    announceSave(label, isHidden) {
-      if (!item) showToast('success', `${label} added`);
+    announceMove({ label, group, isHidden }) {
+      if (!item) announceSave(`${label} added to ${group}`);
       else if (isHidden !== item.isHidden)
-        showToast('success', `${label} ${isHidden ? 'hidden' : 'shown'}`);
+        announceSave(`${label} ${isHidden ? 'hidden' : 'shown'}`);
+      else if (group !== item.group) announceSave(`${label} moved to ${group}`);
     },
   };
 }

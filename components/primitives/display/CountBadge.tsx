@@ -13,8 +13,13 @@ interface CountBadgeProps {
 
 export function CountBadge({ count, fill, color = 'card' }: CountBadgeProps): ReactElement {
   return (
-    <View className={`rounded-full px-2 py-0.5 bg-${fill}`}>
-      <Text color={color} isTabular className="text-sm font-bold">{`×${count}`}</Text>
+    <View className={`rounded-full px-1.5 bg-${fill}`}>
+      <Text
+        color={color}
+        isTabular
+        maxFontSizeMultiplier={1.5}
+        className="text-sm font-bold"
+      >{`×${count}`}</Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
@@ -15,10 +15,13 @@ interface SheetState {
 /** Shows one sheet at a time above `children`. It closes at once, so the result of a tap is not covered. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [{ id, content }, setSheet] = useState<SheetState>({ id: 0, content: null });
+  const closeHandler = useRef<() => void>(undefined);
 
   const controls = useMemo<SheetControls>(() => {
-    function replaceSheet(nextContent: ReactElement | null): void {
+    function replaceSheet(nextContent: ReactElement | null, onClose?: () => void): void {
       Keyboard.dismiss();
+      closeHandler.current?.();
+      closeHandler.current = onClose;
       setSheet((current) => ({ id: current.id + 1, content: nextContent }));
     }
     return { openSheet: replaceSheet, closeSheet: () => replaceSheet(null) };

@@ -1,33 +1,34 @@
+import { getArrestDrugs } from '../arrest/arrest-controls';
 import { type MoveDirection, moveItem, upsertItem } from '../settings/list-updates';
 import type { Settings } from '../settings/settings';
-import { type CatalogueItem, INTERVENTION_GROUPS, type InterventionGroup } from './catalogue';
+import type { CatalogueItem, Drug } from './catalogue';
+import { getShownItems, type GroupName } from './catalogue-groups';
 import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from './default-catalogue';
 
-/** The group at the end of the Interventions pane, where a new button displaces no other. */
-export const LAST_GROUP: InterventionGroup = 'Other';
+type Catalogue = Pick<Settings, 'drugs' | 'interventions'>;
 
-/** The sections of the catalogue editor, in display order. */
-export const SECTION_TITLES = ['Shown', ...INTERVENTION_GROUPS, 'Hidden'] as const;
+/** The Arrest pane has buttons for this many drugs, and lists the rest under More drugs. */
+const ARREST_PANE_DRUG_COUNT = 2;
 
-const BUILT_IN_CODES = new Set(
-  [...DEFAULT_DRUGS, ...DEFAULT_INTERVENTIONS].map(({ code }) => code),
+const BUILT_IN_ITEMS = new Map(
+  [...DEFAULT_DRUGS, ...DEFAULT_INTERVENTIONS].map((item) => [item.code, item]),
 );
 
 /** A built-in code is exported with a fixed meaning, so its item cannot be renamed. */
-export function isBuiltInItem({ code }: CatalogueItem): boolean {
-  return BUILT_IN_CODES.has(code);
+export function findBuiltInItem(code: string): CatalogueItem | undefined {
+  return BUILT_IN_ITEMS.get(code);
 }
 
-export function getCatalogueItems({ drugs, interventions }: Settings): CatalogueItem[] {
+export function getCatalogueItems({ drugs, interventions }: Catalogue): CatalogueItem[] {
   return [...drugs, ...interventions];
 }
 
-export function getSectionTitle(item: CatalogueItem): (typeof SECTION_TITLES)[number] {
-  if (item.isHidden) return 'Hidden';
-  return item.category === 'drug' ? 'Shown' : item.group;
+/** Returns the drugs of `codes` that exist and are not hidden, in the order of `codes`. */
+export function getShownDrugs(drugs: Drug[], codes: string[]): Drug[] {
+  return codes.flatMap((code) => drugs.find((drug) => drug.code === code && !drug.isHidden) ?? []);
 }
 
-function setCatalogueItems(settings: Settings, items: CatalogueItem[]): Settings {
+export function setCatalogueItems(settings: Settings, items: CatalogueItem[]): Settings {
   return {
     ...settings,
     drugs: items.filter((item) => item.category === 'drug'),
@@ -35,47 +36,76 @@ function setCatalogueItems(settings: Settings, items: CatalogueItem[]): Settings
   };
 }
 
-/** Replaces the item that has the same code, or appends `item`. A regrouped item is appended. */
+function appendItem(settings: Settings, item: CatalogueItem): Settings {
+  const otherItems = getCatalogueItems(settings).filter(({ code }) => code !== item.code);
+  return setCatalogueItems(settings, [...otherItems, item]);
+}
+
+/**
+ * Replaces the item that has the same code, or appends `item`. A regrouped item goes last in its
+ * new group, unless it is pinned, which would also move it within Common.
+ */
 export function saveCatalogueItem(settings: Settings, item: CatalogueItem): Settings {
-  const isInPreviousGroup = (other: CatalogueItem): boolean =>
-    other.code === item.code && 'group' in other && 'group' in item && other.group !== item.group;
-  const items = getCatalogueItems(settings).filter((other) => !isInPreviousGroup(other));
+  const items = getCatalogueItems(settings);
+  const isRegrouped = items.some(({ code, group }) => code === item.code && group !== item.group);
+  if (isRegrouped && !(item.category === 'drug' && item.isPinned))
+    return appendItem(settings, item);
   return setCatalogueItems(
     settings,
     upsertItem(items, item, ({ code }) => code === item.code),
   );
 }
 
+/** False if showing the hidden `item` would replace or move a button on the Arrest pane. */
+export function canShowDuringJob(settings: Settings, item: CatalogueItem): boolean {
+  const before = getArrestDrugs(settings.drugs);
+  const after = getArrestDrugs(appendItem(settings, { ...item, isHidden: false }).drugs);
+  return after.slice(0, ARREST_PANE_DRUG_COUNT).every((drug, index) => drug === before[index]);
+}
+
 /**
- * Saves as much of `item` as leaves every button in position. An item that has a button changes
- * only its unit. An added or shown item goes at the end of its pane, and stays off the Arrest
- * pane, whose layout depends on which drugs it has.
+ * Saves as much of `item` as leaves every item's button in position. An item that has a button
+ * changes only its unit, and an added or shown item goes last in its group.
  */
 export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueItem): Settings {
-  const items = getCatalogueItems(settings);
-  const shownItem = items.find(({ code, isHidden }) => code === item.code && !isHidden);
+  const shownItem = getCatalogueItems(settings).find(
+    ({ code, isHidden }) => code === item.code && !isHidden,
+  );
   if (shownItem) {
     return shownItem.category === 'drug' && item.category === 'drug'
       ? saveCatalogueItem(settings, { ...shownItem, unit: item.unit })
       : settings;
   }
   if (item.isHidden) return saveCatalogueItem(settings, item);
-  const lastItem =
-    item.category === 'drug' ? { ...item, isArrestDrug: false } : { ...item, group: LAST_GROUP };
-  return setCatalogueItems(settings, [...items.filter(({ code }) => code !== item.code), lastItem]);
+  return canShowDuringJob(settings, item) ? appendItem(settings, item) : settings;
 }
 
-/** Moves an item within its section, skipping hidden items and other groups. */
+/** Changes only `isHidden`, so an item that is shown again has its index and its settings. */
+export function setItemsHidden(
+  settings: Settings,
+  codes: ReadonlySet<string>,
+  isHidden: boolean,
+): Settings {
+  return setCatalogueItems(
+    settings,
+    getCatalogueItems(settings).map((item) =>
+      codes.has(item.code) ? { ...item, isHidden } : item,
+    ),
+  );
+}
+
+/** Moves an item among the shown items of `groupName`. */
 export function moveCatalogueItem(
   settings: Settings,
   code: string,
+  groupName: GroupName,
   direction: MoveDirection,
 ): Settings {
   const items = getCatalogueItems(settings);
   const item = items.find((other) => other.code === code);
   if (!item) return settings;
-  const peers = items.filter(
-    (other) => other.category === item.category && getSectionTitle(other) === getSectionTitle(item),
+  return setCatalogueItems(
+    settings,
+    moveItem(items, getShownItems(items, groupName), item, direction),
   );
-  return setCatalogueItems(settings, moveItem(items, peers, item, direction));
 }

@@ -4,11 +4,27 @@ import type { EventDetails } from './event-details';
 
 export const RATE_UNITS = ['mL/h', 'L/min'] as const;
 export const DOSE_UNITS = ['micrograms', 'mg', 'g', 'mL', 'mmol', 'units', ...RATE_UNITS] as const;
+/** What a drug's dose starts with. With `g or mg` there is no default, and the user taps one. */
+export const DRUG_UNITS = [...DOSE_UNITS, 'g or mg', 'no dose'] as const;
 /** A shock stores its energy as a dose in this unit. */
 export const ENERGY_UNIT = 'J';
 
 /** The limit on every name that is typed or imported. */
 export const MAX_LABEL_LENGTH = 60;
+
+/** The syringe-label colours of ISO 26825. */
+export const SYRINGE_COLORS = [
+  'yellow',
+  'blue',
+  'red',
+  'orange',
+  'violet',
+  'green',
+  'salmon',
+  'grey',
+] as const;
+
+export const DRUG_GROUPS = ['Pain', 'PHEA', 'Cardiac', 'Trauma', 'Medical'] as const;
 
 export const INTERVENTION_GROUPS = [
   'Airway and PHEA',
@@ -20,6 +36,9 @@ export const INTERVENTION_GROUPS = [
 ] as const;
 
 export type DoseUnit = (typeof DOSE_UNITS)[number];
+export type DrugUnit = (typeof DRUG_UNITS)[number];
+export type SyringeColor = (typeof SYRINGE_COLORS)[number];
+export type DrugGroup = (typeof DRUG_GROUPS)[number];
 export type InterventionGroup = (typeof INTERVENTION_GROUPS)[number];
 
 const catalogueItemSchema = z.object({
@@ -30,7 +49,11 @@ const catalogueItemSchema = z.object({
 
 export const drugSchema = catalogueItemSchema.extend({
   category: z.literal('drug'),
-  unit: z.enum(DOSE_UNITS),
+  unit: z.enum(DRUG_UNITS),
+  group: z.enum(DRUG_GROUPS),
+  /** Also listed under Common. */
+  isPinned: z.boolean(),
+  color: z.enum(SYRINGE_COLORS).nullable(),
   isArrestDrug: z.boolean(),
 });
 
@@ -42,6 +65,12 @@ export const interventionSchema = catalogueItemSchema.extend({
 export type Drug = z.infer<typeof drugSchema>;
 export type Intervention = z.infer<typeof interventionSchema>;
 export type CatalogueItem = Drug | Intervention;
+export type CatalogueCategory = CatalogueItem['category'];
+
+/** Returns the unit that a dose of `drug` starts with, or null if the user must choose one. */
+export function getDefaultUnit(drug: Drug | undefined): DoseUnit | null {
+  return DOSE_UNITS.find((unit) => unit === drug?.unit) ?? null;
+}
 
 /** Anything that a button can log: a catalogue item, an arrest event or a marker. */
 export type EventType = Pick<EventDetails, 'category' | 'code' | 'label'>;
@@ -56,10 +85,15 @@ export const OTHER_TYPES = {
     code: 'other-intervention',
     label: 'Other intervention',
   },
-} satisfies Record<CatalogueItem['category'], EventType>;
+} satisfies Record<CatalogueCategory, EventType>;
 
 export function isNamedByUser({ code }: Pick<EventType, 'code'>): boolean {
   return code === OTHER_TYPES.drug.code || code === OTHER_TYPES.intervention.code;
+}
+
+/** True for Other drug and Other intervention until a name is typed. */
+export function needsName(eventType: EventType): boolean {
+  return Object.values(OTHER_TYPES).some((otherType) => isSameEventType(otherType, eventType));
 }
 
 /** A code alone is not enough: an added item can be renamed, and Other has many labels. */

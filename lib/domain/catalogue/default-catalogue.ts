@@ -1,13 +1,43 @@
-import type { DoseUnit, Drug, Intervention, InterventionGroup } from './catalogue';
+import type {
+  Drug,
+  DrugGroup,
+  DrugUnit,
+  Intervention,
+  InterventionGroup,
+  SyringeColor,
+} from './catalogue';
 
 // Codes are stored in jobs and exported, so they must never change.
 
-function defineDrug(code: string, label: string, unit: DoseUnit): Drug {
-  return { category: 'drug', code, label, unit, isArrestDrug: false, isHidden: false };
-}
+export const INDUCTION_CODE = 'phea-induction';
 
-function defineArrestDrug(code: string, label: string, unit: DoseUnit): Drug {
-  return { ...defineDrug(code, label, unit), isArrestDrug: true };
+const ARREST_DRUG_CODES = [
+  'adrenaline-arrest',
+  'amiodarone',
+  'lidocaine',
+  'calcium-chloride',
+  'sodium-bicarbonate',
+  'magnesium-sulphate',
+];
+
+function defineDrug(
+  code: string,
+  label: string,
+  group: DrugGroup,
+  unit: DrugUnit,
+  color: SyringeColor | null = null,
+): Drug {
+  return {
+    category: 'drug',
+    code,
+    label,
+    unit,
+    group,
+    isPinned: false,
+    color,
+    isArrestDrug: ARREST_DRUG_CODES.includes(code),
+    isHidden: false,
+  };
 }
 
 function defineGroup(
@@ -23,36 +53,50 @@ function defineGroup(
   }));
 }
 
+const COMMON_DRUGS = [
+  defineDrug('fentanyl', 'Fentanyl', 'Pain', 'micrograms', 'blue'),
+  defineDrug('ketamine', 'Ketamine', 'Pain', 'mg', 'yellow'),
+  defineDrug('rocuronium', 'Rocuronium', 'PHEA', 'mg', 'red'),
+  defineDrug('txa', 'TXA', 'Trauma', 'g or mg'),
+  defineDrug('morphine', 'Morphine', 'Pain', 'mg', 'blue'),
+  defineDrug('midazolam', 'Midazolam', 'PHEA', 'mg', 'orange'),
+  defineDrug('adrenaline-bolus', 'Adrenaline bolus', 'PHEA', 'micrograms', 'violet'),
+  defineDrug('adrenaline-infusion', 'Adrenaline infusion', 'PHEA', 'mL/h', 'violet'),
+  defineDrug('metaraminol', 'Metaraminol', 'PHEA', 'mg', 'violet'),
+  defineDrug('ondansetron', 'Ondansetron', 'Pain', 'mg', 'salmon'),
+  defineDrug('paracetamol', 'Paracetamol', 'Pain', 'g or mg'),
+];
+
 export const DEFAULT_DRUGS: Drug[] = [
-  defineDrug('fentanyl', 'Fentanyl', 'micrograms'),
-  defineDrug('ketamine', 'Ketamine', 'mg'),
-  defineDrug('rocuronium', 'Rocuronium', 'mg'),
-  defineDrug('txa', 'TXA', 'g'),
-  defineDrug('morphine', 'Morphine', 'mg'),
-  defineDrug('adrenaline-bolus', 'Adrenaline bolus', 'micrograms'),
-  defineDrug('adrenaline-infusion', 'Adrenaline infusion', 'mL/h'),
-  defineDrug('midazolam', 'Midazolam', 'mg'),
-  defineDrug('metaraminol', 'Metaraminol', 'mg'),
-  defineDrug('propofol', 'Propofol', 'mg'),
-  defineArrestDrug('calcium-chloride', 'Calcium chloride 10%', 'mL'),
-  defineDrug('ondansetron', 'Ondansetron', 'mg'),
-  defineDrug('paracetamol', 'Paracetamol', 'g'),
-  defineDrug('naloxone', 'Naloxone', 'micrograms'),
-  defineDrug('atropine', 'Atropine', 'micrograms'),
-  defineDrug('adrenaline-im', 'Adrenaline IM', 'micrograms'),
-  defineDrug('noradrenaline-infusion', 'Noradrenaline infusion', 'mL/h'),
-  defineDrug('hypertonic-saline', 'Hypertonic saline', 'mL'),
-  defineDrug('sodium-chloride', 'Sodium chloride 0.9%', 'mL'),
-  defineDrug('glucose', 'Glucose 10%', 'mL'),
-  defineDrug('co-amoxiclav', 'Co-amoxiclav', 'g'),
-  defineDrug('hydrocortisone', 'Hydrocortisone', 'mg'),
-  defineDrug('salbutamol', 'Salbutamol', 'mg'),
-  defineDrug('aspirin', 'Aspirin', 'mg'),
-  defineArrestDrug('adrenaline-arrest', 'Adrenaline (arrest)', 'mg'),
-  defineArrestDrug('amiodarone', 'Amiodarone', 'mg'),
-  defineArrestDrug('lidocaine', 'Lidocaine', 'mg'),
-  defineArrestDrug('magnesium-sulphate', 'Magnesium sulphate', 'g'),
-  defineArrestDrug('sodium-bicarbonate', 'Sodium bicarbonate 8.4%', 'mL'),
+  ...COMMON_DRUGS.map((drug) => ({ ...drug, isPinned: true })),
+  defineDrug('ibuprofen', 'Ibuprofen', 'Pain', 'mg'),
+  defineDrug('naloxone', 'Naloxone', 'Pain', 'micrograms'),
+  defineDrug('methoxyflurane', 'Methoxyflurane', 'Pain', 'mL'),
+  defineDrug('entonox', 'Entonox', 'Pain', 'no dose'),
+  defineDrug('propofol', 'Propofol', 'PHEA', 'mg', 'yellow'),
+  defineDrug('noradrenaline-infusion', 'Noradrenaline infusion', 'PHEA', 'mL/h', 'violet'),
+  defineDrug('adrenaline-arrest', 'Adrenaline (arrest)', 'Cardiac', 'mg', 'violet'),
+  defineDrug('amiodarone', 'Amiodarone', 'Cardiac', 'mg'),
+  defineDrug('lidocaine', 'Lidocaine', 'Cardiac', 'mg', 'grey'),
+  defineDrug('aspirin', 'Aspirin', 'Cardiac', 'mg'),
+  defineDrug('atropine', 'Atropine', 'Cardiac', 'micrograms', 'green'),
+  defineDrug('gtn', 'GTN', 'Cardiac', 'micrograms'),
+  defineDrug('magnesium-sulphate', 'Magnesium sulphate', 'Cardiac', 'g or mg'),
+  defineDrug('sodium-bicarbonate', 'Sodium bicarbonate 8.4%', 'Cardiac', 'mL'),
+  defineDrug('co-amoxiclav', 'Co-amoxiclav', 'Trauma', 'g or mg'),
+  defineDrug('calcium-chloride', 'Calcium chloride 10%', 'Trauma', 'mL'),
+  defineDrug('sodium-chloride', 'Sodium chloride 0.9%', 'Trauma', 'mL'),
+  defineDrug('hypertonic-saline', 'Hypertonic saline', 'Trauma', 'mL'),
+  defineDrug('oxygen', 'Oxygen', 'Medical', 'L/min'),
+  defineDrug('salbutamol', 'Salbutamol', 'Medical', 'mg'),
+  defineDrug('ipratropium', 'Ipratropium', 'Medical', 'micrograms', 'green'),
+  defineDrug('adrenaline-im', 'Adrenaline IM', 'Medical', 'micrograms', 'violet'),
+  defineDrug('hydrocortisone', 'Hydrocortisone', 'Medical', 'mg'),
+  defineDrug('chlorphenamine', 'Chlorphenamine', 'Medical', 'mg'),
+  defineDrug('glucose', 'Glucose 10%', 'Medical', 'mL'),
+  defineDrug('glucagon', 'Glucagon', 'Medical', 'mg'),
+  defineDrug('diazepam', 'Diazepam', 'Medical', 'mg', 'orange'),
+  defineDrug('benzylpenicillin', 'Benzylpenicillin', 'Medical', 'g or mg'),
 ];
 
 export const DEFAULT_INTERVENTIONS: Intervention[] = [
@@ -61,7 +105,7 @@ export const DEFAULT_INTERVENTIONS: Intervention[] = [
     ['supraglottic-airway', 'Supraglottic airway'],
     ['pre-oxygenation', 'Pre-oxygenation'],
     ['phea-checklist', 'PHEA checklist'],
-    ['phea-induction', 'PHEA induction'],
+    [INDUCTION_CODE, 'PHEA induction'],
     ['intubation-attempt', 'Intubation attempt'],
     ['tube-confirmed', 'Tube confirmed'],
     ['front-of-neck-access', 'Front-of-neck access'],

@@ -7,6 +7,11 @@ export function upsertItem<T>(items: T[], item: T, isSame: (other: T) => boolean
     : [...items, item];
 }
 
+/** Removes `item` if `items` has it, and otherwise appends it. */
+export function toggleItem<T>(items: T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
 /** Moves `item` relative to `peers`: the elements of `items` displayed with it, itself included. */
 export function moveItem<T>(items: T[], peers: T[], item: T, direction: MoveDirection): T[] {
   const peerIndex = peers.indexOf(item);

@@ -5,6 +5,8 @@ import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '../catalogue/default-catal
 import { PHASES } from '../job/entry';
 import { ATMIST_SECTIONS, type AtmistSection } from '../job/note-entry';
 
+export const MAX_INDUCTION_DRUG_COUNT = 6;
+
 const THEMES = ['system', 'light', 'dark'] as const;
 export type Theme = (typeof THEMES)[number];
 
@@ -31,6 +33,8 @@ export const settingsSchema = z.object({
   drugs: z.array(drugSchema),
   interventions: z.array(interventionSchema),
   watchDrugCodes: z.array(z.string()),
+  /** The drugs of the PHEA induction sheet, in its order. */
+  inductionDrugCodes: z.array(z.string()),
 });
 
 export type NoteHeading = z.infer<typeof noteHeadingSchema>;
@@ -66,4 +70,5 @@ export const DEFAULT_SETTINGS: Settings = {
   drugs: DEFAULT_DRUGS,
   interventions: DEFAULT_INTERVENTIONS,
   watchDrugCodes: ['adrenaline-arrest', 'amiodarone', 'fentanyl', 'ketamine', 'rocuronium', 'txa'],
+  inductionDrugCodes: ['fentanyl', 'ketamine', 'rocuronium'],
 };

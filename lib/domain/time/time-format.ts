@@ -113,9 +113,8 @@ export function formatLastTime(
   now: Timestamp,
 ): string {
   if (!lastTime) return NO_TIME_LABEL;
-  if (!isActiveJob) return `last at ${formatClockTime(lastTime)}`;
+  if (!isActiveJob) return formatClockTime(lastTime);
   const seconds = getSecondsBetween(lastTime, now);
   if (seconds < 0) return CHECK_TIMES_LABEL;
-  // From one hour the prefix is dropped, so the text stays on one line in a narrow button.
-  return `${seconds < 3600 ? 'last ' : ''}${formatDuration(seconds)} ago`;
+  return `${formatDuration(seconds)} ago`;
 }

@@ -1,15 +1,23 @@
 import fc from 'fast-check';
 
+import { getArrestDrugs } from '@/lib/domain/arrest/arrest-controls';
 import {
   type CatalogueItem,
-  DOSE_UNITS,
+  DRUG_GROUPS,
+  DRUG_UNITS,
   INTERVENTION_GROUPS,
 } from '@/lib/domain/catalogue/catalogue';
+import {
+  getShownItems,
+  GROUP_NAMES,
+  type GroupName,
+} from '@/lib/domain/catalogue/catalogue-groups';
 import {
   getCatalogueItems,
   moveCatalogueItem,
   saveCatalogueItem,
   saveCatalogueItemDuringJob,
+  setItemsHidden,
 } from '@/lib/domain/catalogue/catalogue-updates';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
 
@@ -17,17 +25,16 @@ function getItem(code: string) {
   return getCatalogueItems(DEFAULT_SETTINGS).find((item) => item.code === code)!;
 }
 
-/** The codes of each pane's buttons, in display order. */
-function getButtonCodes({ drugs, interventions }: Settings) {
-  const getCodes = (items: CatalogueItem[]) =>
-    items.filter(({ isHidden }) => !isHidden).map(({ code }) => code);
-  return {
-    drugs: getCodes(drugs),
-    arrest: getCodes(drugs.filter(({ isArrestDrug }) => isArrestDrug)),
-    interventions: INTERVENTION_GROUPS.flatMap((name) =>
-      getCodes(interventions.filter(({ group }) => group === name)),
-    ),
-  };
+function getButtonCodes(settings: Settings, groupName: GroupName) {
+  return getShownItems(getCatalogueItems(settings), groupName).map(({ code }) => code);
+}
+
+function getArrestCodes({ drugs }: Settings) {
+  return getArrestDrugs(drugs).map(({ code }) => code);
+}
+
+function hideItems(...codes: string[]) {
+  return setItemsHidden(DEFAULT_SETTINGS, new Set(codes), true);
 }
 
 test.each([
@@ -36,29 +43,36 @@ test.each([
   ['top', ['rocuronium', 'fentanyl', 'ketamine', 'txa']],
   ['bottom', ['fentanyl', 'ketamine', 'txa', 'morphine']],
 ] as const)('a drug moves %s', (direction, expected) => {
-  const settings = moveCatalogueItem(DEFAULT_SETTINGS, 'rocuronium', direction);
-  expect(getButtonCodes(settings).drugs.slice(0, 4)).toEqual(expected);
+  const settings = moveCatalogueItem(DEFAULT_SETTINGS, 'rocuronium', 'Common', direction);
+  expect(getButtonCodes(settings, 'Common').slice(0, 4)).toEqual(expected);
 });
 
 test('a move skips a hidden drug', () => {
-  const settings = saveCatalogueItem(DEFAULT_SETTINGS, { ...getItem('ketamine'), isHidden: true });
-  const { drugs } = getButtonCodes(moveCatalogueItem(settings, 'rocuronium', 'up'));
-  expect(drugs.slice(0, 2)).toEqual(['rocuronium', 'fentanyl']);
+  const settings = moveCatalogueItem(hideItems('ketamine'), 'rocuronium', 'Common', 'up');
+  expect(getButtonCodes(settings, 'Common').slice(0, 2)).toEqual(['rocuronium', 'fentanyl']);
 });
 
 test('the first intervention of a group does not move into the previous group', () => {
-  expect(moveCatalogueItem(DEFAULT_SETTINGS, 'ventilator', 'up')).toEqual(DEFAULT_SETTINGS);
+  expect(moveCatalogueItem(DEFAULT_SETTINGS, 'ventilator', 'Breathing', 'up')).toEqual(
+    DEFAULT_SETTINGS,
+  );
 });
 
-test('a drug that is hidden and shown again returns to its index', () => {
-  const settings = saveCatalogueItem(DEFAULT_SETTINGS, { ...getItem('txa'), isHidden: true });
-  expect(saveCatalogueItem(settings, getItem('txa'))).toEqual(DEFAULT_SETTINGS);
+test('drugs that are hidden and shown again have their index and settings', () => {
+  const codes = ['amiodarone', 'txa'];
+  expect(setItemsHidden(hideItems(...codes), new Set(codes), false)).toEqual(DEFAULT_SETTINGS);
 });
 
 test('a regrouped intervention is last in its new group', () => {
-  const item = { ...getItem('pre-oxygenation'), group: 'Breathing' } as const;
-  const { interventions } = saveCatalogueItem(DEFAULT_SETTINGS, item);
-  expect(interventions.findLast(({ group }) => group === 'Breathing')).toEqual(item);
+  const item = { ...getItem('pre-oxygenation'), group: 'Breathing' } as CatalogueItem;
+  expect(getButtonCodes(saveCatalogueItem(DEFAULT_SETTINGS, item), 'Breathing').at(-1)).toBe(
+    item.code,
+  );
+});
+
+test('a regrouped drug keeps its index in Common', () => {
+  const item = { ...getItem('ketamine'), group: 'PHEA' } as CatalogueItem;
+  expect(getButtonCodes(saveCatalogueItem(DEFAULT_SETTINGS, item), 'Common')[1]).toBe('ketamine');
 });
 
 describe('during a job', () => {
@@ -68,7 +82,10 @@ describe('during a job', () => {
       code: fc.constantFrom('fentanyl', 'txa', 'amiodarone', 'new-drug'),
       label: fc.constant('Name'),
       isHidden: fc.boolean(),
-      unit: fc.constantFrom(...DOSE_UNITS),
+      unit: fc.constantFrom(...DRUG_UNITS),
+      group: fc.constantFrom(...DRUG_GROUPS),
+      isPinned: fc.boolean(),
+      color: fc.constant(null),
       isArrestDrug: fc.boolean(),
     }),
     fc.record({
@@ -79,38 +96,45 @@ describe('during a job', () => {
       group: fc.constantFrom(...INTERVENTION_GROUPS),
     }),
   );
+  const settingsArbitrary = fc
+    .array(itemArbitrary)
+    .map((items) => items.reduce(saveCatalogueItem, DEFAULT_SETTINGS));
 
   test('no save changes the index of an existing button', () => {
     fc.assert(
-      fc.property(fc.array(itemArbitrary), itemArbitrary, (earlierItems, item) => {
-        const settings = earlierItems.reduce(saveCatalogueItem, DEFAULT_SETTINGS);
-        const before = getButtonCodes(settings);
-        const after = getButtonCodes(saveCatalogueItemDuringJob(settings, item));
-        for (const pane of ['drugs', 'interventions'] as const)
-          expect(after[pane].slice(0, before[pane].length)).toEqual(before[pane]);
+      fc.property(settingsArbitrary, itemArbitrary, (settings, item) => {
+        const nextSettings = saveCatalogueItemDuringJob(settings, item);
+        for (const groupName of Object.values(GROUP_NAMES).flat()) {
+          const codes = getButtonCodes(settings, groupName);
+          expect(getButtonCodes(nextSettings, groupName).slice(0, codes.length)).toEqual(codes);
+        }
       }),
     );
   });
 
-  test('no save changes the drugs on the Arrest pane', () => {
+  test('no save changes the index of an arrest drug', () => {
     fc.assert(
-      fc.property(fc.array(itemArbitrary), itemArbitrary, (earlierItems, item) => {
-        const settings = earlierItems.reduce(saveCatalogueItem, DEFAULT_SETTINGS);
-        const { arrest } = getButtonCodes(saveCatalogueItemDuringJob(settings, item));
-        expect(arrest).toEqual(getButtonCodes(settings).arrest);
+      fc.property(settingsArbitrary, itemArbitrary, (settings, item) => {
+        const codes = getArrestCodes(settings);
+        expect(
+          getArrestCodes(saveCatalogueItemDuringJob(settings, item)).slice(0, codes.length),
+        ).toEqual(codes);
       }),
     );
   });
 
-  test('a drug that stays hidden keeps its index and isArrestDrug', () => {
-    const item = { ...getItem('amiodarone'), isHidden: true };
-    const settings = saveCatalogueItem(DEFAULT_SETTINGS, item);
-    expect(saveCatalogueItemDuringJob(settings, item)).toEqual(settings);
+  test('an arrest drug that is shown again is still an arrest drug', () => {
+    const settings = saveCatalogueItemDuringJob(hideItems('lidocaine'), getItem('lidocaine'));
+    expect(getArrestCodes(settings)).toContain('lidocaine');
   });
 
-  test('a hidden drug that is shown becomes the last button', () => {
-    const settings = saveCatalogueItem(DEFAULT_SETTINGS, { ...getItem('txa'), isHidden: true });
-    const { drugs } = getButtonCodes(saveCatalogueItemDuringJob(settings, getItem('txa')));
-    expect(drugs.at(-1)).toBe('txa');
+  test('a drug that would replace a button on the Arrest pane stays hidden', () => {
+    const settings = hideItems('amiodarone');
+    expect(saveCatalogueItemDuringJob(settings, getItem('amiodarone'))).toEqual(settings);
+  });
+
+  test('a hidden drug that is shown becomes the last button of its group', () => {
+    const settings = saveCatalogueItemDuringJob(hideItems('txa'), getItem('txa'));
+    expect(getButtonCodes(settings, 'Trauma').at(-1)).toBe('txa');
   });
 });

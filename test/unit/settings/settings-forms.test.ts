@@ -8,7 +8,7 @@ const ITEMS = getCatalogueItems(DEFAULT_SETTINGS).map((item) => ({
 }));
 
 function parseDrug(label: string) {
-  return createDrugFormSchema(ITEMS).safeParse({ label, unit: 'mg', isArrestDrug: false });
+  return createDrugFormSchema(ITEMS).safeParse({ ...DEFAULT_SETTINGS.drugs[0], label });
 }
 
 test.each([
@@ -17,10 +17,11 @@ test.each([
   ['  FENTANYL ', '“Fentanyl” is already in the drug list.'],
   ['adrenalinebolus', '“Adrenaline bolus” is already in the drug list.'],
   ['iv  access', '“IV access” is already in the intervention list.'],
-  ['morphine', '“Morphine” is already a hidden drug. Show it from the end of the drug list.'],
+  ['morphine', '“Morphine” is already a hidden drug. Show it from the end of Pain.'],
   ['rosc', '“ROSC” is already on the Arrest pane.'],
   ['rhythm:vf', '“Rhythm: VF” is already on the Arrest pane.'],
   ['bystander cpr', '“Bystander CPR” is already on the Arrest pane.'],
+  ['other drug', '“Other drug” is already a button.'],
   ['marker', '“Marker” is what the Mark button records.'],
   ['x'.repeat(61), 'Keep the name to 60 characters. This one has 61.'],
 ])('the drug name %j is rejected with its reason', (label, expected) => {

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
+import { useSettings } from '@/hooks/use-settings';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import {
+  type CatalogueCategory,
+  type CatalogueItem,
+  OTHER_TYPES,
+} from '@/lib/domain/catalogue/catalogue';
+import {
+  getShownItems,
+  GROUP_NAMES,
+  type GroupName,
+} from '@/lib/domain/catalogue/catalogue-groups';
+
+import { EventButton } from './EventButton';
+import { GroupTab } from './GroupTab';
+import { useOpenLogSheet } from './use-open-log-sheet';
+
+const THREE_COLUMN_MIN_WIDTH = 1080;
+/** The grid's height is divided as if it had this many buttons, which the largest default group has. */
+const FULL_GRID_BUTTON_COUNT = 12;
+
+interface CataloguePaneProps {
+  jobId: string;
+  category: CatalogueCategory;
+}
+
+function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
+  const items = useSettings<CatalogueItem[]>((settings) =>
+    category === 'drug' ? settings.drugs : settings.interventions,
+  );
+  const [groupName, setGroupName] = useState<GroupName>(GROUP_NAMES[category][0]);
+  const openLogSheet = useOpenLogSheet(jobId);
+  const { isShort, hasLargeText } = useWindowLayout();
+  const columnCount =
+    (useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2) - (hasLargeText ? 1 : 0);
+  const eventTypes = [...getShownItems(items, groupName), OTHER_TYPES[category]];
+  const isHeightFilled = !isShort && !hasLargeText;
+  const cellCount = Math.max(eventTypes.length, isHeightFilled ? FULL_GRID_BUTTON_COUNT : 0);
+  const rows = Array.from({ length: Math.ceil(cellCount / columnCount) }, (_, rowIndex) =>
+    Array.from(
+      { length: columnCount },
+      (_cell, index) => eventTypes[rowIndex * columnCount + index],
+    ),
+  );
+
+  return (
+    <View className="flex-1 flex-row">
+      <ScrollView
+        role="tablist"
+        aria-label="Groups"
+        alwaysBounceVertical={false}
+        className={`grow-0 ${hasLargeText ? 'w-[108px]' : 'w-[88px]'}`}
+        contentContainerClassName="grow gap-1.5 py-2 pl-3"
+      >
+        {GROUP_NAMES[category].map((name) => (
+          <GroupTab
+            key={name}
+            jobId={jobId}
+            items={items}
+            groupName={name}
+            isSelected={name === groupName}
+            onSelect={setGroupName}
+          />
+        ))}
+      </ScrollView>
+      <ScrollColumn key={groupName} className="gap-1.5 pl-1.5">
+        {rows.map((row, rowIndex) => (
+          <View
+            key={rowIndex}
+            className={`flex-row gap-1.5 ${isHeightFilled ? 'min-h-[74px] grow' : ''}`}
+          >
+            {row.map((eventType, index) => (
+              <View key={eventType?.code ?? index} style={styles.cell}>
+                {eventType && (
+                  <EventButton
+                    jobId={jobId}
+                    eventType={eventType}
+                    onPress={() => openLogSheet(eventType)}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollColumn>
+    </View>
+  );
+}
+
+export function DrugsPane({ jobId }: { jobId: string }): ReactElement {
+  return <CataloguePane jobId={jobId} category="drug" />;
+}
+
+export function InterventionsPane({ jobId }: { jobId: string }): ReactElement {
+  return <CataloguePane jobId={jobId} category="intervention" />;
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1, flexDirection: 'row' } });
