@@ -43,7 +43,8 @@ test('Play the sound plays it each time', async ({ app, page }) => {
 test('the Start of shift card leads to the notification permission', async ({ app }) => {
   await app.press(/^On-scene alert.*silent when locked/, 'Allow notifications');
   await app.press('Back');
-  await expect(app.getText('Every 10 min · sounds when locked')).toBeVisible();
+  await expect(app.getControl('Start Job')).toBeVisible();
+  await expect(app.getControl(/^On-scene alert/)).toBeHidden();
 });
 
 test('a typed interval survives a reload', async ({ app, page }) => {

@@ -4,11 +4,12 @@ import type { ScreenScenario } from './screen-scenario';
 
 export const watchScenarios: Record<string, ScreenScenario> = {
   async status(app, capture) {
-    await app.press(/^Watch, No watch paired/);
+    await app.press('Settings', /^Watch/);
     await capture('watch-not-paired');
     await app.pressDevControls('Watch paired');
     await capture('watch-connected');
-    await app.press('Back');
+    if (await app.getControl('Back').isVisible()) await app.press('Back');
+    await app.press('Dashboard');
     await capture('watch-dashboard-connected');
     await app.pressDevControls('Out of range');
     await capture('watch-dashboard-out-of-range');

@@ -12,6 +12,7 @@ function launchWithPermission(permission: AlertPermission) {
 }
 
 async function enterInterval(text: string) {
+  await press('Settings');
   await press(/^On-scene alert/);
   await press(/^Other interval/);
   await typeText('Minutes between alerts', text);
@@ -22,7 +23,8 @@ test('a typed interval survives a restart', async () => {
   const services = await launchApp();
   await enterInterval('45');
   await relaunchApp(services);
-  expect(screen.getByText('Every 45 min · sounds when locked')).toBeOnTheScreen();
+  await press('Settings');
+  expect(screen.getByLabelText(/^On-scene alert, Every 45 min/)).toBeOnTheScreen();
 });
 
 test('an interval outside the range is rejected with the range', async () => {
@@ -30,7 +32,8 @@ test('an interval outside the range is rejected with the range', async () => {
   await enterInterval('4');
   expect(screen.getByText(/^Enter a whole number from 5 to 120 minutes/)).toBeOnTheScreen();
   await relaunchApp(services);
-  expect(screen.getByText(/^Every 10 min/)).toBeOnTheScreen();
+  await press('Settings');
+  expect(screen.getByLabelText(/^On-scene alert, Every 10 min/)).toBeOnTheScreen();
 });
 
 test('with the alert off, the card gives no permission warning', async () => {
@@ -38,11 +41,12 @@ test('with the alert off, the card gives no permission warning', async () => {
   await press(/^On-scene alert/);
   await press('Off');
   await press('Back');
-  expect(screen.getByLabelText('On-scene alert, Off')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^On-scene alert/)).toBeNull();
 });
 
 test('Play the sound plays it', async () => {
   const { alerts } = await launchApp();
+  await press('Settings');
   await press(/^On-scene alert/);
   await press('Play the sound');
   expect(alerts.playSound).toHaveBeenCalledTimes(1);
@@ -51,6 +55,7 @@ test('Play the sound plays it', async () => {
 test('Play the sound reports a failure', async () => {
   const { alerts } = await launchApp();
   alerts.playSound.mockRejectedValue(new Error('Audio session is busy'));
+  await press('Settings');
   await press(/^On-scene alert/);
   await press('Play the sound');
   expect(screen.getByText('The sound could not play')).toBeOnTheScreen();

@@ -68,8 +68,8 @@ describe('event buttons', () => {
   test('a shock re-renders no other event button', async () => {
     await openArrestPane([ARREST, CPR_START]);
     const renderedNames = await trackRenders(() => press('Shock'));
-    expect(renderedNames.filter((name) => /Tile|EventButton|Pane/.test(name))).toEqual([
-      'LargeEventButton',
+    expect(renderedNames.filter((name) => /Tile|ArrestButton|Figure|Pane/.test(name))).toEqual([
+      'PrimaryArrestButton',
     ]);
   });
 

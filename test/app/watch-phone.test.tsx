@@ -42,7 +42,7 @@ function sendDose(services: FakeServices, jobId: string, time: string) {
 
 test('the idle Dashboard follows the state of the watch', async () => {
   const { link } = (await launchApp()).watchTransport;
-  expect(screen.getByLabelText('Watch, No watch paired')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Watch,/)).toBeNull();
   act(() => link.setState({ isPaired: true }));
   expect(screen.getByLabelText('Watch, Connected')).toBeOnTheScreen();
   act(() => link.setState({ isOutOfRange: true }));

@@ -14,7 +14,7 @@ import { FigureButton } from './FigureButton';
 import { type ArrestLayout, useHasStackedFigures } from './use-arrest-layout';
 
 const CARD_PADDING_CLASSES: Record<ArrestLayout, string> = {
-  short: 'flex-1 px-1.5',
+  short: 'flex-1 px-1.5 pb-0.5',
   tall: 'grow px-3',
   tablet: 'grow gap-2 px-5 py-3',
   largeText: 'px-3 py-1',
@@ -46,11 +46,13 @@ export function ArrestFigures({
             layout={layout}
             isStacked={isStacked}
             isNarrow={figureKeys.length > 3}
-            hasCaption={!isNoteOnly}
+            hasNote={isNoteOnly}
           />
         ))}
       </View>
-      {!isNoteOnly && <ArrestBar job={job} className="my-1" />}
+      {!isNoteOnly && (
+        <ArrestBar job={job} className={layout === 'short' ? 'my-0.5' : 'mb-1 mt-1.5'} />
+      )}
       {notes.map((note) => (
         <Text
           key={note}

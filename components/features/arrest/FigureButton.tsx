@@ -41,7 +41,8 @@ interface FigureButtonProps {
   isStacked: boolean;
   /** True if four figures share the card. */
   isNarrow: boolean;
-  hasCaption: boolean;
+  /** True if a note under the figures leaves room for no caption but “running”. */
+  hasNote: boolean;
 }
 
 /** Returns the figure's qualifiers or, if it has none, the event that it was measured to. */
@@ -52,24 +53,28 @@ function formatCaption({ qualifiers, intervals }: ArrestFigure): string {
   return isBystanderCpr(end) ? 'to bystander CPR' : 'to crew CPR';
 }
 
+function getVisibleCaption(figure: ArrestFigure, layout: ArrestLayout, hasNote: boolean): string {
+  if (hasNote) return figure.isRunning ? 'running' : '';
+  return layout === 'short' ? figure.qualifiers.join(', ') : formatCaption(figure);
+}
+
 export function FigureButton({
   job,
   figureKey,
   layout,
   isStacked,
   isNarrow,
-  hasCaption,
+  hasNote,
 }: FigureButtonProps): ReactElement {
   const { openSheet } = useSheet();
   const { figure, isNegative, formatValue } = useArrestFigure(job, figureKey);
   const hasHours = useClockSelector((now) => formatValue(now).length > '00:00'.length);
   const label = ARREST_FIGURE_LABELS[figureKey];
-  const caption = formatCaption(figure);
-  const legendColor = LEGEND_COLORS[figureKey];
+  const legendColor = !(layout === 'short' && isNarrow) && LEGEND_COLORS[figureKey];
   const isTablet = layout === 'tablet';
   const isKnown = figure.seconds !== null && !isNegative;
   const knownClasses = VALUE_CLASSES[layout][Number(isNarrow && !isStacked) + Number(hasHours)];
-  const unknownClasses = isTablet ? 'py-2 text-2xl' : 'text-sm leading-[20px]';
+  const unknownClasses = isTablet ? 'py-2 text-2xl' : 'text-sm leading-[16px]';
   const smallTextClasses = isTablet ? 'text-lg' : 'text-xs leading-[14px] tracking-[-0.2px]';
 
   const heading = (
@@ -89,16 +94,19 @@ export function FigureButton({
       getText={formatValue}
     />
   );
-  const captionText = hasCaption && (
+  const captionText = (
     <Text color="muted" className={smallTextClasses}>
-      {caption}
+      {getVisibleCaption(figure, layout, hasNote)}
     </Text>
   );
 
   // A running value would go stale in the label. The working sheet gives it to screen readers.
   return (
     <PressTarget
-      label={joinParts([label, !figure.isRunning && formatDuration(figure.seconds), caption], ', ')}
+      label={joinParts(
+        [label, !figure.isRunning && formatDuration(figure.seconds), formatCaption(figure)],
+        ', ',
+      )}
       className={
         isStacked ? 'grow flex-row items-center gap-2' : `flex-1 pt-1 ${isNarrow ? '' : 'pr-1'}`
       }

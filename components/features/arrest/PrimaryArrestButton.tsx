@@ -7,6 +7,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
 import { getEventsByCode, getLastEventTime } from '@/lib/domain/job/job-index';
@@ -64,8 +65,10 @@ function LastTime({ lastTime, isActiveJob, color, isCompact }: LastTimeProps): R
       : formatClockTime(lastTime, undefined, 'HH:mm');
   const isNumber = useClockSelector((now) => /^\d/.test(getText(now)));
   const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
+  const { hasLargeText } = useWindowLayout();
   const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE };
-  const numberClass = isCompact ? 'text-xl' : 'text-3xl';
+  const compactClass = hasHours || hasLargeText ? 'text-xl' : 'text-2xl';
+  const numberClass = isCompact ? compactClass : 'text-3xl';
   return (
     <View className="flex-row items-baseline gap-1">
       {isNumber && !isActiveJob && (

@@ -35,7 +35,7 @@ export function PrimaryArrestButtons({
 
   if (isSingleRow) {
     return (
-      <View className={`flex-row gap-1 ${layout === 'largeText' ? 'h-20' : 'h-[68px]'}`}>
+      <View className={`flex-row gap-1 ${layout === 'largeText' ? 'h-20' : 'h-16'}`}>
         {renderButton('rosc', ARREST_EVENTS.rosc)}
         {renderButton('drug', firstDrug)}
         {renderButton('shock', ARREST_EVENTS.shock)}

@@ -18,7 +18,7 @@ import { formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
 /** Texts that fit a quarter of the row. `pendingEnd` names the end that a started figure waits for. */
 const SHORT_TEXTS: Partial<Record<DerivedTimeKey, { label: string; pendingEnd: string }>> = {
   scene: { label: 'Scene', pendingEnd: 'on leaving' },
-  patientContact: { label: 'Contact', pendingEnd: 'at hospital' },
+  patientContact: { label: 'Contact', pendingEnd: 'on arrival' },
   total: { label: 'Total', pendingEnd: 'at end' },
 };
 
@@ -34,7 +34,7 @@ function DerivedTimeCell({ jobId, timeKey, isFullWidth }: DerivedTimeCellProps):
   const isNegative = useClockSelector((now) => (getDurationSeconds(time, now) ?? 0) < 0);
   const shortTexts = isFullWidth ? undefined : SHORT_TEXTS[timeKey];
   const waitingText = (time.start && shortTexts?.pendingEnd) || `needs ${time.missingInput}`;
-  const columnClasses = shortTexts ? 'flex-1' : 'w-[102px]';
+  const columnClasses = shortTexts ? 'flex-1' : 'w-[98px]';
   return (
     <View
       accessible

@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/primitives/display/Card';
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { ClockText } from '@/components/primitives/display/ClockText';
+import { ListRow } from '@/components/primitives/display/ListRow';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useSettings } from '@/hooks/use-settings';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 
-import { AlertStatusRow } from '../alerts/AlertStatusRow';
 import { JobRow } from '../jobs/JobRow';
-import { PrinterStatusRow } from '../printers/PrinterStatusRow';
 import { StorageNotice } from '../storage/StorageNotice';
 import { WatchReviewNotice } from '../watch/WatchReviewNotice';
-import { WatchStatusRow } from '../watch/WatchStatusRow';
 import { StartJobControls } from './StartJobControls';
+import { StartOfShift } from './StartOfShift';
 
 export function IdleDashboard(): ReactElement {
   const lastJob = useStoreSelector(useStores().jobs, ({ data }) => data.lastJobSummary);
+  const callSign = useSettings((settings) => settings.callSign);
   const navigator = useNavigator();
   return (
     <>
@@ -33,17 +34,13 @@ export function IdleDashboard(): ReactElement {
             isTabular={false}
             color="muted"
             className="text-sm"
-            getText={(now) => `${formatTimestamp(now, 'EEEE d MMMM')} · no job running`}
+            getText={(now) =>
+              `${formatTimestamp(now, 'EEEE d MMMM')} · ${callSign ?? 'no job running'}`
+            }
           />
         </View>
         <StorageNotice />
         <WatchReviewNotice />
-        <SectionLabel>Start of shift</SectionLabel>
-        <Card>
-          <PrinterStatusRow />
-          <WatchStatusRow />
-          <AlertStatusRow />
-        </Card>
         {lastJob && (
           <>
             <SectionLabel>Last job</SectionLabel>
@@ -52,6 +49,16 @@ export function IdleDashboard(): ReactElement {
               onPress={() => navigator.navigate('Report', { jobId: lastJob.id, view: 'report' })}
             />
           </>
+        )}
+        <StartOfShift />
+        {!lastJob && (
+          <ListRow
+            title="New to SceneStamp?"
+            subtitle="Read the guide, or try a simulation"
+            icon="book-open-variant"
+            className={CARD_CLASSES}
+            onPress={() => navigator.navigate('SettingsPage', { page: 'guide' })}
+          />
         )}
       </ScrollColumn>
       <StartJobControls />

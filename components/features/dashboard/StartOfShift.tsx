@@ -27,7 +27,7 @@ export function StartOfShift(): ReactElement | null {
   const rows = [
     (defaultPrinter !== undefined || !arePrintersReadable) && <PrinterStatusRow key="printer" />,
     hasWatchApp && <WatchStatusRow key="watch" />,
-    hasAlertWarning && <AlertStatusRow key="alert" />,
+    hasAlertWarning && <AlertStatusRow key="alert" status={notificationStatus} />,
   ].filter((row) => row !== false);
 
   if (rows.length === 0) return null;

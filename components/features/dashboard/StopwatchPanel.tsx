@@ -31,7 +31,6 @@ function Stopwatch({ jobId }: { jobId: string }): ReactElement {
           getText={getText}
         />
         <Text
-          aria-live="polite"
           color={isAlerting ? 'warning' : 'muted'}
           maxFontSizeMultiplier={1.15}
           className={`shrink leading-[20px] ${isAlerting ? 'font-semibold' : ''}`}

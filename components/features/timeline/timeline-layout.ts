@@ -1,4 +1,4 @@
-import type { TimedEntry } from '@/lib/domain/arrest/cpr-periods';
+import type { TimedEntry } from '@/lib/domain/time/time-order';
 import { MINUTE_MS, SECOND_MS } from '@/lib/domain/time/timestamp';
 import type { TimeRange } from './timeline-model';
 

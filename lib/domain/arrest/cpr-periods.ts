@@ -5,8 +5,6 @@ import { getJobIndex } from '../job/job-index';
 import type { Interval } from '../time/durations';
 import { alignSequence, isTimed, type TimedEntry } from '../time/time-order';
 
-export { isTimed, type TimedEntry };
-
 export function isArrestEvent(entry: Entry, name: keyof typeof ARREST_EVENTS): boolean {
   return entry.kind === 'event' && entry.code === ARREST_EVENTS[name].code;
 }

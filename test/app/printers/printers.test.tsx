@@ -21,7 +21,8 @@ const ZEBRA_DEVICE = /^XXZSV231200456/;
 
 async function openPrinters(services?: FakeServices) {
   const launchedServices = await launchApp(services);
-  await press('Printer, None added');
+  await press('Settings');
+  await press(/^Printers/);
   return launchedServices;
 }
 
@@ -130,6 +131,7 @@ describe('shift check', () => {
     await pressAndWait('Shift check');
     expect(within(getToast()).getByText(toastTitle)).toBeOnTheScreen();
     await press('Back');
+    await press('Dashboard');
     expect(screen.getByText(`Checked 10:30 · ${summary}`)).toBeVisible();
   });
 
@@ -145,6 +147,7 @@ describe('shift check', () => {
     await launchWithPrinters();
     setClock('2027-01-11T07:00');
     await press('Back');
+    await press('Dashboard');
     expect(screen.getByText(/^Checked yesterday 07:00/)).toBeVisible();
   });
 });
@@ -159,6 +162,7 @@ test.each([
   setClock('10:30');
   await pressAndWait('Test page');
   await press('Back');
+  await press('Dashboard');
   expect(screen.getByText(`Checked 10:30 · ${summary}`)).toBeVisible();
 });
 
@@ -189,14 +193,14 @@ describe('managing', () => {
     const services = await launchWithPrinters(['ZQ220Plus', 'SPP-R310']);
     await press(/^Bixolon SPP-R310, SPP/);
     await press('Use as default');
-    for (const name of ['Back', 'Start Job', 'Job', 'Report']) await press(name);
+    for (const name of ['Back', 'Dashboard', 'Start Job', 'Job', 'Report']) await press(name);
     await pressAndWait('Print');
     expect(getReceipts(services)).toMatchObject([{ deviceName: 'SPP-R310_050123' }]);
   });
 
   test('removing the default printer makes the remaining one the default', async () => {
     await launchWithPrinters(['ZQ220Plus', 'SPP-R310']);
-    for (const name of [/^Zebra ZQ220 Plus, XXZ/, 'Remove printer', 'Remove', 'Back'])
+    for (const name of [/^Zebra ZQ220 Plus, XXZ/, 'Remove printer', 'Remove', 'Back', 'Dashboard'])
       await press(name);
     expect(screen.getByLabelText(/^Bixolon SPP-R310, Checked/)).toBeVisible();
   });
