@@ -25,7 +25,7 @@ export function ScreenFrame({ route, children }: ScreenFrameProps): ReactElement
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-        {isTab ? children : <EdgeSwipeBack>{children}</EdgeSwipeBack>}{' '}
+        {isTab ? children : <EdgeSwipeBack>{children}</EdgeSwipeBack>}
       </View>
     </Activity>
   );

@@ -64,7 +64,7 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
           enableContentPanningGesture={false}
           handleComponent={null}
           backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: palette.card }]}
+          style={[styles.sheet, { backgroundColor: palette.card, borderColor: palette.border }]}
         >
           <BottomSheetView>
             <View
@@ -84,5 +84,5 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: { borderTopWidth: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
 });
