@@ -57,11 +57,10 @@ export function App({ services, SafeArea = DeviceSafeArea }: AppProps): ReactEle
         <ClockContext value={context.stores.clock}>
           <GestureHandlerRootView>
             <SafeArea>
-              {' '}
               <KeyboardProvider>
                 <AppShell />
               </KeyboardProvider>
-            </SafeArea>{' '}
+            </SafeArea>
           </GestureHandlerRootView>
         </ClockContext>
       </PressProvider>
