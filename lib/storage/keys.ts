@@ -20,6 +20,9 @@ export function getJobIdFromKey(key: string): string | null {
   return key.startsWith(JOB_KEY_PREFIX) ? key.slice(JOB_KEY_PREFIX.length) : null;
 }
 
+/** Stands for the original key in the quarantine key of a job's damaged entries. */
+export const DAMAGED_ENTRIES_KEY = 'entries';
+
 export function getQuarantineKey(originalKey: string, uniqueId: string): string {
   return `${QUARANTINE_KEY_PREFIX}${originalKey}:${uniqueId}`;
 }

@@ -25,7 +25,7 @@ export interface CoreStores {
   jobs: JobStore;
 }
 
-export type Persistence = Pick<PersistentStore<unknown>, 'key' | 'load' | 'flush'>;
+export type Persistence = Pick<PersistentStore<unknown>, 'key' | 'load' | 'forceLoad' | 'flush'>;
 
 /** The optional parts of a feature's store that the app's lifecycle drives. */
 export interface FeatureStore {
@@ -48,7 +48,8 @@ export function createCoreStores({
   const activeState = createActiveStateStore({ storage, storageStatus, createId });
   const jobMigration = createJobMigrationStore(repository, storageStatus);
   const history = createHistoryStore({ database, activeState, jobMigration, storageStatus });
-  const jobs = createJobStore({ activeState, repository, history, storageStatus });
+  const jobs = createJobStore({ activeState, repository, history, storageStatus, createId });
+  jobs.addEraser(storageStatus.getState().eraseQuarantinedJobs);
 
   // The active job follows the note headings. Completed jobs keep their own copy.
   settings.subscribe(({ data: { headings } }, previous) => {

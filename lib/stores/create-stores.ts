@@ -1,4 +1,5 @@
 import type { Services } from '@/lib/services/services';
+import { createChunkedStorage } from '@/lib/storage/chunked-storage';
 
 import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
@@ -32,7 +33,9 @@ export interface Stores extends CoreStores, StorageMaintenance {
   startStores: () => () => void;
 }
 
-export function createStores(services: Services): Stores {
+export function createStores(deviceServices: Services): Stores {
+  const storage = createChunkedStorage(deviceServices.storage, deviceServices.createId);
+  const services = { ...deviceServices, storage };
   const core = createCoreStores(services);
   const exportCache = createExportCache(services.fileSharing);
   const features = {
@@ -49,7 +52,7 @@ export function createStores(services: Services): Stores {
     core.activeState,
     ...featureStores.flatMap(({ persistence }) => persistence ?? []),
   ];
-  const maintenance = createStorageMaintenance(core, persistentStores, services.storage);
+  const maintenance = createStorageMaintenance(core, persistentStores, storage);
 
   return {
     ...core,

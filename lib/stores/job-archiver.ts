@@ -40,8 +40,8 @@ export function createJobArchiver({
     const savedIds = new Set(savedData.deletedJobIds);
     const jobIds = new Set(data.deletedJobIds.filter((jobId) => savedIds.has(jobId)));
     if (jobIds.size === 0) return;
-    for (const erase of erasers) await erase(jobIds);
     await repository.deleteJobs([...jobIds]);
+    for (const erase of erasers) await erase(jobIds);
     activeState.update((state) => ({
       ...state,
       deletedJobIds: state.deletedJobIds.filter((jobId) => !jobIds.has(jobId)),

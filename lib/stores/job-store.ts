@@ -8,7 +8,7 @@ import { completeJob } from '@/lib/domain/job/job-updates';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
 import type { ActiveState } from '@/lib/storage/active-state';
 import type { JobRepository, JobTransaction } from '@/lib/storage/job-repository';
-import { getJobKey } from '@/lib/storage/keys';
+import { DAMAGED_ENTRIES_KEY, getJobKey, getQuarantineKey } from '@/lib/storage/keys';
 import { isUnreadable, type ReadResult } from '@/lib/storage/record';
 
 import { activateJob, addPendingJob, markJobsDeleted } from './active-state-updates';
@@ -59,6 +59,7 @@ interface JobStoreDependencies {
   repository: JobRepository;
   history: HistoryStore;
   storageStatus: StorageStatusStore;
+  createId: () => string;
 }
 
 function findJob(state: ActiveState, cachedJobs: CompletedJob[], jobId: string): Job | undefined {
@@ -87,9 +88,10 @@ export function createJobStore({
   repository,
   history,
   storageStatus,
+  createId,
 }: JobStoreDependencies): JobStore {
   const store = createStore<JobState>()(() => ({ ...activeState.getState(), cachedJobs: [] }));
-  const { reportUnreadable, clearUnreadable } = storageStatus.getState();
+  const { reportUnreadable, clearUnreadable, quarantineValue } = storageStatus.getState();
   // Loading must not interleave with the database's writes, or a stale or deleted job could be cached.
   const mutex = new Mutex();
 
@@ -114,16 +116,32 @@ export function createJobStore({
     return store.getState().data.deletedJobIds.includes(jobId) ? { status: 'missing' } : undefined;
   }
 
+  /** Keeps a job's damaged entries apart and saves the rest, so that they are reported once. */
+  async function repairJob(job: CompletedJob, damagedValue: string): Promise<ReadResult<Job>> {
+    const isRepaired =
+      activeState.getState().isLoaded &&
+      (await quarantineValue(getQuarantineKey(DAMAGED_ENTRIES_KEY, createId()), damagedValue));
+    if (!isRepaired) return { status: 'readFailed', key: getJobKey(job.id) };
+    activeState.update((state) =>
+      getResultFromMemory(job.id) ? state : addPendingJob(state, job),
+    );
+    return { status: 'valid', data: job };
+  }
+
   async function readJobs(jobIds: string[]): Promise<ReadResult<Job>[]> {
     const results = new Map(jobIds.map((jobId) => [jobId, getResultFromMemory(jobId)]));
     const storedIds = jobIds.filter((jobId) => !results.get(jobId));
     const storedResults = storedIds.length > 0 ? await repository.readJobs(storedIds) : [];
-    storedIds.forEach((jobId, index) => {
-      const result = storedResults[index];
+    for (const [index, jobId] of storedIds.entries()) {
+      const stored = storedResults[index];
+      const result =
+        stored?.status === 'valid' && stored.damagedValue
+          ? await repairJob(stored.data, stored.damagedValue)
+          : stored;
       results.set(jobId, result);
       if (result && isUnreadable(result)) reportUnreadable(result);
       else clearUnreadable(getJobKey(jobId));
-    });
+    }
     return jobIds.map((jobId) => results.get(jobId) ?? { status: 'missing' });
   }
 

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
-import { getQuarantineKey } from '@/lib/storage/keys';
+import { DAMAGED_ENTRIES_KEY, getQuarantineKey } from '@/lib/storage/keys';
 import { isUnreadable, readRecord, type RecordType, serializeRecord } from '@/lib/storage/record';
 
 import type { StorageStatusStore } from './storage-status-store';
@@ -23,8 +23,10 @@ export interface PersistentState<T> {
 
 export interface PersistentStore<T> extends StoreApi<PersistentState<T>> {
   key: string;
-  /** Reads the key unless already loaded. An invalid value is moved to a quarantine key. */
-  load(options?: { quarantineNewerVersion: boolean }): Promise<void>;
+  /** Reads the key unless already loaded. Damaged data is moved to a quarantine key. */
+  load(): Promise<void>;
+  /** As `load`, but replaces a newer value, which is quarantined, or one that cannot be read at all. */
+  forceLoad(): Promise<void>;
   /** Applies `getNextData` and starts a write. Returns false, changing nothing, unless loaded. */
   update(getNextData: (data: T) => T): boolean;
   /** As `update`, but changes `data` only once the write has succeeded. Resolves to whether it has. */
@@ -51,37 +53,35 @@ export function createPersistentStore<T>(
   }));
   const { setWriteFailed, reportUnreadable, clearUnreadable } = storageStatus.getState();
   const mutex = new Mutex();
+  // Written before the key itself is, so that a full disk cannot stop the rest from opening.
+  let unwrittenQuarantine: { key: string; rawValue: string } | null = null;
 
-  async function moveToQuarantine(rawValue: string): Promise<boolean> {
-    const quarantineKey = getQuarantineKey(key, createId());
-    try {
-      await storage.setItem(quarantineKey, rawValue);
-      await storage.multiRemove([key]);
-    } catch {
-      return false;
-    }
-    reportUnreadable({ status: 'invalid', key: quarantineKey, rawValue });
-    return true;
+  function quarantine(originalKey: string, rawValue: string): void {
+    unwrittenQuarantine = { key: getQuarantineKey(originalKey, createId()), rawValue };
+    reportUnreadable({ status: 'invalid', ...unwrittenQuarantine });
   }
 
-  async function readData(quarantineNewerVersion: boolean): Promise<void> {
+  async function readData(isForced: boolean): Promise<void> {
     if (store.getState().isLoaded) return;
     const result = await readRecord(storage, key, type);
-    if (isUnreadable(result)) {
-      const canQuarantine =
-        result.status === 'invalid' || (result.status === 'newerVersion' && quarantineNewerVersion);
-      if (!canQuarantine || !(await moveToQuarantine(result.rawValue))) {
-        reportUnreadable(result);
-        return;
-      }
+    if (isUnreadable(result) && result.status !== 'invalid' && !isForced) {
+      reportUnreadable(result);
+      return;
     }
+    if ('rawValue' in result) quarantine(key, result.rawValue);
+    if (result.status === 'valid' && result.damagedValue)
+      quarantine(DAMAGED_ENTRIES_KEY, result.damagedValue);
     const data = result.status === 'valid' ? result.data : defaultData;
     clearUnreadable(key);
     store.setState({ data, savedData: data, isLoaded: true });
+    if (unwrittenQuarantine || isUnreadable(result)) setWriteFailed(key, !(await writeValue(data)));
   }
 
   async function writeValue(data: T): Promise<boolean> {
     try {
+      if (unwrittenQuarantine)
+        await storage.setItem(unwrittenQuarantine.key, unwrittenQuarantine.rawValue);
+      unwrittenQuarantine = null;
       await storage.setItem(key, serializeRecord(type, data));
       return true;
     } catch {
@@ -125,7 +125,8 @@ export function createPersistentStore<T>(
     key,
     flush,
     commit: (getNextData) => mutex.runExclusive(() => commitData(getNextData)),
-    load: (options) => mutex.runExclusive(() => readData(options?.quarantineNewerVersion ?? false)),
+    load: () => mutex.runExclusive(() => readData(false)),
+    forceLoad: () => mutex.runExclusive(() => readData(true)),
     update(getNextData) {
       const { data, isLoaded } = store.getState();
       if (!isLoaded) return false;

@@ -5,7 +5,7 @@ import { getJobIdFromKey } from '@/lib/storage/keys';
 import type { CoreStores, Persistence } from './core-stores';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
-export const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 export interface StorageMaintenance {
   /** Reads the launch keys, and does not wait for the database. Never rejects. */
@@ -27,6 +27,10 @@ export function createStorageMaintenance(
 ): StorageMaintenance {
   async function loadStores(): Promise<void> {
     await Promise.all(persistentStores.map((store) => store.load()));
+  }
+
+  async function reloadStores(): Promise<void> {
+    await Promise.all([loadStores(), storageStatus.getState().loadQuarantinedRecords()]);
   }
 
   async function flushStores(): Promise<void> {
@@ -62,7 +66,7 @@ export function createStorageMaintenance(
       if (!isStillFailing) return;
       // Scheduled first, so that a call that never settles cannot stop the retries.
       scheduleRetry();
-      void loadStores();
+      void reloadStores();
       void retryWrites();
     }
 
@@ -98,7 +102,7 @@ export function createStorageMaintenance(
     async retryRead(key) {
       const jobId = getJobIdFromKey(key);
       if (jobId === null) {
-        await loadStores();
+        await reloadStores();
       } else if ((await jobs.readJob(jobId)).status === 'valid') {
         await jobMigration.restart();
         await history.checkUnlistedJobs();

@@ -1,7 +1,9 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/lib/storage/key-value-storage';
-import { QUARANTINE_KEY_PREFIX } from '@/lib/storage/keys';
+import { DATABASE_KEY, QUARANTINE_KEY_PREFIX } from '@/lib/storage/keys';
+import { removeRawJobs } from '@/lib/storage/raw-jobs';
 import type { UnreadableRecord } from '@/lib/storage/record';
 
 interface StorageStatusState {
@@ -13,11 +15,22 @@ interface StorageStatusState {
   clearUnreadable: (key: string) => void;
   /** Reports the records that earlier launches moved to quarantine keys. Never rejects. */
   loadQuarantinedRecords: () => Promise<void>;
+  /** Writes and reports `rawValue`. Resolves to whether it is stored. */
+  quarantineValue: (quarantineKey: string, rawValue: string) => Promise<boolean>;
+  /** Removes the text of `jobIds` from every quarantined value, and keeps other jobs' text. */
+  eraseQuarantinedJobs: (jobIds: ReadonlySet<string>) => Promise<void>;
 }
 
 export type StorageStatusStore = StoreApi<StorageStatusState>;
 
 export function createStorageStatusStore(storage: KeyValueStorage): StorageStatusStore {
+  // An erased value must not be reported again by a read that began before.
+  const mutex = new Mutex();
+
+  async function listQuarantineKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX));
+  }
+
   return createStore<StorageStatusState>()((set, get) => ({
     failedKeys: [],
     unreadableRecords: [],
@@ -41,12 +54,49 @@ export function createStorageStatusStore(storage: KeyValueStorage): StorageStatu
         set({ unreadableRecords: otherRecords });
     },
 
-    async loadQuarantinedRecords() {
-      const keys = await storage.getAllKeys().catch(() => []);
-      for (const key of keys.filter((other) => other.startsWith(QUARANTINE_KEY_PREFIX))) {
-        const rawValue = await storage.getItem(key).catch(() => null);
-        if (rawValue !== null) get().reportUnreadable({ status: 'invalid', key, rawValue });
+    loadQuarantinedRecords: () =>
+      mutex.runExclusive(async () => {
+        for (const key of await listQuarantineKeys().catch(() => [])) {
+          try {
+            get().reportUnreadable({
+              status: 'invalid',
+              key,
+              rawValue: (await storage.getItem(key)) ?? '',
+            });
+          } catch {
+            get().reportUnreadable({ status: 'readFailed', key });
+          }
+        }
+      }),
+
+    async quarantineValue(key, rawValue) {
+      try {
+        await storage.setItem(key, rawValue);
+      } catch {
+        return false;
       }
+      get().reportUnreadable({ status: 'invalid', key, rawValue });
+      return true;
     },
+
+    eraseQuarantinedJobs: (jobIds) =>
+      mutex.runExclusive(async () => {
+        for (const key of await listQuarantineKeys()) {
+          const rawValue = (await storage.getItem(key)) ?? '';
+          const keptValue = removeRawJobs(rawValue, jobIds);
+          if (keptValue === null) {
+            await storage.multiRemove([key]);
+            get().clearUnreadable(key);
+          } else if (keptValue !== rawValue) {
+            await storage.setItem(key, keptValue);
+            get().reportUnreadable({ status: 'invalid', key, rawValue: keptValue });
+          }
+        }
+      }),
   }));
+}
+
+/** A failed write to the database does not count, because the active state still has the change. */
+export function hasUnsavedChange({ failedKeys }: StorageStatusState): boolean {
+  return failedKeys.some((key) => key !== DATABASE_KEY);
 }

@@ -30,13 +30,13 @@ export interface MemoryDatabase extends DatabaseService {
 
 const TABLES = ['jobs', 'job_list', 'job_versions', 'sqlite_sequence'];
 
-/** A real SQLite in memory, created on first use. */
-export function createMemoryDatabase(): MemoryDatabase {
+/** A real SQLite, created on first use. It is in memory unless given `filePath`. */
+export function createMemoryDatabase(filePath?: string): MemoryDatabase {
   let sqlite: Database | undefined;
 
   function getSqlite() {
     if (!sqlite) {
-      sqlite = new Database();
+      sqlite = new Database(filePath);
       sqlite.exec(SETUP_SQL);
     }
     return sqlite;

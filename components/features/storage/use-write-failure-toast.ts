@@ -1,22 +1,20 @@
 import { useEffect } from 'react';
 
 import { useStores } from '@/hooks/use-app';
-import { useToast } from '@/hooks/use-toast';
+import { hideErrorToast, useErrorToast } from '@/hooks/use-error-toast';
+import { hasUnsavedChange } from '@/lib/stores/storage-status-store';
 
 export function useWriteFailureToast(): void {
   const { storageStatus } = useStores();
-  const showToast = useToast();
+  const showError = useErrorToast();
   useEffect(
     () =>
-      storageStatus.subscribe(({ failedKeys }, previous) => {
-        if (failedKeys.length > 0 && previous.failedKeys.length === 0) {
-          showToast(
-            'error',
-            'Not saved',
-            'Storage may be full. Keep the app open: it will try again.',
-          );
-        }
+      storageStatus.subscribe((state, previous) => {
+        if (hasUnsavedChange(state) === hasUnsavedChange(previous)) return;
+        if (hasUnsavedChange(state))
+          showError('Not saved', 'Storage may be full. Keep the app open: it will try again.');
+        else hideErrorToast();
       }),
-    [storageStatus, showToast],
+    [storageStatus, showError],
   );
 }

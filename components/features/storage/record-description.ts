@@ -1,0 +1,44 @@
+import {
+  ACTIVE_STATE_KEY,
+  BACKUP_KEY,
+  DAMAGED_ENTRIES_KEY,
+  PRINTERS_KEY,
+  QUARANTINE_KEY_PREFIX,
+  SETTINGS_KEY,
+  WATCH_KEY,
+} from '@/lib/storage/keys';
+import type { UnreadableRecord } from '@/lib/storage/record';
+
+const RECORD_NAMES: Record<string, string> = {
+  [ACTIVE_STATE_KEY]: 'The running job',
+  [DAMAGED_ENTRIES_KEY]: 'Part of a job',
+  [SETTINGS_KEY]: 'Settings',
+  [BACKUP_KEY]: 'Recovery keys',
+  [PRINTERS_KEY]: 'Saved printers',
+  [WATCH_KEY]: 'Watch entries to review',
+  job: 'A completed job',
+};
+
+const CAUSES: Record<UnreadableRecord['status'], string> = {
+  invalid: 'The saved data is damaged. It has been kept exactly as it was found.',
+  newerVersion: 'It was saved by a newer version of SceneStamp. Update the app to open it.',
+  readFailed: 'The device would not read it. Try again, and restart the device if this continues.',
+};
+
+function getOriginalKey({ key }: UnreadableRecord): string {
+  return key.replace(QUARANTINE_KEY_PREFIX, '').replace(/:.*/, '');
+}
+
+export function isDamagedEntry(record: UnreadableRecord): boolean {
+  return getOriginalKey(record) === DAMAGED_ENTRIES_KEY;
+}
+
+export function getRecordName(record: UnreadableRecord): string {
+  return RECORD_NAMES[getOriginalKey(record)] ?? 'Unfinished input';
+}
+
+export function getRecordCause(record: UnreadableRecord): string {
+  return record.status === 'invalid' && isDamagedEntry(record)
+    ? 'What was damaged has been left out of the job and kept here. Check the job, and add anything that is missing.'
+    : CAUSES[record.status];
+}
