@@ -17,7 +17,7 @@ test('a trauma job with PHEA and blood that crosses midnight is handed over with
   await pressAt(app, '23:40:00', 'Start Job', /^Next phase/, /^Next phase/);
   await pressAt(app, '23:50:00', /^Next phase/, /^Next phase/);
   await pressAt(app, '23:58:00', 'Job', 'Interventions', 'PHEA induction', /^Now/);
-  await pressAt(app, '2027-01-11T00:06:00Z', 'Red cells', /^Now/);
+  await pressAt(app, '2027-01-11T00:06:00Z', 'Blood', 'Red cells', /^Now/);
   await app.endJob('Hospital handover');
   expect(await getSharedText(app)).toContain(
     '23:58 (10 Jan) PHEA induction\n00:06 (11 Jan) Red cells',

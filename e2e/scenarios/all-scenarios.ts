@@ -1,6 +1,7 @@
 import { alertsScenarios } from './alerts';
 import { arrestScenarios } from './arrest';
 import { dashboardScenarios } from './dashboard';
+import { drugsScenarios } from './drugs';
 import { exportsScenarios } from './exports';
 import { guideScenarios } from './guide';
 import { jobScenarios } from './job';
@@ -11,6 +12,7 @@ import { watchScenarios } from './watch';
 
 const SCENARIOS_BY_FEATURE = {
   job: jobScenarios,
+  drugs: drugsScenarios,
   arrest: arrestScenarios,
   dashboard: dashboardScenarios,
   vitals: vitalsScenarios,

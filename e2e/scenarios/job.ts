@@ -26,16 +26,6 @@ export const jobScenarios: Record<string, ScreenScenario> = {
     await capture('timings');
     await app.press(/^On scene/);
     await capture('phase-sheet');
-    await app.press('Close', 'Drugs');
-    await capture('drugs');
-    await app.press(/^Fentanyl/);
-    await app.getField('Dose (optional)').fill('50');
-    await app.press('IV');
-    await capture('drug-sheet');
-    await app.press('Choose time', '5 min, earlier');
-    await capture('choose-time');
-    await app.press(/^Save/, 'Interventions');
-    await capture('interventions');
   },
 
   async corrections(app, capture) {

@@ -52,7 +52,14 @@ export const settingsScenarios: Record<string, ScreenScenario> = {
   async catalogue(app, capture) {
     await app.press('Settings', /^Drugs and interventions/);
     await capture('catalogue-drugs');
-    await app.press(/^Morphine/);
+    await app.press('Reorder Morphine', 'Move Morphine up');
+    await capture('catalogue-reorder');
+    await app.press('Done', 'Select', /^Ketamine/);
+    await capture('catalogue-select');
+    await app.press('Cancel');
+    await app.getField('Search drugs').fill('heparin');
+    await capture('catalogue-no-match');
+    await app.press('Clear search', /^Morphine/);
     await capture('catalogue-drug-sheet');
     await app.press('Hide', 'Add drug');
     await app.getField('Name').fill('morphine');
@@ -66,6 +73,10 @@ export const settingsScenarios: Record<string, ScreenScenario> = {
     await capture('catalogue-interventions');
     await app.press('Add intervention');
     await capture('catalogue-intervention-sheet');
+    await app.press('Close');
+    await returnToList(app);
+    await app.press(/^Induction drugs/);
+    await capture('induction-drugs');
   },
 
   async catalogueDuringJob(app, capture) {

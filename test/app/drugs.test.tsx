@@ -221,5 +221,6 @@ test('changing an entry to another drug and back restores its dose and route', a
     await press('Change what it was');
     await press(name);
   }
-  expect(screen.getByLabelText('Save changes, 50 micrograms IV')).toBeOnTheScreen();
+  await press('Save changes');
+  expect(screen.getByLabelText(/^Edit Fentanyl, .*50 micrograms IV$/)).toBeOnTheScreen();
 });

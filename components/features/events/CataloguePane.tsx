@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -49,11 +50,11 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
 
   return (
     <View className="flex-1 flex-row">
-      <ScrollView
+      <ScrollArea
         role="tablist"
         aria-label="Groups"
         alwaysBounceVertical={false}
-        className={`grow-0 ${hasLargeText ? 'w-[108px]' : 'w-[88px]'}`}
+        className={`${hasLargeText ? 'w-[108px]' : 'w-[88px]'}`}
         contentContainerClassName="grow gap-1.5 py-2 pl-3"
       >
         {GROUP_NAMES[category].map((name) => (
@@ -66,7 +67,7 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
             onSelect={setGroupName}
           />
         ))}
-      </ScrollView>
+      </ScrollArea>
       <ScrollColumn key={groupName} className="gap-1.5 pl-1.5">
         {rows.map((row, rowIndex) => (
           <View

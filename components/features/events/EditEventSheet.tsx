@@ -18,7 +18,6 @@ import { formatClockTime } from '@/lib/domain/time/time-format';
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { EraseTextButton } from '../job/EraseTextButton';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
-import { ConfirmButton } from './ConfirmButton';
 import { EventFormSheet } from './EventFormSheet';
 import { EventTypeSheet } from './EventTypeSheet';
 import { useEventForm } from './use-event-form';
@@ -134,14 +133,7 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
           onPress: removeEvent,
         },
       ]}
-      confirmButton={
-        <ConfirmButton
-          form={form}
-          eventType={eventType}
-          label="Save changes"
-          onPress={saveChanges}
-        />
-      }
+      confirmButton={<Button label="Save changes" variant="primary" onPress={saveChanges} />}
     >
       <EraseTextButton jobId={jobId} entryId={event.id} />
     </EventFormSheet>

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { MoveDirection } from '@/lib/domain/settings/list-updates';
 
@@ -65,12 +66,7 @@ export function ReorderableList({
 
   return (
     <>
-      <ScrollView
-        ref={scrollView}
-        className="flex-1"
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      >
+      <ScrollArea ref={scrollView} keyboardDismissMode="on-drag">
         <View ref={content} collapsable={false} className="gap-2 px-3 pb-2">
           {header}
           {rows.map((row) => (
@@ -94,7 +90,7 @@ export function ReorderableList({
           ))}
           {footer}
         </View>
-      </ScrollView>
+      </ScrollArea>
       <ActionBar>
         {movingRow ? (
           <View className="flex-row gap-2">
