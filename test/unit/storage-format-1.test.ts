@@ -89,9 +89,12 @@ test('the printers load with every field unchanged', async () => {
 });
 
 test('the watch review list loads with every field unchanged', async () => {
-  expect((await openFixture()).watch.persistence.getState().data).toMatchObject(
-    fixture.phone.watch.data,
-  );
+  const { handledEventIds, ...unchangedFields } = fixture.phone.watch.data;
+  expect((await openFixture()).watch.persistence.getState().data).toEqual({
+    ...unchangedFields,
+    handledEvents: handledEventIds.map((id: string) => ({ id, jobId: null })),
+    updates: [],
+  });
 });
 
 test('only the quarantined record is reported as unreadable', async () => {

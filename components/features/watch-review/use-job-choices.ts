@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
 import { useStores } from '@/hooks/use-app';
-import type { HistoryQuery } from '@/hooks/use-history';
+import { type HistoryQuery, useHistoryQuery } from '@/hooks/use-history';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getJobStartTime } from '@/lib/domain/job/job-index';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
+import { DAY_MS } from '@/lib/domain/time/timestamp';
+import type { JobList } from '@/lib/storage/job-list';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
-
-import { useHistory } from '../jobs/use-history';
 
 const NEAREST_JOB_COUNT = 5;
 
@@ -20,12 +20,23 @@ interface JobChoice {
   subtitle: string;
 }
 
-function getNearestSummaries(summaries: JobSummary[], event: EntryEvent): JobSummary[] {
-  const getDistanceMs = ({ id, startedAt }: JobSummary): number =>
-    id === event.jobId ? 0 : Math.abs(startedAt.epochMs - event.time.epochMs);
-  return [...summaries]
-    .sort((a, b) => getDistanceMs(a) - getDistanceMs(b))
-    .slice(0, NEAREST_JOB_COUNT);
+/** Lists the event's own job first, whatever its time, because the watch's clock may be wrong. */
+async function listNearestJobs(
+  jobList: JobList,
+  { jobId, time }: EntryEvent,
+): Promise<JobSummary[]> {
+  const { epochMs } = time;
+  const [ownJobs, earlierJobs, laterJobs] = await Promise.all([
+    jobList.listJobs({ jobIds: [jobId] }),
+    jobList.listJobs({ startedBeforeMs: epochMs }, { offset: 0, limit: NEAREST_JOB_COUNT }),
+    jobList.listJobs({ startedFromMs: epochMs, startedBeforeMs: epochMs + 2 * DAY_MS }),
+  ]);
+  const getDistanceMs = ({ startedAt }: JobSummary): number =>
+    Math.abs(startedAt.epochMs - epochMs);
+  const otherJobs = [...earlierJobs, ...laterJobs]
+    .filter(({ id }) => id !== jobId)
+    .sort((a, b) => getDistanceMs(a) - getDistanceMs(b));
+  return [...ownJobs, ...otherJobs].slice(0, NEAREST_JOB_COUNT);
 }
 
 function createChoice(
@@ -47,10 +58,10 @@ export function useJobChoices(event: EntryEvent): {
   status: HistoryQuery<unknown>['status'];
 } {
   const activeJob = useStoreSelector(useStores().jobs, ({ data }) => data.activeJob);
-  const { status, summaries } = useHistory();
+  const { status, data: summaries } = useHistoryQuery(listNearestJobs, event);
 
   const choices = useMemo(() => {
-    const completedChoices = getNearestSummaries(summaries, event).map((summary) =>
+    const completedChoices = (summaries ?? []).map((summary) =>
       createChoice(OUTCOME_LABELS[summary.outcome], summary, event),
     );
     if (!activeJob) return completedChoices;

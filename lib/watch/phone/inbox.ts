@@ -6,7 +6,7 @@ import type { RecordType } from '@/lib/storage/record';
 
 import { entryEventSchema, type WatchEvent } from '../protocol/protocol';
 
-const MAX_HANDLED_EVENT_ID_COUNT = 1000;
+const MAX_HANDLED_EVENT_COUNT = 500;
 
 const reviewItemSchema = z.object({
   event: entryEventSchema,
@@ -28,8 +28,8 @@ const inboxSchema = z.object({
   reviewItems: z.array(reviewItemSchema),
   /** At most one per entry, until the user dismisses it. */
   updates: z.array(watchUpdateSchema),
-  /** Recognises a retry after the user has discarded the event or deleted its job. */
-  handledEventIds: z.array(z.string()),
+  /** Recognises the retry of a discarded event. `jobId` is null for one that format 1 stored. */
+  handledEvents: z.array(z.object({ id: z.string(), jobId: z.string().nullable() })),
   /** By event id, the job that the user chose. Stored before the job changes, so a kill cannot add it twice. */
   assignedJobIds: z.record(z.string(), z.string()),
 });
@@ -47,7 +47,7 @@ export const INBOX_RECORD: RecordType<Inbox> = {
 export const EMPTY_INBOX: Inbox = {
   reviewItems: [],
   updates: [],
-  handledEventIds: [],
+  handledEvents: [],
   assignedJobIds: {},
 };
 
@@ -60,20 +60,23 @@ export function hasReviewItem(inbox: Inbox, eventId: string): boolean {
 
 export function isEventHandled(inbox: Inbox, eventId: string): boolean {
   return (
-    inbox.handledEventIds.includes(eventId) ||
+    inbox.handledEvents.some(({ id }) => id === eventId) ||
     eventId in inbox.assignedJobIds ||
     hasReviewItem(inbox, eventId)
   );
 }
 
-function addHandledEventId(inbox: Inbox, eventId: string): Inbox {
-  const otherIds = inbox.handledEventIds.filter((id) => id !== eventId);
-  return { ...inbox, handledEventIds: [...otherIds, eventId].slice(-MAX_HANDLED_EVENT_ID_COUNT) };
+function addHandledEvent(inbox: Inbox, id: string, jobId: string): Inbox {
+  const otherEvents = inbox.handledEvents.filter((event) => event.id !== id);
+  const handledEvents = [...otherEvents, { id, jobId }].slice(-MAX_HANDLED_EVENT_COUNT);
+  return { ...inbox, handledEvents };
 }
 
 export function removeReviewItem(inbox: Inbox, eventId: string): Inbox {
-  const reviewItems = inbox.reviewItems.filter(({ event }) => event.id !== eventId);
-  return addHandledEventId({ ...inbox, reviewItems }, eventId);
+  const item = inbox.reviewItems.find(({ event }) => event.id === eventId);
+  if (!item) return inbox;
+  const reviewItems = inbox.reviewItems.filter((other) => other !== item);
+  return addHandledEvent({ ...inbox, reviewItems }, eventId, item.event.jobId);
 }
 
 export function removeUpdate(inbox: Inbox, entryId: string): Inbox {
@@ -91,10 +94,16 @@ function addUpdate(inbox: Inbox, update: WatchUpdate): Inbox {
 export function recordRoutedEvent(inbox: Inbox, routed: RoutedEvent): Inbox {
   const { event } = routed;
   if (isEventHandled(inbox, event.id)) return inbox;
-  const handledInbox = addHandledEventId(inbox, event.id);
+  const handledInbox = addHandledEvent(inbox, event.id, event.jobId);
   if (routed.reason) return { ...handledInbox, reviewItems: [...inbox.reviewItems, routed] };
   const nextInbox = routed.update ? addUpdate(handledInbox, routed.update) : handledInbox;
-  return event.type === 'undo' ? removeReviewItem(nextInbox, event.targetEventId) : nextInbox;
+  if (event.type !== 'undo') return nextInbox;
+  // The target may not have arrived yet, and must then not go to review.
+  return addHandledEvent(
+    removeReviewItem(nextInbox, event.targetEventId),
+    event.targetEventId,
+    event.jobId,
+  );
 }
 
 /** An event keeps the first job that it was assigned to. */
@@ -106,4 +115,20 @@ export function assignReviewItem(inbox: Inbox, eventId: string, jobId: string): 
 export function unassignReviewItem(inbox: Inbox, eventId: string): Inbox {
   const keptEntries = Object.entries(inbox.assignedJobIds).filter(([id]) => id !== eventId);
   return { ...inbox, assignedJobIds: Object.fromEntries(keptEntries) };
+}
+
+/** Removes everything about `jobIds`, except an event that the user has moved to another job. */
+export function eraseJobs(inbox: Inbox, jobIds: ReadonlySet<string>): Inbox {
+  const assignedJobIds = Object.fromEntries(
+    Object.entries(inbox.assignedJobIds).filter(([, jobId]) => !jobIds.has(jobId)),
+  );
+  return {
+    assignedJobIds,
+    reviewItems: inbox.reviewItems.filter(
+      ({ event }) => !jobIds.has(event.jobId) || event.id in assignedJobIds,
+    ),
+    updates: inbox.updates.filter(({ jobId }) => !jobIds.has(jobId)),
+    // An event with no `jobId` may be one of these jobs'.
+    handledEvents: inbox.handledEvents.filter(({ jobId }) => jobId !== null && !jobIds.has(jobId)),
+  };
 }

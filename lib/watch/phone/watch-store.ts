@@ -7,7 +7,7 @@ import { createPersistentStore, type PersistentStore } from '@/lib/stores/persis
 
 import { parseWatchMessage, serializeMessage } from '../protocol/protocol';
 import type { LinkStatus } from '../protocol/watch-transport';
-import { EMPTY_INBOX, type Inbox, INBOX_RECORD } from './inbox';
+import { EMPTY_INBOX, eraseJobs, type Inbox, INBOX_RECORD } from './inbox';
 import { createPhoneState } from './phone-state';
 import { createWatchReceiver, type WatchReceiver } from './watch-receiver';
 
@@ -93,6 +93,14 @@ export function createWatchStore(
     link.setState({ status });
     if (hasWatchApp()) sendPhoneState();
   }
+
+  core.jobs.addEraser(async (jobIds) => {
+    await inbox.load();
+    const current = inbox.getState().data;
+    const erased = eraseJobs(current, jobIds);
+    if (JSON.stringify(erased) !== JSON.stringify(current)) inbox.update(() => erased);
+    if (!(await inbox.flush())) throw new Error(`Could not erase jobs from key "${WATCH_KEY}"`);
+  });
 
   function start(): () => void {
     void receiver.completeAssignments();

@@ -140,7 +140,7 @@ const STEPS: Record<string, Step> = {
     const job = await harness.readJob(pickItem(model.jobIds, choice)!);
     if (job?.status !== 'completed') return;
     model.deletedJobIds.add(job.id);
-    void harness.phone.jobs.deleteJobs([job]);
+    void harness.phone.jobs.deleteJobs([job.id]);
   },
   addReviewedEvent(harness, model, choice) {
     const event = pickItem(getUnassignedEvents(harness), choice);
@@ -197,7 +197,7 @@ async function expectConsistentRecord(harness: WatchHarness, model: Model) {
     expect(locations.length).toBeGreaterThanOrEqual(mayBeAbsent ? 0 : 1);
     expect(locations.length).toBeLessThanOrEqual(1);
     expect([...allowedJobIds, 'review']).toEqual(expect.arrayContaining(locations));
-    // A kill between the job write and the inbox write, then a deletion, leaves no record of the id.
+    // Deleting a job erases its event ids, so a late duplicate goes to review.
     const mayBeInReview = model.deletedJobIds.has(event.jobId) && locations[0] === 'review';
     if (model.removedIds.has(event.id) && !mayBeInReview) expect(locations).toEqual([]);
   }

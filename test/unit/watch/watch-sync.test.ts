@@ -176,6 +176,25 @@ describe('an event for a job that has ended', () => {
   });
 });
 
+describe('deleting a job', () => {
+  test('leaves nothing of its events in storage', async () => {
+    await tapShock();
+    const { event } = await tapShockAfterJobEnd();
+    expect(harness.getReviewItems()).toMatchObject([{ event }]);
+    await harness.phone.jobs.deleteJobs([jobId]);
+    expect(harness.phone.storage.values.get(WATCH_KEY)).not.toContain('id-');
+  });
+
+  test('still ignores the retry of its event that the user moved to another job', async () => {
+    const { event, nextJobId } = await tapShockAfterJobEnd();
+    await harness.phone.watch.addToJob(event.id, nextJobId);
+    await harness.phone.jobs.deleteJobs([jobId]);
+    harness.phone.receive(serializeMessage({ knownRevision: 0, events: [event] }));
+    await flushPromises();
+    expect(harness.getReviewItems()).toEqual([]);
+  });
+});
+
 describe('an event on the review list', () => {
   test('does not return after it is discarded', async () => {
     const { event } = await tapShockAfterJobEnd();

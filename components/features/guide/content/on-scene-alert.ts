@@ -8,7 +8,7 @@ export const ON_SCENE_ALERT_SECTION: GuideSection = {
   topics: [
     {
       heading: 'When it sounds',
-      text: 'It sounds at every multiple of your interval after on scene, until leaving scene or the end of the job. It tells you only how long you have been on scene.',
+      text: 'It sounds at every multiple of your interval after on scene, until leaving scene, hospital arrival or the end of the job. It tells you only how long you have been on scene.',
     },
     {
       heading: 'Setting the interval',
@@ -16,11 +16,11 @@ export const ON_SCENE_ALERT_SECTION: GuideSection = {
     },
     {
       heading: 'With the app on screen',
-      text: 'It plays at media volume, even in silent mode, with a vibration and a message.',
+      text: 'It plays at media volume, even in silent mode, with a vibration. The stopwatch turns amber and names the time.',
     },
     {
       heading: 'With the phone locked',
-      text: 'It arrives as a notification, which shows nothing clinical. Silent mode and Do Not Disturb can mute it. Android also shows the stopwatch in a notification.',
+      text: 'It arrives as a notification, which shows nothing clinical. Silent mode mutes it, and so does a Focus or Do Not Disturb that allows no time-sensitive notifications or alarms. Android also shows the stopwatch in a notification.',
     },
     {
       heading: 'Allowing it',
