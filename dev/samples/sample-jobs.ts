@@ -1,6 +1,6 @@
 import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '@/lib/domain/catalogue/default-catalogue';
 import type { ActiveJob, CompletedJob } from '@/lib/domain/job/job';
-import { completeJob, createEntry, createJob } from '@/lib/domain/job/job-updates';
+import { addEntry, completeJob, createEntry, createJob } from '@/lib/domain/job/job-updates';
 import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { createTimestamp, MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import type { Services } from '@/lib/services/services';
@@ -56,12 +56,12 @@ function buildJob(
     isSimulation: false,
     headings: DEFAULT_SETTINGS.headings,
   });
+  const entries = steps.map(([offsetSeconds, createContent]) => {
+    const time = getTime(offsetSeconds);
+    return createEntry(createContent({ timeMode: 'now', time }), createId(), time);
+  });
   return {
-    ...job,
-    entries: steps.map(([offsetSeconds, createContent]) => {
-      const time = getTime(offsetSeconds);
-      return createEntry(createContent({ timeMode: 'now', time }), createId(), time);
-    }),
+    ...entries.reduce((current, entry) => addEntry(current, entry), job),
     notes: job.notes.map((note) => ({
       ...note,
       text: SCRIPTS[scenario].notes[note.headingId] ?? '',

@@ -170,9 +170,7 @@ describe('Other', () => {
     await typeText('Name', ' Heparin ');
     await press('Next');
     await press(/^Now/);
-    expect(
-      screen.getByLabelText(/^Event log. Heparin, dose 1, Saved · 10:15:00/),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Event log. Heparin, dose 1, 10:15:00/)).toBeOnTheScreen();
   });
 
   test('a drug needs a name', async () => {

@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { createPastJob, createRunningJob } from '@/dev/samples/sample-jobs';
 import type { Scenario } from '@/dev/samples/sample-scripts';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
@@ -42,6 +44,15 @@ describe('a clock tick', () => {
     await press('Jobs');
     expect(await trackTick()).toEqual([]);
   });
+});
+
+test('the end of a tap’s write renders only the bar’s status text', async () => {
+  const { storage } = await launchRunningJob('trauma');
+  await openPane('Arrest');
+  let finishWrite = () => {};
+  storage.setItem = () => new Promise((resolve) => (finishWrite = resolve));
+  await press('Shock');
+  expect(await trackRenders(() => act(async () => finishWrite()))).toEqual(['StatusText']);
 });
 
 describe('with 5,000 stored jobs', () => {

@@ -1,3 +1,4 @@
+import { OTHER_TYPES } from '@/lib/domain/catalogue/catalogue';
 import { eraseTexts, findErasableTexts } from '@/lib/domain/job/erase-text';
 import type { Job } from '@/lib/domain/job/job';
 import { editEntry, getRestorableEntries, removeEntry } from '@/lib/domain/job/job-updates';
@@ -20,6 +21,13 @@ test.each([
   ['is in a removed entry', REMOVED_JOB],
 ])('a name that %s is nowhere in the job once it is erased', (_name, job) => {
   expect(JSON.stringify(eraseName(job))).not.toContain('Bloggs');
+});
+
+test('the name typed for an Other drug can be erased', () => {
+  const job = buildJob([buildEvent(OTHER_TYPES.drug, '10:05', { label: 'Bloggs’ own inhaler' })]);
+  const { id } = job.entries[0];
+  const erasedJob = eraseTexts(job, id, findErasableTexts(job, id), NOW);
+  expect(JSON.stringify(erasedJob)).not.toContain('Bloggs');
 });
 
 test('the entry keeps its time, and says that text was erased', () => {

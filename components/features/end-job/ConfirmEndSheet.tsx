@@ -8,7 +8,6 @@ import type { JobEnd } from '@/lib/domain/job/job';
 import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { formatCount } from '@/lib/domain/text/text-format';
 
-import { OUTCOME_ICONS } from '../job/appearance';
 import { EndTimeStep } from './EndTimeStep';
 import { isJobEndComplete, OutcomeFields } from './OutcomeFields';
 import { useEndJob } from './use-end-job';
@@ -51,7 +50,6 @@ export function ConfirmEndSheet({ jobId, initialEnd }: ConfirmEndSheetProps): Re
           ? `${formatCount(warnings.length, 'thing')} to check first`
           : 'You can still correct it in Jobs'
       }
-      icon={OUTCOME_ICONS[end.outcome]}
       hasUnsavedInput={hasUnsavedInput}
       footer={
         <View className="flex-row gap-2">

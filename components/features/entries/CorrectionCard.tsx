@@ -29,7 +29,7 @@ export function CorrectionCard({
       (entry) => entry && getTypedTexts(entry).length > 0,
     );
   return (
-    <Card className="flex-row items-center rounded-xl pl-3">
+    <Card className="flex-row items-center rounded-xl pl-3 pr-1">
       <View accessible className="flex-1 py-2 pr-2">
         <Text className="text-sm font-semibold">{`${action} at ${correctedAt}`}</Text>
         {oldValue && <Text color="muted" className="text-sm">{`Was: ${oldValue}`}</Text>}

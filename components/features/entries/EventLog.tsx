@@ -6,6 +6,7 @@ import { Icon } from '@/components/primitives/display/Icon';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import type { Entry } from '@/lib/domain/job/entry';
@@ -114,6 +115,7 @@ export function EventLog({ jobId, entryId }: EventLogProps): ReactElement {
   return (
     <FlashList
       data={items}
+      renderScrollComponent={ScrollArea}
       initialScrollIndex={entryIndex > LEADING_ROW_COUNT ? entryIndex - LEADING_ROW_COUNT : null}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

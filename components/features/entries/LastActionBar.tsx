@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/primitives/display/Icon';
-import { Text } from '@/components/primitives/display/Text';
+import { Text, type TextProps } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
@@ -13,7 +13,7 @@ import { getEntryTone } from '../job/appearance';
 import { AddAmountButton } from './AddAmountButton';
 import { formatSaveState } from './SaveStatus';
 import { UndoButton } from './UndoButton';
-import { useSaveState } from './use-save-state';
+import { useHasSaveFailed, useSaveState } from './use-save-state';
 
 // The bar's height is fixed, so that no button below it moves. Longer text is set smaller.
 const MAX_LARGE_TITLE_LENGTH = 30;
@@ -50,22 +50,30 @@ function useAnnouncement(message: string): void {
   }, [message]);
 }
 
+interface StatusTextProps extends TextProps {
+  jobId: string;
+  detail: string;
+}
+
+/** A component of its own, so that the end of a write renders only this text. */
+function StatusText({ jobId, detail, ...textProps }: StatusTextProps): ReactElement {
+  return <Text {...textProps}>{formatSaveState(useSaveState(jobId, 'actions'), detail)}</Text>;
+}
+
 function LastAction({ jobId, firstCorrectionIndex }: LastActionProps): ReactElement {
   const action = useJobSelector(jobId, (job) => describeLastAction(job, firstCorrectionIndex));
-  const saveState = useSaveState(jobId, 'actions');
+  const hasFailed = useHasSaveFailed(jobId);
   const navigator = useNavigator();
   const { title, detail, isWarning } = action;
   useAnnouncement(`${title}, ${detail}`);
 
-  const hasFailed = saveState === 'failed';
   const [iconName, iconColor] = getStatusIcon(action, hasFailed);
   const isAlert = hasFailed || isWarning;
   const isLarge =
     title.length <= MAX_LARGE_TITLE_LENGTH && detail.length <= MAX_LARGE_DETAIL_LENGTH;
-  const status = formatSaveState(saveState, detail);
   return (
     <PressTarget
-      label={`Event log. ${title}, ${status}`}
+      label={`Event log. ${title}, ${hasFailed ? formatSaveState('failed', detail) : detail}`}
       className={`flex-1 flex-row items-center gap-2.5 pl-4 ${hasFailed ? 'bg-danger-fill' : ''}`}
       onPress={() => navigator.navigate('EventLog', { jobId, entryId: action.entry?.id })}
     >
@@ -80,15 +88,15 @@ function LastAction({ jobId, firstCorrectionIndex }: LastActionProps): ReactElem
         >
           {title}
         </Text>
-        <Text
+        <StatusText
+          jobId={jobId}
+          detail={detail}
           isTabular
           numberOfLines={2}
           maxFontSizeMultiplier={isLarge ? 1.1 : 1}
           color={isAlert ? iconColor : 'muted'}
           className={`text-xs leading-[15px] ${isAlert ? 'font-bold' : ''}`}
-        >
-          {status}
-        </Text>
+        />
       </View>
     </PressTarget>
   );

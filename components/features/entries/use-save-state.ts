@@ -5,16 +5,25 @@ import { selectJob, selectSavedJob } from '@/lib/stores/job-store';
 
 export type SaveState = 'saved' | 'saving' | 'failed';
 
-/** `saved` only once a write that contains the job's current `field` has succeeded. */
-export function useSaveState(jobId: string, field: 'actions' | 'notes'): SaveState {
+/** True while the job has a change that a failed write left unsaved. */
+export function useHasSaveFailed(jobId: string): boolean {
   const { jobs, storageStatus } = useStores();
   const hasWriteFailed = useStoreSelector(storageStatus, ({ failedKeys }) =>
     failedKeys.includes(ACTIVE_STATE_KEY),
   );
-  return useStoreSelector(jobs, (state) => {
-    const job = selectJob(state, jobId);
-    const savedJob = selectSavedJob(state, jobId);
-    if (hasWriteFailed && job !== savedJob) return 'failed';
-    return job?.[field] === savedJob?.[field] ? 'saved' : 'saving';
-  });
+  return useStoreSelector(
+    jobs,
+    (state) => hasWriteFailed && selectJob(state, jobId) !== selectSavedJob(state, jobId),
+  );
+}
+
+/** `saved` only once a write that contains the job's current `field` has succeeded. */
+export function useSaveState(jobId: string, field: 'actions' | 'notes'): SaveState {
+  const hasFailed = useHasSaveFailed(jobId);
+  const isSaved = useStoreSelector(
+    useStores().jobs,
+    (state) => selectJob(state, jobId)?.[field] === selectSavedJob(state, jobId)?.[field],
+  );
+  if (hasFailed) return 'failed';
+  return isSaved ? 'saved' : 'saving';
 }

@@ -12,14 +12,20 @@ interface CompactStopwatchProps {
   isSimulation: boolean;
 }
 
+function getSizeClasses(text: string, isSimulation: boolean): string {
+  if (text.length > '0:00:00'.length) return 'text-2xl';
+  if (text.length > '00:00'.length || isSimulation) return 'text-3xl leading-[32px]';
+  return 'text-4xl leading-[42px]';
+}
+
 /** Fits one 64-point row, with the simulation mark too, so that the panes below keep their height. */
 export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps): ReactElement {
   const { caption, isAlerting, getText } = useStopwatch(jobId);
-  const isLong = useClockSelector((now) => getText(now).length > '0:00:00'.length);
+  const sizeClasses = useClockSelector((now) => getSizeClasses(getText(now), isSimulation));
   return (
     <View accessible className="flex-1 justify-center pl-4">
       {isSimulation && (
-        <Text maxFontSizeMultiplier={1} className="text-xs font-bold leading-[14px] tracking-[1px]">
+        <Text maxFontSizeMultiplier={1} className="text-xs font-bold leading-[13px] tracking-[1px]">
           SIMULATION
         </Text>
       )}
@@ -27,7 +33,7 @@ export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps)
         testID="stopwatch"
         color={isAlerting ? 'warning' : 'foreground'}
         maxFontSizeMultiplier={1}
-        className={`font-bold ${isLong ? 'text-2xl' : 'text-3xl'} leading-[33px]`}
+        className={`font-bold ${sizeClasses}`}
         getText={getText}
       />
       <Text

@@ -3,11 +3,10 @@ import { formatClockTime, formatTimestamp } from '../time/time-format';
 import { getDayIndex } from '../time/timestamp';
 import type { Action, Change } from './action';
 import type { Entry } from './entry';
-import { formatDose, getEntryLabel, getEntryOrdinal, getNumberedLabel } from './entry-format';
+import { formatDose, formatNumberedLabel, getEntryLabel, getNumberedEvents } from './entry-format';
 import { findLastValue } from './entry-history';
 import type { Correction, EntryCorrection, Job } from './job';
 import { formatJobFacts } from './job-facts';
-import { getEventsByCode } from './job-index';
 import { formatOutcome } from './labels';
 import { getPhaseOrderWarning } from './phases';
 import { findLastAction, findUndoTarget } from './undo';
@@ -26,13 +25,19 @@ interface ChangeText extends Omit<ActionText, 'isWarning'> {
   subject: string;
 }
 
-/** A back-dated dose takes the number of a later one, so it also gives the count: `dose 1 of 2`. */
+/** A dose that is not the last in time order also gives the count: `dose 1 of 2`. */
 function formatPosition(job: Job, entry: Entry): string {
-  const label = getNumberedLabel(job, entry);
-  const ordinal = getEntryOrdinal(job, entry);
-  if (ordinal === null || entry.kind !== 'event') return label;
-  const count = getEventsByCode(job, entry.code).length;
-  return ordinal < count ? `${label} of ${count}` : label;
+  const events = getNumberedEvents(job, entry);
+  const ordinal = events.lastIndexOf(entry) + 1;
+  const label = formatNumberedLabel(entry, ordinal);
+  return ordinal > 0 && ordinal < events.length ? `${label} of ${events.length}` : label;
+}
+
+/** Doses with no time sort last, but one logged at Now follows those that were logged before it. */
+function formatAddedPosition(job: Job, entry: Entry): string {
+  const events = getNumberedEvents(job, entry);
+  const isLatest = events.findLast(({ time }) => time) === entry;
+  return isLatest ? formatNumberedLabel(entry, events.length) : formatPosition(job, entry);
 }
 
 /** Returns the short value that follows the label. Readings and details are too long for the bar. */
@@ -47,11 +52,16 @@ function formatAmount(entry: Entry): string {
   }
 }
 
-function describeEntries(job: Job, entry: Entry, otherCount = 0): ChangeText {
-  const others = otherCount > 0 && `and ${formatCount(otherCount, 'other entry', 'other entries')}`;
-  const subject = joinParts([formatPosition(job, entry), others], ' ');
-  const title = others ? subject : joinParts([subject, formatAmount(entry)], ': ');
+function describeEntry(entry: Entry, subject: string): ChangeText {
+  const title = joinParts([subject, formatAmount(entry)], ': ');
   return { title, subject, detail: formatClockTime(entry.time), entry };
+}
+
+function describeAddition(job: Job, entry: Entry, otherCount: number): ChangeText {
+  const text = describeEntry(entry, formatAddedPosition(job, entry));
+  if (otherCount === 0) return text;
+  const subject = `${text.subject} and ${formatCount(otherCount, 'other entry', 'other entries')}`;
+  return { ...text, title: subject, subject };
 }
 
 /** Returns the most significant difference, such as `14:33:10 to 14:28:00`. */
@@ -67,8 +77,9 @@ function formatDifference(oldValue: Entry, newValue: Entry): string {
 
 function describeEntryCorrection(job: Job, correction: EntryCorrection): ChangeText {
   const { type, oldValue, newValue } = correction;
-  const text = describeEntries(job, findLastValue(job, oldValue.id) ?? oldValue);
-  const { subject } = text;
+  const entry = findLastValue(job, oldValue.id) ?? oldValue;
+  const subject = formatPosition(job, entry);
+  const text = describeEntry(entry, subject);
   switch (type) {
     case 'edited':
       return {
@@ -123,7 +134,7 @@ function describeChange(job: Job, change: Change): ChangeText | undefined {
     return correction && describeCorrectionChange(job, correction);
   }
   const entry = findLastValue(job, change.entryIds[0] ?? '');
-  return entry && describeEntries(job, entry, change.entryIds.length - 1);
+  return entry && describeAddition(job, entry, change.entryIds.length - 1);
 }
 
 function findOrderWarning(job: Job, entry: Entry | null): string | null {

@@ -1,5 +1,6 @@
 import { ARREST_EVENTS } from '../catalogue/catalogue';
 import type { EventDetails } from '../catalogue/event-details';
+import { getEventsOfType } from '../catalogue/event-usage';
 import { joinParts } from '../text/text-format';
 import { formatClockTime, type TimeStyle } from '../time/time-format';
 import { formatSpo2Scale, formatVitals } from '../vitals/vitals-format';
@@ -8,7 +9,6 @@ import type { Entry } from './entry';
 import { getEntryHistory, isUnlabelledMarker } from './entry-history';
 import type { Correction, CorrectionType, Job, StoredJobEnd } from './job';
 import { formatJobFacts } from './job-facts';
-import { getEventsByCode } from './job-index';
 import { formatOutcome, INITIAL_ANSWER_LABELS, INITIAL_EVENT_LABELS, PHASE_LABELS } from './labels';
 
 const CORRECTION_LABELS: Record<CorrectionType, string> = {
@@ -74,34 +74,37 @@ export function getEntryLabel(entry: Entry): string {
   }
 }
 
-/**
- * Returns the position of a dose or shock among those with its code, or null for any other entry and
- * for one that is not in `job`. One with no time counts from when it was entered, so it keeps its number.
- */
-export function getEntryOrdinal(job: Job, entry: Entry): number | null {
-  if (entry.kind !== 'event') return null;
-  if (entry.category !== 'drug' && entry.code !== ARREST_EVENTS.shock.code) return null;
-  const events = getEventsByCode(job, entry.code);
-  const hasNoTimeEvent = events.at(-1)?.time === null;
-  const sequence = hasNoTimeEvent
-    ? [...events].sort((a, b) => (a.time ?? a.enteredAt).epochMs - (b.time ?? b.enteredAt).epochMs)
-    : events;
-  return sequence.lastIndexOf(entry) + 1 || null;
+/** Returns the doses or shocks that `entry` is numbered among, in time order. */
+export function getNumberedEvents(job: Job, entry: Entry): Entry[] {
+  if (entry.kind !== 'event') return [];
+  const isNumbered = entry.category === 'drug' || entry.code === ARREST_EVENTS.shock.code;
+  return isNumbered ? getEventsOfType(job, entry) : [];
 }
 
-/** Returns the label with any ordinal: `Fentanyl, dose 2`, `Shock 3`. */
-export function getNumberedLabel(job: Job, entry: Entry): string {
+/** Returns `Fentanyl, dose 2` or `Shock 3`, and the plain label if `ordinal` is 0. */
+export function formatNumberedLabel(entry: Entry, ordinal: number): string {
   const label = getEntryLabel(entry);
-  const ordinal = getEntryOrdinal(job, entry);
-  if (ordinal === null) return label;
+  if (ordinal === 0) return label;
   const isDrug = entry.kind === 'event' && entry.category === 'drug';
   return isDrug ? `${label}, dose ${ordinal}` : `${label} ${ordinal}`;
 }
 
+/** Numbers a dose or shock by its position in time order. A removed one has no number. */
+export function getNumberedLabel(job: Job, entry: Entry): string {
+  return formatNumberedLabel(entry, getNumberedEvents(job, entry).lastIndexOf(entry) + 1);
+}
+
 /** Returns the dose, detail or readings of `entry`, or an empty string. */
 export function getEntryDetail(entry: Entry): string {
-  if (entry.kind === 'vitals') return formatVitals(entry);
-  return entry.kind === 'event' ? joinParts([formatDose(entry), entry.detail], ', ') : '';
+  switch (entry.kind) {
+    case 'event':
+      return joinParts([formatDose(entry), entry.detail], ', ');
+    case 'vitals':
+      return formatVitals(entry);
+    case 'phase':
+    case 'initialEvent':
+      return '';
+  }
 }
 
 /** Returns the tags that describe how `entry` was recorded. */

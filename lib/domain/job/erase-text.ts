@@ -1,3 +1,4 @@
+import { isNamedByUser } from '../catalogue/catalogue';
 import type { Timestamp } from '../time/timestamp';
 import type { Entry } from './entry';
 import { findLastValue, getEntryCorrections } from './entry-history';
@@ -12,7 +13,10 @@ type TextField = 'detail' | 'label';
 function getTypedFields(entry: Entry): [TextField, string | null][] {
   switch (entry.kind) {
     case 'event':
-      return [['detail', entry.detail]];
+      return [
+        ['label', isNamedByUser(entry) ? entry.label : null],
+        ['detail', entry.detail],
+      ];
     case 'phase':
     case 'initialEvent':
     case 'vitals':
