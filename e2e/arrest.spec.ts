@@ -9,9 +9,7 @@ function getBoundingBoxes(app: AppPage, names: RegExp[]) {
   return Promise.all(names.map((name) => app.getControl(name).boundingBox()));
 }
 
-test('acceptance check 5: arrest 10:00, bystander CPR 10:04 and ROSC 10:30 give the figures', async ({
-  app,
-}) => {
+test('arrest 10:00, bystander CPR 10:04 and ROSC 10:30 give the figures', async ({ app }) => {
   await app.setClock('10:12:00');
   await app.press('Start Job', 'Job', 'Arrest', /^Initial events/, 'Time of arrest: Choose time');
   await app.pickTime('10:00');
@@ -57,6 +55,36 @@ for (const { width, height, lowerHalfButtons } of [
       await app.setClock('11:15:00');
       await page.clock.runFor(1000);
       await expect.poll(() => getBoundingBoxes(app, buttons)).toEqual(initialBoxes);
+    });
+  });
+}
+
+for (const { width, height, navigationBar } of [
+  { width: 360, height: 640, navigationBar: 'buttons' },
+  { width: 375, height: 667, navigationBar: 'gestures' },
+  { width: 360, height: 780, navigationBar: 'buttons' },
+  { width: 390, height: 844, navigationBar: 'gestures' },
+  { width: 1024, height: 768, navigationBar: 'gestures' },
+  { width: 1180, height: 820, navigationBar: 'gestures' },
+  { width: 820, height: 1180, navigationBar: 'gestures' },
+] as const) {
+  test.describe(`at ${width}×${height} with ${navigationBar}`, () => {
+    test.use({ viewport: { width, height }, navigationBar });
+
+    test('Arrest and Timings need no scrolling', async ({ app }) => {
+      async function expectNoScrolling() {
+        await app.waitForAnimations();
+        await expect(app.page.getByTestId(/^scroll-cue-(up|down)$/)).toHaveCount(0);
+      }
+      await app.press(/^Cardiac arrest/, /^Initial events/, 'Time of arrest: Now', 'Done');
+      await app.press('CPR start', 'Shock');
+      await expectNoScrolling();
+      await app.press('ROSC', 'Re-arrest');
+      await expectNoScrolling();
+      await app.press(/^Initial events/, 'Bystander CPR: Yes, now', 'Done');
+      await expectNoScrolling();
+      await app.press('Timings', /^Activation/);
+      await expectNoScrolling();
     });
   });
 }

@@ -20,7 +20,7 @@ const ARREST = [
   buildEvent(ARREST_EVENTS.cprStart, '10:04'),
 ];
 
-/** The next tick reads `time`, to within a second. */
+/** The next tick reads one second after `time`. */
 async function changeClock(time: string) {
   setClock(time);
   await advanceTime(1000);
@@ -54,7 +54,7 @@ describe('the clock goes back 10 minutes before ROSC', () => {
   test('the report says when and by how much', async () => {
     await press('Report');
     expect(await getSharedText(services)).toContain(
-      'The clock went back 10:00, from 10:29:30 to 10:19:30.',
+      'The clock went back 10:00, from 10:29:31 to 10:19:31.',
     );
   });
 

@@ -101,12 +101,6 @@ function TorTile({ jobId }: { jobId: string }): ReactElement {
   );
 }
 
-const ROW_CLASSES: Record<Exclude<ArrestLayout, 'largeText'>, string> = {
-  short: 'flex-row gap-1',
-  tall: 'flex-row gap-1',
-  tablet: 'h-[72px] flex-row gap-1.5',
-};
-
 /** The CPR row and the rhythm row. */
 export function ArrestEventTiles({
   jobId,
@@ -160,8 +154,8 @@ export function ArrestEventTiles({
   }
   return (
     <>
-      <View className={ROW_CLASSES[layout]}>{cprTiles}</View>
-      <View className={ROW_CLASSES[layout]}>{rhythmTiles}</View>
+      <View className="flex-row gap-1">{cprTiles}</View>
+      <View className="flex-row gap-1">{rhythmTiles}</View>
     </>
   );
 }

@@ -16,7 +16,7 @@ import { type ArrestLayout, useHasStackedFigures } from './use-arrest-layout';
 const CARD_PADDING_CLASSES: Record<ArrestLayout, string> = {
   short: 'flex-1 px-1.5 pb-0.5',
   tall: 'grow px-3',
-  tablet: 'grow gap-2 px-5 py-3',
+  tablet: 'grow px-5 pb-1',
   largeText: 'px-3 py-1',
 };
 
@@ -31,8 +31,8 @@ export function ArrestFigures({
   const isStacked = useHasStackedFigures(layout);
   const figureKeys = getArrestFigureKeys(job);
   const notes = getArrestNotes(job);
-  // A phone's card has a fixed height, so a note takes the room of the bar and the captions.
-  const isNoteOnly = notes.length > 0 && (layout === 'short' || layout === 'tall');
+  // A card with one row of figures has a fixed height, so a note takes the room of the bar and the captions.
+  const isNoteOnly = notes.length > 0 && !isStacked;
   return (
     <View
       className={`justify-center rounded-2xl border border-border bg-card ${CARD_PADDING_CLASSES[layout]}`}
@@ -57,7 +57,7 @@ export function ArrestFigures({
         <Text
           key={note}
           color="warning"
-          className={`font-medium ${isNoteOnly ? 'text-xs leading-[14px]' : 'text-sm'}`}
+          className={`font-medium ${isNoteOnly && layout !== 'tablet' ? 'text-xs leading-[14px]' : 'text-sm'}`}
         >
           {note}
         </Text>

@@ -75,7 +75,7 @@ export function FigureButton({
   const isKnown = figure.seconds !== null && !isNegative;
   const knownClasses = VALUE_CLASSES[layout][Number(isNarrow && !isStacked) + Number(hasHours)];
   const unknownClasses = isTablet ? 'py-2 text-2xl' : 'text-sm leading-[16px]';
-  const smallTextClasses = isTablet ? 'text-lg' : 'text-xs leading-[14px] tracking-[-0.2px]';
+  const smallTextClasses = isTablet ? 'text-base' : 'text-xs leading-[14px] tracking-[-0.2px]';
 
   const heading = (
     <View className="flex-row items-center gap-1">

@@ -115,13 +115,13 @@ export function PrimaryArrestButton({
   const countText = count > 0 && `×${count}`;
   const isNameProminent = count === 0 && !isCompact && name.length <= LONG_NAME_LENGTH;
   const smallNameClasses = name.length > LONG_NAME_LENGTH ? 'text-xs' : 'text-base';
-  const alignmentClasses = isCompact || count === 0 ? 'items-center' : 'px-3';
+  const alignmentClasses = isCompact || count === 0 ? 'items-center' : '';
 
   return (
     <PressTarget
       {...handlers}
       label={joinParts([eventType.label, countText], ', ')}
-      className={`justify-center rounded-xl border ${classes} ${isCompact ? compactClasses : 'flex-1'} ${alignmentClasses}`}
+      className={`justify-center rounded-xl border ${classes} ${isCompact ? compactClasses : 'flex-1 px-2.5'} ${alignmentClasses}`}
     >
       <View className="flex-row items-center gap-1">
         {!isCompact && <Icon name={icon} color={color} size={isNameProminent ? 24 : 18} />}

@@ -42,14 +42,13 @@ export function PrimaryArrestButtons({
       </View>
     );
   }
-  const rowClasses = `flex-row gap-1.5 ${layout === 'tablet' ? 'h-[88px]' : 'h-[76px]'}`;
   return (
     <>
-      <View className={rowClasses}>
+      <View className="h-[76px] flex-row gap-1.5">
         {renderButton('drug', secondDrug)}
         {renderButton('rosc', ARREST_EVENTS.rosc)}
       </View>
-      <View className={rowClasses}>
+      <View className="h-[76px] flex-row gap-1.5">
         {renderButton('drug', firstDrug)}
         {renderButton('shock', ARREST_EVENTS.shock)}
       </View>

@@ -34,7 +34,7 @@ function DerivedTimeCell({ jobId, timeKey, isFullWidth }: DerivedTimeCellProps):
   const isNegative = useClockSelector((now) => (getDurationSeconds(time, now) ?? 0) < 0);
   const shortTexts = isFullWidth ? undefined : SHORT_TEXTS[timeKey];
   const waitingText = (time.start && shortTexts?.pendingEnd) || `needs ${time.missingInput}`;
-  const columnClasses = shortTexts ? 'flex-1' : 'w-[98px]';
+  const columnClasses = shortTexts ? 'flex-1' : 'min-w-[104px] flex-1';
   return (
     <View
       accessible

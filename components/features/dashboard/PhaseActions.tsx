@@ -26,7 +26,7 @@ export function PhaseActions({
   const nextPhase = useJobSelector(jobId, (job) => getNextPhase(getPhaseTimes(job)));
   const { stampPhaseNow, logEventNow } = useJobActions(jobId);
   const { openSheet } = useSheet();
-  const { isShort } = useWindowLayout();
+  const { isShort, hasLargeText } = useWindowLayout();
   const title = nextPhase ? PHASE_LABELS[nextPhase] : 'End job';
 
   return (
@@ -55,14 +55,16 @@ export function PhaseActions({
           {nextPhase ? 'Next phase' : 'At hospital'}
         </Text>
         <View className="flex-row items-center gap-2">
-          <Icon
-            name={nextPhase ? PHASE_ICONS[nextPhase] : 'stop-circle-outline'}
-            color="primary-foreground"
-            size={28}
-          />
+          {!hasLargeText && (
+            <Icon
+              name={nextPhase ? PHASE_ICONS[nextPhase] : 'stop-circle-outline'}
+              color="primary-foreground"
+              size={28}
+            />
+          )}
           <Text
             color="primary-foreground"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
             className="shrink text-2xl font-bold"
           >
             {title}

@@ -17,7 +17,7 @@ interface StopwatchDisplay {
   /** What the stopwatch measures, what it waits for, or the alert that has just sounded. */
   caption: string;
   isRunning: boolean;
-  /** True while the on-scene alert shows. The digits and the caption then use the warning colour. */
+  /** True if the caption is the alert or Check times. It and the digits then use the warning colour. */
   isAlerting: boolean;
   getText: (now: Timestamp) => string;
 }
@@ -44,7 +44,7 @@ export function useStopwatch(jobId: string): StopwatchDisplay {
   return {
     caption: alertTitle ?? formatCaption(stopwatch),
     isRunning: stopwatch.isRunning,
-    isAlerting: alertTitle !== null,
+    isAlerting: alertTitle !== null || stopwatch.spansClockChange,
     getText: (now) =>
       stopwatch.start
         ? formatStopwatch(getDurationSeconds(displayedTime, now))

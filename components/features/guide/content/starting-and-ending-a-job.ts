@@ -8,15 +8,15 @@ export const STARTING_AND_ENDING_A_JOB_SECTION: GuideSection = {
   topics: [
     {
       heading: 'Before a job',
-      text: 'The Start of shift card on the Dashboard shows your printer, your watch and whether the on-scene alert will sound. Tap a row to check or fix it.',
+      text: 'Start of shift, on the Dashboard, lists the printer and watch that you have set up, and any warning, such as an alert that will not sound when locked. Tap a row to check or fix it.',
     },
     {
       heading: 'Start Job',
-      text: 'Start Job opens a job and stamps nothing. One job runs at a time. It carries on if you lock the phone, close the app or restart.',
+      text: 'Start Job opens a job and stamps nothing. Cardiac arrest also stamps At patient and opens Arrest. One job runs at a time. It carries on if you lock the phone, close the app or restart.',
     },
     {
       heading: 'The Dashboard',
-      text: 'During a job it shows the current phase, the stopwatch, four calculated times and the last five events. Next phase stamps the phase after the furthest one you have stamped.',
+      text: 'During a job it shows the current phase, the stopwatch, four calculated times and the last five events. Tiles appear for the clocks that are running: since the 999 call, an arrest, a tourniquet and since the last vitals. Next phase stamps the phase after the furthest one you have stamped.',
     },
     {
       heading: 'The Job tab',
