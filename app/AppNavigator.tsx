@@ -8,11 +8,13 @@ import type { Routes } from '@/lib/navigation/routes';
 import { ScreenFrame } from './ScreenFrame';
 import { AddPrinterScreen } from './screens/AddPrinterScreen';
 import { AuditScreen } from './screens/AuditScreen';
+import { CompareScreen } from './screens/CompareScreen';
 import { CompletedJobScreen } from './screens/CompletedJobScreen';
 import { DashboardScreen } from './screens/DashboardScreen';
 import { EventLogScreen } from './screens/EventLogScreen';
 import { JobScreen } from './screens/JobScreen';
 import { JobsScreen } from './screens/JobsScreen';
+import { JobSubsetScreen } from './screens/JobSubsetScreen';
 import { ReportScreen } from './screens/ReportScreen';
 import { SettingsPageScreen } from './screens/SettingsPageScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
@@ -52,6 +54,8 @@ export function AppNavigator(): ReactElement {
       <Tab.Screen name="CompletedJob" component={CompletedJobScreen} />
       <Tab.Screen name="VitalsForm" component={VitalsFormScreen} />
       <Tab.Screen name="Audit" component={AuditScreen} />
+      <Tab.Screen name="JobSubset" component={JobSubsetScreen} />
+      <Tab.Screen name="Compare" component={CompareScreen} />
       <Tab.Screen name="SettingsPage" component={SettingsPageScreen} />
       <Tab.Screen name="AddPrinter" component={AddPrinterScreen} />
       <Tab.Screen name="WatchReview" component={WatchReviewScreen} />

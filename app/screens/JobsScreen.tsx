@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 
 import { JobDetail } from '@/components/features/jobs/JobDetail';
 import { JobHistory } from '@/components/features/jobs/JobHistory';
+import { LockGate } from '@/components/features/lock/LockGate';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
@@ -15,15 +16,17 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactElement {
     [navigation],
   );
   return (
-    <SplitView
-      phoneSide="primary"
-      primary={
-        <JobHistory
-          openJobId={isTablet ? openJobId : null}
-          onOpen={isTablet ? setOpenJobId : openReport}
-        />
-      }
-      secondary={<JobDetail jobId={openJobId} />}
-    />
+    <LockGate title="Jobs">
+      <SplitView
+        phoneSide="primary"
+        primary={
+          <JobHistory
+            openJobId={isTablet ? openJobId : null}
+            onOpen={isTablet ? setOpenJobId : openReport}
+          />
+        }
+        secondary={<JobDetail jobId={openJobId} />}
+      />
+    </LockGate>
   );
 }

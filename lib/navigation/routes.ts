@@ -9,6 +9,8 @@ export type SettingsPageName =
   | 'induction'
   | 'printers'
   | 'watch'
+  | 'backup'
+  | 'retention'
   | 'guide';
 
 /** The first four routes are the tabs. The tab bar does not list the others. */
@@ -25,6 +27,9 @@ export type Routes = {
   /** Edits the snapshot `snapshotId`, or adds one if it is absent. */
   VitalsForm: { jobId: string; snapshotId?: string };
   Audit: undefined;
+  /** Lists the given jobs. With `isPreselected`, they start selected. */
+  JobSubset: { title: string; jobIds: string[]; isPreselected?: boolean };
+  Compare: { jobIds: string[] };
   SettingsPage: { page: SettingsPageName };
   AddPrinter: undefined;
   WatchReview: undefined;

@@ -22,13 +22,13 @@ describe('the page', () => {
 
   test('a press expands a section', async () => {
     await press(/^Data governance/);
-    expect(screen.getByText('There is no backup')).toBeOnTheScreen();
+    expect(screen.getByText('What is stored')).toBeOnTheScreen();
   });
 
   test('a second press collapses a section', async () => {
     await press(/^Data governance/);
     await press(/^Data governance/);
-    expect(screen.queryByText('There is no backup')).not.toBeOnTheScreen();
+    expect(screen.queryByText('What is stored')).not.toBeOnTheScreen();
   });
 
   test('a search shows only the matching topics', async () => {

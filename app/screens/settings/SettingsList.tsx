@@ -98,6 +98,8 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
         </Card>
         <SectionLabel>Your data</SectionLabel>
         <Card>
+          {renderPageRow('backup')}
+          {renderPageRow('retention')}
           <AppLockRow />
         </Card>
         <SectionLabel>Help</SectionLabel>

@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
 import { AlertSettingsPage } from '@/components/features/alerts/AlertSettingsPage';
+import { BackupPage } from '@/components/features/backup/BackupPage';
 import { GuidePage } from '@/components/features/guide/GuidePage';
 import { PrintersPage } from '@/components/features/printers/PrintersPage';
+import { formatRetention } from '@/components/features/retention/retention-period';
+import { RetentionPage } from '@/components/features/retention/RetentionPage';
 import { AtmistPage } from '@/components/features/settings/AtmistPage';
 import { CataloguePage } from '@/components/features/settings/CataloguePage';
 import { HeadingsPage } from '@/components/features/settings/HeadingsPage';
@@ -82,6 +85,18 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
     icon: 'watch',
     getSummary: () => 'Connection and drugs',
     Content: WatchSettingsPage,
+  },
+  backup: {
+    title: 'Backup and import',
+    icon: 'shield-lock-outline',
+    getSummary: () => 'One encrypted file of your jobs',
+    Content: BackupPage,
+  },
+  retention: {
+    title: 'Retention',
+    icon: 'calendar-remove-outline',
+    getSummary: ({ retentionDays }) => formatRetention(retentionDays),
+    Content: RetentionPage,
   },
   guide: {
     title: 'Guide',

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { ListRow } from '@/components/primitives/display/ListRow';
-import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useStores } from '@/hooks/use-app';
@@ -13,9 +12,9 @@ import { useSettings } from '@/hooks/use-settings';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 
-import { JobRow } from '../jobs/JobRow';
 import { StorageNotice } from '../storage/StorageNotice';
 import { WatchReviewNotice } from '../watch/WatchReviewNotice';
+import { LastJob } from './LastJob';
 import { StartJobControls } from './StartJobControls';
 import { StartOfShift } from './StartOfShift';
 
@@ -41,15 +40,7 @@ export function IdleDashboard(): ReactElement {
         </View>
         <StorageNotice />
         <WatchReviewNotice />
-        {lastJob && (
-          <>
-            <SectionLabel>Last job</SectionLabel>
-            <JobRow
-              summary={lastJob}
-              onPress={() => navigator.navigate('Report', { jobId: lastJob.id, view: 'report' })}
-            />
-          </>
-        )}
+        {lastJob && <LastJob summary={lastJob} />}
         <StartOfShift />
         {!lastJob && (
           <ListRow

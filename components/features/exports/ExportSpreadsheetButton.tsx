@@ -14,16 +14,22 @@ export function ExportSpreadsheetButton({
   jobId,
   ...buttonProps
 }: ExportSpreadsheetButtonProps): ReactElement {
-  const { writeJobSpreadsheet } = useStores().exports;
+  const { exports: exportStore, appLock } = useStores();
   const job = useJob(jobId);
   const { shareExport, reportWriteFailure } = useExportFeedback();
+
+  async function exportSpreadsheet(): Promise<void> {
+    if (await appLock.unlock())
+      await exportStore.writeJobSpreadsheet(job).then(shareExport, reportWriteFailure);
+  }
+
   return (
     <Button
       label="Export spreadsheet"
       shortLabel="Spreadsheet"
       icon="table"
       {...buttonProps}
-      onPress={() => void writeJobSpreadsheet(job).then(shareExport, reportWriteFailure)}
+      onPress={() => void exportSpreadsheet()}
     />
   );
 }

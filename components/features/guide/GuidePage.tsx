@@ -2,11 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
-import { Button } from '@/components/primitives/form/Button';
-import { TextField } from '@/components/primitives/form/TextField';
+import { SearchField } from '@/components/primitives/form/SearchField';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { formatCount } from '@/lib/domain/text/text-format';
 
 import type { GuideSection } from './content/guide-section';
@@ -38,29 +37,7 @@ export function GuidePage(): ReactElement {
   return (
     <>
       <View className="gap-2 px-3 pb-2">
-        <TextField
-          label="Search the guide"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-          trailing={
-            query === '' ? (
-              <View className="w-16 items-center justify-center">
-                <Icon name="magnify" color="muted" />
-              </View>
-            ) : (
-              <Button
-                label="Clear search"
-                icon="close"
-                variant="ghost"
-                isIconOnly
-                onPress={() => setQuery('')}
-              />
-            )
-          }
-        />
+        <SearchField label="Search the guide" value={query} onChangeText={setQuery} />
         {terms.length > 0 && sections.length > 0 && (
           <Text aria-live="polite" color="muted" className="px-1 text-sm">
             {`Found in ${formatCount(sections.length, 'section')}`}
@@ -71,6 +48,7 @@ export function GuidePage(): ReactElement {
         ref={list}
         // Each search starts at its first result.
         key={terms.join(' ')}
+        renderScrollComponent={ScrollArea}
         data={sections}
         keyExtractor={({ title }) => title}
         maintainVisibleContentPosition={{ disabled: true }}

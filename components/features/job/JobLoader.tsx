@@ -8,8 +8,9 @@ import { useStores } from '@/hooks/use-app';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getJobKey } from '@/lib/storage/keys';
-import { selectJob } from '@/lib/stores/job-store';
+import { selectActiveJobId, selectJob } from '@/lib/stores/job-store';
 
+import { LockGate } from '../lock/LockGate';
 import { SimulationBanner } from './SimulationBanner';
 
 interface JobLoaderProps {
@@ -27,6 +28,7 @@ export function JobLoader({ jobId, onBack, children }: JobLoaderProps): ReactEle
   const isUnreadable = useStoreSelector(storageStatus, ({ unreadableRecords }) =>
     unreadableRecords.some(({ key }) => key === getJobKey(jobId)),
   );
+  const isActive = useStoreSelector(jobs, (state) => selectActiveJobId(state) === jobId);
   const [hasRead, setHasRead] = useState(false);
 
   useEffect(() => {
@@ -35,10 +37,10 @@ export function JobLoader({ jobId, onBack, children }: JobLoaderProps): ReactEle
 
   if (isInMemory) {
     return (
-      <>
+      <LockGate title="Job" isExempt={isActive} onBack={onBack}>
         <SimulationBanner jobId={jobId} />
         {children}
-      </>
+      </LockGate>
     );
   }
   return (

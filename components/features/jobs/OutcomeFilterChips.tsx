@@ -1,39 +1,47 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/primitives/form/Button';
+import { Text } from '@/components/primitives/display/Text';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
 import { SHORT_OUTCOME_LABELS } from '@/lib/domain/job/labels';
 
-export type OutcomeFilter = Outcome | 'all';
-
-const FILTERS: { value: OutcomeFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  ...OUTCOMES.map((value) => ({ value, label: SHORT_OUTCOME_LABELS[value] })),
+const CHIPS = [
+  { outcome: undefined, label: 'All' },
+  ...OUTCOMES.map((outcome) => ({ outcome, label: SHORT_OUTCOME_LABELS[outcome] })),
 ];
 
 interface OutcomeFilterChipsProps {
-  value: OutcomeFilter;
-  onChange: (value: OutcomeFilter) => void;
+  value: Outcome | undefined;
+  onChange: (outcome: Outcome | undefined) => void;
 }
 
 export function OutcomeFilterChips({ value, onChange }: OutcomeFilterChipsProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Filter by outcome" className="flex-row gap-2">
-      {FILTERS.map((filter) => (
-        <Button
-          key={filter.value}
-          role="radio"
-          label={filter.label}
-          size="stacked"
-          haptic="selection"
-          isSelected={filter.value === value}
-          variant={filter.value === value ? 'primary' : 'secondary'}
-          // Only a label of two words can wrap without splitting a word.
-          className={filter.label.includes(' ') ? 'shrink grow' : 'grow'}
-          onPress={() => onChange(filter.value)}
-        />
-      ))}
+    <View role="radiogroup" aria-label="Filter by outcome" className="flex-row gap-1">
+      {CHIPS.map(({ outcome, label }) => {
+        const isSelected = outcome === value;
+        return (
+          <PressTarget
+            key={label}
+            role="radio"
+            label={label}
+            haptic="selection"
+            isSelected={isSelected}
+            className={`flex-1 justify-center rounded-xl border ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+            onPress={() => onChange(outcome)}
+          >
+            {/* Five chips fill a small phone, so their text cannot grow. */}
+            <Text
+              color={isSelected ? 'primary-foreground' : 'foreground'}
+              maxFontSizeMultiplier={1}
+              className="text-center text-xs font-semibold"
+            >
+              {label}
+            </Text>
+          </PressTarget>
+        );
+      })}
     </View>
   );
 }

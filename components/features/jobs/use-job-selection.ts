@@ -1,27 +1,29 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import { useStores } from '@/hooks/use-app';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import type { JobSummary } from '@/lib/domain/job/job-summary';
+import { useJobCount } from '@/hooks/use-history';
+import type { JobFilter } from '@/lib/storage/job-list-query';
 
 export interface JobSelection {
-  /** Null outside select mode. */
+  /** Null outside select mode. A job stays checked when the filter changes. */
   checkedIds: ReadonlySet<string> | null;
-  /** The checked jobs within the filter, so that no action reaches a job that is hidden. */
-  selectedJobs: JobSummary[];
-  isAllSelected: boolean;
-  resetSelection: () => void;
+  /** The checked jobs that the filter leaves out of the list. */
+  hiddenCount: number;
+  /** Also enters select mode. */
+  selectNone: () => void;
+  /** Checks exactly the jobs that match the filter. */
   selectAll: () => void;
   toggleJob: (jobId: string) => void;
   exitSelectMode: () => void;
 }
 
-/** `resetSelection` also enters select mode. */
-export function useJobSelection(listedJobs: JobSummary[]): JobSelection {
-  const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null);
-  const selectedJobs = useMemo(
-    () => (checkedIds ? listedJobs.filter(({ id }) => checkedIds.has(id)) : []),
-    [listedJobs, checkedIds],
+export function useJobSelection(filter: JobFilter, initialIds: string[] | null): JobSelection {
+  const { history } = useStores();
+  const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(
+    () => initialIds && new Set(initialIds),
   );
+  const shownCount = useJobCount({ ...filter, jobIds: [...(checkedIds ?? [])] });
 
   const toggleJob = useCallback((jobId: string) => {
     setCheckedIds((currentIds) => {
@@ -31,18 +33,27 @@ export function useJobSelection(listedJobs: JobSummary[]): JobSelection {
     });
   }, []);
 
+  function selectAll(): void {
+    history.listJobs(filter).then(
+      (summaries) =>
+        setCheckedIds((currentIds) => currentIds && new Set(summaries.map(({ id }) => id))),
+      // The list then repeats its own query, and shows the failure.
+      history.notifyChanged,
+    );
+  }
+
   function exitSelectMode(): void {
     setCheckedIds(null);
   }
 
-  useBackHandler(checkedIds !== null, exitSelectMode);
+  useBackHandler(checkedIds !== null && initialIds === null, exitSelectMode);
 
   return {
     checkedIds,
-    selectedJobs,
-    isAllSelected: listedJobs.length > 0 && selectedJobs.length === listedJobs.length,
-    resetSelection: () => setCheckedIds(new Set()),
-    selectAll: () => setCheckedIds(new Set(listedJobs.map(({ id }) => id))),
+    hiddenCount:
+      shownCount.status === 'loaded' ? (checkedIds?.size ?? 0) - (shownCount.data ?? 0) : 0,
+    selectNone: () => setCheckedIds(new Set()),
+    selectAll,
     toggleJob,
     exitSelectMode,
   };

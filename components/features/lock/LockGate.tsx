@@ -46,10 +46,13 @@ function LockedView({ title, onBack }: LockedViewProps): ReactElement {
   );
 }
 
+interface LockGateProps extends LockedViewProps {
+  /** True for the active job, which never needs unlocking. */
+  isExempt?: boolean;
+  children: ReactNode;
+}
+
 /** Mounts `children` only while the app lock is off or open. */
-export function LockGate({
-  children,
-  ...props
-}: LockedViewProps & { children: ReactNode }): ReactNode {
-  return useIsLocked() ? <LockedView {...props} /> : children;
+export function LockGate({ isExempt, children, ...props }: LockGateProps): ReactNode {
+  return useIsLocked() && !isExempt ? <LockedView {...props} /> : children;
 }

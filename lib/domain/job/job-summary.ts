@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getDerivedTimes, getDurationSeconds } from '../time/derived-times';
 import { timestampSchema } from '../time/timestamp';
-import { type CompletedJob, OUTCOMES } from './job';
+import { type CompletedJob, completedJobSchema, OUTCOMES } from './job';
 import { getJobStartTime, isPatientReached } from './job-index';
 import { findKeyEvents, keyEventSchema } from './key-events';
 import { hasNoteText } from './notes';
@@ -15,6 +15,7 @@ export const jobSummarySchema = z.object({
   createdAt: timestampSchema,
   startedAt: timestampSchema,
   outcome: z.enum(OUTCOMES),
+  notConveyedReason: completedJobSchema.shape.notConveyedReason,
   isSimulation: z.boolean(),
   isPatientReached: z.boolean(),
   callSign: z.string().nullable(),
@@ -43,6 +44,7 @@ export function summarizeJob(job: CompletedJob): JobSummary {
     createdAt: job.createdAt,
     startedAt: getJobStartTime(job),
     outcome: job.outcome,
+    notConveyedReason: job.notConveyedReason,
     isSimulation: job.isSimulation,
     isPatientReached: isPatientReached(job),
     callSign: job.callSign,

@@ -19,6 +19,10 @@ export const SIMULATION_AND_DEBRIEF_SECTION: GuideSection = {
       text: 'For a debrief, open the report and tap Timeline. It draws the phases, CPR periods and entries to scale, with Zoom in, Zoom out, Earlier and Later. The list gives each entry a T+ time from activation, on scene or the arrest.',
     },
     {
+      heading: 'Compare',
+      text: 'In Jobs, tap Select, tick two to four jobs and tap Compare. Each column is headed by the job’s reference, and shows the time to the first of each event from activation, on scene, at patient or the arrest. A minus sign means before it. It ranks and judges nothing.',
+    },
+    {
       heading: 'Debrief notes',
       text: 'The Debrief heading in Notes is not mapped to ATMIST unless you map it, so it appears in the full report and not in the handover.',
     },
