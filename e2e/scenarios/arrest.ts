@@ -49,25 +49,4 @@ export const arrestScenarios: Record<string, ScreenScenario> = {
     await app.press('Close', 'TOR');
     await capture('arrest-tor-confirm');
   },
-
-  async timeline(app, capture) {
-    await app.press('Start Job', 'Job', 'Report', 'Timeline');
-    await capture('timeline-empty');
-    await app.pressDevControls('Running trauma job');
-    await app.press('Job', 'Mark', 'Report', 'Timeline');
-    await capture('timeline');
-    await app.press('T+ from arrest');
-    await capture('timeline-origin-missing');
-    await app.press('T+ from on scene');
-    await app.getText('Fentanyl, dose 2').scrollIntoViewIfNeeded();
-    await capture('timeline-list');
-  },
-
-  async denseTimeline(app, capture) {
-    await app.pressDevControls('Job with 500 events');
-    await app.press('Job', 'Report', 'Timeline');
-    await capture('timeline-dense');
-    await app.press('Zoom in', 'Zoom in', 'Earlier');
-    await capture('timeline-zoomed');
-  },
 };

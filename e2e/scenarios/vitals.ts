@@ -9,12 +9,16 @@ export const vitalsScenarios: Record<string, ScreenScenario> = {
     await capture('vitals-form-empty');
     await app.press(...getKeyLabels('22 95 310'));
     await capture('vitals-form-out-of-range');
-    await app.press(/^Pulse, 310/, ...getKeyLabels('11510568 '), 'Close form');
+    await app.press(/^Pulse, 310/, ...getKeyLabels('115 105 68 '), 'Close form');
     await capture('vitals-draft');
     await app.press(/^Continue vitals/, 'Discard');
     await capture('vitals-discard');
-    await app.press('Cancel', ...getKeyLabels('38.5'));
-    if (await isTwoStepForm(app)) await app.press('Next');
+    await app.press('Cancel', ...getKeyLabels('38.5 15 '));
+    await capture('vitals-form-gcs-error');
+    await app.press(...getKeyLabels('1T1 4.5 5.4 '), 'Unrecordable', ...getKeyLabels(' 3 6'));
+    await app.press('Left pupil reactive', 'Right pupil fixed');
+    await capture('vitals-form-pupils');
+    if (await isTwoStepForm(app)) await app.press('Oxygen, ACVPU');
     await app.press('Air', 'A, alert');
     await capture('vitals-form-complete');
     await app.setClock('10:09:00');
@@ -22,20 +26,27 @@ export const vitalsScenarios: Record<string, ScreenScenario> = {
     await capture('vitals-confirm-time');
     await app.press('Just now');
     await capture('vitals-one-snapshot');
+    await app.press(/^Vitals at/);
+    await capture('vitals-points');
   },
 
   async snapshots(app, capture) {
     await app.pressDevControls('Running trauma job');
     await app.press('Job', 'Vitals');
     await capture('vitals-snapshots');
-    await app.page.getByRole('img', { name: /^NEWS2 trend/ }).scrollIntoViewIfNeeded();
+    await app.press('Trends');
     await capture('vitals-trends');
-    await app.press('New vitals', ...getKeyLabels('18 97 '));
+    await app.press('New vitals', ...getKeyLabels('18 '), 'Unrecordable');
     if (await isTwoStepForm(app)) await app.press('Oxygen, ACVPU');
     await app.press('SpO₂ Scale 2', 'Save');
     await capture('vitals-incomplete');
-    await app.press(/^Edit vitals, .*Missing/);
+    await app.press(/^Vitals at .*Unrecordable/, 'Include in handover', 'Edit vitals');
     await capture('vitals-form-edit');
+    if (await isTwoStepForm(app)) await app.press('Oxygen, ACVPU');
+    await app.press('Under 16 or pregnant');
+    await capture('vitals-form-not-applicable');
+    await app.press('Save');
+    await capture('vitals-not-applicable');
   },
 
   async notes(app, capture) {

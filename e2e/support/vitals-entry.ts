@@ -2,7 +2,7 @@ import type { AppPage } from './app-page';
 
 /** Returns the label of each keypad press in `keys`, where a space stands for Next. */
 export function getKeyLabels(keys: string) {
-  const labels: Record<string, string> = { ' ': 'Next', '.': 'Decimal point' };
+  const labels: Record<string, string> = { ' ': 'Next', '.': 'Decimal point', T: 'T, tube' };
   return [...keys].map((key) => labels[key] ?? key);
 }
 

@@ -3,6 +3,7 @@ export const SETTINGS_KEY = 'settings';
 export const BACKUP_KEY = 'backup';
 export const PRINTERS_KEY = 'printers';
 export const WATCH_KEY = 'watch';
+export const VITALS_DRAFTS_KEY = 'vitals-drafts';
 
 /** Names the database among the keys whose writes have failed. */
 export const DATABASE_KEY = 'database';

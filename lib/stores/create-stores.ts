@@ -44,6 +44,7 @@ export function createStores(deviceServices: Services): Stores {
     backup: createBackupStore(core, services, exportCache),
     exports: createExportStore(core, services, exportCache),
     printers: createPrinterStore(core, services),
+    vitalsDraft: createVitalsDraftStore(core, services),
     watch: createWatchStore(core, services),
   };
   const featureStores: FeatureStore[] = [...Object.values(features), createClockMonitor(core)];
@@ -59,7 +60,6 @@ export function createStores(deviceServices: Services): Stores {
     ...features,
     ...maintenance,
     nextJob: createNextJobStore(),
-    vitalsDraft: createVitalsDraftStore(),
     persistentStores,
 
     startStores() {

@@ -1,29 +1,58 @@
-import { createStore, type StoreApi } from 'zustand';
+import { z } from 'zod';
 
-import { hasObservation } from '@/lib/domain/vitals/vitals-input';
-import type { VitalsDraft } from '@/lib/domain/vitals/vitals-snapshots';
+import { type VitalsDraft, vitalsDraftSchema } from '@/lib/domain/vitals/vitals-snapshots';
+import type { Services } from '@/lib/services/services';
+import { VITALS_DRAFTS_KEY } from '@/lib/storage/keys';
+import type { RecordType } from '@/lib/storage/record';
 
-interface VitalsDraftState {
-  draftsByJobId: Record<string, VitalsDraft | undefined>;
-  /** A draft with no observation is dropped, so its time cannot outlive the form. */
-  setDraft: (jobId: string, draft: VitalsDraft) => void;
-  clearDraft: (jobId: string) => void;
+import type { CoreStores } from './core-stores';
+import { createPersistentStore, type PersistentStore } from './persistent-store';
+
+const VITALS_DRAFTS_RECORD: RecordType<VitalsDraft[]> = {
+  schema: z.array(vitalsDraftSchema),
+  migrations: [],
+};
+
+type DraftKey = Pick<VitalsDraft, 'jobId' | 'snapshotId'>;
+
+export interface VitalsDraftStore {
+  persistence: PersistentStore<VitalsDraft[]>;
+  getDraft: (key: DraftKey) => VitalsDraft | undefined;
+  setDraft: (draft: VitalsDraft) => void;
+  clearDraft: (key: DraftKey) => void;
 }
 
-export type VitalsDraftStore = StoreApi<VitalsDraftState>;
+function hasKey(draft: VitalsDraft, { jobId, snapshotId }: DraftKey): boolean {
+  return draft.jobId === jobId && draft.snapshotId === snapshotId;
+}
 
-/** Not persisted, so storage holds no readings outside the job that they belong to. */
-export function createVitalsDraftStore(): VitalsDraftStore {
-  return createStore<VitalsDraftState>()((set) => {
-    function replaceDraft(jobId: string, draft: VitalsDraft | undefined): void {
-      set(({ draftsByJobId }) => ({ draftsByJobId: { ...draftsByJobId, [jobId]: draft } }));
-    }
+/** Has its own storage key, so that a key press writes a few readings and not the whole job. */
+export function createVitalsDraftStore(
+  { storageStatus, jobs }: CoreStores,
+  { storage, createId }: Pick<Services, 'storage' | 'createId'>,
+): VitalsDraftStore {
+  const persistence = createPersistentStore(
+    { key: VITALS_DRAFTS_KEY, type: VITALS_DRAFTS_RECORD, defaultData: [] },
+    { storage, storageStatus, createId },
+  );
 
-    return {
-      draftsByJobId: {},
-      setDraft: (jobId, draft) =>
-        replaceDraft(jobId, hasObservation(draft.input) ? draft : undefined),
-      clearDraft: (jobId) => replaceDraft(jobId, undefined),
-    };
+  function removeDrafts(isRemoved: (draft: VitalsDraft) => boolean): void {
+    persistence.update((drafts) =>
+      drafts.some(isRemoved) ? drafts.filter((draft) => !isRemoved(draft)) : drafts,
+    );
+  }
+
+  jobs.addEraser(async (jobIds) => {
+    removeDrafts(({ jobId }) => jobIds.has(jobId));
+    if (!(await persistence.flush())) throw new Error(`Could not write "${VITALS_DRAFTS_KEY}"`);
   });
+
+  return {
+    persistence,
+    getDraft: (key) => persistence.getState().data.find((draft) => hasKey(draft, key)),
+    setDraft(draft) {
+      persistence.update((drafts) => [...drafts.filter((other) => !hasKey(other, draft)), draft]);
+    },
+    clearDraft: (key) => removeDrafts((draft) => hasKey(draft, key)),
+  };
 }

@@ -14,13 +14,7 @@ import {
 } from '../support/app-driver';
 import { buildCompletedJob, buildPhase, buildVitals } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
-import { openVitalsPane, pressKeys } from '../support/vitals-driver';
-
-async function openNewForm() {
-  const services = await openVitalsPane();
-  await press('New vitals');
-  return services;
-}
+import { openEditForm, openNewForm, openVitalsPane, pressKeys } from '../support/vitals-driver';
 
 describe('a new snapshot', () => {
   test('persists with its score across a restart', async () => {
@@ -31,7 +25,7 @@ describe('a new snapshot', () => {
     await press('Save');
     await relaunchApp(services);
     await openPane('Vitals');
-    expect(screen.getByLabelText('Edit vitals, 10:00, NEWS2: 7 · red')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Vitals at 10:00, NEWS2: 7 · red/)).toBeOnTheScreen();
   });
 
   test('moves by one field on Next after three digits', async () => {
@@ -83,7 +77,7 @@ describe('a new snapshot', () => {
     await press('Use 09:52:00');
     pressKeys('18');
     await press('Save');
-    expect(screen.getByLabelText(/^Edit vitals, 09:52/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Vitals at 09:52/)).toBeOnTheScreen();
   });
 
   test('in a completed job asks for its time, and offers one within the job', async () => {
@@ -94,7 +88,7 @@ describe('a new snapshot', () => {
     pressKeys('18');
     await press('Save');
     await press('Save 08:20:00');
-    expect(screen.getByLabelText(/^Edit vitals, 08:20/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Vitals at 08:20/)).toBeOnTheScreen();
   });
 });
 
@@ -115,12 +109,35 @@ describe('a draft', () => {
     expect(screen.getByLabelText('SpO₂, 95 %')).toBeOnTheScreen();
   });
 
-  test('survives a rotation into the two-step layout', async () => {
+  test('survives a resize into the two-step layout', async () => {
     await openNewForm();
     pressKeys('11');
-    setWindowSize(1024, 600);
+    setWindowSize(390, 600);
     expect(screen.getByLabelText('Respiratory rate, 11 /min')).toBeOnTheScreen();
     expect(screen.getByLabelText('Oxygen, ACVPU')).toBeOnTheScreen();
+  });
+
+  test('survives a kill, with its time', async () => {
+    const services = await openNewForm();
+    pressKeys('22 9');
+    await advanceTime(0);
+    setClock('10:03:00');
+    await relaunchApp(services);
+    await openPane('Vitals');
+    await press('Continue vitals, Not saved yet · 10:00');
+    expect(screen.getByLabelText('Respiratory rate, 22 /min')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^SpO₂, 9 %/)).toBeOnTheScreen();
+  });
+
+  test('of an edit survives a kill', async () => {
+    const services = await openEditForm();
+    await press(/^Respiratory rate/);
+    pressKeys('25');
+    await advanceTime(0);
+    await relaunchApp(services);
+    await openPane('Vitals');
+    await press(/^Continue editing 09:55/);
+    expect(screen.getByLabelText('Respiratory rate, 25 /min')).toBeOnTheScreen();
   });
 
   test('is not offered in the next job', async () => {
@@ -133,8 +150,8 @@ describe('a draft', () => {
   });
 
   test.each([
-    [/^Save 10:00/, /^Edit vitals, 10:00/],
-    ['Just now', /^Edit vitals, 10:20/],
+    [/^Save 10:00/, /^Vitals at 10:00/],
+    ['Just now', /^Vitals at 10:20/],
   ])('from 20 minutes ago asks for its time, and accepts %s', async (answer, expectedLabel) => {
     await createDraft();
     setClock('10:20:00');

@@ -13,7 +13,7 @@ test('back returns from the second step of the vitals form to the keypad', async
 
 test('back asks before it discards an edit to vitals', async () => {
   await openEditForm();
-  await press('9');
+  await press('Oxygen');
   await pressAndroidBack();
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

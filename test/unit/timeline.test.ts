@@ -1,8 +1,8 @@
-import {
-  buildTimelineModel,
-  formatOriginOffset,
-} from '@/components/features/timeline/timeline-model';
-import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
+import { buildTimelineModel } from '@/components/features/timeline/timeline-model';
+import { formatOriginOffset } from '@/components/features/timeline/timeline-origin';
+import { ARREST_EVENTS, MARKER, RHYTHM_EVENTS } from '@/lib/domain/catalogue/catalogue';
+
+import type { EntryContent } from '@/lib/domain/job/entry';
 
 import {
   buildCompletedJob,
@@ -10,7 +10,6 @@ import {
   buildInitialEvent,
   buildJob,
   buildPhase,
-  buildVitals,
   parseTime,
 } from '../support/job-builder';
 import { buildModel, buildRange, NOW } from '../support/timeline-builder';
@@ -27,23 +26,89 @@ test('a phase band runs to the next phase, and the last to job end', () => {
   ]);
 });
 
-test('each timed entry is in the lane of its kind', () => {
+function describeRows(contents: EntryContent[]) {
+  return buildModel(buildJob(contents)).rows.map(({ title, marks }) => [
+    title,
+    ...marks.map(({ text }) => text),
+  ]);
+}
+
+test('each drug has a row with its unit and doses', () => {
+  expect(
+    describeRows([
+      buildEvent('ketamine', '10:01', { dose: '80', unit: 'mg' }),
+      buildEvent('txa', '10:02', { dose: '2', unit: 'g' }),
+      buildEvent('ketamine', '10:10', { dose: '20', unit: 'mg' }),
+    ]),
+  ).toEqual([
+    ['Ketamine, mg', '80', '20'],
+    ['TXA, g', '2'],
+  ]);
+});
+
+test('doses in different units each keep their unit', () => {
+  expect(
+    describeRows([
+      buildEvent('txa', '10:02', { dose: '1', unit: 'g' }),
+      buildEvent('txa', '10:20', { dose: '500', unit: 'mg' }),
+    ]),
+  ).toEqual([['TXA', '1 g', '500 mg']]);
+});
+
+test('an arrest has rows for its course, rhythms and shocks', () => {
+  expect(
+    describeRows([
+      buildInitialEvent('arrestTime', null, '10:00'),
+      buildEvent(RHYTHM_EVENTS.vf, '10:03'),
+      buildEvent(ARREST_EVENTS.shock, '10:04', { dose: '150', unit: 'J' }),
+      buildEvent(ARREST_EVENTS.rosc, '10:06'),
+    ]),
+  ).toEqual([
+    ['Arrest', 'Onset', 'ROSC'],
+    ['Rhythm', 'VF'],
+    ['Shocks, J', '150'],
+  ]);
+});
+
+test('a marker is drawn with its label', () => {
+  expect(describeRows([buildEvent(MARKER, '10:06', { detail: 'Extricated' })])).toEqual([
+    ['Markers', 'Extricated'],
+  ]);
+});
+
+test('interventions beyond the sixteenth kind share one row', () => {
+  const contents = Array.from({ length: 18 }, (_, index) =>
+    buildEvent('splint', '10:05', { label: `Item ${index}` }),
+  );
+  expect(describeRows(contents).slice(16)).toEqual([['Other interventions', 'Item 16', 'Item 17']]);
+});
+
+test('a tourniquet that is still on has a bar to now', () => {
   const job = buildJob([
-    buildEvent('txa', '10:01'),
+    buildEvent('tourniquet-on', '10:00'),
+    buildEvent('tourniquet-off', '10:10'),
+    buildEvent('tourniquet-on', '10:30'),
+  ]);
+  expect(buildModel(job).rows).toMatchObject([
+    { title: 'Tourniquet', bars: [buildRange('10:00', '10:10'), buildRange('10:30', '11:00')] },
+  ]);
+});
+
+test('entries with no time are named with their count', () => {
+  const job = buildJob([
+    buildPhase('onScene', '10:00'),
     buildEvent('txa', null),
-    buildEvent('splint', '10:02'),
-    buildInitialEvent('arrestTime', null, '10:03'),
-    buildEvent(ARREST_EVENTS.shock, '10:04'),
-    buildVitals('10:05'),
-    buildEvent(MARKER, '10:06'),
+    buildEvent('txa', null),
+    buildEvent('splint', null),
+    buildInitialEvent('bystanderAed', 'no', null),
   ]);
-  expect(buildModel(job).lanes.map(({ key, entries }) => `${key} ${entries.length}`)).toEqual([
-    'drug 1',
-    'intervention 1',
-    'arrest 2',
-    'vitals 1',
-    'marker 1',
-  ]);
+  expect(buildModel(job).noTimeNames).toEqual(['TXA ×2', 'Splint']);
+});
+
+test('a running job is drawn to now', () => {
+  expect(buildModel(buildJob([buildPhase('onScene', '10:00')])).range).toEqual(
+    buildRange('10:00', '11:00'),
+  );
 });
 
 test('CPR periods exclude the time between ROSC and re-arrest', () => {
@@ -52,7 +117,7 @@ test('CPR periods exclude the time between ROSC and re-arrest', () => {
     buildEvent(ARREST_EVENTS.rosc, '10:20'),
     buildEvent(ARREST_EVENTS.reArrest, '10:24'),
   ]);
-  expect(buildModel(job).cprPeriods).toMatchObject([
+  expect(buildModel(job).rows.find(({ title }) => title === 'CPR')?.bars).toMatchObject([
     buildRange('10:09', '10:20'),
     buildRange('10:24', '11:00'),
   ]);

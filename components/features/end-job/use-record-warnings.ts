@@ -17,9 +17,8 @@ export function useRecordWarnings(jobId: string): (end: JobEnd) => EndJobWarning
   const job = useJob(jobId);
   const getNow = useGetNow();
   const watchWarnings = useWatchWarnings(jobId);
-  const hasVitalsDraft = useStoreSelector(
-    useStores().vitalsDraft,
-    ({ draftsByJobId }) => draftsByJobId[jobId] !== undefined,
+  const hasVitalsDraft = useStoreSelector(useStores().vitalsDraft.persistence, ({ data }) =>
+    data.some((draft) => draft.jobId === jobId),
   );
   return (end) => [
     ...getTimeWarnings(job, end, getNow()),

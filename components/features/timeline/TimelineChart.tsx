@@ -1,57 +1,102 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { useServices } from '@/hooks/use-app';
-import type { Job } from '@/lib/domain/job/job';
-import { getJobIndex } from '@/lib/domain/job/job-index';
-import { formatClockTime } from '@/lib/domain/time/time-format';
-import { getChartTimestamp } from './chart-clock';
-import { canZoomIn } from './timeline-layout';
-import type { TimelineModel } from './timeline-model';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import { formatCount, joinParts } from '@/lib/domain/text/text-format';
+import { formatClockTime, getTimeStyle, NO_TIME_LABEL } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 
-import { TimelinePlot } from './TimelinePlot';
+import { getChartTimestamp } from './chart-clock';
+import { ChartDrawing } from './ChartDrawing';
+import { layOutChart } from './layout-chart';
+import { canZoomIn } from './time-scale';
+import type { TimelineModel } from './timeline-model';
 import { useChartViewport } from './use-chart-viewport';
 
-/** Used for the one frame before the card is measured. */
-const INITIAL_WIDTH = 334;
+const FONT_SIZE = { phone: 12, tablet: 14 };
+/** Beyond this the time axis has too little room. The list follows the system's size in full. */
+const MAX_FONT_SCALE = 1.3;
+/** The screen's padding and the card's border, for the one frame before the card is measured. */
+const HORIZONTAL_MARGIN = 26;
+
+interface TimelineChartProps {
+  model: TimelineModel;
+  onShowList: () => void;
+}
 
 function ChartButton(props: ButtonProps): ReactElement {
   return (
-    <Button {...props} variant="ghost" size="compact" isDebounced={false} className="flex-1" />
+    <Button isDebounced={false} {...props} variant="ghost" size="compact" className="flex-1 px-0" />
   );
 }
 
-export function TimelineChart({ job, model }: { job: Job; model: TimelineModel }): ReactElement {
+function formatDescription({ phaseBands, snapshots, rows }: TimelineModel): string {
+  const parts = [
+    phaseBands.length > 0 && formatCount(phaseBands.length, 'phase'),
+    snapshots.length > 0 && `${formatCount(snapshots.length, 'set')} of vitals`,
+    ...rows.map(({ title }) => title),
+  ];
+  return `Timeline chart: ${joinParts(parts, '; ')}. List has every entry.`;
+}
+
+export function TimelineChart({ model, onShowList }: TimelineChartProps): ReactElement {
   const { clock } = useServices();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { isTablet } = useWindowLayout();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const { viewport, isZoomed, zoomIn, zoomOut, panViewport } = useChartViewport(model);
-  const viewportText = [viewport.startMs, viewport.endMs]
-    .map((epochMs) => getChartTimestamp(model.knownTimes, epochMs, clock.getUtcOffsetMinutes))
-    .map((time) => formatClockTime(time, getJobIndex(job).timeStyle, 'HH:mm'))
+  const getTimestamp = (epochMs: number): Timestamp =>
+    getChartTimestamp(model.knownTimes, epochMs, clock.getUtcOffsetMinutes);
+  const { header, body } = layOutChart(model, {
+    viewport,
+    width: measuredWidth ?? windowWidth - HORIZONTAL_MARGIN,
+    fontSize:
+      FONT_SIZE[isTablet ? 'tablet' : 'phone'] * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+    getTimestamp,
+  });
+  const viewportTimes = [viewport.startMs, viewport.endMs].map(getTimestamp);
+  const timeStyle = getTimeStyle(viewportTimes);
+  const viewportText = viewportTimes
+    .map((time) => formatClockTime(time, timeStyle, 'HH:mm'))
     .join(' to ');
+  const hasCounts = body.labels.some(({ text }) => text.startsWith('×'));
+
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3 py-2">
-        <Text isTabular aria-live="polite" className="shrink font-semibold">
-          {viewportText}
-        </Text>
-        {model.cprPeriods.length > 0 && (
-          <View className="flex-row items-center gap-1.5">
-            <View className="h-3 w-5 border border-low-flow">
-              <View className="flex-1 bg-low-flow opacity-15" />
-            </View>
-            <Text color="muted" className="text-xs">
-              CPR
+    <Card className="mx-3 flex-1">
+      <View
+        accessible
+        role="img"
+        aria-label={formatDescription(model)}
+        className="pt-2.5"
+        onLayout={({ nativeEvent: { layout } }) => setMeasuredWidth(layout.width || null)}
+      >
+        <ChartDrawing canvas={header} />
+      </View>
+      <ScrollArea contentContainerClassName="pb-2">
+        <View aria-hidden testID="timeline-chart">
+          <ChartDrawing canvas={body} />
+        </View>
+        <View className="gap-1 px-2.5 pt-1">
+          {model.noTimeNames.length > 0 && (
+            <Text color="warning" className="text-sm font-medium">
+              {`${NO_TIME_LABEL}: ${model.noTimeNames.join(', ')}`}
             </Text>
-          </View>
-        )}
-      </View>
-      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
-        <TimelinePlot job={job} model={model} viewport={viewport} width={width} />
-      </View>
+          )}
+          <Text color="muted" aria-live="polite" className="text-xs">
+            {joinParts([viewportText, hasCounts && '× counts entries that are close together'])}
+          </Text>
+          {model.rows.length === 0 && model.snapshots.length === 0 && (
+            <Text color="muted" className="text-sm">
+              This job has no timed vitals, drugs or interventions to draw beneath its phases.
+            </Text>
+          )}
+        </View>
+      </ScrollArea>
       <View className="flex-row border-t border-border">
         <ChartButton
           label="Earlier"
@@ -77,6 +122,7 @@ export function TimelineChart({ job, model }: { job: Job; model: TimelineModel }
           isDisabled={!isZoomed || Math.ceil(viewport.endMs) >= model.range.endMs}
           onPress={() => panViewport(1)}
         />
+        <ChartButton label="List" icon="format-list-bulleted" isDebounced onPress={onShowList} />
       </View>
     </Card>
   );

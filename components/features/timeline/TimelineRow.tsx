@@ -18,7 +18,7 @@ import { formatNews2 } from '@/lib/domain/vitals/vitals-format';
 import { EntryTags } from '../entries/EntryTags';
 import { getEntryTone, PHASE_ICONS } from '../job/appearance';
 import { News2Chip } from '../vitals/News2Chip';
-import { formatOriginOffset } from './timeline-model';
+import { formatOriginOffset } from './timeline-origin';
 
 interface TimelineRowProps {
   job: Job;
@@ -36,7 +36,7 @@ export function TimelineRow({ job, entry, originTime }: TimelineRowProps): React
     </Text>
   );
   return (
-    <View accessible testID="timeline-row" className="flex-row gap-2 px-4">
+    <View accessible testID="timeline-row" className="flex-row gap-2 px-3">
       {!hasLargeText && <View className="min-w-[68px] py-2">{clockTime}</View>}
       <View className="w-6 items-center pt-1.5">
         <View className="absolute bottom-0 top-0 w-px bg-outline opacity-40" />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { getSpanMs, getViewport } from './timeline-layout';
-import type { TimelineModel, TimeRange } from './timeline-model';
+import { getSpanMs, getViewport, type TimeRange } from './time-scale';
+import type { TimelineModel } from './timeline-model';
 
 interface ChartViewport {
   viewport: TimeRange;
@@ -12,11 +12,9 @@ interface ChartViewport {
   panViewport: (direction: -1 | 1) => void;
 }
 
-export function useChartViewport({ range, entries }: TimelineModel): ChartViewport {
+export function useChartViewport({ range, medianMs }: TimelineModel): ChartViewport {
   const [zoom, setZoom] = useState(1);
   const [pannedCenterMs, setPannedCenterMs] = useState<number | null>(null);
-  // Until the user pans, zooming targets the median entry, where there is something to see.
-  const medianMs = entries[Math.floor(entries.length / 2)]?.time.epochMs ?? range.startMs;
   const viewport = getViewport(range, zoom, pannedCenterMs ?? medianMs);
   const halfSpanMs = getSpanMs(viewport) / 2;
   return {

@@ -1,16 +1,15 @@
-import { type ReactElement, useState } from 'react';
-import { shallow } from 'zustand/shallow';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { Button } from '@/components/primitives/form/Button';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
-import type { KnownTime, VitalSnapshot } from '@/lib/domain/job/entry';
+import type { VitalSnapshot } from '@/lib/domain/job/entry';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
-import { createVitalsInput } from '@/lib/domain/vitals/vitals-input';
+import { createEditDraft, isEdited } from '@/lib/domain/vitals/vitals-snapshots';
 
+import { useVitalsDraft } from './use-vitals-draft';
 import { VitalsFormHeader } from './VitalsFormHeader';
 import { VitalsFormView } from './VitalsFormView';
 
@@ -23,15 +22,19 @@ interface EditVitalsFormProps {
 export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps): ReactElement {
   const { editEntry, removeEntry } = useJobActions(jobId);
   const { openSheet } = useSheet();
-  const showToast = useToast();
-  const { id, timeMode, time, isInHandover } = snapshot;
-  const savedInput = createVitalsInput(snapshot);
-  const [input, setInput] = useState(savedInput);
-  const [entryTime, setEntryTime] = useState<KnownTime>({ timeMode, time });
-  const hasChanges = !shallow(input, savedInput) || entryTime.time.epochMs !== time.epochMs;
+  const { id, isInHandover } = snapshot;
+  const { defaultInput, entryTime, getDraft, setInput, setEntryTime, clearDraft } = useVitalsDraft(
+    () => createEditDraft(jobId, snapshot),
+    (draft) => isEdited(draft, snapshot),
+  );
+
+  function clearDraftAndClose(): void {
+    clearDraft();
+    onClose();
+  }
 
   function requestClose(): void {
-    if (!hasChanges) return onClose();
+    if (!isEdited(getDraft(), snapshot)) return clearDraftAndClose();
     openSheet(
       <ConfirmSheet
         title="Discard your changes?"
@@ -39,19 +42,18 @@ export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps
         icon="pencil-off-outline"
         confirmLabel="Discard changes"
         isDestructive
-        onConfirm={onClose}
+        onConfirm={clearDraftAndClose}
       />,
     );
   }
 
   function saveChanges(vitals: Vitals): void {
-    if (editEntry(id, { kind: 'vitals', ...vitals, ...entryTime, isInHandover })) onClose();
+    if (editEntry(id, { kind: 'vitals', ...vitals, ...entryTime, isInHandover }))
+      clearDraftAndClose();
   }
 
   function removeSnapshot(): void {
-    if (!removeEntry(id)) return;
-    onClose();
-    showToast('success', 'Vitals removed', 'You can restore them from the event log.');
+    if (removeEntry(id)) clearDraftAndClose();
   }
 
   // Always enabled, so that it is registered before the handler of the form's second step.
@@ -76,7 +78,7 @@ export function EditVitalsForm({ jobId, snapshot, onClose }: EditVitalsFormProps
       </VitalsFormHeader>
       <VitalsFormView
         jobId={jobId}
-        defaultInput={savedInput}
+        defaultInput={defaultInput}
         onChange={setInput}
         onSubmit={saveChanges}
       />

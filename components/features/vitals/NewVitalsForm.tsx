@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { Button } from '@/components/primitives/form/Button';
-import { useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
@@ -10,12 +9,9 @@ import { useSheet } from '@/hooks/use-sheet';
 import type { KnownTime } from '@/lib/domain/job/entry';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
 import { hasObservation } from '@/lib/domain/vitals/vitals-input';
-import {
-  createVitalsDraft,
-  needsTimeConfirmation,
-  type VitalsDraft,
-} from '@/lib/domain/vitals/vitals-snapshots';
+import { createVitalsDraft, needsTimeConfirmation } from '@/lib/domain/vitals/vitals-snapshots';
 
+import { useNewDraftTime, useVitalsDraft } from './use-vitals-draft';
 import { VitalsFormHeader } from './VitalsFormHeader';
 import { VitalsFormView } from './VitalsFormView';
 import { VitalsTimeSheet } from './VitalsTimeSheet';
@@ -25,42 +21,54 @@ interface NewVitalsFormProps {
   onClose: () => void;
 }
 
+function DiscardButton({
+  jobId,
+  onPress,
+}: {
+  jobId: string;
+  onPress: () => void;
+}): ReactElement | null {
+  if (!useNewDraftTime(jobId)) return null;
+  return (
+    <Button
+      label="Discard"
+      icon="trash-can-outline"
+      size="compact"
+      variant="ghost"
+      onPress={onPress}
+    />
+  );
+}
+
 /** Every change is copied to the job's draft, so closing the form loses nothing. */
 export function NewVitalsForm({ jobId, onClose }: NewVitalsFormProps): ReactElement {
-  const { vitalsDraft } = useStores();
   const job = useJob(jobId);
   const { addEntry } = useJobActions(jobId);
   const { openSheet } = useSheet();
   const getNow = useGetNow();
-  const [draft, setDraft] = useState(
-    () => vitalsDraft.getState().draftsByJobId[jobId] ?? createVitalsDraft(job, getNow()),
+  const { defaultInput, entryTime, getDraft, setInput, setEntryTime, clearDraft } = useVitalsDraft(
+    () => createVitalsDraft(job, getNow()),
+    ({ input }) => hasObservation(input),
   );
 
-  function updateDraft(changes: Partial<VitalsDraft>): void {
-    const nextDraft = { ...draft, ...changes };
-    setDraft(nextDraft);
-    vitalsDraft.getState().setDraft(jobId, nextDraft);
-  }
-
   function clearDraftAndClose(): void {
-    vitalsDraft.getState().clearDraft(jobId);
+    clearDraft();
     onClose();
   }
 
-  function saveSnapshot(vitals: Vitals, entryTime: KnownTime): void {
+  function saveSnapshot(vitals: Vitals, time: KnownTime): void {
     // If the store refuses the entry, the draft is the only copy.
-    if (addEntry({ kind: 'vitals', ...vitals, ...entryTime, isInHandover: true }))
-      clearDraftAndClose();
+    if (addEntry({ kind: 'vitals', ...vitals, ...time, isInHandover: true })) clearDraftAndClose();
   }
 
   function handleSubmit(vitals: Vitals): void {
-    if (!needsTimeConfirmation(draft, getNow())) return saveSnapshot(vitals, draft.entryTime);
+    if (!needsTimeConfirmation(getDraft(), getNow())) return saveSnapshot(vitals, entryTime);
     openSheet(
       <VitalsTimeSheet
         jobId={jobId}
-        entryTime={draft.entryTime}
+        entryTime={entryTime}
         confirmVerb="Save"
-        onConfirm={(entryTime) => saveSnapshot(vitals, entryTime)}
+        onConfirm={(time) => saveSnapshot(vitals, time)}
       />,
     );
   }
@@ -83,22 +91,16 @@ export function NewVitalsForm({ jobId, onClose }: NewVitalsFormProps): ReactElem
       <VitalsFormHeader
         jobId={jobId}
         title="New vitals"
-        entryTime={draft.entryTime}
-        onChangeTime={(entryTime) => updateDraft({ entryTime, isTimeConfirmed: true })}
+        entryTime={entryTime}
+        onChangeTime={setEntryTime}
         onClose={onClose}
       >
-        <Button
-          label="Discard"
-          icon="trash-can-outline"
-          size="compact"
-          isDisabled={!hasObservation(draft.input)}
-          onPress={confirmDiscard}
-        />
+        <DiscardButton jobId={jobId} onPress={confirmDiscard} />
       </VitalsFormHeader>
       <VitalsFormView
         jobId={jobId}
-        defaultInput={draft.input}
-        onChange={(input) => updateDraft({ input })}
+        defaultInput={defaultInput}
+        onChange={setInput}
         onSubmit={handleSubmit}
       />
     </>

@@ -23,13 +23,12 @@ const GLYPH_PATHS: Record<News2Band, string> = {
   red: 'M4.1 0h5.8L14 4.1v5.8L9.9 14H4.1L0 9.9V4.1zM6 3v5h2V3zm0 6.2v2h2v-2z',
 };
 
-function getTextColor(band: News2Band | undefined): ColorToken {
-  if (!band) return 'foreground';
+export function getBandTextColor(band: News2Band): ColorToken {
   return band === 'amber' ? 'ink' : 'white';
 }
 
 export function News2Chip({ text, band }: News2ChipProps): ReactElement {
-  const color = getTextColor(band);
+  const color = band ? getBandTextColor(band) : 'foreground';
   const palette = usePalette();
   return (
     <View

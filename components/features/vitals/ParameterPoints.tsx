@@ -7,15 +7,31 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Tone } from '@/lib/design/tokens';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import { MISSING_VALUE } from '@/lib/domain/time/time-format';
-import type { News2Points } from '@/lib/domain/vitals/news2';
-import { formatReading } from '@/lib/domain/vitals/readings';
+import { formatGcsComponents, GCS_TYPE } from '@/lib/domain/vitals/gcs';
+import type { News2Parameter, News2Points } from '@/lib/domain/vitals/news2';
+import {
+  describeObservation,
+  getObservationLabel,
+  OBSERVATION_KEYS,
+  type ObservationKey,
+} from '@/lib/domain/vitals/observations';
 import type { Vitals } from '@/lib/domain/vitals/vitals';
 import { formatSpo2Scale } from '@/lib/domain/vitals/vitals-format';
 
+const SCORED_PARAMETERS: Partial<Record<ObservationKey, News2Parameter>> = {
+  rr: 'rr',
+  spo2: 'spo2',
+  oxygen: 'onOxygen',
+  bloodPressure: 'sbp',
+  pulse: 'pulse',
+  tempC: 'tempC',
+  acvpu: 'acvpu',
+};
+
 interface ParameterCellProps {
   label: string;
-  /** Empty if the parameter was not recorded. */
-  value: string;
+  /** Undefined if the observation was not taken. */
+  value: string | undefined;
   points: number | null;
 }
 
@@ -31,40 +47,38 @@ function ParameterCell({ label, value, points }: ParameterCellProps): ReactEleme
       accessible
       role="group"
       aria-label={joinParts(
-        [label, value || 'not recorded', points !== null && formatCount(points, 'point')],
+        [label, value ?? 'not recorded', points !== null && formatCount(points, 'point')],
         ', ',
       )}
       className="flex-1"
     >
-      <View className="min-h-[18px] flex-row flex-wrap items-center gap-x-1">
-        <Text color="muted" className="text-xs">
-          {label}
+      <Text color="muted" className="text-xs">
+        {label}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Text
+          color={value ? 'foreground' : 'muted'}
+          className="text-lg font-semibold tracking-[-0.5px]"
+        >
+          {value ?? MISSING_VALUE}
         </Text>
         {points !== null && (
           <View className={`rounded-md border px-1 bg-${tone}-fill border-${tone}-border`}>
-            <Text color={points === 0 ? 'muted' : tone} className="text-xs font-bold">
+            <Text color={tone} className="text-xs font-bold">
               {points === 0 ? '0' : `+${points}`}
             </Text>
           </View>
         )}
       </View>
-      <Text
-        color={value ? 'foreground' : 'muted'}
-        className="text-lg font-semibold tracking-[-0.5px]"
-      >
-        {value || MISSING_VALUE}
-      </Text>
     </View>
   );
 }
 
-function formatPressures({ sbp, dbp }: Vitals): string {
-  return dbp === null ? String(sbp ?? '') : `${sbp ?? '–'}/${dbp}`;
-}
-
-function formatOxygen({ onOxygen }: Vitals): string {
-  if (onOxygen === null) return '';
-  return onOxygen ? 'Oxygen' : 'Air';
+function getLabel(key: ObservationKey, vitals: Vitals): string {
+  const label = getObservationLabel(key);
+  if (key === 'spo2') return `${label} ${formatSpo2Scale(vitals)}`;
+  if (key !== 'gcs' || !vitals.gcs) return label;
+  return `${label} ${formatGcsComponents(GCS_TYPE.formatInput(vitals.gcs))}`;
 }
 
 interface ParameterPointsProps {
@@ -72,29 +86,24 @@ interface ParameterPointsProps {
   points: News2Points;
 }
 
-/** Each reading with the NEWS2 points that it scores. */
+/** The seven scored observations with their points, then any others that were taken. */
 export function ParameterPoints({ vitals, points }: ParameterPointsProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
-  const { spo2, tempC, acvpu } = vitals;
-  const cells: ParameterCellProps[] = [
-    { label: 'RR', value: formatReading('rr', vitals) ?? '', points: points.rr },
-    { label: 'SpO₂', value: spo2 === null ? '' : `${spo2}%`, points: points.spo2 },
-    { label: 'Air/O₂', value: formatOxygen(vitals), points: points.onOxygen },
-    { label: 'SpO₂ scale', value: formatSpo2Scale(vitals), points: null },
-    { label: 'Pulse', value: formatReading('pulse', vitals) ?? '', points: points.pulse },
-    { label: 'BP', value: formatPressures(vitals), points: points.sbp },
-    {
-      label: 'Temp',
-      value: tempC === null ? '' : `${formatReading('tempC', vitals)} °C`,
-      points: points.tempC,
-    },
-    { label: 'ACVPU', value: acvpu ?? '', points: points.acvpu },
-  ];
   return (
-    <TileGrid columnCount={hasLargeText ? 2 : 4}>
-      {cells.map((cell) => (
-        <ParameterCell key={cell.label} {...cell} />
-      ))}
+    <TileGrid columnCount={hasLargeText ? 2 : 3}>
+      {OBSERVATION_KEYS.flatMap((key) => {
+        const parameter = SCORED_PARAMETERS[key];
+        const value = describeObservation(key, vitals)?.cell;
+        if (!parameter && !value) return [];
+        return (
+          <ParameterCell
+            key={key}
+            label={getLabel(key, vitals)}
+            value={value}
+            points={parameter ? points[parameter] : null}
+          />
+        );
+      })}
     </TileGrid>
   );
 }

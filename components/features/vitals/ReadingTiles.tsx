@@ -1,95 +1,111 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
-import { TileGrid } from '@/components/primitives/layout/TileGrid';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
+import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { isPupilField, PUPIL_REACTION_FIELDS } from '@/lib/domain/vitals/vitals';
+import type { VitalsInput } from '@/lib/domain/vitals/vitals-input';
+
 import {
-  getReadingTitle,
-  READING_FIELDS,
-  type ReadingField,
-  READINGS,
-} from '@/lib/domain/vitals/readings';
-import { getVisibleError, type KeypadState } from './vitals-keypad';
+  getPhonePage,
+  PAGE_ROWS,
+  type PageTile,
+  type ReadingPage,
+  SECOND_PAGE_FIELDS,
+} from './reading-pages';
+import { ReadingTile } from './ReadingTile';
+import type { VitalsFormControls } from './use-vitals-form';
+import { PupilReactionOptions } from './VitalsOptionRows';
 
-const MAX_FONT_SCALE = 1.2;
+const ROW_PITCH = MIN_TARGET_SIZE + 4;
 
-interface ReadingTilesProps extends KeypadState {
-  /** False where the keypad is not displayed. */
-  hasCursor: boolean;
-  onSelect: (field: ReadingField) => void;
+function countSecondPageReadings(input: VitalsInput): number {
+  return SECOND_PAGE_FIELDS.filter(
+    (field) => input[field] || (isPupilField(field) && input[PUPIL_REACTION_FIELDS[field]]),
+  ).length;
 }
 
-function getBorderClasses(isActive: boolean, hasError: boolean): string {
-  if (hasError) return isActive ? 'border-2 border-danger' : 'border border-danger';
-  return isActive ? 'border-2 border-primary' : 'border border-border';
-}
-
-function ReadingTile({
-  field,
-  input,
-  cursor,
-  hasCursor,
-  onSelect,
-}: ReadingTilesProps & { field: ReadingField }): ReactElement {
-  const { label, unit } = READINGS[field];
-  const text = input[field];
-  const error = getVisibleError(field, { input, cursor });
-  const isActive = hasCursor && cursor.field === field;
-  const isTextSelected = isActive && !cursor.isTyping && text !== '';
+function PageToggle({ form, page }: { form: VitalsFormControls; page: ReadingPage }): ReactElement {
+  const readingCount = useWatch({ control: form.control, compute: countSecondPageReadings });
+  const isFirstPage = page === 'first';
+  const label = isFirstPage ? 'Glucose, pain, pupils' : 'Main readings';
+  const caption = isFirstPage && readingCount > 0 && `${readingCount} entered`;
   return (
     <PressTarget
-      role="radio"
-      label={joinParts([getReadingTitle(field), text ? `${text} ${unit}` : 'empty', error], ', ')}
-      isSelected={isActive}
+      label={joinParts([label, caption], ', ')}
       haptic="selection"
-      isDebounced={false}
-      className={`flex-1 justify-center rounded-xl ${isActive ? 'px-[9px]' : 'px-2.5'} ${error ? 'bg-danger-fill' : 'bg-card'} ${getBorderClasses(isActive, error !== null)}`}
-      onPress={() => onSelect(field)}
+      className="flex-1 items-center justify-center rounded-xl border border-border bg-card px-2"
+      onPress={() => (isFirstPage ? form.focusField('glucoseMmolL') : form.focusFirstPage())}
     >
+      {!isFirstPage && <Icon name="arrow-u-left-top" size={20} />}
       <Text
-        color={error ? 'danger' : 'muted'}
-        maxFontSizeMultiplier={1.15}
-        className="text-xs font-medium"
+        maxFontSizeMultiplier={1}
+        className="text-center text-sm font-semibold leading-[18px] tracking-[-0.4px]"
       >
         {label}
       </Text>
-      <View className="min-h-[30px] flex-row flex-wrap items-center">
-        <View className={`rounded ${isTextSelected ? 'bg-border' : ''}`}>
-          <Text
-            isTabular
-            color={error ? 'danger' : 'foreground'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="text-2xl font-bold tracking-[-0.5px]"
-          >
-            {text}
-          </Text>
-        </View>
-        {isActive && !isTextSelected && <View className="h-6 w-0.5 bg-primary" />}
-        <View className="grow items-end pt-1.5">
-          {error ? (
-            <Icon name="alert-circle" color="danger" size={16} />
-          ) : (
-            <Text color="muted" maxFontSizeMultiplier={1} className="text-xs tracking-[-0.5px]">
-              {unit}
-            </Text>
-          )}
-        </View>
-      </View>
+      {caption && (
+        <Text color="success" maxFontSizeMultiplier={1} className="text-xs font-semibold">
+          {caption}
+        </Text>
+      )}
     </PressTarget>
   );
 }
 
-export function ReadingTiles(props: ReadingTilesProps): ReactElement {
+interface ReadingTilesProps {
+  form: VitalsFormControls;
+  hasOnePage: boolean;
+  /** False where the keypad is not displayed. */
+  hasCursor: boolean;
+}
+
+/** Shrinks and scrolls where the keypad leaves too little room, keeping the cursor's row in view. */
+export function ReadingTiles({ form, hasOnePage, hasCursor }: ReadingTilesProps): ReactElement {
+  const { viewStore } = form;
+  const page = useStore(viewStore, ({ cursor }) =>
+    hasOnePage ? 'all' : getPhonePage(cursor.field),
+  );
+  const rows = PAGE_ROWS[page];
+  const rowIndex = useStore(viewStore, ({ cursor }) =>
+    rows.findIndex((row) => row.includes(cursor.field)),
+  );
+  const scrollView = useRef<ScrollView>(null);
+  const scrollY = Math.max(rowIndex - 1, 0) * ROW_PITCH;
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: scrollY, animated: false });
+  }, [scrollY]);
+
+  function renderTile(tile: PageTile, index: number): ReactElement {
+    if (tile === null)
+      return <View key={index} className="flex-1 border border-transparent px-2" />;
+    if (tile === 'pageToggle') return <PageToggle key={tile} form={form} page={page} />;
+    return <ReadingTile key={tile} form={form} field={tile} hasCursor={hasCursor} />;
+  }
+
   return (
-    <View role="radiogroup" aria-label="Reading to type">
-      <TileGrid columnCount={3}>
-        {READING_FIELDS.map((field) => (
-          <ReadingTile key={field} field={field} {...props} />
-        ))}
-      </TileGrid>
-    </View>
+    <ScrollArea
+      ref={scrollView}
+      role="radiogroup"
+      aria-label="Reading to type"
+      bounces={false}
+      className="shrink"
+      contentContainerClassName="gap-1"
+      onLayout={() => scrollView.current?.scrollTo({ y: scrollY, animated: false })}
+    >
+      {rows.map((row) => (
+        <View key={row[0]} className="flex-row gap-1">
+          {row.map(renderTile)}
+          {row[0] && isPupilField(row[0]) && <PupilReactionOptions form={form} field={row[0]} />}
+        </View>
+      ))}
+    </ScrollArea>
   );
 }

@@ -34,18 +34,18 @@ export function VitalsFormHeader({
   onClose,
   children,
 }: VitalsFormHeaderProps): ReactElement {
-  const { caption, getText } = useStopwatch(jobId);
+  const { caption, isAlerting, getText } = useStopwatch(jobId);
   const isActive = useJobSelector(jobId, (job) => job.status === 'active');
   const { openSheet } = useSheet();
   const clockTime = formatTimestamp(entryTime.time, 'HH:mm');
   return (
-    <View className="min-h-20 flex-row items-center gap-2 py-2 pr-3">
+    <View className="flex-row items-center gap-1 pr-3">
       <Button
         label="Close form"
         icon="close"
         variant="ghost"
         isIconOnly
-        className="-mr-2"
+        className="-mr-1"
         onPress={onClose}
       />
       <View className="flex-1">
@@ -58,9 +58,9 @@ export function VitalsFormHeader({
         </Text>
         <ClockText
           testID="vitals-stopwatch"
-          color="muted"
+          color={isAlerting ? 'warning' : 'muted'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="text-sm"
+          className="text-sm leading-[16px]"
           getText={(now) =>
             isActive ? `${getText(now)} ${caption}` : formatTimestamp(entryTime.time, 'EEE d MMM')
           }

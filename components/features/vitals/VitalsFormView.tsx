@@ -1,90 +1,128 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/primitives/form/Button';
 import { NumberPad } from '@/components/primitives/form/NumberPad';
-import { ActionBar } from '@/components/primitives/layout/ActionBar';
-import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { READINGS } from '@/lib/domain/vitals/readings';
 
 import { ReadingTiles } from './ReadingTiles';
-import { useNews2Patient } from './use-news2-patient';
-import { useVitalsForm, type VitalsFormOptions } from './use-vitals-form';
+import { useVitalsForm, type VitalsFormControls, type VitalsFormOptions } from './use-vitals-form';
 import { VitalsFormStatus } from './VitalsFormStatus';
-import { VitalsOptions } from './VitalsOptions';
+import { VitalsOptionRows } from './VitalsOptionRows';
 
-/** Simulation banner 20, header 80, status 60, and eight rows of 64 with their gaps and padding. */
-const ONE_STEP_MIN_HEIGHT = 20 + 80 + 60 + 8 * (64 + 8) + 8;
-
-function useIsTwoStep(): boolean {
-  const { height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const { hasLargeText } = useWindowLayout();
-  return hasLargeText || height - top - bottom < ONE_STEP_MIN_HEIGHT;
+/** The height of a simulation banner, the header, and `rowCount` rows of 64 with gaps of 4. */
+function getFormHeight(rowCount: number): number {
+  return 20 + 64 + rowCount * 68 - 4;
 }
 
-export function VitalsFormView({
-  jobId,
-  ...options
-}: VitalsFormOptions & { jobId: string }): ReactElement {
-  const isTwoStep = useIsTwoStep();
-  const patient = useNews2Patient(jobId);
-  const form = useVitalsForm(options, isTwoStep);
-  const { input, cursor } = form;
-  const isOptionsStep = isTwoStep && form.step === 'options';
-  const vitalsOptions = <VitalsOptions input={input} onChange={form.changeInput} />;
+/** The score, three rows of readings and four of keys. */
+const READINGS_STEP_HEIGHT = getFormHeight(8);
+/** The same, and two rows of options. */
+const ONE_STEP_HEIGHT = getFormHeight(10);
 
-  useBackHandler(isOptionsStep, () => form.setStep('readings'));
+interface KeypadProps {
+  form: VitalsFormControls;
+  /** The primary button, placed below Next. */
+  children: ReactNode;
+}
 
+function Keypad({ form, children }: KeypadProps): ReactElement {
+  const extraKey = useStore(form.viewStore, ({ cursor }) => READINGS[cursor.field].type.extraKey);
   return (
-    <>
-      <ScrollColumn className="py-0">
-        <VitalsFormStatus patient={patient} input={input} errorMessage={form.errorMessage} />
-        <View className="gap-2">
-          <ReadingTiles
-            input={input}
-            cursor={cursor}
-            hasCursor={!isOptionsStep}
-            onSelect={form.focusField}
-          />
-          {!isTwoStep && vitalsOptions}
+    <NumberPad extraKey={extraKey} onPressKey={form.pressKey}>
+      <Button
+        label="Unrecordable"
+        icon="cancel"
+        size="compact"
+        className="px-0"
+        onPress={() => form.pressKey('unrecordable')}
+      />
+      <Button
+        label="Next"
+        icon="arrow-right"
+        size="stacked"
+        isDebounced={false}
+        className="flex-1"
+        onPress={() => form.pressKey('next')}
+      />
+      {children}
+    </NumberPad>
+  );
+}
+
+interface VitalsFormViewProps extends VitalsFormOptions {
+  jobId: string;
+}
+
+export function VitalsFormView({ jobId, ...options }: VitalsFormViewProps): ReactElement {
+  const form = useVitalsForm(options);
+  const { isTablet, hasLargeText } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
+  const isTwoStep = !isTablet && (hasLargeText || height < ONE_STEP_HEIGHT);
+  const isOptionsStep = useStore(form.viewStore, ({ step }) => isTwoStep && step === 'options');
+  const showReadingsStep = (): void => form.viewStore.setState({ step: 'readings' });
+
+  useBackHandler(isOptionsStep, showReadingsStep);
+
+  const hasScore = isTablet || isOptionsStep || height >= READINGS_STEP_HEIGHT;
+  const status = <VitalsFormStatus jobId={jobId} form={form} hasScore={hasScore} />;
+  const tiles = <ReadingTiles form={form} hasOnePage={isTablet} hasCursor={!isOptionsStep} />;
+  const keypad = (
+    <Keypad form={form}>
+      <Button
+        label={isTwoStep ? 'Oxygen, ACVPU' : 'Save'}
+        icon={isTwoStep ? 'chevron-double-right' : 'check'}
+        variant="primary"
+        size={isTwoStep ? 'compact' : 'stacked'}
+        onPress={isTwoStep ? () => form.viewStore.setState({ step: 'options' }) : form.submitForm}
+      />
+    </Keypad>
+  );
+
+  if (isTablet) {
+    return (
+      <View className="flex-1 flex-row gap-4 px-3 pb-3">
+        <View className="flex-1 justify-end gap-1">
+          {tiles}
+          <VitalsOptionRows form={form} />
         </View>
-      </ScrollColumn>
-      <ActionBar>
-        {isOptionsStep ? (
-          <>
-            {vitalsOptions}
-            <Button
-              label="Back to numbers"
-              icon="dialpad"
-              onPress={() => form.setStep('readings')}
-            />
-            <Button label="Save" icon="check" variant="primary" onPress={form.submitForm} />
-          </>
-        ) : (
-          <NumberPad extraKey={READINGS[cursor.field].type.extraKey} onPressKey={form.pressKey}>
-            <Button
-              label="Next"
-              icon="arrow-right"
-              size="stacked"
-              isDebounced={false}
-              className="flex-1"
-              onPress={() => form.pressKey('next')}
-            />
-            <Button
-              label={isTwoStep ? 'Oxygen, ACVPU' : 'Save'}
-              icon={isTwoStep ? 'chevron-double-right' : 'check'}
-              variant="primary"
-              size="stacked"
-              className="flex-1"
-              onPress={isTwoStep ? () => form.setStep('options') : form.submitForm}
-            />
-          </NumberPad>
-        )}
-      </ActionBar>
-    </>
+        <View className="flex-1 justify-end gap-3">
+          {status}
+          {keypad}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View className="flex-1 justify-end gap-1 px-3 pb-0.5">
+      {status}
+      {tiles}
+      {(!isTwoStep || isOptionsStep) && <VitalsOptionRows form={form} />}
+      {isOptionsStep ? (
+        <View className="flex-row gap-1">
+          <Button
+            label="Back to numbers"
+            icon="dialpad"
+            size="compact"
+            className="w-[32.6%]"
+            onPress={showReadingsStep}
+          />
+          <Button
+            label="Save"
+            icon="check"
+            variant="primary"
+            className="flex-1"
+            onPress={form.submitForm}
+          />
+        </View>
+      ) : (
+        keypad
+      )}
+    </View>
   );
 }

@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
-import { Text } from '@/components/primitives/display/Text';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
@@ -14,88 +12,104 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
 import { getJobIndex } from '@/lib/domain/job/job-index';
-import { formatClockTime, formatTimestamp } from '@/lib/domain/time/time-format';
-import { NEWS2_LIMITS } from '@/lib/domain/vitals/vitals-format';
+import { formatClockTime } from '@/lib/domain/time/time-format';
+import { calculateNews2 } from '@/lib/domain/vitals/news2';
 
-import { SnapshotCard } from './SnapshotCard';
+import { News2Summary } from './News2Summary';
 import { TrendCharts } from './TrendCharts';
 import { useNews2Patient } from './use-news2-patient';
+import { useNewDraftTime } from './use-vitals-draft';
+import { VitalsTable } from './VitalsTable';
 
-function formatTimeRange(snapshots: VitalSnapshot[]): string {
-  return [snapshots[0], snapshots.at(-1)]
-    .map((snapshot) => formatClockTime(snapshot?.time ?? null, undefined, 'HH:mm'))
-    .join(' to ');
+function formatMinute(snapshot: Pick<VitalSnapshot, 'time'> | undefined): string {
+  return formatClockTime(snapshot?.time ?? null, undefined, 'HH:mm');
 }
 
-/** The latest snapshot comes first, then the trends, then the earlier snapshots, newest first. */
-function SnapshotList({ jobId }: { jobId: string }): ReactElement {
-  const snapshots = useJobSelector(jobId, (job) => getJobIndex(job).vitals);
-  const patient = useNews2Patient(jobId);
-  const [latest, ...earlier] = [...snapshots].reverse();
-  if (!latest) {
-    return (
-      <ScrollColumn>
-        <EmptyState
-          icon="pulse"
-          title="No vitals yet"
-          message="Save as many readings as you have. A full set of seven gives a NEWS2 score."
-        />
-      </ScrollColumn>
-    );
-  }
+function NewVitalsButton({ jobId }: { jobId: string }): ReactElement {
+  const navigator = useNavigator();
+  const draftTime = useNewDraftTime(jobId);
   return (
-    <FlashList
-      // A new latest snapshot resets the scroll position, so that it is seen after saving.
-      key={latest.id}
-      data={earlier}
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <View className="gap-2 px-3 pb-2">
-          <View className="flex-row flex-wrap items-baseline justify-between">
-            <SectionLabel className="pt-0">Latest</SectionLabel>
-            <Text color="muted" className="px-1 text-xs">
-              {NEWS2_LIMITS}
-            </Text>
-          </View>
-          <SnapshotCard jobId={jobId} snapshot={latest} />
-          {earlier.length > 0 && (
-            <>
-              <SectionLabel>{`Trends · ${formatTimeRange(snapshots)}`}</SectionLabel>
-              <TrendCharts snapshots={snapshots} patient={patient} />
-              <SectionLabel>Earlier</SectionLabel>
-            </>
-          )}
-        </View>
-      }
-      renderItem={({ item }) => (
-        <View className="px-3 pb-2">
-          <SnapshotCard jobId={jobId} snapshot={item} />
-        </View>
-      )}
+    <Button
+      label={draftTime ? 'Continue vitals' : 'New vitals'}
+      caption={draftTime && `Not saved yet · ${formatMinute(draftTime)}`}
+      icon={draftTime ? 'pencil-outline' : 'plus'}
+      variant="primary"
+      className="flex-1"
+      onPress={() => navigator.navigate('VitalsForm', { jobId })}
+    />
+  );
+}
+
+/** Offers an edit that was interrupted, as by the app being killed. */
+function ContinueEditButton({
+  jobId,
+  snapshots,
+}: {
+  jobId: string;
+  snapshots: VitalSnapshot[];
+}): ReactElement | null {
+  const navigator = useNavigator();
+  const snapshot = useStoreSelector(useStores().vitalsDraft.persistence, ({ data }) =>
+    snapshots.find(({ id }) => data.some(({ snapshotId }) => snapshotId === id)),
+  );
+  if (!snapshot) return null;
+  return (
+    <Button
+      label={`Continue editing ${formatMinute(snapshot)}`}
+      caption="Changes not saved yet"
+      icon="pencil-outline"
+      className="border-warning-border bg-warning-fill"
+      onPress={() => navigator.navigate('VitalsForm', { jobId, snapshotId: snapshot.id })}
     />
   );
 }
 
 export function VitalsPane({ jobId }: { jobId: string }): ReactElement {
-  const navigator = useNavigator();
-  const draftTime = useStoreSelector(
-    useStores().vitalsDraft,
-    ({ draftsByJobId }) => draftsByJobId[jobId]?.entryTime.time,
-  );
+  const snapshots = useJobSelector(jobId, (job) => getJobIndex(job).vitals);
+  const patient = useNews2Patient(jobId);
+  const [trendsLatestId, setTrendsLatestId] = useState<string | null>(null);
+  const latest = snapshots.at(-1);
+  // Saving a new set returns to the table, where it can be checked.
+  const showsTrends = snapshots.length > 1 && trendsLatestId === latest?.id;
   return (
     <>
-      <View className="flex-1">
-        <SnapshotList jobId={jobId} />
-      </View>
+      <ScrollColumn key={String(showsTrends)} className="pb-0">
+        <ContinueEditButton jobId={jobId} snapshots={snapshots} />
+        {!latest && (
+          <EmptyState
+            icon="pulse"
+            title="No vitals yet"
+            message="Save as many readings as you have. Each set becomes a column here."
+          />
+        )}
+        {showsTrends && (
+          <>
+            <SectionLabel className="pt-0">{`Trends · ${formatMinute(snapshots[0])} to ${formatMinute(latest)}`}</SectionLabel>
+            <TrendCharts snapshots={snapshots} patient={patient} />
+          </>
+        )}
+        {latest && !showsTrends && (
+          <>
+            <News2Summary
+              result={calculateNews2(latest, patient)}
+              caption={`Latest, ${formatMinute(latest)}`}
+            />
+            <VitalsTable jobId={jobId} snapshots={snapshots} patient={patient} />
+          </>
+        )}
+      </ScrollColumn>
       <ActionBar>
-        <Button
-          label={draftTime ? 'Continue vitals' : 'New vitals'}
-          caption={draftTime && `Not saved yet · ${formatTimestamp(draftTime, 'HH:mm')}`}
-          icon={draftTime ? 'pencil-outline' : 'plus'}
-          variant="primary"
-          onPress={() => navigator.navigate('VitalsForm', { jobId })}
-        />
+        <View className="flex-row gap-2">
+          <Button
+            label={showsTrends ? 'Table' : 'Trends'}
+            icon={showsTrends ? 'table' : 'chart-line'}
+            size="stacked"
+            isDisabled={snapshots.length < 2}
+            className="w-[84px]"
+            onPress={() => setTrendsLatestId(showsTrends ? null : (latest?.id ?? null))}
+          />
+          <NewVitalsButton jobId={jobId} />
+        </View>
       </ActionBar>
     </>
   );

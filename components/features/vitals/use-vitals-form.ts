@@ -1,23 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
+import { type Control, type FieldErrors, useForm } from 'react-hook-form';
+import { createStore, type StoreApi } from 'zustand';
 
 import { useHaptics } from '@/hooks/use-haptics';
 import { READING_FIELDS, type ReadingField } from '@/lib/domain/vitals/readings';
-import type { Vitals } from '@/lib/domain/vitals/vitals';
+import type { Vitals, VitalsOptions } from '@/lib/domain/vitals/vitals';
 import { hasObservation, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
-import { EMPTY_VITALS_MESSAGE, vitalsFormSchema } from '@/lib/validations/vitals-form';
+import { vitalsFormSchema } from '@/lib/validations/vitals-form';
+
 import {
   applyKey,
   getInitialCursor,
-  getVisibleError,
+  type KeypadCursor,
   type KeypadKey,
-  type KeypadState,
   selectField,
 } from './vitals-keypad';
-
-/** The two steps of the form on a short screen. A taller screen shows both at once. */
-type VitalsStep = 'readings' | 'options';
 
 export interface VitalsFormOptions {
   defaultInput: VitalsInput;
@@ -25,66 +23,78 @@ export interface VitalsFormOptions {
   onSubmit: (vitals: Vitals) => void;
 }
 
-interface VitalsFormControls extends KeypadState {
-  step: VitalsStep;
-  /** The error of the field under the cursor or, if it has none, the first error. */
-  errorMessage: string | null;
-  setStep: (step: VitalsStep) => void;
+interface VitalsViewState {
+  cursor: KeypadCursor;
+  /** The two steps of the form on a short screen. A taller screen shows both at once. */
+  step: 'readings' | 'options';
+  /** True from a Save with nothing entered until the next change. */
+  wasSubmittedEmpty: boolean;
+}
+
+/** Holds no rendered state: each part subscribes to what it shows, so a key re-renders one tile. */
+export interface VitalsFormControls {
+  control: Control<VitalsInput, unknown, Vitals>;
+  viewStore: StoreApi<VitalsViewState>;
   focusField: (field: ReadingField) => void;
+  focusFirstPage: () => void;
   pressKey: (key: KeypadKey) => void;
-  changeInput: (changes: Partial<VitalsInput>) => void;
+  setOption: (name: keyof VitalsOptions, value: VitalsOptions[keyof VitalsOptions]) => void;
   submitForm: () => void;
 }
 
-export function useVitalsForm(
-  { defaultInput, onChange, onSubmit }: VitalsFormOptions,
-  isTwoStep: boolean,
-): VitalsFormControls {
+export function useVitalsForm({
+  defaultInput,
+  onChange,
+  onSubmit,
+}: VitalsFormOptions): VitalsFormControls {
   const haptics = useHaptics();
-  const form = useForm({ resolver: zodResolver(vitalsFormSchema), defaultValues: defaultInput });
-  const input = useWatch({ control: form.control, compute: (values: VitalsInput) => values });
-  const [cursor, setCursor] = useState(() => getInitialCursor(defaultInput));
-  const [step, setStep] = useState<VitalsStep>('readings');
+  const { control, getValues, setValue, handleSubmit } = useForm({
+    resolver: zodResolver(vitalsFormSchema),
+    defaultValues: defaultInput,
+  });
+  const [viewStore] = useState(() =>
+    createStore<VitalsViewState>()(() => ({
+      cursor: getInitialCursor(defaultInput),
+      step: 'readings',
+      wasSubmittedEmpty: false,
+    })),
+  );
 
-  function changeInput(changes: Partial<VitalsInput>): void {
-    const nextInput = { ...form.getValues(), ...changes };
-    // `reset` also clears `isSubmitted`, and with it the message about an empty form.
-    form.reset(nextInput);
-    onChange(nextInput);
+  function changeValue(name: keyof VitalsInput, value: VitalsInput[keyof VitalsInput]): void {
+    if (getValues(name) === value) return;
+    setValue(name, value);
+    viewStore.setState({ wasSubmittedEmpty: false });
+    onChange(getValues());
   }
 
   function focusField(field: ReadingField): void {
-    setCursor(selectField(field));
-    setStep('readings');
+    viewStore.setState({ cursor: selectField(field), step: 'readings' });
   }
 
   function pressKey(key: KeypadKey): void {
-    const result = applyKey({ input: form.getValues(), cursor }, key);
-    changeInput(result.input);
-    setCursor(result.cursor);
-    if (result.outcome === 'rejected') haptics.playHaptic('error');
-    if (result.outcome === 'finished' && isTwoStep) setStep('options');
+    const { field } = viewStore.getState().cursor;
+    const { input, cursor, outcome } = applyKey(
+      { input: getValues(), cursor: viewStore.getState().cursor },
+      key,
+    );
+    changeValue(field, input[field]);
+    viewStore.setState({ cursor, step: outcome === 'finished' ? 'options' : 'readings' });
+    if (outcome === 'rejected') haptics.playHaptic('error');
   }
 
-  function focusFirstError(errors: FieldErrors<VitalsInput>): void {
+  function showFirstError(errors: FieldErrors<VitalsInput>): void {
     haptics.playHaptic('error');
-    focusField(READING_FIELDS.find((field) => errors[field]) ?? cursor.field);
+    focusField(READING_FIELDS.find((field) => errors[field]) ?? 'rr');
+    viewStore.setState({ wasSubmittedEmpty: !hasObservation(getValues()) });
   }
-
-  const readingErrors = [cursor.field, ...READING_FIELDS].map((field) =>
-    getVisibleError(field, { input, cursor }),
-  );
-  const wasSubmittedEmpty = form.formState.isSubmitted && !hasObservation(input);
 
   return {
-    input,
-    cursor,
-    step,
-    errorMessage: wasSubmittedEmpty ? EMPTY_VITALS_MESSAGE : (readingErrors.find(Boolean) ?? null),
-    setStep,
+    control,
+    viewStore,
     focusField,
+    focusFirstPage: () => focusField(getInitialCursor(getValues()).field),
     pressKey,
-    changeInput,
-    submitForm: () => void form.handleSubmit((vitals) => onSubmit(vitals), focusFirstError)(),
+    setOption: changeValue,
+    submitForm: () => void handleSubmit((vitals) => onSubmit(vitals), showFirstError)(),
   };
 }

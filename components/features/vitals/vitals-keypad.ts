@@ -1,10 +1,16 @@
 import type { NumberPadKey } from '@/components/primitives/form/NumberPad';
 import { READING_FIELDS, type ReadingField, READINGS } from '@/lib/domain/vitals/readings';
-import { findReadingError, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
+import {
+  findReadingError,
+  UNRECORDABLE_TEXT,
+  type VitalsInput,
+} from '@/lib/domain/vitals/vitals-input';
 
-export type KeypadKey = NumberPadKey | 'next';
+import { FIRST_PAGE_FIELDS } from './reading-pages';
 
-interface KeypadCursor {
+export type KeypadKey = NumberPadKey | 'next' | 'unrecordable';
+
+export interface KeypadCursor {
   field: ReadingField;
   /** While false, the field's text is selected and the next character replaces it. */
   isTyping: boolean;
@@ -20,40 +26,35 @@ export interface KeyResult extends KeypadState {
   outcome: 'accepted' | 'rejected' | 'finished';
 }
 
-function getNextField(field: ReadingField): ReadingField | undefined {
-  return READING_FIELDS[READING_FIELDS.indexOf(field) + 1];
-}
-
 export function selectField(field: ReadingField): KeypadCursor {
   return { field, isTyping: false };
 }
 
-/** Selects the first empty field, which is where an interrupted entry continues. */
+/** Selects the first empty field of the first page, which is where an interrupted entry continues. */
 export function getInitialCursor(input: VitalsInput): KeypadCursor {
-  return selectField(READING_FIELDS.find((field) => input[field] === '') ?? 'rr');
+  return selectField(FIRST_PAGE_FIELDS.find((field) => input[field] === '') ?? 'rr');
 }
 
 function setText({ input, cursor: { field } }: KeypadState, text: string): KeyResult {
   return {
     input: { ...input, [field]: text },
-    cursor: { field, isTyping: true },
+    cursor: { field, isTyping: text !== UNRECORDABLE_TEXT },
     outcome: 'accepted',
   };
 }
 
 function typeCharacter(state: KeypadState, character: string): KeyResult {
   const { field, isTyping } = state.cursor;
-  const text = isTyping ? state.input[field] : '';
-  if (!READINGS[field].type.isPrefix(text + character)) return { ...state, outcome: 'rejected' };
-
-  const result = setText(state, text + character);
+  const text = (isTyping ? state.input[field] : '') + character;
+  if (!READINGS[field].type.isPrefix(text)) return { ...state, outcome: 'rejected' };
+  const result = setText(state, text);
   return getVisibleError(field, result) ? { ...result, outcome: 'rejected' } : result;
 }
 
 function advanceCursor({ input, cursor: { field } }: KeypadState): KeyResult {
   if (findReadingError(field, input))
     return { input, cursor: selectField(field), outcome: 'rejected' };
-  const nextField = getNextField(field);
+  const nextField = READING_FIELDS[READING_FIELDS.indexOf(field) + 1];
   return {
     input,
     cursor: selectField(nextField ?? field),
@@ -61,10 +62,25 @@ function advanceCursor({ input, cursor: { field } }: KeypadState): KeyResult {
   };
 }
 
+/** Only Next moves the cursor, so a key can never change a field that the user did not choose. */
 export function applyKey(state: KeypadState, key: KeypadKey): KeyResult {
-  if (key === 'next') return advanceCursor(state);
-  if (key === 'backspace') return setText(state, state.input[state.cursor.field].slice(0, -1));
-  return typeCharacter(state, key);
+  const text = state.input[state.cursor.field];
+  const isUnrecordable = text === UNRECORDABLE_TEXT;
+  switch (key) {
+    case 'next':
+      return advanceCursor(state);
+    case 'unrecordable':
+      return setText(state, isUnrecordable ? '' : UNRECORDABLE_TEXT);
+    case 'backspace':
+      return setText(state, isUnrecordable ? '' : text.slice(0, -1));
+    default:
+      return typeCharacter(state, key);
+  }
+}
+
+/** True while it is too early to reject `text`, because the user is still typing it. */
+export function isPartTyped(field: ReadingField, text: string, isTyping: boolean): boolean {
+  return isTyping && READINGS[field].type.isPartial(text);
 }
 
 /** As `findReadingError`, but null while `field` is part-typed. */
@@ -72,7 +88,6 @@ export function getVisibleError(
   field: ReadingField,
   { input, cursor }: KeypadState,
 ): string | null {
-  const isPartTyped =
-    cursor.field === field && cursor.isTyping && READINGS[field].type.isPartial(input[field]);
-  return isPartTyped ? null : findReadingError(field, input);
+  const isTyping = cursor.field === field && cursor.isTyping;
+  return isPartTyped(field, input[field], isTyping) ? null : findReadingError(field, input);
 }

@@ -23,7 +23,10 @@ export const INITIAL_EVENT_CODES = [
 ] as const;
 const INITIAL_EVENT_ANSWERS = ['yes', 'no', 'bystander', 'crew', 'unknown'] as const;
 
-const knownTimeSchema = z.object({ timeMode: z.enum(['now', 'chosen']), time: timestampSchema });
+export const knownTimeSchema = z.object({
+  timeMode: z.enum(['now', 'chosen']),
+  time: timestampSchema,
+});
 const noTimeSchema = z.object({ timeMode: z.literal('none'), time: z.null() });
 
 const metadataSchema = z.object({

@@ -14,8 +14,13 @@ import { EMPTY_VITALS, type Vitals, type VitalsOptions, vitalsOptionsSchema } fr
 /** The text of a reading that is marked Unrecordable. */
 export const UNRECORDABLE_TEXT = 'unrecordable';
 
-/** The vitals as they are being typed: each reading is text, and empty if it was not taken. */
-export const vitalsInputSchema = vitalsOptionsSchema.extend(mapReadings(() => z.string()));
+/**
+ * The vitals as they are being typed: each reading is text, and empty if it was not taken. The
+ * fallback lets a stored draft outlive the addition of a reading.
+ */
+export const vitalsInputSchema = vitalsOptionsSchema.extend(
+  mapReadings(() => z.string().catch('')),
+);
 export type VitalsInput = z.infer<typeof vitalsInputSchema>;
 
 /** Returns the user-facing reason that `input[field]` is rejected, or null. */

@@ -1,19 +1,26 @@
-import type { KnownTime } from '../job/entry';
+import { z } from 'zod';
+
+import { knownTimeSchema, type VitalSnapshot } from '../job/entry';
 import type { Job } from '../job/job';
 import { getJobMidpoint } from '../job/job-index';
 import { getRestorableEntries } from '../job/job-updates';
 import { getSecondsBetween, type Timestamp } from '../time/timestamp';
-import { createVitalsInput, type VitalsInput } from './vitals-input';
+import { createVitalsInput, type VitalsInput, vitalsInputSchema } from './vitals-input';
 
 const STALE_DRAFT_SECONDS = 5 * 60;
 
-/** A snapshot that has not been saved. */
-export interface VitalsDraft {
-  input: VitalsInput;
-  entryTime: KnownTime;
+/** A new snapshot, or an edit to one, that has not been saved. */
+export const vitalsDraftSchema = z.object({
+  jobId: z.string(),
+  /** The snapshot being edited, or null for a new one. */
+  snapshotId: z.string().nullable(),
+  input: vitalsInputSchema,
+  entryTime: knownTimeSchema,
   /** False while `entryTime` is the default that `createVitalsDraft` supplied. */
-  isTimeConfirmed: boolean;
-}
+  isTimeConfirmed: z.boolean(),
+});
+
+export type VitalsDraft = z.infer<typeof vitalsDraftSchema>;
 
 /**
  * True if the snapshot that was entered last is on Scale 2, even if it was then removed, or if an
@@ -41,6 +48,8 @@ function isScale2Chosen(job: Job): boolean {
 
 export function createVitalsDraft(job: Job, now: Timestamp): VitalsDraft {
   return {
+    jobId: job.id,
+    snapshotId: null,
     input: createVitalsInput({ scale2: isScale2Chosen(job) }),
     entryTime:
       job.status === 'active'
@@ -48,6 +57,25 @@ export function createVitalsDraft(job: Job, now: Timestamp): VitalsDraft {
         : { timeMode: 'chosen', time: getJobMidpoint(job) },
     isTimeConfirmed: false,
   };
+}
+
+export function createEditDraft(jobId: string, snapshot: VitalSnapshot): VitalsDraft {
+  const { id, timeMode, time } = snapshot;
+  return {
+    jobId,
+    snapshotId: id,
+    input: createVitalsInput(snapshot),
+    entryTime: { timeMode, time },
+    isTimeConfirmed: true,
+  };
+}
+
+export function isEdited({ input, entryTime }: VitalsDraft, snapshot: VitalSnapshot): boolean {
+  const savedValues = Object.entries(createVitalsInput(snapshot));
+  return (
+    entryTime.time.epochMs !== snapshot.time.epochMs ||
+    savedValues.some(([name, value]) => input[name as keyof VitalsInput] !== value)
+  );
 }
 
 /** True if the default time is an estimate (in a completed job) or is no longer the present. */
