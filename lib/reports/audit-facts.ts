@@ -1,65 +1,81 @@
-import type { JobEvent } from '@/lib/domain/job/entry';
-import type { Job } from '@/lib/domain/job/job';
-import { getEventsByCode, getJobIndex, getPhaseTime } from '@/lib/domain/job/job-index';
-import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
+import { hasArrestRecord } from '@/lib/domain/arrest/arrest-times';
+import { ARREST_EVENTS, type EventType } from '@/lib/domain/catalogue/catalogue';
+import type { JobEvent, Timing } from '@/lib/domain/job/entry';
+import type { CompletedJob, Job } from '@/lib/domain/job/job';
+import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
+import { getDerivedTimes, getDurationSeconds } from '@/lib/domain/time/derived-times';
+import { measureSeconds } from '@/lib/domain/time/durations';
+import { isTimed, type TimedEntry } from '@/lib/domain/time/time-order';
+
+import { groupEvents } from './event-groups';
 
 export const PHEA_INDUCTION_CODE = 'phea-induction';
+export const TXA_CODE = 'txa';
 
-type EventCount = Pick<JobEvent, 'category' | 'code' | 'label'> & { count: number };
+export const AUDIT_DURATION_LABELS = {
+  activationToScene: 'Activation to on scene',
+  scene: 'Scene time',
+  patientToPhea: 'At patient to PHEA induction',
+  callToPhea: '999 call to PHEA induction',
+  incidentToTxa: 'Incident to TXA',
+  callToFirstShock: '999 call to first shock',
+};
 
-/** A duration is null if an input is missing, and negative if its times are out of order. */
-interface AuditDurations {
-  activationToSceneSeconds: number | null;
-  sceneSeconds: number | null;
-  patientToPheaSeconds: number | null;
-}
+export type AuditDurationKey = keyof typeof AUDIT_DURATION_LABELS;
+
+/**
+ * Seconds: null if a time is missing, negative if the times are out of order, and undefined if the
+ * job did not have the treatment that ends the duration.
+ */
+type AuditDurations = Record<AuditDurationKey, number | null | undefined>;
 
 /** What the audit needs from one job. */
-export interface AuditFacts extends AuditDurations {
-  hasPhea: boolean;
-  eventCounts: EventCount[];
+export interface AuditFacts {
+  durations: AuditDurations;
+  hasArrest: boolean;
+  hasRosc: boolean;
+  eventCounts: (EventType & { count: number })[];
 }
 
 /** `events` are in time order. A no-time event could have been first, which makes the result null. */
-export function getFirstEvent(events: JobEvent[]): JobEvent | null {
-  return events.every((event) => event.time) ? (events[0] ?? null) : null;
+export function getFirstEvent(events: JobEvent[]): (JobEvent & TimedEntry) | null {
+  const [first] = events;
+  return first && isTimed(first) && events.every(isTimed) ? first : null;
 }
 
 export function isValidDuration(seconds: number | null | undefined): seconds is number {
   return typeof seconds === 'number' && seconds >= 0;
 }
 
-function measureSeconds(start: Timestamp | null, end: Timestamp | null): number | null {
-  return start && end && getSecondsBetween(start, end);
+function measureFromTiming(job: Job, timing: Timing, end?: TimedEntry | null): number | null {
+  const start = getJobIndex(job).phases[timing];
+  return start && end ? measureSeconds(job, start, end) : null;
 }
 
-export function getAuditDurations(job: Job): AuditDurations {
-  const onScene = getPhaseTime(job, 'onScene');
-  const firstInduction = getFirstEvent(getEventsByCode(job, PHEA_INDUCTION_CODE));
+function measureToTreatment(job: Job, timing: Timing, code: string): number | null | undefined {
+  const events = getEventsByCode(job, code);
+  return events.length > 0 ? measureFromTiming(job, timing, getFirstEvent(events)) : undefined;
+}
+
+export function getAuditDurations(job: CompletedJob): AuditDurations {
   return {
-    activationToSceneSeconds: measureSeconds(getPhaseTime(job, 'activation'), onScene),
-    sceneSeconds: measureSeconds(onScene, getPhaseTime(job, 'leavingScene')),
-    patientToPheaSeconds: measureSeconds(
-      getPhaseTime(job, 'atPatient'),
-      firstInduction?.time ?? null,
-    ),
+    activationToScene: measureFromTiming(job, 'activation', getJobIndex(job).phases.onScene),
+    scene: getDurationSeconds(getDerivedTimes(job).scene, job.endedAt),
+    patientToPhea: measureToTreatment(job, 'atPatient', PHEA_INDUCTION_CODE),
+    callToPhea: measureToTreatment(job, 'emergencyCall', PHEA_INDUCTION_CODE),
+    incidentToTxa: measureToTreatment(job, 'incident', TXA_CODE),
+    callToFirstShock: measureToTreatment(job, 'emergencyCall', ARREST_EVENTS.shock.code),
   };
 }
 
-function countEvents(job: Job): EventCount[] {
-  const counts: EventCount[] = [];
-  for (const [code, events] of getJobIndex(job).eventsByCode) {
-    const [event] = events;
-    if (event)
-      counts.push({ category: event.category, code, label: event.label, count: events.length });
-  }
-  return counts;
-}
-
-export function getAuditFacts(job: Job): AuditFacts {
+export function getAuditFacts(job: CompletedJob): AuditFacts {
   return {
-    ...getAuditDurations(job),
-    hasPhea: getEventsByCode(job, PHEA_INDUCTION_CODE).length > 0,
-    eventCounts: countEvents(job),
+    durations: getAuditDurations(job),
+    hasArrest: hasArrestRecord(job),
+    hasRosc: getEventsByCode(job, ARREST_EVENTS.rosc.code).length > 0,
+    eventCounts: groupEvents(getJobIndex(job).events).map((events) => {
+      const { category, code, label } = events[0];
+      return { category, code, label, count: events.length };
+    }),
   };
 }

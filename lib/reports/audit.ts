@@ -3,10 +3,11 @@ import { quantileSorted } from 'simple-statistics';
 import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 
-import { type AuditFacts, isValidDuration } from './audit-facts';
+import { type AuditDurationKey, type AuditFacts, isValidDuration } from './audit-facts';
 
 const SCENE_BIN_MINUTES = 10;
 const SCENE_BIN_COUNT = 7;
+const MIN_QUARTILE_JOB_COUNT = 4;
 
 interface AuditedJob {
   summary: JobSummary;
@@ -14,10 +15,13 @@ interface AuditedJob {
   facts: AuditFacts | null;
 }
 
+/** In whole seconds. A job without the treatment that ends the duration is in neither count. */
 export interface DurationStatistics {
-  /** Whole seconds, or null if no job has the data. */
-  quartiles: { lower: number; median: number; upper: number } | null;
-  jobCount: number;
+  /** Null if no job has the data. */
+  median: number | null;
+  /** Null for fewer than four jobs. */
+  quartiles: { lower: number; upper: number } | null;
+  jobIds: string[];
   missingCount: number;
 }
 
@@ -25,71 +29,80 @@ export interface SceneTimeBin {
   fromMinutes: number;
   /** Exclusive. Null for the last bin, which has no upper bound. */
   toMinutes: number | null;
-  jobCount: number;
+  jobIds: string[];
 }
 
+/** The entries that have one code and one recorded label. */
 export interface EventTotal {
   code: string;
   label: string;
   eventCount: number;
-  jobCount: number;
+  jobIds: string[];
 }
 
 export interface Audit {
   jobCount: number;
   unreadableCount: number;
-  outcomes: { outcome: Outcome; jobCount: number }[];
-  activationToScene: DurationStatistics;
-  scene: DurationStatistics;
-  /** Jobs without a PHEA induction are in neither of its counts. */
-  patientToPhea: DurationStatistics;
+  outcomes: { outcome: Outcome; jobIds: string[] }[];
+  arrestJobIds: string[];
+  roscJobIds: string[];
+  durations: Record<AuditDurationKey, DurationStatistics>;
   sceneTimeBins: SceneTimeBin[];
   drugs: EventTotal[];
   interventions: EventTotal[];
 }
 
 interface AuditBuilder {
-  /** Add jobs newest first, so that an item that was renamed takes its latest label. */
   addJob(job: AuditedJob): void;
   buildAudit(): Audit;
 }
 
 type EventTotals = Record<'drug' | 'intervention', Map<string, EventTotal>>;
 
-function calculateStatistics(durations: (number | null | undefined)[]): DurationStatistics {
+function findJobIds(jobs: AuditedJob[], isIncluded: (job: AuditedJob) => unknown): string[] {
+  return jobs.filter(isIncluded).map(({ summary }) => summary.id);
+}
+
+function calculateStatistics(jobs: AuditedJob[], key: AuditDurationKey): DurationStatistics {
+  const durations = jobs
+    .map(({ facts }) => (facts ? facts.durations[key] : null))
+    .filter((seconds) => seconds !== undefined);
   const sortedSeconds = durations.filter(isValidDuration).sort((a, b) => a - b);
   const getQuantile = (fraction: number): number =>
     Math.round(quantileSorted(sortedSeconds, fraction));
   return {
+    median: sortedSeconds.length > 0 ? getQuantile(0.5) : null,
     quartiles:
-      sortedSeconds.length > 0
-        ? { lower: getQuantile(0.25), median: getQuantile(0.5), upper: getQuantile(0.75) }
+      sortedSeconds.length >= MIN_QUARTILE_JOB_COUNT
+        ? { lower: getQuantile(0.25), upper: getQuantile(0.75) }
         : null,
-    jobCount: sortedSeconds.length,
+    jobIds: findJobIds(jobs, ({ facts }) => isValidDuration(facts?.durations[key])),
     missingCount: durations.length - sortedSeconds.length,
   };
 }
 
-function countSceneTimes(facts: AuditFacts[]): SceneTimeBin[] {
-  const lastIndex = SCENE_BIN_COUNT - 1;
-  const binIndexes = facts
-    .map(({ sceneSeconds }) => sceneSeconds)
-    .filter(isValidDuration)
-    .map((seconds) => Math.min(Math.floor(seconds / 60 / SCENE_BIN_MINUTES), lastIndex));
+function getSceneBinIndex({ facts }: AuditedJob): number | null {
+  const seconds = facts?.durations.scene;
+  if (!isValidDuration(seconds)) return null;
+  return Math.min(Math.floor(seconds / 60 / SCENE_BIN_MINUTES), SCENE_BIN_COUNT - 1);
+}
+
+function groupSceneTimes(jobs: AuditedJob[]): SceneTimeBin[] {
   return Array.from({ length: SCENE_BIN_COUNT }, (_, index) => ({
     fromMinutes: index * SCENE_BIN_MINUTES,
-    toMinutes: index === lastIndex ? null : (index + 1) * SCENE_BIN_MINUTES,
-    jobCount: binIndexes.filter((binIndex) => binIndex === index).length,
+    toMinutes: index === SCENE_BIN_COUNT - 1 ? null : (index + 1) * SCENE_BIN_MINUTES,
+    jobIds: findJobIds(jobs, (job) => getSceneBinIndex(job) === index),
   }));
 }
 
-function addEventCounts(totals: EventTotals, { eventCounts }: AuditFacts): void {
-  for (const { category, code, label, count } of eventCounts) {
+function addEventCounts(totals: EventTotals, { summary, facts }: AuditedJob): void {
+  for (const { category, code, label, count } of facts?.eventCounts ?? []) {
     if (category !== 'drug' && category !== 'intervention') continue;
-    const total = totals[category].get(code) ?? { code, label, eventCount: 0, jobCount: 0 };
+    const key = `${code} ${label}`;
+    const total = totals[category].get(key) ?? { code, label, eventCount: 0, jobIds: [] };
     total.eventCount += count;
-    total.jobCount += 1;
-    totals[category].set(code, total);
+    total.jobIds.push(summary.id);
+    totals[category].set(key, total);
   }
 }
 
@@ -100,24 +113,24 @@ function sortTotals(totals: Map<string, EventTotal>): EventTotal[] {
 }
 
 function calculateAudit(jobs: AuditedJob[], totals: EventTotals): Audit {
-  const allFacts = jobs.map(({ facts }) => facts);
-  const readableFacts = allFacts.filter((facts) => facts !== null);
-  const possiblePheaFacts = allFacts.filter((facts) => !facts || facts.hasPhea);
   return {
     jobCount: jobs.length,
-    unreadableCount: jobs.length - readableFacts.length,
+    unreadableCount: jobs.filter(({ facts }) => !facts).length,
     outcomes: OUTCOMES.map((outcome) => ({
       outcome,
-      jobCount: jobs.filter(({ summary }) => summary.outcome === outcome).length,
+      jobIds: findJobIds(jobs, ({ summary }) => summary.outcome === outcome),
     })),
-    activationToScene: calculateStatistics(
-      allFacts.map((facts) => facts?.activationToSceneSeconds),
-    ),
-    scene: calculateStatistics(allFacts.map((facts) => facts?.sceneSeconds)),
-    patientToPhea: calculateStatistics(
-      possiblePheaFacts.map((facts) => facts?.patientToPheaSeconds),
-    ),
-    sceneTimeBins: countSceneTimes(readableFacts),
+    arrestJobIds: findJobIds(jobs, ({ facts }) => facts?.hasArrest),
+    roscJobIds: findJobIds(jobs, ({ facts }) => facts?.hasRosc),
+    durations: {
+      activationToScene: calculateStatistics(jobs, 'activationToScene'),
+      scene: calculateStatistics(jobs, 'scene'),
+      patientToPhea: calculateStatistics(jobs, 'patientToPhea'),
+      callToPhea: calculateStatistics(jobs, 'callToPhea'),
+      incidentToTxa: calculateStatistics(jobs, 'incidentToTxa'),
+      callToFirstShock: calculateStatistics(jobs, 'callToFirstShock'),
+    },
+    sceneTimeBins: groupSceneTimes(jobs),
     drugs: sortTotals(totals.drug),
     interventions: sortTotals(totals.intervention),
   };
@@ -130,7 +143,7 @@ export function createAuditBuilder(): AuditBuilder {
   return {
     addJob(job) {
       jobs.push(job);
-      if (job.facts) addEventCounts(totals, job.facts);
+      addEventCounts(totals, job);
     },
     buildAudit: () => calculateAudit(jobs, totals),
   };

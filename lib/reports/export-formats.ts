@@ -3,7 +3,8 @@ import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 import { getWallClockMs, type Timestamp } from '@/lib/domain/time/timestamp';
 
-import { AUDIT_COLUMNS, buildAuditRow, buildUnreadableAuditRow } from './audit-sheet';
+import { AUDIT_COLUMNS } from './audit-columns';
+import { buildAuditRow, buildUnreadableAuditRow } from './audit-sheet';
 import { formatCsvHeader, formatCsvRows } from './csv';
 import { UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getJobFileStem } from './export-file-names';

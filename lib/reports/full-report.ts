@@ -5,7 +5,7 @@ import {
   getArrestNotes,
   hasArrestRecord,
 } from '@/lib/domain/arrest/arrest-times';
-import { CALL_TIMINGS, type Entry, PHASES } from '@/lib/domain/job/entry';
+import type { Entry } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryDetail,
@@ -34,6 +34,7 @@ import {
   buildVitalsLine,
   describeFigure,
   fillEmptyLines,
+  getReportedTimings,
   hasTimeLabel,
   LIFE_EXTINCT_LABEL,
 } from './report-lines';
@@ -52,8 +53,7 @@ const IS_LISTED_AS_EVENT: Record<Entry['kind'], boolean> = {
 
 function buildTimingLines(job: Job): ReportLine[] {
   const { phases, timeStyle } = getJobIndex(job);
-  const timings = [...CALL_TIMINGS.filter((timing) => phases[timing]), ...PHASES];
-  const phaseLines = timings.map((phase): ReportLine => {
+  const phaseLines = getReportedTimings(job).map((phase): ReportLine => {
     const stamp = phases[phase];
     if (!stamp) return { label: PHASE_LABELS[phase], text: MISSING_VALUE };
     const warning = getPhaseOrderWarning(job, stamp);

@@ -15,6 +15,7 @@ import {
   getDerivedTimes,
   getDurationSeconds,
   getTimeSinceEmergencyCall,
+  SINCE_EMERGENCY_CALL_LABEL,
 } from '@/lib/domain/time/derived-times';
 import { CHECK_TIMES_LABEL, formatDuration } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
@@ -60,7 +61,7 @@ function createDerivedFigure(
 
 function getEmergencyCallFigures(job: Job, now: Timestamp): JobFigure[] {
   const time = getTimeSinceEmergencyCall(job);
-  const fields = { key: 'sinceEmergencyCall', label: 'Since 999 call' } as const;
+  const fields = { key: 'sinceEmergencyCall', label: SINCE_EMERGENCY_CALL_LABEL } as const;
   return time ? [createDerivedFigure(fields, time, now)] : [];
 }
 

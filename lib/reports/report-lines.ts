@@ -1,6 +1,12 @@
-import type { Entry, VitalSnapshot } from '@/lib/domain/job/entry';
+import {
+  CALL_TIMINGS,
+  type Entry,
+  PHASES,
+  type Timing,
+  type VitalSnapshot,
+} from '@/lib/domain/job/entry';
 import type { Job } from '@/lib/domain/job/job';
-import { getJobStartTime, isPatientReached } from '@/lib/domain/job/job-index';
+import { getJobStartTime, getPhaseTime, isPatientReached } from '@/lib/domain/job/job-index';
 import { formatOutcome, getPatientReachedLabel } from '@/lib/domain/job/labels';
 import type { AtmistSection, NoteEntry } from '@/lib/domain/job/note-entry';
 import { hasNoteText } from '@/lib/domain/job/notes';
@@ -35,6 +41,11 @@ export function buildHeaderLines(job: Job, now: Timestamp): string[] {
     job.reference && `Reference: ${job.reference}`,
     job.isUnder16OrPregnant && 'Under 16 or pregnant',
   ].filter((line) => typeof line === 'string');
+}
+
+/** Returns the six phases, after the incident and the 999 call if they are recorded. */
+export function getReportedTimings(job: Job): Timing[] {
+  return [...CALL_TIMINGS.filter((timing) => getPhaseTime(job, timing)), ...PHASES];
 }
 
 /** False for an answer such as `Bystander AED: no`, where `No time` would imply a missing time. */

@@ -1,5 +1,5 @@
 import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
-import { type Entry, PHASES } from '@/lib/domain/job/entry';
+import type { Entry } from '@/lib/domain/job/entry';
 import {
   describeCorrection,
   getEntryCode,
@@ -9,17 +9,18 @@ import {
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job/job-index';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
-import { PHASE_LABELS } from '@/lib/domain/job/labels';
+import { NOT_CONVEYED_REASON_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
 import { hasNoteText } from '@/lib/domain/job/notes';
 import { getPhaseOrderWarning } from '@/lib/domain/job/phases';
 import { joinParts } from '@/lib/domain/text/text-format';
+import { formatClockChange } from '@/lib/domain/time/clock-changes';
 import { formatIsoParts, formatUtcOffset, NO_TIME_LABEL } from '@/lib/domain/time/time-format';
 import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
 
 import { type CsvRow, escapeUserText } from './csv';
-import { buildJobCells, JOB_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
+import { buildJobCells, JOB_COLUMNS, JOB_NAME_COLUMNS, UNREADABLE_JOB_REMARK } from './csv-cells';
 import { getArrestFigures, getDerivedFigures } from './job-figures';
-import { hasTimeLabel } from './report-lines';
+import { getReportedTimings, hasTimeLabel, LIFE_EXTINCT_LABEL } from './report-lines';
 import { NOT_RECORDED } from './report-model';
 import { buildVitalsCells, READING_COLUMNS } from './vitals-cells';
 
@@ -66,6 +67,7 @@ const ORDERED_COLUMNS = [
   'pupil_left',
   'pupil_right',
   'unrecordable',
+  ...JOB_NAME_COLUMNS,
 ] as const;
 
 /** A reading whose column is not listed above is appended. */
@@ -97,7 +99,7 @@ function buildContentCells(job: Job, entry: Entry): SpreadsheetRow {
         row_type: 'event',
         category: entry.category,
         dose: entry.dose,
-        unit: entry.dose && entry.unit,
+        unit: entry.dose && entry.unit && escapeUserText(entry.unit),
         route: entry.route,
         text: entry.detail && escapeUserText(entry.detail),
       };
@@ -110,7 +112,7 @@ function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
   return {
     ...buildContentCells(job, entry),
     ...buildTimeCells(job, entry.time),
-    code: getEntryCode(entry),
+    code: escapeUserText(getEntryCode(entry)),
     label: escapeUserText(getEntryLabel(entry)),
     remarks: joinParts(
       [
@@ -126,14 +128,41 @@ function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
 }
 
 function buildPhaseRows(job: Job): SpreadsheetRow[] {
-  const rows = PHASES.map((phase): SpreadsheetRow => {
+  return getReportedTimings(job).map((phase): SpreadsheetRow => {
     const stamp = getJobIndex(job).phases[phase];
     if (stamp) return buildEntryRow(job, stamp);
     return { row_type: 'phase', code: phase, label: PHASE_LABELS[phase], remarks: NOT_RECORDED };
   });
-  if (!job.endedAt) return rows;
-  const endCells = buildTimeCells(job, job.endedAt);
-  return [...rows, { row_type: 'phase', code: 'jobEnd', label: 'Job ended', ...endCells }];
+}
+
+function buildEndRows(job: Job): SpreadsheetRow[] {
+  const { endedAt, lifeExtinctAt, notConveyedReason } = job;
+  const rows: (SpreadsheetRow | null)[] = [
+    lifeExtinctAt && {
+      row_type: 'phase',
+      code: 'lifeExtinct',
+      label: LIFE_EXTINCT_LABEL,
+      ...buildTimeCells(job, lifeExtinctAt),
+    },
+    endedAt && {
+      row_type: 'phase',
+      code: 'jobEnd',
+      label: 'Job ended',
+      text: notConveyedReason && NOT_CONVEYED_REASON_LABELS[notConveyedReason],
+      ...buildTimeCells(job, endedAt),
+    },
+  ];
+  return rows.filter((row) => row !== null);
+}
+
+function buildClockChangeRows(job: Job): SpreadsheetRow[] {
+  return job.clockChanges.map((change) => ({
+    row_type: 'clockChange',
+    label: 'Clock set back',
+    ...buildTimeCells(job, change.to),
+    duration_seconds: getSecondsBetween(change.to, change.from),
+    text: formatClockChange(change, getJobIndex(job).timeStyle),
+  }));
 }
 
 function buildFigureRows(job: Job, now: Timestamp): SpreadsheetRow[] {
@@ -151,7 +180,7 @@ function buildNoteRows(job: Job): SpreadsheetRow[] {
   return job.notes.filter(hasNoteText).map((note) => ({
     row_type: 'note',
     category: note.atmistSection,
-    code: note.headingId,
+    code: escapeUserText(note.headingId),
     label: escapeUserText(note.title),
     text: escapeUserText(note.text),
   }));
@@ -184,10 +213,12 @@ export function buildSpreadsheetRows(job: Job, now: Timestamp): SpreadsheetRow[]
   const entries = getJobIndex(job).entries.filter(({ kind }) => kind !== 'phase');
   return [
     ...buildPhaseRows(job),
+    ...buildEndRows(job),
     ...entries.map((entry) => buildEntryRow(job, entry)),
     ...buildFigureRows(job, now),
     ...buildNoteRows(job),
     ...buildCorrectionRows(job),
+    ...buildClockChangeRows(job),
   ].map((row) => ({ ...jobCells, ...row }));
 }
 

@@ -1,4 +1,8 @@
+import { MINUTE_MS } from '@/lib/domain/time/timestamp';
 import type { ExportFile, FileSharing } from '@/lib/services/file-sharing';
+
+/** Long enough for the app that a file was shared with to read it. */
+const EXPORT_LIFETIME_MS = 15 * MINUTE_MS;
 
 type WriteContent = (appendBytes: ExportFile['appendBytes']) => Promise<void> | void;
 
@@ -8,6 +12,8 @@ export interface ExportCache {
   writeFile(fileName: string, writeContent: WriteContent): Promise<ExportFile>;
   deleteFile(file: ExportFile): void;
   deleteAllFiles(): void;
+  /** Deletes the files of earlier launches, and each new one when it expires. Returns the stop function. */
+  start(): () => void;
 }
 
 function attemptDeletion(deleteFiles: () => void): void {
@@ -19,19 +25,38 @@ function attemptDeletion(deleteFiles: () => void): void {
 }
 
 export function createExportCache(fileSharing: FileSharing): ExportCache {
+  let expiryTimeoutIds: ReturnType<typeof setTimeout>[] | null = null;
+
+  function deleteFile(file: ExportFile): void {
+    attemptDeletion(file.delete);
+  }
+
+  function deleteAllFiles(): void {
+    attemptDeletion(fileSharing.deleteAllFiles);
+  }
+
   return {
     async writeFile(fileName, writeContent) {
       const file = fileSharing.createFile(fileName);
       try {
         await writeContent(file.appendBytes);
         file.close();
+        expiryTimeoutIds?.push(setTimeout(() => deleteFile(file), EXPORT_LIFETIME_MS));
         return file;
       } catch (error) {
-        attemptDeletion(file.delete);
+        deleteFile(file);
         throw error;
       }
     },
-    deleteFile: (file) => attemptDeletion(file.delete),
-    deleteAllFiles: () => attemptDeletion(fileSharing.deleteAllFiles),
+    deleteFile,
+    deleteAllFiles,
+    start() {
+      deleteAllFiles();
+      expiryTimeoutIds = [];
+      return () => {
+        expiryTimeoutIds?.forEach(clearTimeout);
+        expiryTimeoutIds = null;
+      };
+    },
   };
 }

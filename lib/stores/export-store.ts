@@ -12,6 +12,7 @@ import {
 import { getNow } from '@/lib/services/clock';
 import type { ShareResult } from '@/lib/services/file-sharing';
 import type { Services } from '@/lib/services/services';
+import type { ReadResult } from '@/lib/storage/record';
 
 import { type BatchOptions, processInTimeSlices } from './batch-processing';
 import type { CoreStores, FeatureStore } from './core-stores';
@@ -19,6 +20,8 @@ import type { ExportCache } from './export-cache';
 
 /** At two files a job, this keeps an archive within the 65,535 entries that ZIP allows. */
 export const MAX_EXPORT_JOB_COUNT = 10_000;
+
+const READ_BATCH_SIZE = 20;
 
 export interface WrittenExport {
   /** The jobs that the file names as unreadable, in place of their entries. */
@@ -42,21 +45,20 @@ export interface ExportStore extends FeatureStore {
 export function createExportStore(
   { jobs }: CoreStores,
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
-  { writeFile, deleteFile, deleteAllFiles }: ExportCache,
+  { writeFile, deleteFile, deleteAllFiles, start }: ExportCache,
 ): ExportStore {
   // A correction replaces the job's summary, which drops its entry here.
   const factsCache = new WeakMap<JobSummary, AuditFacts>();
 
-  async function readCompletedJob({ id }: JobSummary): Promise<CompletedJob | null> {
-    const result = await jobs.readJob(id);
-    return result.status === 'valid' && result.data.status === 'completed' ? result.data : null;
-  }
-
-  async function readFacts(summary: JobSummary): Promise<AuditFacts | null> {
-    const job = await readCompletedJob(summary);
-    const facts = job && getAuditFacts(job);
-    if (facts) factsCache.set(summary, facts);
-    return facts;
+  /** Returns a function to call once for each of `summaries`, in order. It reads them in batches. */
+  function createJobReader(summaries: JobSummary[]): () => Promise<CompletedJob | null> {
+    const unreadIds = summaries.map(({ id }) => id);
+    let batch: ReadResult<Job>[] = [];
+    return async () => {
+      if (batch.length === 0) batch = await jobs.readJobs(unreadIds.splice(0, READ_BATCH_SIZE));
+      const result = batch.shift();
+      return result?.status === 'valid' && result.data.status === 'completed' ? result.data : null;
+    };
   }
 
   function getFileName(format: ExportFormat, summaries: JobSummary[]): string {
@@ -78,8 +80,9 @@ export function createExportStore(
       const unreadableJobs: JobSummary[] = [];
       const file = await writeFile(getFileName(format, oldestFirst), async (appendBytes) => {
         const writer = createWriter(appendBytes, getNow(clock), oldestFirst);
+        const readNextJob = createJobReader(oldestFirst);
         async function addJob(summary: JobSummary): Promise<void> {
-          const job = await readCompletedJob(summary);
+          const job = await readNextJob();
           if (!job) unreadableJobs.push(summary);
           await writer.addJob({ summary, job });
         }
@@ -102,16 +105,17 @@ export function createExportStore(
 
     async auditJobs(summaries, options) {
       const builder = createAuditBuilder();
+      const uncachedJobs = new Set(summaries.filter((summary) => !factsCache.has(summary)));
+      const readNextJob = createJobReader([...uncachedJobs]);
       async function addJob(summary: JobSummary): Promise<void> {
-        builder.addJob({ summary, facts: factsCache.get(summary) ?? (await readFacts(summary)) });
+        const job = uncachedJobs.has(summary) ? await readNextJob() : null;
+        if (job) factsCache.set(summary, getAuditFacts(job));
+        builder.addJob({ summary, facts: factsCache.get(summary) ?? null });
       }
       await processInTimeSlices(summaries, addJob, options);
       return options.signal.aborted ? null : builder.buildAudit();
     },
 
-    start() {
-      deleteAllFiles();
-      return () => undefined;
-    },
+    start,
   };
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../support/app-driver';
+import { advanceTime, press, setClock } from '../support/app-driver';
+import { buildCompletedJob, buildEvent, buildPhase } from '../support/job-builder';
 import {
   getSharedJobIds,
   LAST_YEAR_JOB,
@@ -13,7 +14,7 @@ test('a statistic shows its job count and its missing count', async () => {
   await openJobs();
   await press('Audit');
   expect(screen.getByTestId('statistics-Scene time')).toHaveTextContent(
-    /20:00IQR 20:00 to 20:00From 1 job · 1 lacked the data/,
+    /20:00From 1 job · 1 lacked the data/,
   );
 });
 
@@ -43,4 +44,39 @@ test('a period without jobs shows the empty state, with export disabled', async 
   await press('Audit');
   expect(screen.getByText('No jobs in this period')).toBeOnTheScreen();
   expect(screen.getByLabelText('Export audit sheet')).toBeDisabled();
+});
+
+test('a 999 call at 13:56 and an induction at 14:42 give 46:00', async () => {
+  const contents = [
+    buildPhase('emergencyCall', '2027-01-09T13:56'),
+    buildPhase('activation', '2027-01-09T14:06'),
+    buildEvent('phea-induction', '2027-01-09T14:42'),
+  ];
+  await openJobs([buildCompletedJob(contents, '2027-01-09T15:30')]);
+  await press('Audit');
+  expect(screen.getByLabelText('999 call to PHEA induction, 46:00, From 1 job')).toBeOnTheScreen();
+});
+
+test('the audit follows the calendar into a new month', async () => {
+  await openJobs();
+  await press('Audit');
+  setClock('2027-02-01T08:00');
+  await advanceTime(1000);
+  expect(screen.getByText('February 2027 · 0 jobs')).toBeOnTheScreen();
+});
+
+test('a call sign limits the audit sheet to its jobs', async () => {
+  const jobs = ['Medic 1', 'Medic 2'].map((callSign) =>
+    buildCompletedJob([buildPhase('activation', '07:00')], '08:00', 'handover', { callSign }),
+  );
+  const services = await openJobs(jobs);
+  await pressInOrder('Audit', 'Call sign, All call signs', 'Medic 2', 'Export audit sheet');
+  expect(getSharedJobIds(services)).toEqual([jobs[1].id]);
+});
+
+test('tapping a count lists its jobs', async () => {
+  await openJobs();
+  await pressInOrder('Audit', 'TXA, 1 dose in 1 job');
+  expect(screen.getByLabelText(/^Hospital handover, /)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Stand down, /)).toBeNull();
 });

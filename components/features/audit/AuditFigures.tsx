@@ -1,63 +1,30 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card } from '@/components/primitives/display/Card';
-import { FIGURE_TEXT_CLASSES, FigureTile } from '@/components/primitives/display/FigureTile';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
-import { Text } from '@/components/primitives/display/Text';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { SHORT_OUTCOME_LABELS } from '@/lib/domain/job/labels';
-import { formatNumber, formatCount, joinParts } from '@/lib/domain/text/text-format';
-import { formatDuration } from '@/lib/domain/time/time-format';
-import type { Audit, DurationStatistics, EventTotal } from '@/lib/reports/audit';
+import { formatCount, formatNumber } from '@/lib/domain/text/text-format';
+import type { Audit, EventTotal } from '@/lib/reports/audit';
+import { AUDIT_DURATION_LABELS, type AuditDurationKey } from '@/lib/reports/audit-facts';
 
+import { CountTile, DurationTile, formatBasis } from './AuditTiles';
 import { type Bar, BarChart } from './BarChart';
 import { SceneTimeChart } from './SceneTimeChart';
 
-function formatBasis(jobCount: number, missingCount: number): string {
-  return `From ${formatCount(jobCount, 'job')} · ${formatNumber(missingCount)} lacked the data`;
-}
+const DURATION_KEYS = Object.keys(AUDIT_DURATION_LABELS) as AuditDurationKey[];
 
-function createEventBar({ code, label, eventCount, jobCount }: EventTotal, noun: string): Bar {
-  const valueText = `${formatCount(eventCount, noun)} in ${formatCount(jobCount, 'job')}`;
-  return { key: code, label, value: eventCount, valueText };
-}
-
-interface DurationTileProps {
-  label: string;
-  statistics: DurationStatistics;
-  remark?: string;
-}
-
-function DurationTile({ label, statistics, remark }: DurationTileProps): ReactElement {
-  const { quartiles, jobCount, missingCount } = statistics;
-  return (
-    <Card accessible testID={`statistics-${label}`} className="flex-1 gap-0.5 px-4 py-3">
-      <Text className="text-sm font-semibold">{label}</Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text isTabular className="text-3xl font-bold">
-          {formatDuration(quartiles?.median ?? null)}
-        </Text>
-        {quartiles && (
-          <Text color="muted" isTabular className="shrink text-sm">
-            {`IQR ${formatDuration(quartiles.lower)} to ${formatDuration(quartiles.upper)}`}
-          </Text>
-        )}
-      </View>
-      <Text color="muted" className="text-xs">
-        {joinParts([formatBasis(jobCount, missingCount), remark], '\n')}
-      </Text>
-    </Card>
-  );
+function createEventBar({ code, label, eventCount, jobIds }: EventTotal, noun: string): Bar {
+  const valueText = `${formatCount(eventCount, noun)} in ${formatCount(jobIds.length, 'job')}`;
+  return { key: `${code} ${label}`, label, value: eventCount, valueText, jobIds };
 }
 
 export function AuditFigures({ audit }: { audit: Audit }): ReactElement {
   const { isTablet, hasLargeText } = useWindowLayout();
-  const { jobCount, unreadableCount, scene, patientToPhea } = audit;
+  const { jobCount, unreadableCount, durations, arrestJobIds, roscJobIds } = audit;
   const eventBasis = formatBasis(jobCount - unreadableCount, unreadableCount);
-  const noPheaCount = jobCount - patientToPhea.jobCount - patientToPhea.missingCount;
+  const countColumnCount = hasLargeText && !isTablet ? 1 : 2;
   return (
     <>
       {unreadableCount > 0 && (
@@ -68,32 +35,30 @@ export function AuditFigures({ audit }: { audit: Audit }): ReactElement {
         />
       )}
       <SectionLabel>Jobs by outcome</SectionLabel>
-      <TileGrid columnCount={hasLargeText && !isTablet ? 1 : 3}>
-        {audit.outcomes.map((total) => (
-          <FigureTile key={total.outcome} label={SHORT_OUTCOME_LABELS[total.outcome]}>
-            <Text isTabular className={FIGURE_TEXT_CLASSES}>
-              {formatNumber(total.jobCount)}
-            </Text>
-          </FigureTile>
+      <TileGrid columnCount={countColumnCount}>
+        {audit.outcomes.map(({ outcome, jobIds }) => (
+          <CountTile key={outcome} title={SHORT_OUTCOME_LABELS[outcome]} jobIds={jobIds} />
         ))}
       </TileGrid>
-      <Text color="muted" className="px-1 text-xs">
-        {formatBasis(jobCount, 0)}
-      </Text>
-      <SectionLabel>Median and interquartile range</SectionLabel>
-      <TileGrid columnCount={isTablet && !hasLargeText ? 3 : 1}>
-        <DurationTile label="Activation to on scene" statistics={audit.activationToScene} />
-        <DurationTile label="Scene time" statistics={scene} />
-        <DurationTile
-          label="At patient to PHEA induction"
-          statistics={patientToPhea}
-          remark={`${formatNumber(noPheaCount)} had no PHEA`}
+      <SectionLabel>Cardiac arrest</SectionLabel>
+      <TileGrid columnCount={countColumnCount}>
+        <CountTile title="Arrests" jobIds={arrestJobIds} />
+        <CountTile
+          title="Arrests with ROSC"
+          qualifier={arrestJobIds.length > 0 ? `of ${formatNumber(arrestJobIds.length)}` : null}
+          jobIds={roscJobIds}
         />
+      </TileGrid>
+      <SectionLabel>Median times</SectionLabel>
+      <TileGrid columnCount={isTablet && !hasLargeText ? 2 : 1}>
+        {DURATION_KEYS.map((key) => (
+          <DurationTile key={key} title={AUDIT_DURATION_LABELS[key]} statistics={durations[key]} />
+        ))}
       </TileGrid>
       <SectionLabel>Scene time distribution</SectionLabel>
       <SceneTimeChart
         bins={audit.sceneTimeBins}
-        caption={formatBasis(scene.jobCount, scene.missingCount)}
+        caption={formatBasis(durations.scene.jobIds.length, durations.scene.missingCount)}
       />
       <SectionLabel>Drugs</SectionLabel>
       <BarChart

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { EmptyState } from '@/components/primitives/feedback/EmptyState';
@@ -8,45 +8,40 @@ import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScreenHeader } from '@/components/primitives/layout/ScreenHeader';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
-import { useGetNow } from '@/hooks/use-clock';
+import { useClockSelector } from '@/hooks/use-clock';
+import { useJobCount, useJobSummaries } from '@/hooks/use-history';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import {
   type AuditPeriod,
   formatPeriod,
   getMonthIndex,
-  isInPeriod,
+  getMonthRange,
 } from '@/lib/domain/time/audit-period';
 
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
 import { HistoryFailure } from '../jobs/HistoryFailure';
-import { useHistory } from '../jobs/use-history';
 import { StorageNotice } from '../storage/StorageNotice';
 import { AuditLoader } from './AuditLoader';
+import { CallSignFilter } from './CallSignFilter';
 import { PeriodControls } from './PeriodControls';
 
 export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
-  const { status, summaries } = useHistory();
-  const getNow = useGetNow();
   const openExportSheet = useOpenExportSheet();
-  const [period, setPeriod] = useState<AuditPeriod>(() => ({
-    unit: 'month',
-    monthIndex: getMonthIndex(getNow()),
-  }));
+  const currentMonthIndex = useClockSelector(getMonthIndex);
+  const [chosenPeriod, setPeriod] = useState<AuditPeriod | null>(null);
   const [showsSimulations, setShowsSimulations] = useState(false);
-  const periodJobs = useMemo(
-    () => summaries.filter(({ startedAt }) => isInPeriod(period, startedAt)),
-    [summaries, period],
-  );
-  const auditedJobs = useMemo(
-    () => periodJobs.filter(({ isSimulation }) => isSimulation === showsSimulations),
-    [periodJobs, showsSimulations],
-  );
+  const [callSign, setCallSign] = useState<string>();
+  const period = chosenPeriod ?? { unit: 'month', monthIndex: currentMonthIndex };
+  const filter = { ...getMonthRange(period), callSign };
+  const { status, data: auditedJobs = [] } = useJobSummaries({
+    ...filter,
+    isSimulation: showsSimulations,
+  });
+  const excludedCount = useJobCount({ ...filter, isSimulation: !showsSimulations }).data ?? 0;
+  const hasAnyJob = Boolean(useJobCount({}).data);
   const isLoaded = status === 'loaded';
   const noun = showsSimulations ? 'simulation' : 'job';
-  const excludedText = formatCount(
-    periodJobs.length - auditedJobs.length,
-    showsSimulations ? 'real job' : 'simulation',
-  );
+  const excludedText = formatCount(excludedCount, showsSimulations ? 'real job' : 'simulation');
 
   function renderBody(): ReactElement {
     if (status === 'failed') return <HistoryFailure />;
@@ -57,7 +52,7 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
         icon="chart-box-outline"
         title={`No ${noun}s in this period`}
         message={
-          summaries.length > 0
+          hasAnyJob
             ? 'Choose another period below.'
             : 'Figures appear here once you have ended a job.'
         }
@@ -71,6 +66,7 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
         title={showsSimulations ? 'Simulation audit' : 'Audit'}
         subtitle={joinParts([
           formatPeriod(period),
+          callSign,
           isLoaded && formatCount(auditedJobs.length, noun),
         ])}
         onBack={onBack}
@@ -79,13 +75,14 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
         <StorageNotice />
         <SwitchRow
           title="Simulations only"
-          subtitle={isLoaded ? `${excludedText} left out` : undefined}
+          subtitle={excludedCount > 0 ? `${excludedText} left out` : undefined}
           icon="school"
           tone="simulation"
           className={CARD_CLASSES}
           isOn={showsSimulations}
           onChange={setShowsSimulations}
         />
+        <CallSignFilter value={callSign} onChange={setCallSign} />
         {renderBody()}
       </ScrollColumn>
       <ActionBar>

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/primitives/display/Card';
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
+import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
+import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { useSheet } from '@/hooks/use-sheet';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { formatNumber, formatCount } from '@/lib/domain/text/text-format';
 import type { SceneTimeBin } from '@/lib/reports/audit';
@@ -21,49 +24,64 @@ function formatRange({ fromMinutes, toMinutes }: SceneTimeBin): string {
 }
 
 function createBar(bin: SceneTimeBin): Bar {
-  const label = `${formatRange(bin)} minutes`;
-  return { key: label, label, value: bin.jobCount, valueText: formatCount(bin.jobCount, 'job') };
+  const { jobIds } = bin;
+  const label = `${formatRange(bin)} minutes on scene`;
+  return {
+    key: label,
+    label,
+    value: jobIds.length,
+    valueText: formatCount(jobIds.length, 'job'),
+    jobIds,
+  };
 }
 
 /** A histogram, or horizontal bars where large text would not fit under its columns. */
 export function SceneTimeChart({ bins, caption }: SceneTimeChartProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
-  const maxJobCount = Math.max(...bins.map(({ jobCount }) => jobCount));
+  const { openSheet } = useSheet();
+  const maxJobCount = Math.max(...bins.map(({ jobIds }) => jobIds.length));
+  const bars = bins.map(createBar).filter(({ value }) => value > 0);
   if (hasLargeText || maxJobCount === 0) {
-    const bars = maxJobCount > 0 ? bins.map(createBar) : [];
     return <BarChart subject="scene times" color="primary" bars={bars} caption={caption} />;
   }
+
+  // A column is too narrow for a gloved finger, so the ranges are chosen from a sheet.
+  const description = bars.map(({ label, valueText }) => `${label}: ${valueText}`).join(', ');
+  function openRanges(): void {
+    openSheet(
+      <SheetLayout title="Scene time" subtitle="Choose a range to list its jobs" icon="chart-bar">
+        <BarChart subject="ranges" color="primary" bars={bars} />
+      </SheetLayout>,
+    );
+  }
+
   return (
-    <Card testID="chart-scene times" className="gap-1 py-4">
+    <PressTarget
+      testID="chart-scene times"
+      label={`Scene time distribution, ${description}`}
+      className={`${CARD_CLASSES} gap-1 py-4`}
+      onPress={openRanges}
+    >
       <View className="flex-row items-end px-2">
-        {bins.map((bin) => {
-          const { label, valueText } = createBar(bin);
-          return (
-            <View
-              key={label}
-              accessible
-              role="img"
-              aria-label={`${label}: ${valueText}`}
-              className="flex-1"
+        {bins.map((bin) => (
+          <View key={bin.fromMinutes} className="flex-1">
+            <Text
+              isTabular
+              maxFontSizeMultiplier={1.1}
+              className="text-center text-sm font-semibold"
             >
-              <Text
-                isTabular
-                maxFontSizeMultiplier={1.1}
-                className="text-center text-sm font-semibold"
-              >
-                {formatNumber(bin.jobCount)}
-              </Text>
-              <View
-                className="mx-1 rounded-t-md bg-primary"
-                style={{ height: (bin.jobCount / maxJobCount) * MAX_COLUMN_HEIGHT }}
-              />
-              <View className="mb-1 h-px bg-outline" />
-              <Text color="muted" maxFontSizeMultiplier={1.1} className="text-center text-xs">
-                {formatRange(bin)}
-              </Text>
-            </View>
-          );
-        })}
+              {formatNumber(bin.jobIds.length)}
+            </Text>
+            <View
+              className="mx-1 rounded-t-md bg-primary"
+              style={{ height: (bin.jobIds.length / maxJobCount) * MAX_COLUMN_HEIGHT }}
+            />
+            <View className="mb-1 h-px bg-outline" />
+            <Text color="muted" maxFontSizeMultiplier={1.1} className="text-center text-xs">
+              {formatRange(bin)}
+            </Text>
+          </View>
+        ))}
       </View>
       <Text color="muted" className="text-center text-xs font-medium">
         Jobs by whole minutes on scene
@@ -71,6 +89,6 @@ export function SceneTimeChart({ bins, caption }: SceneTimeChartProps): ReactEle
       <Text color="muted" className="px-4 pt-2 text-xs">
         {caption}
       </Text>
-    </Card>
+    </PressTarget>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/primitives/display/Card';
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { useJob } from '@/hooks/use-job';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { buildFullReport } from '@/lib/reports/full-report';
@@ -67,6 +68,7 @@ export function FullReportView({ jobId, notices }: FullReportViewProps): ReactEl
     <Card testID="report-document" className="mx-3 flex-1">
       <FlashList
         data={rows}
+        renderScrollComponent={ScrollArea}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ReportRowView {...item} />}
         ListHeaderComponent={

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
+import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
 import { useJob } from '@/hooks/use-job';
 import { buildHandover } from '@/lib/reports/handover/handover';
 
@@ -19,7 +20,7 @@ export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElemen
   const { caption, sections } = buildHandover(job, useDocumentTime(job));
   return (
     <Card testID="report-document" className="mx-3 flex-1">
-      <ScrollView persistentScrollbar contentContainerClassName="px-2.5">
+      <ScrollArea contentContainerClassName="px-2.5">
         <View className="gap-1.5 pb-1.5 pt-1.5">
           {notices}
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -34,7 +35,7 @@ export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElemen
         {sections.map((section) => (
           <HandoverSection key={section.title} section={section} />
         ))}
-      </ScrollView>
+      </ScrollArea>
     </Card>
   );
 }

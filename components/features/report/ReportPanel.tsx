@@ -6,10 +6,10 @@ import { type Segment, SegmentedControl } from '@/components/primitives/form/Seg
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import type { ReportView } from '@/lib/navigation/routes';
 
+import { StorageNotice } from '../storage/StorageNotice';
 import { Timeline } from '../timeline/Timeline';
 import { FullReportView } from './FullReportView';
 import { HandoverView } from './HandoverView';
-import { NotSavedNotice } from './NotSavedNotice';
 import { ReportActions } from './ReportActions';
 
 const SEGMENTS: Segment<ReportView>[] = [
@@ -23,7 +23,7 @@ interface ReportPanelProps {
   view: ReportView;
   onChangeView: (view: ReportView) => void;
   onBack?: () => void;
-  /** Reasons why the record may be incomplete. They lead the handover and the report. */
+  /** Other reasons why the record may be incomplete. They lead the handover and the report. */
   notices?: ReactNode;
 }
 
@@ -34,6 +34,12 @@ export function ReportPanel({
   onBack,
   notices,
 }: ReportPanelProps): ReactElement {
+  const allNotices = (
+    <>
+      <StorageNotice />
+      {notices}
+    </>
+  );
   return (
     <>
       <View className={`flex-row pb-2 pr-3 ${onBack ? 'pt-1' : 'pl-3 pt-2'}`}>
@@ -48,9 +54,8 @@ export function ReportPanel({
           className="shrink grow"
         />
       </View>
-      <NotSavedNotice jobId={jobId} />
-      {view === 'handover' && <HandoverView jobId={jobId} notices={notices} />}
-      {view === 'report' && <FullReportView jobId={jobId} notices={notices} />}
+      {view === 'handover' && <HandoverView jobId={jobId} notices={allNotices} />}
+      {view === 'report' && <FullReportView jobId={jobId} notices={allNotices} />}
       {view === 'timeline' && <Timeline jobId={jobId} />}
       <ActionBar>
         <ReportActions jobId={jobId} view={view} />

@@ -19,10 +19,21 @@ export function getMonthIndex(time: Timestamp): number {
   return (date.getUTCFullYear() - EPOCH_YEAR) * 12 + date.getUTCMonth();
 }
 
-export function isInPeriod({ unit, monthIndex }: AuditPeriod, time: Timestamp): boolean {
-  if (unit === 'all') return true;
+export function isInPeriod(period: AuditPeriod, time: Timestamp): boolean {
+  const { firstMonthIndex = -Infinity, lastMonthIndex = Infinity } = getMonthRange(period);
+  const monthIndex = getMonthIndex(time);
+  return monthIndex >= firstMonthIndex && monthIndex <= lastMonthIndex;
+}
+
+/** Returns the inclusive bounds of `period`, or none for all time. */
+export function getMonthRange({ unit, monthIndex }: AuditPeriod): {
+  firstMonthIndex?: number;
+  lastMonthIndex?: number;
+} {
+  if (unit === 'all') return {};
   const monthCount = MONTH_COUNTS[unit];
-  return Math.floor(getMonthIndex(time) / monthCount) === Math.floor(monthIndex / monthCount);
+  const firstMonthIndex = Math.floor(monthIndex / monthCount) * monthCount;
+  return { firstMonthIndex, lastMonthIndex: firstMonthIndex + monthCount - 1 };
 }
 
 export function shiftPeriod(period: AuditPeriod, step: -1 | 1): AuditPeriod {

@@ -151,3 +151,105 @@ test('a removed dose is counted as a correction, not as a dose', () => {
     { txa_count: 0, correction_count: 1 },
   );
 });
+
+test.each<[string, EntryContent[], object]>([
+  [
+    'the 999 call to PHEA',
+    [
+      buildPhase('emergencyCall', '11:56'),
+      buildPhase('activation', '12:06'),
+      buildEvent('phea-induction', '12:42'),
+    ],
+    { emergency_call_time: '2027-01-10 11:56:00', call_to_phea_seconds: 2760 },
+  ],
+  [
+    'the incident to TXA',
+    [buildPhase('incident', '10:00'), buildEvent('txa', '10:41')],
+    { incident_time: '2027-01-10 10:00:00', incident_to_txa_seconds: 2460 },
+  ],
+  [
+    'intubation attempts',
+    [buildEvent('intubation-attempt', '10:00'), buildEvent('intubation-attempt', null)],
+    { intubation_attempt_count: 2 },
+  ],
+  [
+    'the first GCS',
+    [buildVitals('10:00'), buildVitals('10:05', { gcs: { eyes: 1, verbal: 2, motor: 3 } })],
+    { first_gcs_total: 6 },
+  ],
+  [
+    'no total for a first GCS with a tube',
+    [buildVitals('10:00', { gcs: { eyes: 1, verbal: 'T', motor: 1 } })],
+    { first_gcs_total: null },
+  ],
+  [
+    'the readings around PHEA',
+    [
+      buildVitals('10:00', { sbp: 130, etco2Kpa: 3 }),
+      buildVitals('10:08', { sbp: 110 }),
+      buildEvent('phea-induction', '10:10'),
+      buildVitals('10:12', { sbp: 100 }),
+      buildVitals('10:25', { sbp: 90, etco2Kpa: 4.5 }),
+      buildVitals('10:25:01', { sbp: 85, etco2Kpa: 5 }),
+    ],
+    { systolic_before_phea: 110, lowest_systolic_after_phea: 90, first_etco2_after_phea_kpa: 4.5 },
+  ],
+  [
+    'no lowest systolic if one was unrecordable',
+    [
+      buildEvent('phea-induction', '10:10'),
+      buildVitals('10:12', { sbp: null, dbp: null, unrecordable: ['sbp'] }),
+      buildVitals('10:15', { sbp: 100 }),
+    ],
+    {
+      lowest_systolic_after_phea: null,
+      remarks: expect.stringContaining('Lowest systolic after PHEA: unrecordable'),
+    },
+  ],
+  [
+    'the tourniquet time',
+    [buildEvent('tourniquet-on', '10:00'), buildEvent('tourniquet-off', '10:10')],
+    { tourniquet_seconds: 600 },
+  ],
+  [
+    'no time for a tourniquet still on',
+    [buildEvent('tourniquet-on', '10:00')],
+    { tourniquet_seconds: null },
+  ],
+  [
+    "an arrest's circumstances and first times",
+    [
+      buildPhase('emergencyCall', '10:01'),
+      buildInitialEvent('witnessed', 'bystander', null),
+      buildInitialEvent('bystanderCpr', 'no', null),
+      buildEvent(ARREST_EVENTS.shock, '10:10'),
+      buildEvent(ARREST_EVENTS.shock, '10:12'),
+      buildEvent(ARREST_EVENTS.rosc, '10:14'),
+    ],
+    {
+      arrest_witnessed: 'bystander',
+      bystander_cpr: 'no',
+      first_shock_time: '2027-01-10 10:10:00',
+      call_to_first_shock_seconds: 540,
+      first_rosc_time: '2027-01-10 10:14:00',
+    },
+  ],
+])('a row gives %s', (_name, contents, expected) => {
+  expect(buildAuditRow(createJob(contents))).toMatchObject(expected);
+});
+
+test('a row gives the reason for not conveying', () => {
+  const job = buildCompletedJob([], '13:00', 'notConveyed');
+  expect(buildAuditRow({ ...job, notConveyedReason: 'refused' })).toMatchObject({
+    outcome: 'Not conveyed',
+    not_conveyed_reason: 'Refused',
+  });
+});
+
+test('a patient who is under 16 or pregnant has a remark in place of a score', () => {
+  const job = buildCompletedJob([buildVitals('10:00')], '13:00', 'handover', {
+    isUnder16OrPregnant: true,
+  });
+  const { first_news2_score: score, remarks } = buildAuditRow(job);
+  expect([score, remarks]).toEqual([undefined, expect.stringContaining('NEWS2 not applicable')]);
+});

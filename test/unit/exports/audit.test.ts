@@ -1,4 +1,4 @@
-import { MARKER } from '@/lib/domain/catalogue/catalogue';
+import { ARREST_EVENTS, MARKER } from '@/lib/domain/catalogue/catalogue';
 import type { EntryContent } from '@/lib/domain/job/entry';
 import type { CompletedJob, Outcome } from '@/lib/domain/job/job';
 import { summarizeJob } from '@/lib/domain/job/job-summary';
@@ -23,37 +23,62 @@ function auditJobs(jobs: CompletedJob[]) {
 
 test('jobs are counted by outcome', () => {
   const jobs = [createJob([]), createJob([]), createJob([], 'lifeExtinct')];
-  expect(auditJobs(jobs).outcomes.map(({ jobCount }) => jobCount)).toEqual([2, 0, 1]);
+  expect(auditJobs(jobs).outcomes.map(({ jobIds }) => jobIds.length)).toEqual([2, 0, 0, 1]);
 });
 
 test("quartiles interpolate as Excel's QUARTILE.INC does", () => {
-  const { scene } = auditJobs(['10:40', '10:10', '10:30', '10:20'].map(createSceneJob));
-  expect(scene.quartiles).toEqual({ lower: 1050, median: 1500, upper: 1950 });
+  const { scene } = auditJobs(['10:40', '10:10', '10:30', '10:20'].map(createSceneJob)).durations;
+  expect(scene).toMatchObject({ median: 1500, quartiles: { lower: 1050, upper: 1950 } });
+});
+
+test('three jobs have a median and no quartiles', () => {
+  const { scene } = auditJobs(['10:40', '10:10', '10:30'].map(createSceneJob)).durations;
+  expect(scene).toMatchObject({ median: 1800, quartiles: null });
 });
 
 test('missingCount includes an unknown or negative duration, and excludes a duration of 0', () => {
-  const { scene } = auditJobs([createSceneJob('10:00'), createSceneJob('09:50'), createJob([])]);
-  expect(scene).toMatchObject({ jobCount: 1, missingCount: 2, quartiles: { median: 0 } });
+  const jobs = [createSceneJob('10:00'), createSceneJob('09:50'), createJob([])];
+  expect(auditJobs(jobs).durations.scene).toMatchObject({
+    jobIds: [jobs[0].id],
+    missingCount: 2,
+    median: 0,
+  });
 });
 
-test('missingCount of patientToPhea includes a no-time induction, and excludes a job without PHEA', () => {
-  const atPatient = buildPhase('atPatient', '10:00');
-  const { patientToPhea } = auditJobs([
-    createJob([atPatient, buildEvent('phea-induction', '10:12')]),
-    createJob([atPatient, buildEvent('phea-induction', null)]),
-    createJob([atPatient]),
+test.each([
+  ['patientToPhea', 'atPatient', 'phea-induction'],
+  ['callToPhea', 'emergencyCall', 'phea-induction'],
+  ['incidentToTxa', 'incident', 'txa'],
+  ['callToFirstShock', 'emergencyCall', ARREST_EVENTS.shock],
+] as const)('%s counts only the jobs that had the treatment', (key, timing, eventType) => {
+  const start = buildPhase(timing, '10:00');
+  const { durations } = auditJobs([
+    createJob([start, buildEvent(eventType, '10:12')]),
+    createJob([start, buildEvent(eventType, null)]),
+    createJob([buildEvent(eventType, '10:12')]),
+    createJob([start]),
   ]);
-  expect(patientToPhea).toMatchObject({ jobCount: 1, missingCount: 1 });
+  expect(durations[key]).toMatchObject({ median: 720, missingCount: 2 });
+});
+
+test('arrests are counted, and so are those with ROSC', () => {
+  const [roscJob, torJob] = [ARREST_EVENTS.rosc, ARREST_EVENTS.tor].map((eventType) =>
+    createJob([buildEvent(eventType, '10:30')]),
+  );
+  expect(auditJobs([roscJob, torJob, createJob([])])).toMatchObject({
+    arrestJobIds: [roscJob.id, torJob.id],
+    roscJobIds: [roscJob.id],
+  });
 });
 
 test('a scene time on a boundary is in the later bin', () => {
   const audit = auditJobs(['10:09:59', '10:10', '11:00', '12:30'].map(createSceneJob));
-  expect(audit.sceneTimeBins.map(({ jobCount }) => jobCount)).toEqual([1, 1, 0, 0, 0, 0, 2]);
+  expect(audit.sceneTimeBins.map(({ jobIds }) => jobIds.length)).toEqual([1, 1, 0, 0, 0, 0, 2]);
 });
 
 test('a negative scene time is in no bin', () => {
   const { sceneTimeBins } = auditJobs([createSceneJob('09:59')]);
-  expect(sceneTimeBins.filter(({ jobCount }) => jobCount > 0)).toEqual([]);
+  expect(sceneTimeBins.filter(({ jobIds }) => jobIds.length > 0)).toEqual([]);
 });
 
 test('drugs are counted by dose and by job, including no-time doses', () => {
@@ -61,15 +86,22 @@ test('drugs are counted by dose and by job, including no-time doses', () => {
     createJob([buildEvent('txa', '10:00'), buildEvent('txa', null), buildEvent(MARKER, '10:01')]),
     createJob([buildEvent('txa', '10:00'), buildEvent('splint', '10:01')]),
   ]);
-  expect(drugs).toEqual([{ code: 'txa', label: 'TXA', eventCount: 3, jobCount: 2 }]);
+  expect(drugs).toMatchObject([{ label: 'TXA', eventCount: 3, jobIds: { length: 2 } }]);
+});
+
+test('a drug that was renamed is counted under the label that each job recorded', () => {
+  const jobs = ['Levetiracetam', 'Diazepam'].map((label) =>
+    createJob([buildEvent({ category: 'drug', code: 'added', label }, '10:00')]),
+  );
+  expect(auditJobs(jobs).drugs).toMatchObject([
+    { label: 'Diazepam', eventCount: 1 },
+    { label: 'Levetiracetam', eventCount: 1 },
+  ]);
 });
 
 test('an unreadable job is in the missingCount of every duration', () => {
   const builder = createAuditBuilder();
   builder.addJob({ summary: summarizeJob(createSceneJob('10:20')), facts: null });
-  const audit = builder.buildAudit();
-  const missing = { quartiles: null, jobCount: 0, missingCount: 1 };
-  expect([audit.activationToScene, audit.scene, audit.patientToPhea]).toEqual(
-    Array(3).fill(missing),
-  );
+  const statistics = Object.values(builder.buildAudit().durations);
+  expect(statistics.map(({ missingCount }) => missingCount)).toEqual(Array(6).fill(1));
 });

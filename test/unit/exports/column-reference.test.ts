@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { AUDIT_COLUMNS } from '@/lib/reports/audit-sheet';
+import { AUDIT_COLUMNS } from '@/lib/reports/audit-columns';
 import { SPREADSHEET_COLUMNS } from '@/lib/reports/spreadsheet';
 
 test('docs/exports.md names every column', () => {

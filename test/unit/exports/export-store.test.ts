@@ -2,6 +2,7 @@ import type { CompletedJob } from '@/lib/domain/job/job';
 import { addEntry, createEntry } from '@/lib/domain/job/job-updates';
 import type { ExportFormat } from '@/lib/reports/export-formats';
 import { createCoreStores } from '@/lib/stores/core-stores';
+import { createExportCache } from '@/lib/stores/export-cache';
 import { createExportStore } from '@/lib/stores/export-store';
 
 import { parseCsv, readZip } from '../../support/export-files';
@@ -27,9 +28,8 @@ function createJob(date: string, isSimulation = false) {
 async function createTestContext(completedJobs: CompletedJob[]) {
   const services = createStoredServices({ completedJobs });
   const core = createCoreStores(services);
-  const store = createExportStore(core, services);
+  const store = createExportStore(core, services, createExportCache(services.fileSharing));
   await core.activeState.load();
-  store.start?.();
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: jest.fn() };
   const writeExport = async (format: ExportFormat) =>
@@ -109,7 +109,7 @@ describe.each(FORMATS)('%s export', (format) => {
 
   test('includes NEWS2 with its band and scale', async () => {
     const { bytes } = await (await createTestContext(jobs)).shareExport(format);
-    expect(bytes.toString()).toMatch(/3( · |,)amber( · |,)Scale 2/);
+    expect(bytes.toString()).toMatch(/3( · |,)amber( \(adult score\) · |,)Scale 2/);
   });
 
   async function createContextWithUnreadableJob() {
@@ -156,6 +156,20 @@ describe.each(FORMATS)('%s export', (format) => {
 });
 
 describe('cache', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [14, 1],
+    [15, 0],
+  ])('%d minutes after an export holds %d files', async (minutes, fileCount) => {
+    const { store, fileSharing } = await createTestContext([]);
+    jest.useFakeTimers();
+    store.start?.();
+    await store.writeJobSpreadsheet(buildJob());
+    jest.advanceTimersByTime(minutes * 60_000);
+    expect(fileSharing.cachedFiles.size).toBe(fileCount);
+  });
+
   test('is cleared when an active job is discarded', async () => {
     const { activeState, jobs, store, fileSharing } = await createTestContext([]);
     const job = buildJob();

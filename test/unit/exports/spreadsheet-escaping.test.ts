@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
 import { setNoteText } from '@/lib/domain/job/notes';
+import { AUDIT_COLUMNS } from '@/lib/reports/audit-columns';
+import { buildAuditRow } from '@/lib/reports/audit-sheet';
+import { formatCsvRows } from '@/lib/reports/csv';
 import { encodeJobSpreadsheet } from '@/lib/reports/export-formats';
 import { buildSpreadsheetRows, SPREADSHEET_COLUMNS } from '@/lib/reports/spreadsheet';
 
@@ -34,6 +37,18 @@ test.each([
   'T4',
   'a;=1+1',
 ])('the note %j is written unchanged', (text) => expect(exportNote(text)).toBe(text));
+
+test('a call sign and a reference stay text in every row', () => {
+  const rows = exportRows(buildJob([], { callSign: '=1+1', reference: '3/4' }));
+  expect(new Set(rows.map((row) => `${row.call_sign} ${row.reference}`))).toEqual(
+    new Set(["'=1+1 '3/4"]),
+  );
+});
+
+test('a call sign and a reference stay text in the audit sheet', () => {
+  const job = buildCompletedJob([], '11:00', 'handover', { callSign: '@M1', reference: '007' });
+  expect(formatCsvRows(AUDIT_COLUMNS, [buildAuditRow(job)])).toContain(`,"'@M1",'007,`);
+});
 
 test('text with a semicolon is quoted, so that no locale splits it', () => {
   const bytes = encodeJobSpreadsheet(setNoteText(buildJob(), 'age', 'a;=1+1'), NOW);

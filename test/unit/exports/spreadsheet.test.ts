@@ -144,3 +144,33 @@ test('a correction has its old and new values', () => {
     new_value: 'Job end, stand down, 10:30:00 (10 Jan)',
   });
 });
+
+test('the incident and the 999 call have rows before the phases, if they are recorded', () => {
+  const job = buildJob([buildPhase('incident', '09:50'), buildPhase('emergencyCall', '09:52')]);
+  expect(exportRows(job).slice(0, 3)).toMatchObject([
+    { row_type: 'phase', code: 'incident', time: '09:50:00' },
+    { row_type: 'phase', code: 'emergencyCall', time: '09:52:00' },
+    { row_type: 'phase', code: 'activation' },
+  ]);
+});
+
+test("the job end's row gives the reason for not conveying", () => {
+  const job = buildCompletedJob([], '11:00', 'notConveyed');
+  expect(exportRows({ ...job, notConveyedReason: 'treatedOnScene' })).toContainEqual(
+    expect.objectContaining({ code: 'jobEnd', outcome: 'Not conveyed', text: 'Treated on scene' }),
+  );
+});
+
+test('the recognition of life extinct has a row', () => {
+  const job = buildCompletedJob([], '11:00', 'lifeExtinct');
+  expect(exportRows({ ...job, lifeExtinctAt: job.endedAt })).toContainEqual(
+    expect.objectContaining({ row_type: 'phase', code: 'lifeExtinct', time: '11:00:00' }),
+  );
+});
+
+test('the tourniquet time is a figure', () => {
+  const events = [buildEvent('tourniquet-on', '10:00'), buildEvent('tourniquet-off', '10:10')];
+  expect(exportRows(buildJob(events))).toContainEqual(
+    expect.objectContaining({ row_type: 'figure', code: 'tourniquet', duration_seconds: '600' }),
+  );
+});

@@ -15,11 +15,11 @@ export const JOBS_AND_AUDIT_SECTION: GuideSection = {
     },
     {
       heading: 'Audit',
-      text: 'Tap Audit on Jobs for a month, quarter, year or all time. It shows jobs by outcome, activation to on scene, scene time, at patient to PHEA induction, and counts of drugs and interventions.',
+      text: 'Tap Audit on Jobs for a month, quarter, year or all time. It shows jobs by outcome, arrests with ROSC, counts of drugs and interventions, and times such as scene time, 999 call to PHEA, incident to TXA and 999 call to first shock. Choose a call sign to audit one crew. Tap a figure to list its jobs.',
     },
     {
       heading: 'How audit figures are calculated',
-      text: 'Each time is a median with its interquartile range (IQR). A job with a missing or out-of-order time is left out of that figure, and the number left out is shown. Counts include entries with no time, and not removed ones.',
+      text: 'Each time is a median with, from four jobs, its interquartile range (IQR). A job with a missing or out-of-order time is left out of that figure, and the number left out is shown. Counts include entries with no time, and not removed ones. A renamed drug is counted under the name that each job recorded.',
     },
     {
       heading: 'Export audit sheet',

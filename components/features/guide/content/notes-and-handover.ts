@@ -14,12 +14,20 @@ export const NOTES_AND_HANDOVER_SECTION: GuideSection = {
       text: 'Tap Handover on Notes for an ATMIST summary to read aloud: Age, Time, Mechanism, Injuries, Signs and Treatment. It also opens when you end a job as Hospital handover.',
     },
     {
+      heading: 'ETA',
+      text: 'For the pre-alert call, tap ETA and then the minutes to hospital. It stands at the top with your call sign until hospital arrival.',
+    },
+    {
       heading: 'What goes where',
-      text: 'Each note goes to the section that its heading is mapped to. Vitals are added to Signs. Drugs, interventions, arrest events and arrest figures are added to Treatment, in time order. An empty section reads “Not recorded”.',
+      text: 'Each note goes to the section that its heading is mapped to, with its title unless the section says the same. Time adds the incident, the 999 call and an arrest. Signs adds the first and latest vitals, and the last value of any reading that the latest set lacks. The other sets follow Treatment. An empty section reads “Not recorded”.',
+    },
+    {
+      heading: 'Treatment and totals',
+      text: 'Each drug, intervention and labelled marker has one line, with its total, count and last time. Doses are added up for each unit and route, and never converted. “At least” means that a dose was not entered. The shared and printed handover also list each dose.',
     },
     {
       heading: 'What is left out',
-      text: 'Markers, corrections and notes under an unmapped heading, such as Debrief, are in the full report but not the handover.',
+      text: 'Unlabelled markers, corrections and notes under an unmapped heading, such as Debrief, are in the full report but not the handover. A notice says if the job is not saved, or if the watch may hold more entries.',
     },
   ],
 };
