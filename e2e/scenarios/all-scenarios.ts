@@ -7,6 +7,7 @@ import { guideScenarios } from './guide';
 import { jobScenarios } from './job';
 import { printersScenarios } from './printers';
 import { settingsScenarios } from './settings';
+import { storageScenarios } from './storage';
 import { vitalsScenarios } from './vitals';
 import { watchScenarios } from './watch';
 
@@ -20,6 +21,7 @@ const SCENARIOS_BY_FEATURE = {
   alerts: alertsScenarios,
   exports: exportsScenarios,
   printers: printersScenarios,
+  storage: storageScenarios,
   watch: watchScenarios,
   guide: guideScenarios,
 };

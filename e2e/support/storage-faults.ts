@@ -18,21 +18,33 @@ export async function delayStorageReads(page: Page) {
   return () => restore.evaluate((restorePostMessage) => restorePostMessage());
 }
 
-function writeStoredValue(page: Page, key: string, value: string) {
-  return page.evaluate(
-    async (entry) => {
-      const request = indexedDB.open('keyval-store');
-      await new Promise((resolve) => (request.onsuccess = resolve));
-      const transaction = request.result.transaction('keyval', 'readwrite');
-      transaction.objectStore('keyval').put(entry.value, entry.key);
-      await new Promise((resolve) => (transaction.oncomplete = resolve));
-    },
-    { key, value },
-  );
+function openKeyValueDatabase(page: Page) {
+  return page.evaluateHandle(async () => {
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    return request.result;
+  });
+}
+
+export async function readStoredValue(page: Page, key: string): Promise<string> {
+  return (await openKeyValueDatabase(page)).evaluate(async (database, storedKey) => {
+    const request = database.transaction('keyval').objectStore('keyval').get(storedKey);
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    return request.result;
+  }, key);
+}
+
+export async function relaunchWithValues(page: Page, valuesByKey: Record<string, string>) {
+  const handle = await openKeyValueDatabase(page);
+  await handle.evaluate(async (database, entries) => {
+    const transaction = database.transaction('keyval', 'readwrite');
+    for (const [key, value] of entries) transaction.objectStore('keyval').put(value, key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  }, Object.entries(valuesByKey));
+  await page.reload();
 }
 
 /** Stores the printers as a later version would, and relaunches the app. */
-export async function storeUnreadablePrinters(page: Page) {
-  await writeStoredValue(page, PRINTERS_KEY, JSON.stringify({ schemaVersion: 99, data: {} }));
-  await page.reload();
+export function storeUnreadablePrinters(page: Page) {
+  return relaunchWithValues(page, { [PRINTERS_KEY]: '{"schemaVersion":99,"data":{}}' });
 }

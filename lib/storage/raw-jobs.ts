@@ -4,6 +4,7 @@ import { type Timestamp, timestampSchema } from '@/lib/domain/time/timestamp';
 // `createdAt` are adjacent and precede the entries and notes.
 const JOB_START_PATTERN = /(?="id":"[^"]+","createdAt"|"jobId":")/;
 const JOB_ID_PATTERN = /^"(?:id|jobId)":"([^"]+)"/;
+const LABEL_PATTERN = /"label":"([^"\\]+)"/g;
 const CREATED_AT_PATTERN = /"createdAt":\{"epochMs":(\d+),"utcOffsetMinutes":(-?\d+)\}/;
 
 /** Returns when the first job in `rawValue` was created, if that part is intact. */
@@ -11,6 +12,11 @@ export function findJobCreationTime(rawValue: string): Timestamp | null {
   const [, epochMs, offset] = CREATED_AT_PATTERN.exec(rawValue) ?? [];
   const time = { epochMs: Number(epochMs), utcOffsetMinutes: Number(offset) };
   return timestampSchema.safeParse(time).data ?? null;
+}
+
+/** Returns the intact names of the drugs and other events in `rawValue`. */
+export function findEventLabels(rawValue: string): string[] {
+  return [...new Set(Array.from(rawValue.matchAll(LABEL_PATTERN), ([, label = '']) => label))];
 }
 
 /** Cuts the text of `jobIds` out of `rawValue`. Returns null if no other job's text is left. */

@@ -1,3 +1,4 @@
+import { joinParts } from '@/lib/domain/text/text-format';
 import {
   ACTIVE_STATE_KEY,
   BACKUP_KEY,
@@ -7,7 +8,10 @@ import {
   SETTINGS_KEY,
   WATCH_KEY,
 } from '@/lib/storage/keys';
+import { findEventLabels } from '@/lib/storage/raw-jobs';
 import type { UnreadableRecord } from '@/lib/storage/record';
+
+const MAX_LABEL_COUNT = 5;
 
 const RECORD_NAMES: Record<string, string> = {
   [ACTIVE_STATE_KEY]: 'The running job',
@@ -38,7 +42,14 @@ export function getRecordName(record: UnreadableRecord): string {
 }
 
 export function getRecordCause(record: UnreadableRecord): string {
-  return record.status === 'invalid' && isDamagedEntry(record)
-    ? 'What was damaged has been left out of the job and kept here. Check the job, and add anything that is missing.'
-    : CAUSES[record.status];
+  if (record.status !== 'invalid' || !isDamagedEntry(record)) return CAUSES[record.status];
+  const labels = findEventLabels(record.rawValue).slice(0, MAX_LABEL_COUNT);
+  return joinParts(
+    [
+      'It is damaged, so it has been left out of the job and kept here.',
+      labels.length > 0 && `It mentions ${labels.join(', ')}.`,
+      'Check the job, and add anything that is missing.',
+    ],
+    ' ',
+  );
 }

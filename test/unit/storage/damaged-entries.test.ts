@@ -1,6 +1,6 @@
 import { EMPTY_ACTIVE_STATE } from '@/lib/storage/active-state';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
-import { findJobCreationTime } from '@/lib/storage/raw-jobs';
+import { findEventLabels, findJobCreationTime } from '@/lib/storage/raw-jobs';
 
 import fixture from '../../fixtures/storage-format-1.json';
 import { buildCompletedJob, buildEvent, buildJob } from '../../support/job-builder';
@@ -111,6 +111,12 @@ describe('a damaged entry in a completed job', () => {
     await stores.jobs.readJob(COMPLETED_JOB.id);
     expect(stores.getUnreadableRecords()).toMatchObject(DAMAGED_ENTRY_REPORT);
   });
+});
+
+test('the name of a damaged dose is found in its raw value', () => {
+  expect(findEventLabels(JSON.stringify(ACTIVE_JOB.entries[1]).slice(0, -10))).toEqual([
+    'Ketamine',
+  ]);
 });
 
 test.each([
