@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OnSceneAlerts } from '@/components/features/alerts/OnSceneAlerts';
+import { EventDraftRestorer } from '@/components/features/events/EventDraftRestorer';
 import { useWriteFailureToast } from '@/components/features/storage/use-write-failure-toast';
 import { ConfirmationProvider } from '@/components/primitives/feedback/ConfirmationProvider';
 import { ErrorBoundary } from '@/components/primitives/feedback/ErrorBoundary';
@@ -51,6 +52,7 @@ export function AppShell(): ReactElement {
             >
               <SheetHost>
                 <AppNavigator />
+                <EventDraftRestorer />
               </SheetHost>
               <OnSceneAlerts />
             </NavigationContainer>

@@ -1,9 +1,23 @@
+import { readFileSync } from 'node:fs';
+
 import type { AppPage } from '../support/app-page';
 import type { ScreenScenario } from './screen-scenario';
 
 /** A tablet shows the page beside the list, with no Back button. */
 async function returnToList(app: AppPage) {
   if (await app.getControl('Back').isVisible()) await app.press('Back');
+}
+
+async function importFile(app: AppPage, text: string) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.press('Import file'),
+  ]);
+  await chooser.setFiles({
+    name: 'setup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
 }
 
 export const settingsScenarios: Record<string, ScreenScenario> = {
@@ -77,6 +91,21 @@ export const settingsScenarios: Record<string, ScreenScenario> = {
     await returnToList(app);
     await app.press(/^Induction drugs/);
     await capture('induction-drugs');
+  },
+
+  async serviceSetup(app, capture) {
+    const fixture = readFileSync('test/fixtures/service-setup-1.json', 'utf8');
+    await app.press('Settings', /^Service setup/, 'Share setup');
+    await capture('setup-share');
+    await app.press('Close');
+    await importFile(app, fixture.replace('"units"', '"mcg"'));
+    await app.getText('Nothing was imported').waitFor();
+    await capture('setup-invalid');
+    await importFile(app, fixture);
+    await app.getControl('Import').waitFor();
+    await capture('setup-preview');
+    await app.press('Import');
+    await capture('setup-imported');
   },
 
   async catalogueDuringJob(app, capture) {

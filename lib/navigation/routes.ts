@@ -7,6 +7,7 @@ export type SettingsPageName =
   | 'atmist'
   | 'catalogue'
   | 'induction'
+  | 'serviceSetup'
   | 'printers'
   | 'watch'
   | 'backup'

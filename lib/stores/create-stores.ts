@@ -12,6 +12,7 @@ import {
   type FeatureStore,
   type Persistence,
 } from './core-stores';
+import { createEventDraftStore, type EventDraftStore } from './event-draft-store';
 import { createExportCache } from './export-cache';
 import { createExportStore, type ExportStore } from './export-store';
 import { createNextJobStore, type NextJobStore } from './next-job-store';
@@ -25,6 +26,7 @@ export interface Stores extends CoreStores, StorageMaintenance {
   alerts: AlertStore;
   appLock: AppLockStore;
   backup: BackupStore;
+  eventDraft: EventDraftStore;
   exports: ExportStore;
   printers: PrinterStore;
   watch: WatchStore;
@@ -42,6 +44,7 @@ export function createStores(deviceServices: Services): Stores {
     alerts: createAlertStore(core, services),
     appLock: createAppLockStore(core, services),
     backup: createBackupStore(core, services, exportCache),
+    eventDraft: createEventDraftStore(core, services),
     exports: createExportStore(core, services, exportCache),
     printers: createPrinterStore(core, services),
     vitalsDraft: createVitalsDraftStore(core, services),

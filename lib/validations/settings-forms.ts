@@ -51,6 +51,8 @@ export function createNameSchema(reservedNames: ReservedName[]): z.ZodType<strin
     });
 }
 
+export const setupNameFormSchema = z.object({ name: createNameSchema([]) });
+
 /** The name of an Other drug or Other intervention. */
 export const otherNameFormSchema = z.object({
   name: createNameSchema([

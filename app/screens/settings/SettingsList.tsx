@@ -90,6 +90,7 @@ export function SettingsList({ selectedPage, onOpen }: SettingsListProps): React
           {renderPageRow('atmist')}
           {renderPageRow('catalogue')}
           {renderPageRow('induction')}
+          {renderPageRow('serviceSetup')}
         </Card>
         <SectionLabel>Devices</SectionLabel>
         <Card>

@@ -6,18 +6,22 @@ import { GuidePage } from '@/components/features/guide/GuidePage';
 import { PrintersPage } from '@/components/features/printers/PrintersPage';
 import { formatRetention } from '@/components/features/retention/retention-period';
 import { RetentionPage } from '@/components/features/retention/RetentionPage';
+import { ServiceSetupPage } from '@/components/features/service-setup/ServiceSetupPage';
+import { formatLastSetup } from '@/components/features/service-setup/setup-text';
 import { AtmistPage } from '@/components/features/settings/AtmistPage';
 import { CataloguePage } from '@/components/features/settings/CataloguePage';
 import { HeadingsPage } from '@/components/features/settings/HeadingsPage';
-import {
-  formatInductionDrugs,
-  InductionDrugsPage,
-} from '@/components/features/settings/InductionDrugsPage';
+import { InductionDrugsPage } from '@/components/features/settings/InductionDrugsPage';
 import { RequiredTimingsPage } from '@/components/features/settings/RequiredTimingsPage';
 import { WatchSettingsPage } from '@/components/features/watch/WatchSettingsPage';
 import type { IconName } from '@/components/primitives/display/Icon';
-import { PHASE_LABELS } from '@/lib/domain/job/labels';
 import type { Settings } from '@/lib/domain/settings/settings';
+import {
+  formatAlertInterval,
+  formatCatalogueSize,
+  formatInductionDrugs,
+  formatRequiredTimings,
+} from '@/lib/domain/settings/settings-format';
 import { formatCount } from '@/lib/domain/text/text-format';
 import type { SettingsPageName } from '@/lib/navigation/routes';
 
@@ -29,23 +33,17 @@ interface SettingsPage {
   Content: ComponentType;
 }
 
-function countVisible(items: { isHidden: boolean }[]): number {
-  return items.filter(({ isHidden }) => !isHidden).length;
-}
-
 export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
   alert: {
     title: 'On-scene alert',
     icon: 'bell-ring',
-    getSummary: ({ alertMinutes }) =>
-      alertMinutes === 0 ? 'Off' : `Every ${formatCount(alertMinutes, 'minute')}`,
+    getSummary: formatAlertInterval,
     Content: AlertSettingsPage,
   },
   requiredTimings: {
     title: 'Required timings',
     icon: 'timer-outline',
-    getSummary: ({ requiredTimings }) =>
-      requiredTimings.map((phase) => PHASE_LABELS[phase]).join(', ') || 'None',
+    getSummary: formatRequiredTimings,
     Content: RequiredTimingsPage,
   },
   headings: {
@@ -64,8 +62,7 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
   catalogue: {
     title: 'Drugs and interventions',
     icon: 'needle',
-    getSummary: ({ drugs, interventions }) =>
-      `${formatCount(countVisible(drugs), 'drug')}, ${formatCount(countVisible(interventions), 'intervention')}`,
+    getSummary: formatCatalogueSize,
     Content: CataloguePage,
   },
   induction: {
@@ -73,6 +70,12 @@ export const SETTINGS_PAGES: Record<SettingsPageName, SettingsPage> = {
     icon: 'sleep',
     getSummary: formatInductionDrugs,
     Content: InductionDrugsPage,
+  },
+  serviceSetup: {
+    title: 'Service setup',
+    icon: 'account-group',
+    getSummary: formatLastSetup,
+    Content: ServiceSetupPage,
   },
   printers: {
     title: 'Printers',

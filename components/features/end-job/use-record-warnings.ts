@@ -2,6 +2,7 @@ import { useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJob } from '@/hooks/use-job';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import { isUnsavedDraft } from '@/lib/domain/catalogue/event-draft';
 import { type EndJobWarning, getTimeWarnings } from '@/lib/domain/job/end-job-checks';
 import type { JobEnd } from '@/lib/domain/job/job';
 
@@ -20,9 +21,18 @@ export function useRecordWarnings(jobId: string): (end: JobEnd) => EndJobWarning
   const hasVitalsDraft = useStoreSelector(useStores().vitalsDraft.persistence, ({ data }) =>
     data.some((draft) => draft.jobId === jobId),
   );
+  const eventDraft = useStoreSelector(useStores().eventDraft, ({ data }) => data);
   return (end) => [
     ...getTimeWarnings(job, end, getNow()),
     ...(hasVitalsDraft ? [UNSAVED_VITALS_WARNING] : []),
+    ...(eventDraft && isUnsavedDraft(eventDraft, job)
+      ? [
+          {
+            title: `${eventDraft.eventType.label} not saved`,
+            message: 'It was started and is not in the record.',
+          },
+        ]
+      : []),
     ...watchWarnings,
   ];
 }

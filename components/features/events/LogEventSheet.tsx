@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
@@ -33,9 +33,21 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
   const usage = useJobSelector(jobId, (job) => formatUsage(job, eventType));
   const isActiveJob = useJobSelector(jobId, (job) => job.status === 'active');
   const { addEntries } = useJobActions(jobId);
+  const { eventDraft } = useStores();
   const { closeSheet } = useSheet();
   const { form, submitEvents } = useEventForm(input);
   const [eventsAwaitingTime, setEventsAwaitingTime] = useState<FormEvents | null>(null);
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          eventDraft.update((stored) => stored && { ...stored, input: values }),
+      }),
+    [subscribe, eventDraft],
+  );
 
   function saveEvents(events: FormEvents, entryTime: EntryTime): void {
     // The job is written before closing clears the draft, so a kill between the two loses nothing.
@@ -110,7 +122,7 @@ export function LogEventSheet({
   draft: initialDraft,
   isRestored,
 }: LogEventSheetProps): ReactElement {
-  const { settings } = useStores();
+  const { eventDraft, settings } = useStores();
   const [draft, setDraft] = useState(initialDraft);
 
   function setEventType(eventType: EventType): void {
@@ -120,6 +132,7 @@ export function LogEventSheet({
       input: createNewEventInput(eventType, settings.getState().data),
     };
     setDraft(namedDraft);
+    eventDraft.update((stored) => stored && namedDraft);
   }
 
   return needsName(draft.eventType) ? (

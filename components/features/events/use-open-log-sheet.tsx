@@ -9,7 +9,7 @@ import { LogEventSheet } from './LogEventSheet';
 
 /** Returns a function that opens the sheet for a new event, with Now fixed at the moment of the call. */
 export function useOpenLogSheet(jobId: string): (eventType: EventType) => void {
-  const { activeState, settings } = useStores();
+  const { activeState, settings, eventDraft } = useStores();
   const { openSheet } = useSheet();
   const getNow = useGetNow();
 
@@ -23,6 +23,8 @@ export function useOpenLogSheet(jobId: string): (eventType: EventType) => void {
       tappedAt: getNow(),
       input: createNewEventInput(eventType, settings.getState().data),
     };
-    openSheet(<LogEventSheet draft={draft} />);
+    openSheet(<LogEventSheet draft={draft} />, () => eventDraft.update(() => null));
+    // A completed job has no captured time, and may be behind the app lock at the next launch.
+    if (activeJob?.id === jobId) eventDraft.update(() => draft);
   };
 }

@@ -2,18 +2,9 @@ import type { ReactElement } from 'react';
 
 import { PageIntro } from '@/components/primitives/display/PageIntro';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
-import { getShownDrugs } from '@/lib/domain/catalogue/catalogue-updates';
-import { MAX_INDUCTION_DRUG_COUNT, type Settings } from '@/lib/domain/settings/settings';
+import { MAX_INDUCTION_DRUG_COUNT } from '@/lib/domain/settings/settings';
 
 import { DrugChecklist } from '../events/DrugChecklist';
-
-export function formatInductionDrugs({ drugs, inductionDrugCodes }: Settings): string {
-  return (
-    getShownDrugs(drugs, inductionDrugCodes)
-      .map(({ label }) => label)
-      .join(', ') || 'None'
-  );
-}
 
 export function InductionDrugsPage(): ReactElement {
   return (

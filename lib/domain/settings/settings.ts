@@ -35,6 +35,8 @@ export const settingsSchema = z.object({
   watchDrugCodes: z.array(z.string()),
   /** The drugs of the PHEA induction sheet, in its order. */
   inductionDrugCodes: z.array(z.string()),
+  /** The name and ISO date of the service setup file last imported. */
+  serviceSetup: z.object({ name: z.string(), date: z.iso.date() }).nullable(),
 });
 
 export type NoteHeading = z.infer<typeof noteHeadingSchema>;
@@ -70,5 +72,6 @@ export const DEFAULT_SETTINGS: Settings = {
   drugs: DEFAULT_DRUGS,
   interventions: DEFAULT_INTERVENTIONS,
   watchDrugCodes: ['adrenaline-arrest', 'amiodarone', 'fentanyl', 'ketamine', 'rocuronium', 'txa'],
+  serviceSetup: null,
   inductionDrugCodes: ['fentanyl', 'ketamine', 'rocuronium'],
 };

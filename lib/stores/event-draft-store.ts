@@ -1,0 +1,30 @@
+import { type EventDraft, eventDraftSchema } from '@/lib/domain/catalogue/event-draft';
+import type { Services } from '@/lib/services/services';
+import type { RecordType } from '@/lib/storage/record';
+
+import type { CoreStores, FeatureStore } from './core-stores';
+import { createPersistentStore, type PersistentStore } from './persistent-store';
+
+const EVENT_DRAFT_KEY = 'event-draft';
+const EVENT_DRAFT_RECORD: RecordType<EventDraft | null> = {
+  schema: eventDraftSchema.nullable(),
+  migrations: [],
+};
+
+export type EventDraftStore = PersistentStore<EventDraft | null> & FeatureStore;
+
+/** Holds the active job's open drug, intervention or arrest sheet, so that it survives a kill. */
+export function createEventDraftStore(
+  { storageStatus, jobs }: CoreStores,
+  { storage, createId }: Services,
+): EventDraftStore {
+  const store = createPersistentStore(
+    { key: EVENT_DRAFT_KEY, type: EVENT_DRAFT_RECORD, defaultData: null },
+    { storage, storageStatus, createId },
+  );
+  jobs.addEraser(async (jobIds) => {
+    store.update((draft) => (draft && jobIds.has(draft.jobId) ? null : draft));
+    if (!(await store.flush())) throw new Error(`Could not write "${EVENT_DRAFT_KEY}"`);
+  });
+  return { ...store, persistence: store };
+}

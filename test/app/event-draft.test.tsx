@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { openPane, press, relaunchApp, setClock, startJob } from '../support/app-driver';
+import { pressKeys } from '../support/drug-driver';
+
+async function typeDose() {
+  const services = await startJob();
+  await openPane('Drugs');
+  setClock('10:15:00');
+  await press('Ketamine');
+  await pressKeys('20');
+  await press('IV');
+  return services;
+}
+
+test('an open drug sheet reopens after a kill with its time, dose and route', async () => {
+  const services = await typeDose();
+  setClock('10:20:00');
+  await relaunchApp(services);
+  await press('Now 10:15:00, 20 mg IV');
+  expect(
+    screen.getByLabelText(/^Event log. Ketamine, dose 1: 20 mg IV, Saved · 10:15:00/),
+  ).toBeOnTheScreen();
+});
+
+test('an open induction sheet reopens after a kill with its doses', async () => {
+  const services = await startJob();
+  await openPane('Interventions');
+  await press('PHEA induction');
+  await press('Next');
+  await pressKeys('80');
+  await relaunchApp(services);
+  expect(screen.getByLabelText('Ketamine, 80 mg')).toBeOnTheScreen();
+});
+
+test('a discarded sheet does not reopen', async () => {
+  const services = await typeDose();
+  await press('Close');
+  await press('Discard');
+  await relaunchApp(services);
+  expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});
+
+test('a sheet does not reopen after a kill between saving its dose and clearing its draft', async () => {
+  const services = await typeDose();
+  const storedDraft = services.storage.values.get('event-draft')!;
+  await press(/^Now/);
+  services.storage.values.set('event-draft', storedDraft);
+  await relaunchApp(services);
+  expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});
+
+test('the draft is still stored after the app’s views unmount, as when Android removes the task', async () => {
+  const { storage } = await typeDose();
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(storage.values.get('event-draft')).toContain('"dose":"20"');
+});
