@@ -5,14 +5,11 @@ import {
   getArrestNotes,
   hasArrestRecord,
 } from '@/lib/domain/arrest/arrest-times';
+import { describeCorrection } from '@/lib/domain/job/correction-format';
 import type { Entry } from '@/lib/domain/job/entry';
-import {
-  describeCorrection,
-  getEntryDetail,
-  getEntryTags,
-  getNumberedLabel,
-} from '@/lib/domain/job/entry-format';
+import { getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format';
 import { isUnlabelledMarker } from '@/lib/domain/job/entry-history';
+import { getEntryTagLabels } from '@/lib/domain/job/entry-tags';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
 import { ATMIST_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
@@ -60,7 +57,7 @@ function buildTimingLines(job: Job): ReportLine[] {
     return {
       label: PHASE_LABELS[phase],
       text: formatClockTime(stamp.time, timeStyle),
-      remark: joinParts([...getEntryTags(job, stamp), warning?.toLowerCase()], ', '),
+      remark: joinParts([...getEntryTagLabels(job, stamp), warning?.toLowerCase()], ', '),
     };
   });
   const buildEndLines = (label: string, time: Timestamp | null): ReportLine[] =>
@@ -97,7 +94,7 @@ function buildEventLines(job: Job): ReportLine[] {
     .map((entry) => ({
       label: hasTimeLabel(entry) ? formatClockTime(entry.time, timeStyle) : undefined,
       text: joinParts([getNumberedLabel(job, entry), getEntryDetail(entry)], ': '),
-      remark: getEntryTags(job, entry).join(', '),
+      remark: getEntryTagLabels(job, entry).join(', '),
     }));
 }
 
@@ -105,7 +102,7 @@ function buildVitalsLines(job: Job): ReportLine[] {
   const { vitals, timeStyle } = getJobIndex(job);
   return vitals.map((snapshot) => ({
     ...buildVitalsLine(job, snapshot, formatClockTime(snapshot.time, timeStyle)),
-    remark: getEntryTags(job, snapshot).join(', '),
+    remark: getEntryTagLabels(job, snapshot).join(', '),
   }));
 }
 

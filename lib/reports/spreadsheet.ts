@@ -1,11 +1,8 @@
 import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
+import { describeCorrection } from '@/lib/domain/job/correction-format';
 import type { Entry } from '@/lib/domain/job/entry';
-import {
-  describeCorrection,
-  getEntryCode,
-  getEntryLabel,
-  getEntryTags,
-} from '@/lib/domain/job/entry-format';
+import { getEntryCode, getEntryLabel } from '@/lib/domain/job/entry-format';
+import { getEntryTagLabels } from '@/lib/domain/job/entry-tags';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex, getJobStartTime, isPatientReached } from '@/lib/domain/job/job-index';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
@@ -118,7 +115,7 @@ function buildEntryRow(job: Job, entry: Entry): SpreadsheetRow {
       [
         !entry.time && hasTimeLabel(entry) && NO_TIME_LABEL,
         orderWarning,
-        ...getEntryTags(job, entry),
+        ...getEntryTagLabels(job, entry),
       ],
       ', ',
     ),

@@ -1,6 +1,6 @@
 import { MARKER } from '@/lib/domain/catalogue/catalogue';
 import type { EntryContent } from '@/lib/domain/job/entry';
-import { findEntryTags, getEntryTags } from '@/lib/domain/job/entry-format';
+import { findEntryTags, getEntryTagLabels } from '@/lib/domain/job/entry-tags';
 import type { Job } from '@/lib/domain/job/job';
 import { correctJobEnd } from '@/lib/domain/job/job-end';
 import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
@@ -36,7 +36,7 @@ describe('the tags of an edited entry', () => {
 
   function getTagsAfterEdit(job: Job, content: EntryContent) {
     const editedJob = editEntry(job, job.entries[0].id, content, NOW);
-    return getEntryTags(editedJob, editedJob.entries[0]);
+    return getEntryTagLabels(editedJob, editedJob.entries[0]);
   }
 
   test.each([
@@ -68,7 +68,7 @@ describe('the tags of an edited entry', () => {
   test('are empty once the edit is undone', () => {
     const job = buildJob([buildEvent('txa', '10:00')]);
     const editedJob = editEntry(job, job.entries[0].id, buildEvent('txa', '10:01'), NOW);
-    expect(getEntryTags(undoLastChange(editedJob, NOW), job.entries[0])).toEqual([]);
+    expect(getEntryTagLabels(undoLastChange(editedJob, NOW), job.entries[0])).toEqual([]);
   });
 });
 
@@ -80,7 +80,7 @@ test.each(['09:55', '10:20', '10:45'])(
       createEntry(buildEvent('morphine', null), 'added', NOW),
     );
     const movedJob = correctJobEnd(job, { outcome: 'handover', endedAt: parseTime(endTime) }, NOW);
-    expect(movedJob.entries.map((entry) => getEntryTags(movedJob, entry))).toEqual([
+    expect(movedJob.entries.map((entry) => getEntryTagLabels(movedJob, entry))).toEqual([
       [],
       ['entered afterwards'],
     ]);

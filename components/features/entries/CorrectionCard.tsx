@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { Text } from '@/components/primitives/display/Text';
-import { describeCorrection } from '@/lib/domain/job/entry-format';
+import { describeCorrection } from '@/lib/domain/job/correction-format';
 import { getTypedTexts } from '@/lib/domain/job/erase-text';
 import type { Correction } from '@/lib/domain/job/job';
 import { formatClockTime, type TimeStyle } from '@/lib/domain/time/time-format';

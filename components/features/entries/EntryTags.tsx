@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Badge } from '@/components/primitives/display/Badge';
-import type { EntryTag } from '@/lib/domain/job/entry-format';
+import type { EntryTag } from '@/lib/domain/job/entry-tags';
 
 interface EntryTagsProps {
   tags: EntryTag[];

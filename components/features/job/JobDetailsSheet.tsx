@@ -13,7 +13,7 @@ import { useInvalidInputHandler } from '@/hooks/use-invalid-input-handler';
 import { useJob } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
-import { correctJobFacts } from '@/lib/domain/job/job-facts';
+import { correctJobFacts, setJobReference } from '@/lib/domain/job/job-facts';
 import { jobDetailsFormSchema } from '@/lib/validations/job-details-form';
 
 export function JobDetailsSheet({ jobId }: { jobId: string }): ReactElement {
@@ -35,9 +35,8 @@ export function JobDetailsSheet({ jobId }: { jobId: string }): ReactElement {
 
   function saveDetails(): void {
     void handleSubmit(({ reference, ...facts }) => {
-      // Like a note, the reference is not versioned, so a name typed into it can be removed.
       const isAccepted = updateJob((current) =>
-        correctJobFacts({ ...current, reference }, facts, getNow()),
+        correctJobFacts(setJobReference(current, reference), facts, getNow()),
       );
       if (isAccepted) closeSheet();
     }, handleInvalidInput)();

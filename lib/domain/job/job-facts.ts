@@ -40,3 +40,8 @@ export function correctJobFacts<T extends Job>(
     { kind: 'facts', correctedAt, oldValue, newValue },
   );
 }
+
+/** Like a note, the reference is not versioned, so a name typed into it can be removed. */
+export function setJobReference(job: Job, reference: string | null): Job {
+  return reference === job.reference ? job : { ...job, reference };
+}
