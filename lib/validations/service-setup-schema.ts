@@ -124,7 +124,10 @@ export const serviceSetupSchema: z.ZodType<ServiceSetup> = z
   .strictObject({
     name: nameSchema,
     date: z.string().trim().pipe(z.iso.date('Write it as year-month-day, such as 2027-01-31.')),
-    alertMinutes: alertMinutesSchema,
+    alertMinutes: z.preprocess(
+      (value) => (/^\d+$/.test(String(value)) ? Number(value) : value),
+      alertMinutesSchema,
+    ),
     requiredTimings: z
       .array(createChoiceSchema(PHASES))
       .transform((phases) => PHASES.filter((phase) => phases.includes(phase))),

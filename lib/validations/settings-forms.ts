@@ -44,7 +44,7 @@ function findNameError(name: string, reservedNames: ReservedName[]): string | un
 export function createNameSchema(reservedNames: ReservedName[]): z.ZodType<string, string> {
   return z
     .string()
-    .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+    .overwrite((name) => name.replace(/[\s\p{Cc}]+/gu, ' ').trim())
     .superRefine((name, context) => {
       const message = findNameError(name, reservedNames);
       if (message) context.addIssue({ code: 'custom', message });

@@ -35,10 +35,11 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
   );
   const [groupName, setGroupName] = useState<GroupName>(GROUP_NAMES[category][0]);
   const openLogSheet = useOpenLogSheet(jobId);
-  const { isShort, hasLargeText } = useWindowLayout();
+  const { isShort, isNarrow, hasLargeText } = useWindowLayout();
   const columnCount =
     (useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2) - (hasLargeText ? 1 : 0);
   const eventTypes = [...getShownItems(items, groupName), OTHER_TYPES[category]];
+  const railWidthClass = isNarrow ? 'w-[84px]' : 'w-[88px]';
   const isHeightFilled = !isShort && !hasLargeText;
   const cellCount = Math.max(eventTypes.length, isHeightFilled ? FULL_GRID_BUTTON_COUNT : 0);
   const rows = Array.from({ length: Math.ceil(cellCount / columnCount) }, (_, rowIndex) =>
@@ -54,7 +55,7 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
         role="tablist"
         aria-label="Groups"
         alwaysBounceVertical={false}
-        className={`${hasLargeText ? 'w-[108px]' : 'w-[88px]'}`}
+        className={hasLargeText ? 'w-[104px]' : railWidthClass}
         contentContainerClassName="grow gap-1.5 py-2 pl-3"
       >
         {GROUP_NAMES[category].map((name) => (

@@ -17,7 +17,7 @@ import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { SyringeStripe } from './SyringeStripe';
 
 /** A label that matches is set smaller on a phone, where it would otherwise break or overflow. */
-const WIDE_LABEL_PATTERN = /[^\s-]{12}|.{19}/;
+const WIDE_LABEL_PATTERNS = { narrow: /[^\s-]{11}|.{20}/, regular: /[^\s-]{14}|.{20}/ };
 const MAX_FITTING_LABEL_LENGTH = 24;
 
 interface EventButtonProps {
@@ -46,8 +46,10 @@ export function EventButton({
       isActiveJob: job.status === 'active',
     };
   });
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isNarrow } = useWindowLayout();
   const { tone } = CATEGORY_APPEARANCE[category];
+  const text = isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label;
+  const isWide = WIDE_LABEL_PATTERNS[isNarrow ? 'narrow' : 'regular'].test(text);
   const isUsed = count > 0;
   const colorClasses = isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card';
   // Where the minimum height has no room for the count, its line is reserved, so no button moves.
@@ -59,22 +61,22 @@ export function EventButton({
       label={joinParts([label, isUsed && `×${count}`], ', ')}
       onPress={onPress}
       onLongPress={onLongPress}
-      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-1.5 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
+      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-1 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
     >
       <SyringeStripe color={color} />
       <Text
         color={isUsed ? tone : 'foreground'}
         maxFontSizeMultiplier={1.7}
         className={
-          WIDE_LABEL_PATTERN.test(label)
+          isWide
             ? 'text-sm font-semibold leading-[16px] tracking-[-0.2px]'
             : 'font-semibold leading-[20px]'
         }
       >
-        {isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label}
+        {text}
       </Text>
       {isUsed ? (
-        <View className={`flex-row items-center justify-between ${countLineClass}`}>
+        <View className={`flex-row items-center justify-between pr-0.5 ${countLineClass}`}>
           <ClockText
             color={tone}
             maxFontSizeMultiplier={1.5}

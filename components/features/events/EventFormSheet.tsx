@@ -95,7 +95,7 @@ export function EventFormSheet({
   children,
 }: EventFormSheetProps): ReactElement {
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, isNarrow } = useWindowLayout();
   const [panel, setPanel] = useState<Panel>('keypad');
   const [doseIndex, setDoseIndex] = useState(0);
   const doses = form.getValues('doses');
@@ -141,7 +141,7 @@ export function EventFormSheet({
         <Button
           key={action.label}
           {...action}
-          icon={hasLargeText || action.caption ? undefined : action.icon}
+          icon={hasLargeText || isNarrow || action.caption ? undefined : action.icon}
           size="stacked"
           className={`py-0 ${topKey || isInduction ? '' : 'flex-1'}`}
         />
@@ -196,9 +196,7 @@ export function EventFormSheet({
         {panel === 'unit' && (
           <UnitOptions form={form} index={doseIndex} onChosen={() => setPanel('keypad')} />
         )}
-        {hasRoute && panel !== 'unit' && (
-          <MainRoutes form={form} onPressMore={() => togglePanel('detail')} />
-        )}
+        {hasRoute && <MainRoutes form={form} onPressMore={() => togglePanel('detail')} />}
         {hasRoute && panel === 'detail' && (
           <MoreRoutes form={form} onChosen={() => togglePanel('keypad')} />
         )}

@@ -70,7 +70,7 @@ export function NameEventSheet({
         </View>
       }
     >
-      <NameField control={control} name="name" />
+      <NameField control={control} name="name" autoFocus={earlierNames.length === 0} />
       {earlierNames.map((name) => (
         <Button key={name} label={name} icon="repeat" onPress={() => submitName(name)} />
       ))}

@@ -5,10 +5,11 @@ import { Card } from '@/components/primitives/display/Card';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
-import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
 import type { MoveDirection } from '@/lib/domain/settings/list-updates';
 
-export interface ReorderableRow {
+const ROW_CLEARANCE = 24;
+
+interface ReorderableRow {
   id: string;
   title: string;
   content: ReactNode;
@@ -39,14 +40,19 @@ export function ReorderableList({
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const movingView = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
   const movingIndex = onMove ? rows.findIndex(({ id }) => id === movingId) : -1;
   const movingRow = rows[movingIndex];
 
+  // Scrolls by the least distance that keeps the moving row in view.
   useEffect(() => {
     if (movingIndex === -1 || !content.current) return;
-    movingView.current?.measureLayout(content.current, (_x, y) =>
-      scrollView.current?.scrollTo({ y: Math.max(0, y - 2 * MIN_TARGET_SIZE) }),
-    );
+    movingView.current?.measureLayout(content.current, (_x, y, _width, height) => {
+      const { top, height: viewportHeight } = viewport.current;
+      const minTop = y + height + ROW_CLEARANCE - viewportHeight;
+      const nextTop = Math.min(Math.max(top, minTop), y - ROW_CLEARANCE);
+      scrollView.current?.scrollTo({ y: Math.max(0, nextTop) });
+    });
   }, [movingIndex]);
 
   function renderArrow({ id, title }: ReorderableRow, direction: 'up' | 'down'): ReactElement {
@@ -66,7 +72,12 @@ export function ReorderableList({
 
   return (
     <>
-      <ScrollArea ref={scrollView} keyboardDismissMode="on-drag">
+      <ScrollArea
+        ref={scrollView}
+        keyboardDismissMode="on-drag"
+        onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      >
         <View ref={content} collapsable={false} className="gap-2 px-3 pb-2">
           {header}
           {rows.map((row) => (

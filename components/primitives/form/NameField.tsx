@@ -15,11 +15,13 @@ interface NameFieldProps<Values extends FieldValues, Output> extends UseControll
 > {
   label?: string;
   placeholder?: string;
+  autoFocus?: boolean;
 }
 
 export function NameField<Values extends FieldValues, Output>({
   label = 'Name',
   placeholder,
+  autoFocus,
   ...props
 }: NameFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController(props);
@@ -27,6 +29,7 @@ export function NameField<Values extends FieldValues, Output>({
     <TextField
       label={label}
       placeholder={placeholder}
+      autoFocus={autoFocus}
       // Autocorrect turns drug names and abbreviations into other words.
       autoCorrect={false}
       returnKeyType="done"

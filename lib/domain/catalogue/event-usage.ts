@@ -2,7 +2,7 @@ import type { JobEvent } from '../job/entry';
 import type { Job } from '../job/job';
 import { getEventsByCode } from '../job/job-index';
 import { formatCount, joinParts } from '../text/text-format';
-import { formatClockTime } from '../time/time-format';
+import { formatTimestamp } from '../time/time-format';
 import { type EventType, isSameEventType } from './catalogue';
 import { formatDoseTotal } from './dose-totals';
 
@@ -17,7 +17,7 @@ export function findLastDose(job: Job, eventType: EventType): JobEvent | undefin
   return events.findLast(({ time }) => time) ?? events.at(-1);
 }
 
-/** Returns, for example, `3 doses · 120 mg IV so far · last at 14:59:28`. */
+/** Returns, for example, `3 doses · 120 mg IV so far · last at 14:59`. */
 export function formatUsage(job: Job, eventType: EventType): string {
   const events = getEventsOfType(job, eventType);
   if (events.length === 0) return 'None logged yet';
@@ -26,6 +26,6 @@ export function formatUsage(job: Job, eventType: EventType): string {
   return joinParts([
     eventType.category === 'drug' ? formatCount(events.length, 'dose') : `${events.length} logged`,
     total && `${total} so far`,
-    lastTime && `last at ${formatClockTime(lastTime)}`,
+    lastTime && `last at ${formatTimestamp(lastTime, 'HH:mm')}`,
   ]);
 }

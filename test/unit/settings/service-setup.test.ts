@@ -38,6 +38,8 @@ describe('reading', () => {
       'choices in another case',
       FIXTURE.replace('"units"', '"Units "').replace('"onScene"', '"on scene"'),
     ],
+    ['a number in quotation marks', FIXTURE.replace('": 15', '": "15"')],
+    ['a control character after a name', FIXTURE.replace('Heparin', 'Heparin\\u0000')],
     ['switches and colours left out', FIXTURE.replace(/"\w+": (false|null),?/g, '')],
   ])('a file with %s reads like the original', async (_title, text) => {
     expect(await readContent(text)).toEqual(await readContent(FIXTURE));

@@ -8,11 +8,31 @@ export const DRUGS_AND_INTERVENTIONS_SECTION: GuideSection = {
   topics: [
     {
       heading: 'Logging one',
-      text: 'Tap its button on Drugs or Interventions, then Now, Choose time or No time. Now is the moment you tapped the button, however long you take to type.',
+      text: 'On Drugs or Interventions, tap a group on the left, then a button, then Now, Choose time or No time. Now is the moment you tapped the button, however long you take to type. If the app closes first, the sheet reopens as you left it.',
+    },
+    {
+      heading: 'Groups and colours',
+      text: 'Common opens first and holds the pinned drugs, which are also in their own groups. A group’s number counts what you have logged from it. A drug’s stripe is its syringe-label colour.',
     },
     {
       heading: 'Dose, unit and route',
-      text: 'Dose and route are optional, and are never suggested or carried over. Tap the unit beside the dose to change it. A dose such as 1,000 is refused, because it could mean 1 or 1000. An intervention has an optional detail instead.',
+      text: 'Type the dose on the keypad, and tap its unit to change it. A drug given in both g and mg, such as paracetamol, needs one of them tapped. More has the other routes and a detail. Dose and route are optional and are never suggested. As last copies the previous dose, unit and route.',
+    },
+    {
+      heading: 'The total so far',
+      text: 'A drug’s sheet adds up its doses for each unit and route, and never converts between units. It says “at least” if a dose is missing. A rate, such as mL/h or L/min, has no total.',
+    },
+    {
+      heading: 'Adding a dose or energy afterwards',
+      text: 'After a drug logged with no dose, or a shock, tap Dose or Energy beside Undo.',
+    },
+    {
+      heading: 'PHEA induction',
+      text: 'Type each drug’s dose, with Next between them, then tap the route and Now. The induction and each drug with a dose are saved as separate entries at one time. One Undo removes them all.',
+    },
+    {
+      heading: 'Something that is not listed',
+      text: 'Tap Other drug, or Other on Interventions, and type its name. It is named for this job only.',
     },
     {
       heading: 'Choose time',

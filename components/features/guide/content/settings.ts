@@ -27,7 +27,7 @@ export const SETTINGS_SECTION: GuideSection = {
     },
     {
       heading: 'Note headings',
-      text: 'Tap Add heading, or tap a heading to rename it, make it Required or Delete it. The arrows reorder; hold one to go to the top or bottom. A running job follows your changes, and keeps any text under a deleted heading.',
+      text: 'Tap Add heading, or tap a heading to rename it, make it Required or Delete it. To move one, tap its double arrow, then use the arrows below the list; hold an arrow to go to the top or bottom. A running job follows your changes, and keeps any text under a deleted heading.',
     },
     {
       heading: 'ATMIST mapping',
@@ -35,11 +35,19 @@ export const SETTINGS_SECTION: GuideSection = {
     },
     {
       heading: 'Drugs and interventions',
-      text: 'Tap Add drug or Add intervention, or tap an item to Hide it or change its unit or group. In Arrest also gives a drug a button on Arrest. Hidden items are at the end of the list, where you can Show them again. Only items that you added can be renamed.',
+      text: 'Open a group or search, then tap an item to Hide it or change its group. A drug also has a unit, a colour, Pin to Common, and In Arrest for a button on Arrest. Select hides or shows several at once. Hidden items are at the end of their group, and keep their settings. Only items that you added can be renamed.',
+    },
+    {
+      heading: 'Induction drugs',
+      text: 'Tick up to six drugs for the PHEA induction sheet, in the order that you want them.',
+    },
+    {
+      heading: 'Service setup',
+      text: 'Share setup makes a file of your drugs, interventions, induction drugs, headings, ATMIST mapping, required timings and alert interval. Import file shows what will change before it does. Items that the file lacks are hidden. Jobs, printers and personal settings are not touched, and you import between jobs.',
     },
     {
       heading: 'Changing the lists during a job',
-      text: 'Buttons never move during a job. You can change a unit, and add or show an item: it goes last, a drug with In Arrest off and an intervention under Other. Hiding and reordering wait until the job has ended.',
+      text: 'You can change a unit, and add or show an item, which follows the others in its group. Hiding and reordering wait until the job has ended, so that no drug or intervention moves.',
     },
     {
       heading: 'Settings never change a completed job',
