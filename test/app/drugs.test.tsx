@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../support/app-driver';
 import { logDose, pressItem, pressKeys } from '../support/drug-driver';
+import { trackRenders } from '../support/render-tracker';
 
 async function openDrugSheet(name: string) {
   const services = await startJob();
@@ -78,6 +79,24 @@ test('a tap on the backdrop does not discard a typed dose', async () => {
   fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
   await advanceTime(1000);
   expect(screen.getByLabelText('Dose (optional)')).toHaveDisplayValue('50');
+});
+
+test('a tap on the backdrop of Choose time does not discard the dose typed before it', async () => {
+  await openDrugSheet('Fentanyl');
+  await pressKeys('50');
+  await press('Choose time');
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+  await advanceTime(1000);
+  expect(screen.getByText('50 micrograms')).toBeOnTheScreen();
+});
+
+test('a further digit renders only the number and the Now button', async () => {
+  await openDrugSheet('Fentanyl');
+  await pressKeys('5');
+  const renderedNames = await trackRenders(() =>
+    act(async () => fireEvent.press(screen.getByLabelText('0'))),
+  );
+  expect(renderedNames).toEqual(['DoseText', 'ConfirmButton']);
 });
 
 test('an intervention is saved with its detail', async () => {

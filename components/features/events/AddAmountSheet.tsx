@@ -21,7 +21,7 @@ export function AddAmountSheet({ jobId, event }: { jobId: string; event: JobEven
   const drugs = useSettings((settings) => settings.drugs);
   const { editEntry } = useJobActions(jobId);
   const { closeSheet } = useSheet();
-  const { form, submitEvents } = useEventForm(createEventInput(event, drugs));
+  const { form, isDirty, submitEvents } = useEventForm(createEventInput(event, drugs));
 
   function saveAmount(): void {
     submitEvents(event, ([details]) => {
@@ -34,6 +34,7 @@ export function AddAmountSheet({ jobId, event }: { jobId: string; event: JobEven
       form={form}
       eventType={event}
       subtitle={`${numberedLabel} · ${formatClockTime(event.time)}`}
+      hasUnsavedInput={isDirty}
       topKey={<AsLastKey jobId={jobId} eventType={event} form={form} />}
       actions={[]}
       confirmButton={

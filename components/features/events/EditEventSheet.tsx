@@ -33,12 +33,13 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
   const { editEntry, removeEntry } = useJobActions(jobId);
   const { closeSheet } = useSheet();
   const drugs = useSettings((settings) => settings.drugs);
-  const { form, submitEvents } = useEventForm(createEventInput(event, drugs));
+  const { form, isDirty, submitEvents } = useEventForm(createEventInput(event, drugs));
   const [step, setStep] = useState<Step>('details');
   const [eventType, setEventType] = useState<EventType>(event);
   const [inputsByCode, setInputsByCode] = useState<Record<string, EventInput | undefined>>({});
   const [entryTime, setEntryTime] = useState(getEntryTime(event));
-  const hasUnsavedInput = !isSameEventType(eventType, event) || entryTime.time !== event.time;
+  const hasUnsavedInput =
+    isDirty || !isSameEventType(eventType, event) || entryTime.time !== event.time;
 
   function openStep(nextStep: Step): void {
     Keyboard.dismiss();
@@ -90,7 +91,7 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
         {...CATEGORY_APPEARANCE[eventType.category]}
         title={eventType.label}
         subtitle="Change the time"
-        hasUnsavedInput={hasUnsavedInput || form.formState.isDirty}
+        hasUnsavedInput={hasUnsavedInput}
         jobId={jobId}
         initialTime={entryTime.time}
         confirmVerb="Use"

@@ -30,8 +30,7 @@ interface EventFormSheetProps {
   form: EventForm;
   eventType: EventType;
   subtitle: string;
-  /** True if there is unsaved input besides that of `form`. */
-  hasUnsavedInput?: boolean;
+  hasUnsavedInput: boolean;
   /** The tall key at the top of the keypad's fourth column. */
   topKey?: ReactNode;
   /** Placed in the keypad's fourth column, or above `confirmButton` if there is no keypad. */
@@ -94,7 +93,7 @@ export function EventFormSheet({
   confirmButton,
   children,
 }: EventFormSheetProps): ReactElement {
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const { hasLargeText, isNarrow } = useWindowLayout();
   const [panel, setPanel] = useState<Panel>('keypad');
   const [doseIndex, setDoseIndex] = useState(0);
@@ -154,7 +153,7 @@ export function EventFormSheet({
       {...(hasDose ? {} : CATEGORY_APPEARANCE[eventType.category])}
       title={eventType.label}
       subtitle={subtitle}
-      hasUnsavedInput={hasUnsavedInput || isDirty}
+      hasUnsavedInput={hasUnsavedInput}
       footer={
         <View className={gapClass}>
           {keypad}

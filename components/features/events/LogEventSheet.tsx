@@ -35,7 +35,7 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
   const { addEntries } = useJobActions(jobId);
   const { eventDraft } = useStores();
   const { closeSheet } = useSheet();
-  const { form, submitEvents } = useEventForm(input);
+  const { form, isDirty, submitEvents } = useEventForm(input);
   const [eventsAwaitingTime, setEventsAwaitingTime] = useState<FormEvents | null>(null);
   const { subscribe } = form;
 
@@ -64,7 +64,7 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
     submitEvents(eventType, setEventsAwaitingTime);
   }
 
-  const hasUnsavedInput = isRestored || isNamedByUser(eventType);
+  const hasUnsavedInput = isDirty || isRestored || isNamedByUser(eventType);
 
   if (eventsAwaitingTime) {
     return (
@@ -72,7 +72,7 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
         {...CATEGORY_APPEARANCE[eventType.category]}
         title={eventType.label}
         subtitle={formatFormEvents(eventsAwaitingTime) || 'Choose time'}
-        hasUnsavedInput={hasUnsavedInput || form.formState.isDirty}
+        hasUnsavedInput={hasUnsavedInput}
         jobId={jobId}
         initialTime={null}
         defaultTime={tappedAt}

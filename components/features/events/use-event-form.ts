@@ -15,6 +15,7 @@ export type FormEvents = [EventDetails, ...EventDetails[]];
 
 interface EventFormControls {
   form: EventForm;
+  isDirty: boolean;
   /** Calls `onValid` if the form is valid, and otherwise shows its errors. */
   submitEvents: (eventType: EventType, onValid: (events: FormEvents) => void) => void;
 }
@@ -60,6 +61,7 @@ export function useEventForm(initialInput: EventInput): EventFormControls {
   });
   return {
     form,
+    isDirty: form.formState.isDirty,
     submitEvents(eventType, onValid) {
       // `handleSubmit` is asynchronous and re-renders the form first, so it runs only to show errors.
       const { data } = eventFormSchema.safeParse(form.getValues());

@@ -5,7 +5,7 @@ import { findLastValue, getEntryCorrections } from './entry-history';
 import type { Correction, Job } from './job';
 import { addCorrectionAction } from './job-updates';
 
-const ERASED_TEXT = 'text erased';
+export const ERASED_TEXT = 'text erased';
 
 type TextField = 'detail' | 'label';
 
