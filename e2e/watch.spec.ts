@@ -33,3 +33,26 @@ test('entries made out of range reach the phone once each, at the times of the w
   await expect(app.getControl('Edit Fentanyl, dose 1, 10:13:10, watch')).toBeVisible();
   await expect(app.getControl('Edit Shock 1, 10:15:30, watch')).toBeVisible();
 });
+
+test("Undo on the watch, after its stamp lost to the phone's, leaves the dose before it", async ({
+  app,
+}) => {
+  const watch = new WatchPage(app);
+  await app.setClock('10:00:00');
+  await app.press('Start Job');
+  await watch.openPanel();
+  await watch.press('Watch paired', 'Drug', 'Fentanyl', 'Back', 'Out of range');
+  await watch.closePanel();
+  await app.setClock('10:01:00');
+  await app.press(/Activation/);
+
+  await app.setClock('10:02:00');
+  await watch.openPanel();
+  await watch.press(/^Activation/, 'Out of range', 'Undo, Activation');
+  await expect(watch.getText('All sent')).toBeAttached();
+  await watch.closePanel();
+
+  await app.press(/^Event log/);
+  await expect(app.getControl(/^Edit Fentanyl, dose 1/)).toBeVisible();
+  await expect(app.getControl('Edit Activation, 10:01:00')).toBeVisible();
+});

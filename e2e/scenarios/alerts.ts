@@ -40,7 +40,6 @@ export const alertsScenarios: Record<string, ScreenScenario> = {
     await app.setClock('10:09:08');
     await app.getText('Next alert in 0:52').waitFor();
     await capture('alert-countdown');
-    // The banner slides in only while the date advances.
     await app.page.clock.setSystemTime('2027-01-10T10:10:00Z');
     await app.getText('10 minutes on scene').waitFor();
     await capture('alert-cue');

@@ -66,4 +66,43 @@ export const watchScenarios: Record<string, ScreenScenario> = {
     await app.press('Discard entry');
     await capture('watch-review-empty');
   },
+
+  async wrongClock(app, capture) {
+    const watch = new WatchPage(app);
+    await app.setClock('10:00:00');
+    await app.press('Start Job');
+    await app.pressDevControls('Watch paired', 'Out of range');
+    await app.press(/Activation/);
+    await app.setClock('03:00:00');
+    await watch.openPanel();
+    await watch.press(/^Activation/);
+    await app.setClock('10:01:00');
+    await watch.press('Out of range');
+    await capture('wrist-review-count');
+    await watch.closePanel();
+    await app.press(/^1 watch entry to review/);
+    await capture('watch-review-wrong-clock');
+    await app.press('Add to a job', /^Current job/, 'Add to this job');
+    await capture('watch-review-not-used');
+  },
+
+  async lateEntry(app, capture) {
+    const watch = new WatchPage(app);
+    await app.press('Start Job');
+    await watch.openPanel();
+    await watch.press('Watch paired', 'Shock', 'Out of range', 'Drug', 'Fentanyl');
+    await watch.closePanel();
+    await app.press('Job', 'Report', 'Handover');
+    await capture('watch-handover-out-of-range');
+    await app.press('Back', 'End job', 'Stand down');
+    await capture('watch-end-job-out-of-range');
+    await app.press(/^End job( anyway)?$/);
+    await app.pressDevControls('Out of range');
+    await app.press('Dashboard');
+    await capture('watch-late-entry-notice');
+    await app.press(/^1 watch change to check/);
+    await capture('watch-late-entry');
+    await app.press('Open report');
+    await capture('watch-late-entry-report');
+  },
 };

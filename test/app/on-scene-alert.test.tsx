@@ -42,9 +42,11 @@ function getNotificationTimes({ alerts }: FakeServices, count: number) {
 describe('in the foreground', () => {
   test('with an interval of 5 minutes, a sound plays at 5:00', async () => {
     const { alerts } = await launchApp();
+    await press('Settings');
     await press(/^On-scene alert/);
     await press('5 min');
     await press('Back');
+    await press('Dashboard');
     await press('Start Job');
     await openPane('Timings');
     setClock('10:12:00');
@@ -181,6 +183,7 @@ describe('changes during a job', () => {
     await press(/^On-scene alert/);
     await press('5 min');
     expect(getNotificationTimes(services, 1)).toEqual(['10:10:12']);
+    await press('Back');
     await press('Dashboard');
     await advanceTo('10:10:00');
     expect(services.alerts.playSound).toHaveBeenCalledTimes(1);
@@ -205,7 +208,7 @@ describe('changes during a job', () => {
       async () => {
         await press('Job');
         await press('End job');
-        await press('Discard');
+        await press(/^Discard/);
         await press('Discard job');
       },
     ],

@@ -113,6 +113,50 @@ describe('an entry that joins a job after its handover', () => {
   });
 });
 
+describe('a watch that is out of range', () => {
+  const WARNING = 'The watch is out of range or asleep';
+
+  async function leaveRange({ isUsed }: { isUsed: boolean }) {
+    const activeJob = buildJob([buildPhase('activation', '09:50')]);
+    const { services } = await launchWithWatch(createStoredServices({ activeJob }));
+    if (isUsed) await sendDose(services, activeJob.id, '09:55');
+    act(() => services.watchTransport.link.setState({ isOutOfRange: true }));
+    await press('Job');
+  }
+
+  test('is named on the handover of a job that used it', async () => {
+    await leaveRange({ isUsed: true });
+    await press('Report');
+    await press('Handover');
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('is named by End job', async () => {
+    await leaveRange({ isUsed: true });
+    await press('End job');
+    await press('Stand down');
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('is not named for a job that did not use it', async () => {
+    await leaveRange({ isUsed: false });
+    await press('Report');
+    await press('Handover');
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+
+  test('is not named for a job that ended while it was in range', async () => {
+    const endedJob = buildCompletedJob([buildPhase('activation', '09:00')], '09:50');
+    const { services } = await launchWithWatch(createStoredServices({ completedJobs: [endedJob] }));
+    await sendDose(services, endedJob.id, '09:49');
+    act(() => services.watchTransport.link.setState({ isOutOfRange: true }));
+    await press(/^1 watch change to check/);
+    await press('Open report');
+    await press('Handover');
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+});
+
 describe('the drugs on the watch', () => {
   async function toggleWatchDrugs(...labels: string[]) {
     const { messages } = await launchWithWatch();

@@ -52,8 +52,8 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
     >
       {event.type === 'phase' && (
         <PageIntro>
-          If the job already has this phase, the earlier stamp counts unless the time was set by
-          hand. The other is kept as a correction.
+          If the job already has this phase, only one time counts. The other is kept as a
+          correction.
         </PageIntro>
       )}
       {choices.map(({ id, title, subtitle }) => (

@@ -16,7 +16,8 @@ export function formatCaption(phaseTimes: PhaseTimes): string {
   const phase = getCurrentPhase(phaseTimes);
   if (!phase) return 'Job started';
   const { label } = getStopwatch(phaseTimes, null);
-  return joinParts([PHASE_LABELS[phase], phase !== 'onScene' && label]);
+  const isStopwatchStart = phase === 'activation' || phase === 'onScene';
+  return joinParts([PHASE_LABELS[phase], !isStopwatchStart && label]);
 }
 
 /** Returns `Shock`, or `Shock ×3` once the job has some. */

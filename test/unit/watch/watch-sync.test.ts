@@ -50,6 +50,14 @@ describe('acknowledgement', () => {
     expect(harness.getPendingEvents()).toEqual([]);
   });
 
+  test('is repeated for a duplicate', async () => {
+    const event = await tapShock();
+    await harness.synchronize();
+    harness.phone.receive(serializeMessage({ knownRevision: 0, events: [event] }));
+    await flushPromises();
+    expect(JSON.parse(harness.toWatch[0]).acknowledgedEventIds).toEqual([event.id]);
+  });
+
   test('an event that is merged but unacknowledged counts once on the watch', async () => {
     harness.phone.storage.shouldFail = (operation) => operation === 'write';
     await tapShock();
@@ -115,7 +123,7 @@ describe('the outbox', () => {
   });
 });
 
-describe('snapshots', () => {
+describe("the phone's state", () => {
   test('an older one is ignored', async () => {
     await harness.watch.synchronize();
     await harness.deliverToPhone();
