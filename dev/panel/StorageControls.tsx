@@ -20,6 +20,8 @@ import {
 const STORAGE_ACTIONS: Record<string, (services: DevServices) => Promise<void>> = {
   'Running trauma job': (services) => storeRunningJob(services, { scenario: 'trauma' }),
   'Running arrest': (services) => storeRunningJob(services, { scenario: 'arrest' }),
+  'Major trauma in transit': (services) => storeRunningJob(services, { scenario: 'majorTrauma' }),
+  'ROSC in transit': (services) => storeRunningJob(services, { scenario: 'shockableArrest' }),
   'Job with 50 events': (services) =>
     storeRunningJob(services, { scenario: 'arrest', eventCount: 50 }),
   'Job with 500 events': (services) =>

@@ -5,7 +5,8 @@ import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { createTimestamp, MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import type { Services } from '@/lib/services/services';
 
-import { logEvent, type Scenario, SCRIPTS, type ScriptStep } from './sample-scripts';
+import { type Scenario, SCRIPTS } from './sample-scripts';
+import { logEvent, type ScriptStep } from './script-steps';
 
 const CATALOGUE = [...DEFAULT_DRUGS, ...DEFAULT_INTERVENTIONS];
 const SCENARIO_CYCLE: Scenario[] = [
@@ -55,6 +56,7 @@ function buildJob(
     createdAt: getTime(0),
     isSimulation: false,
     headings: DEFAULT_SETTINGS.headings,
+    callSign: SCRIPTS[scenario].callSign,
   });
   const entries = steps.map(([offsetSeconds, createContent]) => {
     const time = getTime(offsetSeconds);

@@ -6,6 +6,7 @@ import { exportsScenarios } from './exports';
 import { guideScenarios } from './guide';
 import { jobScenarios } from './job';
 import { printersScenarios } from './printers';
+import { reportScenarios } from './report';
 import { settingsScenarios } from './settings';
 import { storageScenarios } from './storage';
 import { vitalsScenarios } from './vitals';
@@ -20,6 +21,7 @@ const SCENARIOS_BY_FEATURE = {
   settings: settingsScenarios,
   alerts: alertsScenarios,
   exports: exportsScenarios,
+  report: reportScenarios,
   printers: printersScenarios,
   storage: storageScenarios,
   watch: watchScenarios,

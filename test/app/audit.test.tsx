@@ -70,7 +70,7 @@ test('a call sign limits the audit sheet to its jobs', async () => {
     buildCompletedJob([buildPhase('activation', '07:00')], '08:00', 'handover', { callSign }),
   );
   const services = await openJobs(jobs);
-  await pressInOrder('Audit', 'Call sign, All call signs', 'Medic 2', 'Export audit sheet');
+  await pressInOrder('Audit', 'Call sign', 'Medic 2', 'Export audit sheet');
   expect(getSharedJobIds(services)).toEqual([jobs[1].id]);
 });
 

@@ -19,10 +19,10 @@ import {
 } from '@/lib/domain/time/audit-period';
 
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
+import { CallSignButton } from '../jobs/CallSignButton';
 import { HistoryFailure } from '../jobs/HistoryFailure';
 import { StorageNotice } from '../storage/StorageNotice';
 import { AuditLoader } from './AuditLoader';
-import { CallSignFilter } from './CallSignFilter';
 import { PeriodControls } from './PeriodControls';
 
 export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
@@ -70,7 +70,9 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
           isLoaded && formatCount(auditedJobs.length, noun),
         ])}
         onBack={onBack}
-      />
+      >
+        <CallSignButton value={callSign} onChange={setCallSign} />
+      </ScreenHeader>
       <ScrollColumn className="pt-0">
         <StorageNotice />
         <SwitchRow
@@ -82,7 +84,6 @@ export function AuditPanel({ onBack }: { onBack: () => void }): ReactElement {
           isOn={showsSimulations}
           onChange={setShowsSimulations}
         />
-        <CallSignFilter value={callSign} onChange={setCallSign} />
         {renderBody()}
       </ScrollColumn>
       <ActionBar>
