@@ -1,14 +1,14 @@
 import type { ScreenScenario } from './screen-scenario';
 
 export const timelineScenarios: Record<string, ScreenScenario> = {
-  async sparse(app, capture) {
+  async sparseTimeline(app, capture) {
     await app.press('Start Job', 'Job', 'Report', 'Timeline');
     await capture('timeline-empty');
     await app.press('Back', /^On scene/, 'Report', 'Timeline');
     await capture('timeline-one-entry');
   },
 
-  async trauma(app, capture) {
+  async traumaTimeline(app, capture) {
     await app.pressDevControls('Running trauma job');
     await app.press('Job', 'Mark', 'Drugs', /^Morphine/, 'No time', 'Report', 'Timeline');
     await capture('timeline');
@@ -20,13 +20,13 @@ export const timelineScenarios: Record<string, ScreenScenario> = {
     await capture('timeline-list');
   },
 
-  async arrest(app, capture) {
+  async arrestTimeline(app, capture) {
     await app.pressDevControls('Running arrest');
     await app.press('Job', 'Report', 'Timeline');
     await capture('timeline-arrest');
   },
 
-  async dense(app, capture) {
+  async denseTimeline(app, capture) {
     await app.pressDevControls('Job with 500 events');
     await app.press('Job', 'Report', 'Timeline');
     await capture('timeline-dense');

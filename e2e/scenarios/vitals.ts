@@ -1,7 +1,10 @@
 import { getKeyLabels, isTwoStepForm } from '../support/vitals-entry';
 import type { ScreenScenario } from './screen-scenario';
+import { timelineScenarios } from './timeline';
 
 export const vitalsScenarios: Record<string, ScreenScenario> = {
+  ...timelineScenarios,
+
   async form(app, capture) {
     await app.press('Start Job', 'Job', /^On scene/, 'Vitals');
     await capture('vitals-empty');
@@ -47,6 +50,24 @@ export const vitalsScenarios: Record<string, ScreenScenario> = {
     await capture('vitals-form-not-applicable');
     await app.press('Save');
     await capture('vitals-not-applicable');
+  },
+
+  async simulation(app, capture) {
+    await app.press(/^Simulation/, /^Start/, 'Job', 'Vitals');
+    for (const [index, keys] of [
+      '28 91 132 84 50',
+      '24 94 128 90 54',
+      '16 97 124 92 58',
+      '16 99 112 104 64',
+      '16 100 104 112 70',
+    ].entries()) {
+      await app.setClock(`10:0${index + 1}:00`);
+      await app.press('New vitals', ...getKeyLabels(keys));
+      if (index === 0) await capture('vitals-form-simulation');
+      if (await isTwoStepForm(app)) await app.press('Oxygen, ACVPU');
+      await app.press('Oxygen', 'U, unresponsive', 'Save');
+    }
+    await capture('vitals-five-sets');
   },
 
   async notes(app, capture) {

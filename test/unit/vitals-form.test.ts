@@ -1,3 +1,4 @@
+import type { Vitals } from '@/lib/domain/vitals/vitals';
 import { createVitalsInput, type VitalsInput } from '@/lib/domain/vitals/vitals-input';
 import { vitalsFormSchema } from '@/lib/validations/vitals-form';
 
@@ -18,6 +19,11 @@ describe.each([
   { field: 'dbp', min: '10', max: '250', outside: ['9', '251'] },
   { field: 'pulse', min: '0', max: '300', outside: ['-1', '301'] },
   { field: 'tempC', min: '25.0', max: '45.0', outside: ['24.9', '45.1'] },
+  { field: 'etco2Kpa', min: '0', max: '20.0', outside: ['-0.1', '20.1'] },
+  { field: 'glucoseMmolL', min: '0.5', max: '50.0', outside: ['0.4', '50.1'] },
+  { field: 'painScore', min: '0', max: '10', outside: ['-1', '11'] },
+  { field: 'leftPupilMm', min: '1', max: '9', outside: ['0', '10'] },
+  { field: 'rightPupilMm', min: '1', max: '9', outside: ['0', '10'] },
 ])('$field', ({ field, min, max, outside }) => {
   test.each([min, max])('accepts %s', (text) => {
     expect(parseForm({ [field]: text }).data).toMatchObject({ [field]: Number(text) });
@@ -57,10 +63,42 @@ test.each([{}, { scale2: true }])('%o is empty, and is rejected', (input) => {
   expect(getMessages(input)).toEqual(['Enter at least one reading to save.']);
 });
 
-test.each([{ onOxygen: false }, { acvpu: 'U' as const }])('%o alone is accepted', (input) => {
+test.each([
+  { onOxygen: false },
+  { acvpu: 'U' as const },
+  { sbp: 'unrecordable' },
+  { leftPupilReaction: 'fixed' as const },
+])('%o alone is accepted', (input) => {
   expect(parseForm(input).success).toBe(true);
 });
 
 test('saved vitals round-trip through the form', () => {
-  expect(parseForm(createVitalsInput(NORMAL_VITALS)).data).toEqual(NORMAL_VITALS);
+  const vitals: Vitals = {
+    ...NORMAL_VITALS,
+    gcs: { eyes: 1, verbal: 'T', motor: 4 },
+    spo2: null,
+    unrecordable: ['spo2'],
+  };
+  expect(parseForm(createVitalsInput(vitals)).data).toEqual(vitals);
+});
+
+test.each([
+  ['111', { eyes: 1, verbal: 1, motor: 1 }],
+  ['456', { eyes: 4, verbal: 5, motor: 6 }],
+  ['1T1', { eyes: 1, verbal: 'T', motor: 1 }],
+])('a GCS typed as %s is %j', (gcs, expected) => {
+  expect(parseForm({ gcs }).data?.gcs).toEqual(expected);
+});
+
+test.each(['15', '011', '511', '101', '161', '110', '117', 'T11', '11T'])(
+  'a GCS typed as %s is rejected with its ranges',
+  (gcs) => {
+    expect(getMessages({ gcs })).toEqual([
+      `GCS must be eyes 1–4, verbal 1–5 or T, then motor 1–6, not ${gcs}.`,
+    ]);
+  },
+);
+
+test('a glucose of ".5" is 0.5', () => {
+  expect(parseForm({ glucoseMmolL: '.5' }).data?.glucoseMmolL).toBe(0.5);
 });

@@ -11,9 +11,9 @@ import { READING_FIELDS, type ReadingField } from '@/lib/domain/vitals/readings'
 import { createVitalsInput } from '@/lib/domain/vitals/vitals-input';
 import { vitalsFormSchema } from '@/lib/validations/vitals-form';
 
-const NAMED_KEYS: Record<string, KeypadKey> = { '>': 'next', '<': 'backspace' };
+const NAMED_KEYS: Record<string, KeypadKey> = { '>': 'next', '<': 'backspace', U: 'unrecordable' };
 
-/** In `keys`, `>` is Next and `<` is backspace. */
+/** In `keys`, `>` is Next, `<` is backspace and `U` is Unrecordable. */
 function pressKeys(field: ReadingField, keys: string, vitals = {}) {
   return [...keys].reduce<KeyResult>(
     (state, key) => applyKey(state, NAMED_KEYS[key] ?? (key as KeypadKey)),
@@ -34,6 +34,8 @@ test('a full set is typed in field order', () => {
 
 test('any sequence of in-range readings separated by Next is saved in order', () => {
   const optional = (min: number, max: number) => fc.option(fc.integer({ min, max }));
+  const optionalTenths = (min: number, max: number) =>
+    optional(min, max).map((tenths) => tenths && tenths / 10);
   const readings = fc
     .record({
       rr: fc.integer({ min: 0, max: 80 }),
@@ -41,12 +43,28 @@ test('any sequence of in-range readings separated by Next is saved in order', ()
       pulse: optional(0, 300),
       sbp: optional(30, 300),
       dbp: optional(10, 250),
-      tempC: optional(250, 450).map((tenths) => tenths && tenths / 10),
+      tempC: optionalTenths(250, 450),
+      gcs: fc.option(
+        fc.record(
+          {
+            eyes: fc.integer({ min: 1, max: 4 }),
+            verbal: fc.constantFrom(1, 2, 3, 4, 5, 'T'),
+            motor: fc.integer({ min: 1, max: 6 }),
+          },
+          { noNullPrototype: true },
+        ),
+      ),
+      etco2Kpa: optionalTenths(0, 200),
+      glucoseMmolL: optionalTenths(5, 500),
+      painScore: optional(0, 10),
+      leftPupilMm: optional(1, 9),
+      rightPupilMm: optional(1, 9),
     })
     .filter(({ sbp, dbp }) => sbp === null || dbp === null || dbp < sbp);
   fc.assert(
     fc.property(readings, (expected) => {
-      const { input } = pressKeys('rr', Object.values(expected).join('>'));
+      const gcsKeys = Object.values(expected.gcs ?? {}).join('');
+      const { input } = pressKeys('rr', Object.values({ ...expected, gcs: gcsKeys }).join('>'));
       expect(vitalsFormSchema.parse(input)).toMatchObject({ ...expected });
     }),
     { numRuns: 300 },
@@ -114,6 +132,11 @@ test('backspace in an empty field leaves the previous field unchanged', () => {
 
 test.each([
   ['pulse', '7.2', '72'],
+  ['pulse', '72U', 'unrecordable'],
+  ['pulse', 'UU', ''],
+  ['pulse', 'U<', ''],
+  ['pulse', 'U88', '88'],
+  ['gcs', '1T11', '1T1'],
   ['tempC', '38..5', '38.5'],
   ['tempC', '38.', '38.'],
   ['tempC', '38.55', '38.5'],

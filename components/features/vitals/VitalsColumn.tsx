@@ -51,12 +51,12 @@ export function VitalsColumn({
         [`Vitals at ${clockTime}`, formatNews2Result(result), formatVitals(snapshot), handoverText],
         ', ',
       )}
-      className={`flex-1 ${isLatest ? 'bg-background' : ''}`}
+      className={`flex-1 ${isLatest ? 'bg-border' : ''}`}
       onPress={() => onPress(snapshot)}
     >
       <TableCell
         isTabular
-        className={`text-center text-sm font-semibold ${isLatest ? 'bg-border' : ''}`}
+        className={`text-center text-sm font-semibold ${isLatest ? 'border-card' : ''}`}
       >
         {clockTime}
       </TableCell>
@@ -68,7 +68,7 @@ export function VitalsColumn({
         return (
           <TableCell
             key={label}
-            className={`text-center ${size} ${isLatest ? 'font-bold' : 'font-medium'}`}
+            className={`text-center ${size} ${isLatest ? 'border-card font-bold' : 'font-medium'}`}
           >
             {cell}
           </TableCell>

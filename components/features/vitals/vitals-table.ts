@@ -69,5 +69,5 @@ export function formatShortResult(result: News2Result): string {
   if (result.isComplete) return `${result.score} ${result.band}`;
   const { missing, unrecordable } = result;
   if (missing.length === 0) return `Unrec.:\n${formatShortNames(unrecordable)}`;
-  return `Missing:\n${formatShortNames([...unrecordable, ...missing])}`;
+  return `Missing:\n${formatShortNames(missing)}`;
 }

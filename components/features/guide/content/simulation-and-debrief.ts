@@ -16,7 +16,7 @@ export const SIMULATION_AND_DEBRIEF_SECTION: GuideSection = {
     },
     {
       heading: 'Timeline',
-      text: 'For a debrief, open the report and tap Timeline. It draws the phases, CPR periods and entries to scale, with Zoom in, Zoom out, Earlier and Later. The list gives each entry a T+ time from activation, on scene or the arrest.',
+      text: 'For a debrief, open the report and tap Timeline. Like an anaesthetic chart, it draws pulse and blood pressure against time, with SpO₂ and EtCO₂, each drug’s doses, tourniquet and CPR periods, rhythms and shocks. ×3 stands for three entries close together: Zoom in separates them. List gives each entry a T+ time from activation, on scene or the arrest.',
     },
     {
       heading: 'Compare',
