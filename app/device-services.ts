@@ -12,13 +12,14 @@ import { deviceHaptics } from '@/lib/services/haptics';
 import type { Services } from '@/lib/services/services';
 import { systemDeviceLock } from '@/lib/services/system-device-lock';
 import { deviceTextSharing } from '@/lib/services/text-sharing';
+import { createChunkedStorage } from '@/lib/storage/chunked-storage';
 
 /** The services that need no accessory. The entry point adds the printer and the watch. */
 export type PhoneServices = Omit<Services, 'printer' | 'watchTransport'>;
 
 export function createPhoneServices(): PhoneServices {
   return {
-    storage: AsyncStorage,
+    storage: createChunkedStorage(AsyncStorage, randomUUID),
     database: deviceDatabase,
     clock: systemClock,
     createId: randomUUID,

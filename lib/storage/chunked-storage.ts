@@ -15,10 +15,10 @@ function getOwnerKey(storedKey: string): string | undefined {
   return CHUNK_KEY_PATTERN.exec(storedKey)?.[1];
 }
 
-function splitValue(value: string): string[] {
+function splitValue(value: string, chunkLength: number): string[] {
   const chunks: string[] = [];
   for (let start = 0; start < value.length;) {
-    let end = start + MAX_CHUNK_LENGTH;
+    let end = start + chunkLength;
     // Half of a surrogate pair cannot be stored as UTF-8.
     if (HIGH_SURROGATE_PATTERN.test(value.charAt(end - 1))) end -= 1;
     chunks.push(value.slice(start, end));
@@ -35,6 +35,7 @@ function splitValue(value: string): string[] {
 export function createChunkedStorage(
   storage: KeyValueStorage,
   createId: () => string,
+  chunkLength = MAX_CHUNK_LENGTH,
 ): KeyValueStorage {
   // Lets a short value, which is almost every value, cost one call.
   const keysWithChunks = new Set<string>();
@@ -50,7 +51,7 @@ export function createChunkedStorage(
 
   async function writeChunks(key: string, value: string): Promise<string[]> {
     const writeId = createId();
-    const chunks = splitValue(value);
+    const chunks = splitValue(value, chunkLength);
     const chunkKeys = chunks.map((_, index) => getChunkKey(key, writeId, index));
     keysWithChunks.add(key);
     try {
@@ -78,7 +79,7 @@ export function createChunkedStorage(
     },
 
     async setItem(key, value) {
-      if (value.length > MAX_CHUNK_LENGTH) return removeChunks(key, await writeChunks(key, value));
+      if (value.length > chunkLength) return removeChunks(key, await writeChunks(key, value));
       await storage.setItem(key, value);
       await removeChunks(key);
     },

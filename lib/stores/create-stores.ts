@@ -1,5 +1,4 @@
 import type { Services } from '@/lib/services/services';
-import { createChunkedStorage } from '@/lib/storage/chunked-storage';
 
 import { createWatchStore, type WatchStore } from '@/lib/watch/phone/watch-store';
 import { type AlertStore, createAlertStore } from './alert-store';
@@ -35,9 +34,7 @@ export interface Stores extends CoreStores, StorageMaintenance {
   startStores: () => () => void;
 }
 
-export function createStores(deviceServices: Services): Stores {
-  const storage = createChunkedStorage(deviceServices.storage, deviceServices.createId);
-  const services = { ...deviceServices, storage };
+export function createStores(services: Services): Stores {
   const core = createCoreStores(services);
   const exportCache = createExportCache(services.fileSharing);
   const features = {
@@ -56,7 +53,7 @@ export function createStores(deviceServices: Services): Stores {
     core.activeState,
     ...featureStores.flatMap(({ persistence }) => persistence ?? []),
   ];
-  const maintenance = createStorageMaintenance(core, persistentStores, storage);
+  const maintenance = createStorageMaintenance(core, persistentStores, services.storage);
 
   return {
     ...core,

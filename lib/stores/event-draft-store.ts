@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/services';
 import type { RecordType } from '@/lib/storage/record';
 
 import type { CoreStores, FeatureStore } from './core-stores';
+import { createStoreEraser } from './job-archiver';
 import { createPersistentStore, type PersistentStore } from './persistent-store';
 
 const EVENT_DRAFT_KEY = 'event-draft';
@@ -22,9 +23,8 @@ export function createEventDraftStore(
     { key: EVENT_DRAFT_KEY, type: EVENT_DRAFT_RECORD, defaultData: null },
     { storage, storageStatus, createId },
   );
-  jobs.addEraser(async (jobIds) => {
-    store.update((draft) => (draft && jobIds.has(draft.jobId) ? null : draft));
-    if (!(await store.flush())) throw new Error(`Could not write "${EVENT_DRAFT_KEY}"`);
-  });
+  jobs.addEraser(
+    createStoreEraser(store, (draft, jobIds) => (draft && jobIds.has(draft.jobId) ? null : draft)),
+  );
   return { ...store, persistence: store };
 }

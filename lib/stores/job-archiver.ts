@@ -9,6 +9,18 @@ import type { StorageStatusStore } from './storage-status-store';
 /** Removes stored data about `jobIds`. If it rejects, it is called again later, also after a kill. */
 export type JobEraser = (jobIds: ReadonlySet<string>) => Promise<void>;
 
+/** `removeJobs` must return its argument if it holds nothing about `jobIds`, which saves a write. */
+export function createStoreEraser<T>(
+  store: PersistentStore<T>,
+  removeJobs: (data: T, jobIds: ReadonlySet<string>) => T,
+): JobEraser {
+  return async (jobIds) => {
+    await store.load();
+    store.update((data) => removeJobs(data, jobIds));
+    if (!(await store.flush())) throw new Error(`Could not erase jobs from key "${store.key}"`);
+  };
+}
+
 interface JobArchiver {
   addEraser: (eraser: JobEraser) => void;
   /** Resolves to whether every step succeeded. Calls must not overlap. */

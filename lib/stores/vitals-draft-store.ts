@@ -6,6 +6,7 @@ import { VITALS_DRAFTS_KEY } from '@/lib/storage/keys';
 import type { RecordType } from '@/lib/storage/record';
 
 import type { CoreStores } from './core-stores';
+import { createStoreEraser } from './job-archiver';
 import { createPersistentStore, type PersistentStore } from './persistent-store';
 
 const VITALS_DRAFTS_RECORD: RecordType<VitalsDraft[]> = {
@@ -26,6 +27,13 @@ function hasKey(draft: VitalsDraft, { jobId, snapshotId }: DraftKey): boolean {
   return draft.jobId === jobId && draft.snapshotId === snapshotId;
 }
 
+function removeDrafts(
+  drafts: VitalsDraft[],
+  isRemoved: (draft: VitalsDraft) => boolean,
+): VitalsDraft[] {
+  return drafts.some(isRemoved) ? drafts.filter((draft) => !isRemoved(draft)) : drafts;
+}
+
 /** Has its own storage key, so that a key press writes a few readings and not the whole job. */
 export function createVitalsDraftStore(
   { storageStatus, jobs }: CoreStores,
@@ -36,16 +44,11 @@ export function createVitalsDraftStore(
     { storage, storageStatus, createId },
   );
 
-  function removeDrafts(isRemoved: (draft: VitalsDraft) => boolean): void {
-    persistence.update((drafts) =>
-      drafts.some(isRemoved) ? drafts.filter((draft) => !isRemoved(draft)) : drafts,
-    );
-  }
-
-  jobs.addEraser(async (jobIds) => {
-    removeDrafts(({ jobId }) => jobIds.has(jobId));
-    if (!(await persistence.flush())) throw new Error(`Could not write "${VITALS_DRAFTS_KEY}"`);
-  });
+  jobs.addEraser(
+    createStoreEraser(persistence, (drafts, jobIds) =>
+      removeDrafts(drafts, ({ jobId }) => jobIds.has(jobId)),
+    ),
+  );
 
   return {
     persistence,
@@ -53,6 +56,8 @@ export function createVitalsDraftStore(
     setDraft(draft) {
       persistence.update((drafts) => [...drafts.filter((other) => !hasKey(other, draft)), draft]);
     },
-    clearDraft: (key) => removeDrafts((draft) => hasKey(draft, key)),
+    clearDraft(key) {
+      persistence.update((drafts) => removeDrafts(drafts, (draft) => hasKey(draft, key)));
+    },
   };
 }

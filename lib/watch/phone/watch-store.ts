@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '@/lib/services/services';
 import { WATCH_KEY } from '@/lib/storage/keys';
 import type { CoreStores, FeatureStore } from '@/lib/stores/core-stores';
+import { createStoreEraser } from '@/lib/stores/job-archiver';
 import { createPersistentStore, type PersistentStore } from '@/lib/stores/persistent-store';
 
 import { parseWatchMessage, serializeMessage } from '../protocol/protocol';
@@ -94,13 +95,12 @@ export function createWatchStore(
     if (hasWatchApp()) sendPhoneState();
   }
 
-  core.jobs.addEraser(async (jobIds) => {
-    await inbox.load();
-    const current = inbox.getState().data;
-    const erased = eraseJobs(current, jobIds);
-    if (JSON.stringify(erased) !== JSON.stringify(current)) inbox.update(() => erased);
-    if (!(await inbox.flush())) throw new Error(`Could not erase jobs from key "${WATCH_KEY}"`);
-  });
+  core.jobs.addEraser(
+    createStoreEraser(inbox, (current, jobIds) => {
+      const erased = eraseJobs(current, jobIds);
+      return JSON.stringify(erased) === JSON.stringify(current) ? current : erased;
+    }),
+  );
 
   function start(): () => void {
     void receiver.completeAssignments();

@@ -1,4 +1,5 @@
 import type { Job } from '@/lib/domain/job/job';
+import { createChunkedStorage } from '@/lib/storage/chunked-storage';
 import { WATCH_KEY } from '@/lib/storage/keys';
 import { createStores } from '@/lib/stores/create-stores';
 
@@ -10,14 +11,18 @@ import { DAMAGED_JOB_VALUE, type Simulation } from './simulation';
 
 function dumpText(values: Map<string, string>, database: MemoryDatabase) {
   // The review list may name a deleted job, since a late watch event is never dropped.
-  return [...values].filter(([key]) => key !== WATCH_KEY).join() + database.dumpText();
+  return [...values].filter(([key]) => !key.endsWith(WATCH_KEY)).join() + database.dumpText();
 }
 
 /** Launches on working storage, and reads everything that a user can reach. */
 async function readAfterLaunch(values: Map<string, string>, database: MemoryDatabase) {
-  const stores = createStores(createFakeServices(createMemoryStorage(values), database));
+  const services = createFakeServices(createMemoryStorage(values), database);
+  const storage = createChunkedStorage(services.storage, services.createId);
+  const stores = createStores({ ...services, storage });
   await stores.loadStores();
+  const stopMaintenance = stores.startMaintenance();
   const [summaries] = await Promise.all([stores.history.listJobs(), jest.runAllTimersAsync()]);
+  stopMaintenance();
   const { activeJob } = stores.jobs.getState().data;
   const jobs: Job[] = activeJob ? [activeJob] : [];
   for (const result of await stores.jobs.readJobs(summaries.map(({ id }) => id))) {

@@ -5,6 +5,7 @@ import type { Job } from '@/lib/domain/job/job';
 import { addEntry, createEntry, createJob, removeEntry } from '@/lib/domain/job/job-updates';
 import { DAY_MS } from '@/lib/domain/time/timestamp';
 import { getNow } from '@/lib/services/clock';
+import { createChunkedStorage } from '@/lib/storage/chunked-storage';
 import type { DatabaseService } from '@/lib/storage/database';
 import { getJobKey } from '@/lib/storage/keys';
 import { createStores, type Stores } from '@/lib/stores/create-stores';
@@ -18,6 +19,9 @@ import fixture from '../../fixtures/storage-format-1.json';
 import { type CallOutcome, CallQueue } from './call-queue';
 import { createDisk, createManifestStorage, type Disk, type Patches } from './manifest-storage';
 import { createQueuedDatabase } from './queued-database';
+
+/** Short, so that the active state is by turns in the manifest, in a file and in chunks. */
+const CHUNK_LENGTH = 3000;
 
 export const DAMAGED_JOB_VALUE = 'a damaged format 1 job';
 
@@ -95,7 +99,11 @@ export class Simulation {
     this.database.rollBack();
     const stores = createStores({
       ...createFakeServices(),
-      storage: createManifestStorage(this.disk, this.queue, this.options.patches),
+      storage: createChunkedStorage(
+        createManifestStorage(this.disk, this.queue, this.options.patches),
+        this.createId,
+        CHUNK_LENGTH,
+      ),
       database: this.options.wrapDatabase(createQueuedDatabase(this.database, this.queue)),
       clock: this.clock,
       createId: this.createId,
