@@ -165,6 +165,7 @@ describe('between jobs', () => {
   test('a hidden drug stays on the watch list while others are ticked', async () => {
     await press(/^Ketamine,/);
     await press('Hide');
+    await press('Back');
     await openSettingsPage('Watch');
     await press('Morphine');
     expect(screen.getByLabelText('Ketamine (hidden)')).toBeChecked();

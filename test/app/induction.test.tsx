@@ -74,6 +74,7 @@ test('the sheet lists the induction drugs chosen in Settings', async () => {
   await openSettingsPage('Induction drugs');
   await press('Ketamine');
   await press('Propofol');
+  await press('Back');
   await press('Dashboard');
   await press('Start Job');
   await openInduction();

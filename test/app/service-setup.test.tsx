@@ -72,6 +72,7 @@ test('an import rewrites no completed job', async () => {
   ];
   const services = await pickFile(FIXTURE, createStoredServices({ completedJobs }));
   await press('Import');
+  await press('Back');
   await press('Jobs');
   await press(/^Hospital handover, /);
   expect(await getSharedText(services)).toContain('Old heparin, dose 1: 5 mL');

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useHaptics } from '@/hooks/use-haptics';
 import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
@@ -59,9 +59,11 @@ export function useEventForm(initialInput: EventInput): EventFormControls {
     shouldFocusError: false,
     defaultValues: initialInput,
   });
+  // `form` keeps its identity, so React Compiler would cache a read of `form.formState`.
+  const { isDirty } = useFormState({ control: form.control });
   return {
     form,
-    isDirty: form.formState.isDirty,
+    isDirty,
     submitEvents(eventType, onValid) {
       // `handleSubmit` is asynchronous and re-renders the form first, so it runs only to show errors.
       const { data } = eventFormSchema.safeParse(form.getValues());
