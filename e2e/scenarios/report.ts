@@ -9,7 +9,7 @@ export const reportScenarios: Record<string, ScreenScenario> = {
     await capture('handover-eta');
     await app.press('15 min');
     await capture('handover-trauma');
-    await app.getByTestId('handover-Other observations').scrollIntoViewIfNeeded();
+    await app.getByTestId('handover-other-observations').scrollIntoViewIfNeeded();
     await capture('handover-other-observations');
     await app.press('Back');
     await app.endJob('Hospital handover');

@@ -156,7 +156,8 @@ describe('Time', () => {
     ]);
     expect(getLines(job, 'Time')).toEqual([
       'Arrest 10:00 (40 min ago)',
-      'Witnessed by bystander · Bystander CPR 10:04 · No bystander AED',
+      'Witnessed by bystander',
+      'Bystander CPR 10:04 · No bystander AED',
     ]);
   });
 

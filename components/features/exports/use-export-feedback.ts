@@ -1,5 +1,5 @@
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useShareFailureToast } from '@/hooks/use-share-failure-toast';
-import { useToast } from '@/hooks/use-toast';
 import type { WrittenExport } from '@/lib/stores/export-store';
 
 interface ExportFeedback {
@@ -8,18 +8,14 @@ interface ExportFeedback {
 }
 
 export function useExportFeedback(): ExportFeedback {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const showShareFailure = useShareFailureToast();
   return {
     shareExport({ share }) {
       share().catch(showShareFailure);
     },
     reportWriteFailure() {
-      showToast(
-        'error',
-        'Could not write the file',
-        'Nothing was shared. Free some storage and try again.',
-      );
+      showError('Could not write the file', 'Nothing was shared. Free some storage and try again.');
     },
   };
 }

@@ -1,5 +1,5 @@
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 import { formatCount } from '@/lib/domain/text/text-format';
 import type { ExportFormat } from '@/lib/reports/export-formats';
@@ -11,11 +11,10 @@ import { ExportProgressSheet } from './ExportProgressSheet';
 /** Starts an export, or refuses one past the limit. Without `format`, it asks for one. */
 export function useOpenExportSheet(): (summaries: JobSummary[], format?: ExportFormat) => void {
   const { openSheet } = useSheet();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return (summaries, format) => {
     if (summaries.length > MAX_EXPORT_JOB_COUNT) {
-      showToast(
-        'warning',
+      showError(
         'Too many jobs to export',
         `One export holds up to ${formatCount(MAX_EXPORT_JOB_COUNT, 'job')}, and this has ${formatCount(summaries.length, 'job')}. Export them in smaller groups.`,
       );

@@ -5,8 +5,8 @@ import { Badge } from '@/components/primitives/display/Badge';
 import { Text } from '@/components/primitives/display/Text';
 import { Button } from '@/components/primitives/form/Button';
 import { TextField } from '@/components/primitives/form/TextField';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useJobActions } from '@/hooks/use-job-actions';
-import { useToast } from '@/hooks/use-toast';
 import { ATMIST_LABELS } from '@/lib/domain/job/labels';
 import type { AtmistSection, NoteEntry } from '@/lib/domain/job/note-entry';
 import { findNoteLengthError, formatRemainingLength } from '@/lib/domain/job/note-length';
@@ -42,7 +42,7 @@ interface NoteFieldProps {
 export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps): ReactElement {
   const { headingId, title, atmistSection, isRequired, text } = note;
   const { updateJob } = useJobActions(jobId);
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isFocused, setIsFocused] = useState(false);
   const [lengthError, setLengthError] = useState<string | null>(null);
   const remainingLength = formatRemainingLength(text);
@@ -52,7 +52,7 @@ export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps
     const error = findNoteLengthError(nextText);
     setLengthError(error);
     // The error below a long note may be off screen, so it is also a toast.
-    if (error) showToast('error', 'Too long for this note', error);
+    if (error) showError('Too long for this note', error);
     else updateJob((job) => setNoteText(job, headingId, nextText));
   }
 

@@ -8,7 +8,6 @@ import { ListRow } from '@/components/primitives/display/ListRow';
 import { Button } from '@/components/primitives/form/Button';
 import { useClockSelector, useGetNow } from '@/hooks/use-clock';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { layOutTestPage } from '@/lib/printing/layout/printout';
 import { isSameDevice, MODEL_LABELS, type SavedPrinter } from '@/lib/printing/printer';
@@ -34,13 +33,10 @@ export function PrinterCard({ printer, isDefault }: PrinterCardProps): ReactElem
   const { checkPrinter, printLines, confirmPrintable } = usePrinterActions();
   const { openSheet } = useSheet();
   const getNow = useGetNow();
-  const showToast = useToast();
   const modelLabel = MODEL_LABELS[model];
 
-  async function printTestPage(): Promise<void> {
-    const result = await printLines(printer, layOutTestPage(printer, getNow()));
-    if (result.isOk && result.value.isConfirmed && !result.value.isBatteryLow)
-      showToast('success', 'Printed');
+  function printTestPage(): void {
+    void printLines(printer, layOutTestPage(printer, getNow()));
   }
 
   return (
@@ -73,7 +69,7 @@ export function PrinterCard({ printer, isDefault }: PrinterCardProps): ReactElem
             icon="receipt-text-outline"
             className="flex-1 px-2"
             isDisabled={Boolean(operation)}
-            onPress={() => confirmPrintable(name, () => void printTestPage())}
+            onPress={() => confirmPrintable(name, printTestPage)}
           />
           <Button
             label="Shift check"

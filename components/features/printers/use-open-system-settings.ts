@@ -1,14 +1,14 @@
 import { useServices } from '@/hooks/use-app';
-import { useToast } from '@/hooks/use-toast';
+import { useErrorToast } from '@/hooks/use-error-toast';
 
 export function useOpenSystemSettings(): () => void {
   const { printer } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return () => {
     printer
       .openSettings()
       .catch(() =>
-        showToast('error', 'Could not open settings', 'Open the Settings app and find SceneStamp.'),
+        showError('Could not open settings', 'Open the Settings app and find SceneStamp.'),
       );
   };
 }

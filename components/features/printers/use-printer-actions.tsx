@@ -1,7 +1,8 @@
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { useStores } from '@/hooks/use-app';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSheet } from '@/hooks/use-sheet';
-import { useToast } from '@/hooks/use-toast';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { findUnprintableCharacters } from '@/lib/printing/layout/transliterate';
 import {
@@ -13,14 +14,13 @@ import {
 } from '@/lib/printing/printer';
 import type { PrinterProblem, PrinterResult, PrintOutcome } from '@/lib/printing/printer-service';
 
-import { formatStatusSummary, NOT_SAVED_TEXT, PROBLEM_TEXTS } from './printer-text';
+import { NOT_SAVED_TEXT, PROBLEM_TEXTS } from './printer-text';
 import { useOpenSystemSettings } from './use-open-system-settings';
 
 interface PrinterActions {
   /** Resolves to whether `printer` connected and was saved. */
   addPrinter(printer: Printer): Promise<boolean>;
   checkPrinter(printer: SavedPrinter): Promise<void>;
-  /** Reports failures and warnings. The caller shows a plain success. */
   printLines(printer: SavedPrinter, lines: string[]): Promise<PrinterResult<PrintOutcome>>;
   /** Calls `onConfirm` at once if every character of `text` can be printed, and otherwise asks. */
   confirmPrintable(text: string, onConfirm: () => void): void;
@@ -33,7 +33,8 @@ const LOW_BATTERY_MESSAGE = 'Charge the printer soon.';
 /** Runs printer operations, and tells the user each result. */
 export function usePrinterActions(): PrinterActions {
   const store = useStores().printers;
-  const showToast = useToast();
+  const showError = useErrorToast();
+  const showConfirmation = useConfirmation();
   const { openSheet } = useSheet();
   const openSystemSettings = useOpenSystemSettings();
 
@@ -51,7 +52,7 @@ export function usePrinterActions(): PrinterActions {
   function showProblem(problem: PrinterProblem, detail?: string): void {
     if (problem === 'bluetoothDenied') return promptForPermission();
     const { title, message } = PROBLEM_TEXTS[problem];
-    showToast('error', title, joinParts([detail, message], ' '));
+    showError(title, joinParts([detail, message], ' '));
   }
 
   /** With several printers saved, a message must say which one it concerns. */
@@ -64,21 +65,22 @@ export function usePrinterActions(): PrinterActions {
   async function showStatus(status: PrinterStatus, successTitle: string): Promise<void> {
     const isSaved = await store.persistence.flush();
     const fault = getPaperFault(status);
-    if (!isSaved) showToast('error', NOT_SAVED_TEXT.title, NOT_SAVED_TEXT.message);
+    if (!isSaved) showError(NOT_SAVED_TEXT.title, NOT_SAVED_TEXT.message);
     else if (fault) showProblem(fault);
-    else if (isBatteryLow(status)) showToast('warning', LOW_BATTERY_TITLE, LOW_BATTERY_MESSAGE);
+    else if (isBatteryLow(status)) showError(LOW_BATTERY_TITLE, LOW_BATTERY_MESSAGE);
     else if (status.paper === 'unknown')
-      showToast('warning', 'Printer gave no status', 'Print a test page to check it.');
-    else showToast('success', successTitle, `Connected · ${formatStatusSummary(status)}`);
+      showError('Printer gave no status', 'Print a test page to check it.');
+    else showConfirmation(successTitle);
   }
 
   function showPrintOutcome(outcome: PrintOutcome, endLine: string): void {
     if (!outcome.isConfirmed) {
       const advice = `The printer did not confirm. Check that the printout ends with “${endLine}”.`;
-      if (outcome.isBatteryLow) showToast('warning', LOW_BATTERY_TITLE, advice);
-      else showToast('warning', 'Sent to printer', advice);
+      if (outcome.isBatteryLow) showError(LOW_BATTERY_TITLE, advice);
+      else showError('Sent to printer', advice);
     } else if (outcome.isBatteryLow)
-      showToast('warning', LOW_BATTERY_TITLE, `Printed. ${LOW_BATTERY_MESSAGE}`);
+      showError(LOW_BATTERY_TITLE, `Printed. ${LOW_BATTERY_MESSAGE}`);
+    else showConfirmation('Printed');
   }
 
   return {

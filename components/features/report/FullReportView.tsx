@@ -47,7 +47,7 @@ function ReportRowView({ section, line, isFirstInSection }: ReportRow): ReactEle
             {label}
           </Text>
         ) : null}
-        <LineText line={{ ...line, remark: remark && `(${remark})` }} size="text-base" />
+        <LineText line={{ ...line, remark: remark && `(${remark})` }} />
       </View>
       {news2 && <News2Chip text={news2.text} band={news2.band} />}
     </View>

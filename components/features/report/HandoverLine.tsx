@@ -14,11 +14,15 @@ export function HandoverLine({ line }: { line: ReportLine }): ReactElement {
     text: joinParts([label, text], ' '),
     remark: joinParts([remark, news2?.text]),
   };
-  if (!time) return <LineText line={spokenLine} size="text-lg" />;
+  if (!time) return <LineText line={spokenLine} isSpoken />;
   return (
     <View accessible className="flex-row items-start gap-2">
-      <LineText line={spokenLine} size="text-lg" />
-      <Text isTabular color="muted" className="max-w-[35%] pt-0.5 text-right text-sm">
+      <LineText line={spokenLine} isSpoken />
+      <Text
+        isTabular
+        color="muted"
+        className="max-w-[40%] shrink-0 text-right text-sm leading-[22px]"
+      >
         {time}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { ReportSection } from '@/lib/reports/report-model';
+import { NOT_RECORDED, type ReportSection } from '@/lib/reports/report-model';
 
 import { HandoverLine } from './HandoverLine';
 import { SignsTable } from './SignsTable';
@@ -19,24 +19,22 @@ export function HandoverSection({ section }: { section: ReportSection }): ReactE
     columns.length > 0 &&
     !hasLargeText &&
     tableLines.every(({ label }) => label?.length === CLOCK_TIME_LENGTH);
-  // A letter is enough, except for the two that are both T.
-  const showsTitle = !letter || letter === 'T';
+  // The letter is enough, unless it is one of the two Ts or has nothing beside it.
+  const showsTitle = letter === 'T' || lines[0]?.text === NOT_RECORDED;
   return (
-    <View testID={`handover-${title}`} className="flex-row gap-2.5 border-t border-border py-1.5">
-      {letter && (
-        <Text
-          role="heading"
-          aria-label={title}
-          color="primary-foreground"
-          maxFontSizeMultiplier={1}
-          className="h-6 w-6 overflow-hidden rounded-lg bg-primary text-center text-sm font-bold leading-6"
-        >
-          {letter}
-        </Text>
-      )}
+    <View testID={`handover-${title}`} className="flex-row gap-2 border-t border-border py-1">
+      <Text
+        role="heading"
+        aria-label={title}
+        color="primary-foreground"
+        maxFontSizeMultiplier={1}
+        className="h-[22px] w-[22px] overflow-hidden rounded-md bg-primary text-center text-sm font-bold leading-[22px]"
+      >
+        {letter}
+      </Text>
       <View className="flex-1">
         {showsTitle && (
-          <Text aria-hidden={letter !== undefined} color="muted" className="text-xs leading-3">
+          <Text aria-hidden color="muted" className="text-xs leading-3">
             {title}
           </Text>
         )}

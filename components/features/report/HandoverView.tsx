@@ -8,6 +8,7 @@ import { useJob } from '@/hooks/use-job';
 import { buildHandover } from '@/lib/reports/handover/handover';
 
 import { HandoverSection } from './HandoverSection';
+import { OtherObservations } from './OtherObservations';
 import { useDocumentTime } from './use-document-time';
 
 interface HandoverViewProps {
@@ -20,8 +21,8 @@ export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElemen
   const { caption, sections } = buildHandover(job, useDocumentTime(job));
   return (
     <Card testID="report-document" className="mx-3 flex-1">
-      <ScrollArea contentContainerClassName="px-2.5">
-        <View className="gap-1.5 pb-1.5 pt-1.5">
+      <ScrollArea contentContainerClassName="px-2">
+        <View className="gap-1.5 py-1">
           {notices}
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text className="shrink text-lg font-bold">{caption.name}</Text>
@@ -32,9 +33,13 @@ export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElemen
             </Text>
           </View>
         </View>
-        {sections.map((section) => (
-          <HandoverSection key={section.title} section={section} />
-        ))}
+        {sections.map((section) =>
+          section.letter ? (
+            <HandoverSection key={section.title} section={section} />
+          ) : (
+            <OtherObservations key={section.title} section={section} />
+          ),
+        )}
       </ScrollArea>
     </Card>
   );

@@ -5,19 +5,24 @@ import { Text } from '@/components/primitives/display/Text';
 import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
 import { NOT_RECORDED, type ReportLine } from '@/lib/reports/report-model';
 
+/** Large enough to read aloud at arm's length, and close enough to fit a handover on one screen. */
+export const SPOKEN_TEXT_CLASSES = 'text-lg leading-[22px]';
+
 interface LineTextProps {
   line: ReportLine;
-  /** `text-lg` is large enough to read aloud at arm's length. */
-  size: 'text-base' | 'text-lg';
+  isSpoken?: boolean;
 }
 
 /** A line's heading, text, figure and remark, as one paragraph. */
-export function LineText({ line, size }: LineTextProps): ReactElement {
+export function LineText({ line, isSpoken = false }: LineTextProps): ReactElement {
   const { heading, text, figure, getLiveFigure, remark } = line;
+  const size = isSpoken ? SPOKEN_TEXT_CLASSES : 'text-base';
   const figureClasses = `${size} font-bold`;
   return (
     <Text color={text === NOT_RECORDED ? 'muted' : 'foreground'} className={`shrink grow ${size}`}>
-      {heading ? <Text color="muted" className="text-sm">{`${heading}: `}</Text> : null}
+      {heading ? (
+        <Text color="muted" className="text-sm leading-[22px]">{`${heading}: `}</Text>
+      ) : null}
       {text && keepUnitsTogether(text)}
       {text && figure ? ' ' : null}
       {getLiveFigure && <ClockText className={figureClasses} getText={getLiveFigure} />}
@@ -25,7 +30,10 @@ export function LineText({ line, size }: LineTextProps): ReactElement {
         <Text className={figureClasses}>{keepUnitsTogether(figure)}</Text>
       ) : null}
       {remark ? (
-        <Text color="muted" className="text-sm">{` ${keepUnitsTogether(remark)}`}</Text>
+        <Text
+          color="muted"
+          className="text-sm leading-[22px]"
+        >{` ${keepUnitsTogether(remark)}`}</Text>
       ) : null}
     </Text>
   );

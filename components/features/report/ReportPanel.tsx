@@ -42,7 +42,7 @@ export function ReportPanel({
   );
   return (
     <>
-      <View className={`flex-row pb-2 pr-3 ${onBack ? 'pt-1' : 'pl-3 pt-2'}`}>
+      <View className={`flex-row pb-1.5 pr-3 ${onBack ? '' : 'pl-3 pt-2'}`}>
         {onBack && (
           <Button label="Back" icon="chevron-left" variant="ghost" isIconOnly onPress={onBack} />
         )}

@@ -7,6 +7,7 @@ import type { ReportLine, ReportNews2 } from '@/lib/reports/report-model';
 import { formatReportLine } from '@/lib/reports/report-text';
 
 import { News2Chip } from '../vitals/News2Chip';
+import { SPOKEN_TEXT_CLASSES } from './LineText';
 
 interface SignsTableProps {
   columns: string[];
@@ -22,11 +23,14 @@ interface ColumnProps {
 function Column({ title, cells }: ColumnProps): ReactElement {
   return (
     <View className="items-center">
-      <Text color="muted" className="text-xs">
+      <Text color="muted" className="text-xs leading-[14px]">
         {title}
       </Text>
       {cells.map((cell, index) => (
-        <Text key={index} className={index === cells.length - 1 ? 'text-lg font-bold' : 'text-lg'}>
+        <Text
+          key={index}
+          className={`${SPOKEN_TEXT_CLASSES} ${index === cells.length - 1 ? 'font-bold' : ''}`}
+        >
           {cell}
         </Text>
       ))}
@@ -36,10 +40,10 @@ function Column({ title, cells }: ColumnProps): ReactElement {
 
 function News2Row({ score, band, qualifiers }: ReportNews2): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-2 py-0.5">
       {score && <News2Chip text={score} band={band} />}
       {qualifiers ? (
-        <Text color="muted" className="flex-1 text-xs">
+        <Text color="muted" className="flex-1 text-xs leading-[14px]">
           {qualifiers}
         </Text>
       ) : null}
@@ -54,7 +58,7 @@ export function SignsTable({ columns, lines }: SignsTableProps): ReactElement {
   return (
     <View accessible aria-label={lines.map((line) => formatReportLine(line, 'times')).join('. ')}>
       <View className="flex-row items-end justify-between">
-        <Text isTabular color="muted" className="text-sm leading-6">
+        <Text isTabular color="muted" className="text-sm leading-[22px]">
           {lines.map(({ label }) => label).join('\n')}
         </Text>
         {columns.map((title, index) => (
@@ -65,7 +69,9 @@ export function SignsTable({ columns, lines }: SignsTableProps): ReactElement {
           />
         ))}
       </View>
-      {otherText ? <Text className="text-lg">{keepUnitsTogether(otherText)}</Text> : null}
+      {otherText ? (
+        <Text className={SPOKEN_TEXT_CLASSES}>{keepUnitsTogether(otherText)}</Text>
+      ) : null}
       {latest?.news2 && <News2Row {...latest.news2} />}
     </View>
   );

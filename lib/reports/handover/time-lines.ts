@@ -42,12 +42,13 @@ function formatBystanderAid(job: Job, name: string, event?: InitialEvent): strin
 function buildArrestLines(job: Job, now: Timestamp): ReportLine[] {
   const { arrestTime, witnessed, bystanderCpr, bystanderAed } = getJobIndex(job).initialEvents;
   const name = witnessed?.answer === 'no' ? 'Found in arrest' : 'Arrest';
-  const circumstances = joinParts([
-    witnessed?.answer && WITNESS_TEXTS[witnessed.answer],
+  const bystanderAid = joinParts([
     formatBystanderAid(job, 'CPR', bystanderCpr),
     formatBystanderAid(job, 'AED', bystanderAed),
   ]);
-  const lines: ReportLine[] = circumstances ? [{ text: circumstances }] : [];
+  const lines = [witnessed?.answer && WITNESS_TEXTS[witnessed.answer], bystanderAid].flatMap(
+    (text): ReportLine[] => (text ? [{ text }] : []),
+  );
   if (!arrestTime) return lines;
   if (!isTimed(arrestTime)) return [{ text: `${name}, time unknown` }, ...lines];
   return [buildTimeLine(job, name, arrestTime, now), ...lines];
