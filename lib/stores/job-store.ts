@@ -95,6 +95,7 @@ export function createJobStore({
   // Loading must not interleave with the database's writes, or a stale or deleted job could be cached.
   const mutex = new Mutex();
 
+  /** Makes `job` the last to be evicted. */
   function cacheJob(job: CompletedJob): void {
     const otherJobs = store.getState().cachedJobs.filter(({ id }) => id !== job.id);
     store.setState({ cachedJobs: [...otherJobs, job].slice(-MAX_CACHED_JOB_COUNT) });
@@ -160,6 +161,8 @@ export function createJobStore({
 
   // A job in memory, such as the active one, does not wait for the database.
   async function loadJob(jobId: string): Promise<ReadResult<Job>> {
+    const cachedJob = store.getState().cachedJobs.find(({ id }) => id === jobId);
+    if (cachedJob) cacheJob(cachedJob);
     return getResultFromMemory(jobId) ?? mutex.runExclusive(() => readAndCacheJob(jobId));
   }
 

@@ -32,7 +32,8 @@ export function JobLoader({ jobId, onBack, children }: JobLoaderProps): ReactEle
   const [hasRead, setHasRead] = useState(false);
 
   useEffect(() => {
-    if (!isInMemory) void jobs.loadJob(jobId).then(() => setHasRead(true));
+    // Also when it is in memory, so that the job on screen is the last to be evicted.
+    void jobs.loadJob(jobId).then(() => !isInMemory && setHasRead(true));
   }, [jobs, jobId, isInMemory]);
 
   if (isInMemory) {
