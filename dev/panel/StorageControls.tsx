@@ -15,6 +15,7 @@ import {
   storeLongLabels,
   storeRunningJob,
   storeSampleHistory,
+  storeTeamSimulations,
 } from '../samples/sample-storage';
 
 const STORAGE_ACTIONS: Record<string, (services: DevServices) => Promise<void>> = {
@@ -29,6 +30,7 @@ const STORAGE_ACTIONS: Record<string, (services: DevServices) => Promise<void>> 
   '40 past jobs': (services) => storeSampleHistory(services, { jobCount: 40 }),
   '500 past jobs': (services) => storeSampleHistory(services, { jobCount: 500, eventCount: 50 }),
   '5,000 past jobs': (services) => storeSampleHistory(services, { jobCount: 5000, eventCount: 50 }),
+  'Four teams’ simulations': storeTeamSimulations,
   'Long labels': storeLongLabels,
   'Damaged job': (services) => storeDamagedJob(services, { isListed: false }),
   'Damaged listed job': (services) => storeDamagedJob(services, { isListed: true }),

@@ -19,6 +19,7 @@ import {
   type RunningJobOptions,
   type SampleServices,
 } from './sample-jobs';
+import { createTeamSimulations } from './sample-teams';
 
 type StorageServices = SampleServices & Pick<Services, 'storage' | 'database'>;
 
@@ -45,6 +46,10 @@ export async function storeSampleHistory(
     createSaveStatements(createPastJob(services, index, eventCount)),
   );
   await writeToDatabase(services, statements.flat());
+}
+
+export function storeTeamSimulations(services: StorageServices): Promise<void> {
+  return writeToDatabase(services, createTeamSimulations(services).flatMap(createSaveStatements));
 }
 
 /** Puts a drug, an intervention and a note heading with long names first in their lists. */

@@ -4,6 +4,7 @@ import { dashboardScenarios } from './dashboard';
 import { drugsScenarios } from './drugs';
 import { exportsScenarios } from './exports';
 import { guideScenarios } from './guide';
+import { historyScenarios } from './history';
 import { jobScenarios } from './job';
 import { printersScenarios } from './printers';
 import { reportScenarios } from './report';
@@ -25,6 +26,7 @@ const SCENARIOS_BY_FEATURE = {
   printers: printersScenarios,
   storage: storageScenarios,
   watch: watchScenarios,
+  history: historyScenarios,
   guide: guideScenarios,
 };
 

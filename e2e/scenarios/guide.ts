@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { ScreenScenario } from './screen-scenario';
 
 export const guideScenarios: Record<string, ScreenScenario> = {
@@ -6,6 +8,8 @@ export const guideScenarios: Record<string, ScreenScenario> = {
     await capture('guide');
     await app.press(/^Phases and timings/);
     await capture('guide-section');
+    await app.press(/^Phases and timings/, /^What not to record/);
+    await expect(app.getText('No names or other identifiers')).toBeInViewport();
     await app.getField('Search the guide').fill('down time');
     await capture('guide-search');
     await app.getField('Search the guide').fill('helicopter');

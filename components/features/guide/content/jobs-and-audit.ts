@@ -7,11 +7,15 @@ export const JOBS_AND_AUDIT_SECTION: GuideSection = {
   topics: [
     {
       heading: 'The job list',
-      text: 'Jobs lists completed jobs, newest first. A green stripe means that at patient was stamped, and a grey one that the patient was not reached. Filter with All, Handover, Stand down or Life extinct.',
+      text: 'Jobs lists completed jobs, newest first, with the complaint and key events. A green stripe means that at patient was stamped, and a grey one that the patient was not reached.',
     },
     {
-      heading: 'Deleting jobs',
-      text: 'Tap Select, tick the jobs and tap Delete. Select all takes only the jobs in the current filter. Deleting cannot be undone, so export first if you need a copy.',
+      heading: 'Finding a job',
+      text: 'Type any part of a drug, event, note, reference or call sign, in any order. Tap Month to go to a month, or an outcome to see only those jobs. Call sign appears once you have imported a colleague’s jobs.',
+    },
+    {
+      heading: 'Selecting and deleting jobs',
+      text: 'Tap Select, tick the jobs, then Delete, Compare, Back up or Export. Select all takes exactly the jobs that the search and filters show. A ticked job stays ticked when you search again, and the header says how many are not shown. Deleting cannot be undone.',
     },
     {
       heading: 'Audit',

@@ -1,0 +1,14 @@
+import type { AppPage } from './app-page';
+
+export async function readRecoveryKey(app: AppPage) {
+  await app.getByTestId('key-group').first().waitFor();
+  return (await app.getByTestId('key-group').allTextContents()).join(' ');
+}
+
+export async function pickBackupFile(app: AppPage, buffer: Buffer) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.press(/^Import a backup/),
+  ]);
+  await chooser.setFiles({ name: 'a.scenestamp', mimeType: 'application/octet-stream', buffer });
+}
