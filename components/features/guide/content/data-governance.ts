@@ -40,11 +40,11 @@ export const DATA_GOVERNANCE_SECTION: GuideSection = {
     },
     {
       heading: 'If you see “Not saved”',
-      text: 'The device could not store your latest change, usually because it is full. The change is kept while the app stays open. Free some storage, then tap the notice to try again.',
+      text: 'The device could not store your latest change, usually because it is full. Keep the app open and free some storage: it tries again at least every 30 seconds, and the notice goes once everything is saved.',
     },
     {
       heading: 'If something cannot be read',
-      text: 'A damaged record is kept as it was found, and your other jobs still open. Tap the notice to see what you can do. If a screen stops working, tap Carry on: the job is intact.',
+      text: 'A damaged entry is left out and the rest of its job opens, so check that job and add what is missing. Damaged data is kept, and your other jobs still open. Tap the notice to share or delete it. If a screen stops working, tap Carry on: the job is intact.',
     },
   ],
 };
