@@ -40,7 +40,6 @@ export const arrestScenarios: Record<string, ScreenScenario> = {
     await app.press('Close', 'ROSC');
     await app.setClock('10:09:00');
     await app.press('Re-arrest');
-    // Between two on-scene alerts, because a toast cannot slide in while the clock is held.
     await app.setClock('10:50:00');
     await app.press('Rhythm: asystole');
     await capture('arrest-re-arrest');

@@ -4,6 +4,7 @@ import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 import { DEFAULT_DRUGS } from '@/lib/domain/catalogue/default-catalogue';
 
 import {
+  advanceTime,
   doubleTap,
   launchApp,
   longPress,
@@ -58,6 +59,18 @@ describe('event buttons', () => {
     expectControl('Mechanical CPR on, ×1');
   });
 
+  test('mechanical CPR on, back-dated before the last off, leaves the button offering on', async () => {
+    await openArrestPane([
+      buildEvent(ARREST_EVENTS.mechanicalCprOn, '10:15'),
+      buildEvent(ARREST_EVENTS.mechanicalCprOff, '10:25'),
+    ]);
+    await longPress(/^Mechanical CPR on/);
+    await press('Choose time');
+    await pickTime('10:05');
+    await press(/^Save/);
+    expectControl('Mechanical CPR on, ×2');
+  });
+
   test('a double tap on mechanical CPR does not also switch it off', async () => {
     await openArrestPane();
     fireEvent.press(screen.getByLabelText('Mechanical CPR on'));
@@ -67,6 +80,7 @@ describe('event buttons', () => {
 
   test('a shock re-renders no other event button', async () => {
     await openArrestPane([ARREST, CPR_START]);
+    await advanceTime(1000);
     const renderedNames = await trackRenders(() => press('Shock'));
     expect(renderedNames.filter((name) => /Tile|ArrestButton|Figure|Pane/.test(name))).toEqual([
       'PrimaryArrestButton',
@@ -123,6 +137,7 @@ describe('arrest drugs', () => {
     await openArrestPane([buildEvent('adrenaline-arrest', '10:10')]);
     await press('Adrenaline (arrest), ×1');
     await press('Drugs');
+    await press(/^Cardiac/);
     expectControl('Adrenaline (arrest), ×2');
   });
 

@@ -88,6 +88,15 @@ test('a change made while the app was not running is found at the next entry', a
   expectLowFlow('Check times');
 });
 
+test('the time since a shock from before the change shows Check times', async () => {
+  setClock('10:30:00');
+  const activeJob = buildJob([buildEvent(ARREST_EVENTS.shock, '10:10')]);
+  await launchApp(createStoredServices({ activeJob }));
+  await openPane('Arrest');
+  await changeClock('10:20:00');
+  expect(screen.getByLabelText('Shock, ×1')).toHaveTextContent(/Check times$/);
+});
+
 test('a clock that goes back by under a minute is not a change', async () => {
   setClock('10:30:00');
   await launchApp(createStoredServices({ activeJob: buildJob(ARREST) }));

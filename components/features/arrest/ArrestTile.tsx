@@ -17,9 +17,10 @@ export interface ArrestTileProps extends Omit<PressTargetProps, 'children' | 'cl
 /** A square button whose size does not depend on its count or selection. */
 export function ArrestTile({ text, count = 0, tone, ...props }: ArrestTileProps): ReactElement {
   const { hasLargeText, isTablet } = useWindowLayout();
+  // The padding makes up for the thinner border, which would otherwise narrow the tile's flex basis.
   const borderClasses = props.isSelected
     ? 'border-2 border-primary'
-    : `border ${tone ? `border-${tone}-border` : 'border-border'}`;
+    : `border px-px ${tone ? `border-${tone}-border` : 'border-border'}`;
   return (
     <PressTarget
       {...props}

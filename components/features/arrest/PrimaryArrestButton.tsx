@@ -10,10 +10,15 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
-import { getEventsByCode, getLastEventTime } from '@/lib/domain/job/job-index';
+import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime, formatDuration } from '@/lib/domain/time/time-format';
-import { getSecondsBetween, type Timestamp } from '@/lib/domain/time/timestamp';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
+import {
+  type EventUsage,
+  getSecondsSinceLast,
+  summarizeUsage,
+} from '@/lib/domain/time/usage-summary';
 
 import { useArrestLogging } from './use-arrest-logging';
 
@@ -51,18 +56,21 @@ const MAX_FONT_SCALE = 1.15;
 const LONG_NAME_LENGTH = 12;
 
 interface LastTimeProps {
-  lastTime: Timestamp | null;
-  isActiveJob: boolean;
+  usage: EventUsage;
   color: ColorToken;
   isCompact: boolean;
 }
 
 /** The time since the last timed entry or, in a completed job, its clock time. */
-function LastTime({ lastTime, isActiveJob, color, isCompact }: LastTimeProps): ReactElement {
-  const getText = (now: Timestamp): string =>
-    lastTime && isActiveJob
-      ? formatDuration(getSecondsBetween(lastTime, now))
-      : formatClockTime(lastTime, undefined, 'HH:mm');
+function LastTime({ usage, color, isCompact }: LastTimeProps): ReactElement {
+  function getText(now: Timestamp): string {
+    const seconds = getSecondsSinceLast(usage, now);
+    return seconds === null
+      ? formatClockTime(usage.lastTime, undefined, 'HH:mm')
+      : formatDuration(seconds);
+  }
+
+  const { isActiveJob } = usage;
   const isNumber = useClockSelector((now) => /^\d/.test(getText(now)));
   const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
   const { hasLargeText } = useWindowLayout();
@@ -104,11 +112,10 @@ export function PrimaryArrestButton({
   variant,
   isCompact,
 }: PrimaryArrestButtonProps): ReactElement {
-  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => ({
-    count: getEventsByCode(job, eventType.code).length,
-    lastTime: getLastEventTime(job, eventType.code),
-    isActiveJob: job.status === 'active',
-  }));
+  const usage = useJobSelector(jobId, (job) =>
+    summarizeUsage(job, getEventsOfType(job, eventType)),
+  );
+  const { count } = usage;
   const handlers = useArrestLogging(jobId, eventType);
   const { icon, color, classes, compactClasses } = APPEARANCES[variant];
   const name = eventType.label.replace(' (arrest)', '');
@@ -144,14 +151,7 @@ export function PrimaryArrestButton({
           </Text>
         )}
       </View>
-      {count > 0 && (
-        <LastTime
-          lastTime={lastTime}
-          isActiveJob={isActiveJob}
-          color={color}
-          isCompact={isCompact}
-        />
-      )}
+      {count > 0 && <LastTime usage={usage} color={color} isCompact={isCompact} />}
     </PressTarget>
   );
 }

@@ -16,7 +16,7 @@ import { useStopwatch } from '../job/use-stopwatch';
 import { DerivedTimes } from './DerivedTimes';
 
 function Stopwatch({ jobId }: { jobId: string }): ReactElement {
-  const { caption, isRunning, isAlerting, getText } = useStopwatch(jobId);
+  const { caption, isRunning, hasWarning, getText } = useStopwatch(jobId);
   const { isShort } = useWindowLayout();
   const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
   const digitColor = isRunning ? 'foreground' : 'muted';
@@ -25,15 +25,15 @@ function Stopwatch({ jobId }: { jobId: string }): ReactElement {
       <View className="flex-1 flex-row items-baseline gap-2.5">
         <ClockText
           testID="stopwatch"
-          color={isAlerting ? 'warning' : digitColor}
+          color={hasWarning ? 'warning' : digitColor}
           maxFontSizeMultiplier={1}
           className={`font-bold ${isShort || hasHours ? 'text-4xl' : 'text-7xl tracking-[-2px]'}`}
           getText={getText}
         />
         <Text
-          color={isAlerting ? 'warning' : 'muted'}
+          color={hasWarning ? 'warning' : 'muted'}
           maxFontSizeMultiplier={1.15}
-          className={`shrink leading-[20px] ${isAlerting ? 'font-semibold' : ''}`}
+          className={`shrink leading-[20px] ${hasWarning ? 'font-semibold' : ''}`}
         >
           {caption}
         </Text>

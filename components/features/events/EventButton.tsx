@@ -11,7 +11,7 @@ import { type Drug, type EventType, needsName } from '@/lib/domain/catalogue/cat
 import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
 import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { joinParts } from '@/lib/domain/text/text-format';
-import { formatLastTime } from '@/lib/domain/time/time-format';
+import { formatLastTime, summarizeUsage } from '@/lib/domain/time/usage-summary';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { SyringeStripe } from './SyringeStripe';
@@ -38,14 +38,10 @@ export function EventButton({
 }: EventButtonProps): ReactElement {
   const { category, code, label, color = null } = eventType;
   const isOther = needsName(eventType);
-  const { count, lastTime, isActiveJob } = useJobSelector(jobId, (job) => {
-    const events = isOther ? getEventsByCode(job, code) : getEventsOfType(job, eventType);
-    return {
-      count: events.length,
-      lastTime: events.findLast(({ time }) => time)?.time ?? null,
-      isActiveJob: job.status === 'active',
-    };
-  });
+  const usage = useJobSelector(jobId, (job) =>
+    summarizeUsage(job, isOther ? getEventsByCode(job, code) : getEventsOfType(job, eventType)),
+  );
+  const { count } = usage;
   const { hasLargeText, isNarrow } = useWindowLayout();
   const { tone } = CATEGORY_APPEARANCE[category];
   const text = isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label;
@@ -81,7 +77,7 @@ export function EventButton({
             color={tone}
             maxFontSizeMultiplier={1.5}
             className="text-xs font-medium"
-            getText={(now) => formatLastTime(lastTime, isActiveJob, now)}
+            getText={(now) => formatLastTime(usage, now)}
           />
           <CountBadge count={count} fill={tone} />
         </View>

@@ -20,7 +20,7 @@ function getSizeClasses(text: string, isSimulation: boolean): string {
 
 /** Fits one 64-point row, with the simulation mark too, so that the panes below keep their height. */
 export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps): ReactElement {
-  const { caption, isAlerting, getText } = useStopwatch(jobId);
+  const { caption, hasWarning, getText } = useStopwatch(jobId);
   const sizeClasses = useClockSelector((now) => getSizeClasses(getText(now), isSimulation));
   return (
     <View accessible className="flex-1 justify-center pl-4">
@@ -31,15 +31,15 @@ export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps)
       )}
       <ClockText
         testID="stopwatch"
-        color={isAlerting ? 'warning' : 'foreground'}
+        color={hasWarning ? 'warning' : 'foreground'}
         maxFontSizeMultiplier={1}
         className={`font-bold ${sizeClasses}`}
         getText={getText}
       />
       <Text
-        color={isAlerting ? 'warning' : 'muted'}
+        color={hasWarning ? 'warning' : 'muted'}
         maxFontSizeMultiplier={isSimulation ? 1 : 1.1}
-        className={`text-xs leading-[15px] ${isAlerting ? 'font-bold' : ''}`}
+        className={`text-xs leading-[15px] ${hasWarning ? 'font-bold' : ''}`}
       >
         {caption}
       </Text>

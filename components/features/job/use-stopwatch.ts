@@ -18,7 +18,7 @@ interface StopwatchDisplay {
   caption: string;
   isRunning: boolean;
   /** True if the caption is the alert or Check times. It and the digits then use the warning colour. */
-  isAlerting: boolean;
+  hasWarning: boolean;
   getText: (now: Timestamp) => string;
 }
 
@@ -44,7 +44,7 @@ export function useStopwatch(jobId: string): StopwatchDisplay {
   return {
     caption: alertTitle ?? formatCaption(stopwatch),
     isRunning: stopwatch.isRunning,
-    isAlerting: alertTitle !== null || stopwatch.spansClockChange,
+    hasWarning: alertTitle !== null || stopwatch.spansClockChange,
     getText: (now) =>
       stopwatch.start
         ? formatStopwatch(getDurationSeconds(displayedTime, now))

@@ -34,7 +34,7 @@ export function VitalsFormHeader({
   onClose,
   children,
 }: VitalsFormHeaderProps): ReactElement {
-  const { caption, isAlerting, getText } = useStopwatch(jobId);
+  const { caption, hasWarning, getText } = useStopwatch(jobId);
   const isActive = useJobSelector(jobId, (job) => job.status === 'active');
   const { openSheet } = useSheet();
   const clockTime = formatTimestamp(entryTime.time, 'HH:mm');
@@ -58,7 +58,7 @@ export function VitalsFormHeader({
         </Text>
         <ClockText
           testID="vitals-stopwatch"
-          color={isAlerting ? 'warning' : 'muted'}
+          color={hasWarning ? 'warning' : 'muted'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="text-sm leading-[16px]"
           getText={(now) =>

@@ -105,16 +105,3 @@ export function formatRelativeTime(time: Timestamp, now: Timestamp): string {
   const distance = formatSpokenDuration(Math.abs(seconds));
   return seconds < 0 ? `in ${distance}` : `${distance} ago`;
 }
-
-/** Returns `last 6:53 ago` in an active job, and `last at 10:19:15` in a completed one. */
-export function formatLastTime(
-  lastTime: Timestamp | null,
-  isActiveJob: boolean,
-  now: Timestamp,
-): string {
-  if (!lastTime) return NO_TIME_LABEL;
-  if (!isActiveJob) return formatClockTime(lastTime);
-  const seconds = getSecondsBetween(lastTime, now);
-  if (seconds < 0) return CHECK_TIMES_LABEL;
-  return `${formatDuration(seconds)} ago`;
-}
