@@ -33,6 +33,11 @@ const MOVED_JOB = editEntry(JOB, STAMP_ID, buildPhase('activation', '09:50'), NO
 test.each([
   ['Ketamine, dose 1: 20 mg IV', '10:05:00', JOB],
   ['Ketamine, dose 1 of 2', '10:04:00', add(JOB, buildEvent('ketamine', '10:04'))],
+  [
+    'Prothrombin complex concentrate, dose 1',
+    '10:20:00 · 20 mg IV',
+    add(JOB, buildEvent('txa', '10:20', { ...DOSE, label: 'Prothrombin complex concentrate' })),
+  ],
   ['Changed: Activation', '10:00:00 to 09:50:00', MOVED_JOB],
   [
     'Changed: Ketamine, dose 1',

@@ -9,6 +9,7 @@ import { Button } from '@/components/primitives/form/Button';
 import { useJob } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSheet } from '@/hooks/use-sheet';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { getJobStartTime } from '@/lib/domain/job/job-index';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 
@@ -19,6 +20,7 @@ export function CompletedJobHeader({ jobId }: { jobId: string }): ReactElement |
   const [firstCorrectionIndex] = useState(job.corrections.length);
   const { openSheet } = useSheet();
   const navigator = useNavigator();
+  const { isTablet } = useWindowLayout();
   if (job.status !== 'completed') return null;
   return (
     <>
@@ -47,7 +49,13 @@ export function CompletedJobHeader({ jobId }: { jobId: string }): ReactElement |
           onPress={() => openSheet(<EditJobEndSheet job={job} />)}
         />
       </View>
-      <LastActionBar jobId={jobId} variant="strip" firstCorrectionIndex={firstCorrectionIndex} />
+      <View className={isTablet ? 'px-3' : undefined}>
+        <LastActionBar
+          jobId={jobId}
+          variant={isTablet ? 'card' : 'strip'}
+          firstCorrectionIndex={firstCorrectionIndex}
+        />
+      </View>
     </>
   );
 }

@@ -48,7 +48,7 @@ export function ConfirmEndSheet({ jobId, initialEnd }: ConfirmEndSheetProps): Re
       subtitle={
         warnings.length > 0
           ? `${formatCount(warnings.length, 'thing')} to check first`
-          : 'You can still correct it in Jobs'
+          : 'You can correct it later'
       }
       hasUnsavedInput={hasUnsavedInput}
       footer={

@@ -28,7 +28,7 @@ function EraseTextSheet({ jobId, entryId }: EraseTextProps): ReactElement {
   return (
     <ConfirmSheet
       title="Erase this text?"
-      message="The ticked text becomes “text erased” in the entry and all its corrections. This cannot be undone, and it does not change copies already shared."
+      message="Ticked text is erased from the entry and its corrections, for good. Copies already shared keep it."
       icon="eraser"
       confirmLabel="Erase"
       isDestructive

@@ -11,6 +11,9 @@ import { formatOutcome } from './labels';
 import { getPhaseOrderWarning } from './phases';
 import { findLastAction, findUndoTarget } from './undo';
 
+/** What two lines of the bar hold on the smallest phone. */
+const MAX_TITLE_LENGTH = 44;
+
 export interface ActionText {
   title: string;
   detail: string;
@@ -53,8 +56,12 @@ function formatAmount(entry: Entry): string {
 }
 
 function describeEntry(entry: Entry, subject: string): ChangeText {
-  const title = joinParts([subject, formatAmount(entry)], ': ');
-  return { title, subject, detail: formatClockTime(entry.time), entry };
+  const amount = formatAmount(entry);
+  const clockTime = formatClockTime(entry.time);
+  const title = joinParts([subject, amount], ': ');
+  return title.length <= MAX_TITLE_LENGTH
+    ? { title, subject, detail: clockTime, entry }
+    : { title: subject, subject, detail: joinParts([clockTime, amount]), entry };
 }
 
 function describeAddition(job: Job, entry: Entry, otherCount: number): ChangeText {
