@@ -12,7 +12,7 @@ import {
   type Persistence,
 } from './core-stores';
 import { createEventDraftStore, type EventDraftStore } from './event-draft-store';
-import { createExportCache } from './export-cache';
+import { createExportCache, type ExportCache } from './export-cache';
 import { createExportStore, type ExportStore } from './export-store';
 import { createNextJobStore, type NextJobStore } from './next-job-store';
 import { createPrinterStore, type PrinterStore } from './printer-store';
@@ -26,6 +26,7 @@ export interface Stores extends CoreStores, StorageMaintenance {
   appLock: AppLockStore;
   backup: BackupStore;
   eventDraft: EventDraftStore;
+  exportCache: ExportCache;
   exports: ExportStore;
   printers: PrinterStore;
   watch: WatchStore;
@@ -58,6 +59,7 @@ export function createStores(services: Services): Stores {
   return {
     ...core,
     ...features,
+    exportCache,
     ...maintenance,
     nextJob: createNextJobStore(),
     persistentStores,

@@ -10,7 +10,7 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
-import { useServices } from '@/hooks/use-app';
+import { useServices, useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { useActiveJobId } from '@/hooks/use-job';
@@ -41,7 +41,8 @@ const CONTENTS: Record<string, (settings: Settings) => string> = {
 
 export function ServiceSetupPage(): ReactElement {
   const settings = useSettings((current) => current);
-  const { filePicking, fileSharing } = useServices();
+  const { filePicking } = useServices();
+  const { exportCache } = useStores();
   const { openSheet, closeSheet } = useSheet();
   const showError = useErrorToast();
   const getNow = useGetNow();
@@ -51,9 +52,10 @@ export function ServiceSetupPage(): ReactElement {
 
   async function shareSetup(name: string): Promise<void> {
     const { date } = formatIsoParts(getNow());
-    const file = fileSharing.createFile(`${date}_service-setup.json`);
-    file.appendBytes(new TextEncoder().encode(serializeSetupFile(settings, name, date)));
-    file.close();
+    const bytes = new TextEncoder().encode(serializeSetupFile(settings, name, date));
+    const file = await exportCache.writeFile(`${date}_service-setup.json`, (appendBytes) =>
+      appendBytes(bytes),
+    );
     closeSheet();
     await file.share('application/json');
   }
