@@ -60,7 +60,7 @@ test('the chart of a running job follows the clock', async () => {
   await openTimeline(ARREST_JOB);
   setClock('10:55:00');
   await advanceTime(1000);
-  expect(screen.getByText(/^10:00 to 10:55/)).toBeOnTheScreen();
+  expect(screen.getByText(/^10:12 to 10:55/)).toBeOnTheScreen();
 });
 
 test('no-time entries are named beneath the chart', async () => {
@@ -88,12 +88,12 @@ test.each([
 });
 
 test('the origin defaults to one that is recorded', async () => {
-  await openList(buildJob([buildPhase('onScene', '10:12')]));
+  await openTimeline(buildJob([buildPhase('onScene', '10:12')]));
   expect(screen.getByLabelText('T+ from on scene')).toBeChecked();
 });
 
 test('an origin that is not recorded says so', async () => {
-  await openList(buildJob([buildPhase('activation', '10:00')]));
+  await openTimeline(buildJob([buildPhase('activation', '10:00')]));
   await press('T+ from arrest');
   expect(screen.getByText('Arrest time is not recorded')).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ test('late entries, corrections and markers are labelled', async () => {
 test('Zoom in halves the period around the median entry', async () => {
   await openTimeline(ARREST_JOB);
   await press('Zoom in');
-  expect(screen.getByText(/^10:0[45] to 10:2[45]/)).toBeOnTheScreen();
+  expect(screen.getByText(/^10:1[23] to 10:2[67]/)).toBeOnTheScreen();
 });
 
 test('Later stops at the end of the job', async () => {

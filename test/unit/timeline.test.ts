@@ -144,3 +144,12 @@ test.each([
 ])('%s is %s from 10:00', (time, expected) => {
   expect(formatOriginOffset(parseTime(time), parseTime('10:00'))).toBe(expected);
 });
+
+test('the chart starts on scene once there is care to draw', () => {
+  const job = buildJob([
+    buildPhase('activation', '10:00'),
+    buildPhase('onScene', '10:12'),
+    buildEvent('txa', '10:20'),
+  ]);
+  expect(buildModel(job).range).toEqual(buildRange('10:12', '11:00'));
+});

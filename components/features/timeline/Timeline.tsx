@@ -14,7 +14,7 @@ const REDRAW_INTERVAL_MS = 10 * SECOND_MS;
 
 export function Timeline({ jobId }: { jobId: string }): ReactElement {
   const job = useJob(jobId);
-  const [showsList, setShowsList] = useState(false);
+  const [chosenView, setChosenView] = useState<'chart' | 'list' | null>(null);
   const epochMs = useClockSelector((now) =>
     job.endedAt ? 0 : Math.ceil(now.epochMs / REDRAW_INTERVAL_MS) * REDRAW_INTERVAL_MS,
   );
@@ -30,7 +30,9 @@ export function Timeline({ jobId }: { jobId: string }): ReactElement {
       />
     );
   }
-  if (model && !showsList)
-    return <TimelineChart key={jobId} model={model} onShowList={() => setShowsList(true)} />;
-  return <TimelineList job={job} onShowChart={model && (() => setShowsList(false))} />;
+  // Phases alone read better as a list.
+  const defaultView = model?.rows.length || model?.snapshots.length ? 'chart' : 'list';
+  if (model && (chosenView ?? defaultView) === 'chart')
+    return <TimelineChart key={jobId} model={model} onShowList={() => setChosenView('list')} />;
+  return <TimelineList job={job} onShowChart={model && (() => setChosenView('chart'))} />;
 }

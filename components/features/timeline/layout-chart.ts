@@ -26,6 +26,7 @@ import {
 import type { TimelineModel } from './timeline-model';
 
 const DATE_AXIS_MIN_SPAN_MS = 3 * DAY_MS;
+const MIN_BODY_HEIGHT = 48;
 const BAND_GAP = 2;
 const MIN_BAND_WIDTH = 3;
 const BAND_PADDING = 6;
@@ -137,6 +138,7 @@ export function layOutChart(model: TimelineModel, options: ChartOptions): ChartL
   layOutValueRows(body, scale, model.snapshots);
   body.height += LABEL_GAP;
   const trackLines = layOutRows(body, scale, model.rows);
+  body.height = Math.max(body.height, MIN_BODY_HEIGHT);
   const tickLines = ticks.map(({ epochMs }) => `${moveTo(getX(scale, epochMs), 0)}V${body.height}`);
   const gridPath = [...tickLines, ...plotLines, ...trackLines].join('');
   // First, so that everything else is drawn over it.

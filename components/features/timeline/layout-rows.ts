@@ -16,7 +16,7 @@ import { getExtent, getX, isInViewport, type TimeScale } from './time-scale';
 export const TITLE_X = 10;
 const DOT_SIZE = 10;
 const BAR_HEIGHT = 8;
-const ROW_GAP = 5;
+const ROW_GAP = 8;
 /** A mark's own text takes at most this part of the chart's width. */
 const MAX_MARK_TEXT_RATIO = 0.5;
 
@@ -93,17 +93,19 @@ function layOutRow(canvas: ChartCanvas, scale: TimeScale, row: ChartRow): string
   for (const label of labels) addLabel(canvas, { ...label, top: labelTop });
 
   const y = labelTop + canvas.lineHeight + DOT_SIZE / 2;
+  // CPR has the colour that low-flow has on the Arrest pane.
+  const barColor = row.tone === 'warning' ? 'low-flow' : row.tone;
   const bars = row.bars
     .flatMap((bar) => getExtent(scale, bar) ?? [])
     .map(({ x, width }) => `${moveTo(x, y)}h${width.toFixed(1)}`);
-  addStroke(canvas, bars, { color: row.tone, width: BAR_HEIGHT, opacity: 0.4 });
+  addStroke(canvas, bars, { color: barColor, width: BAR_HEIGHT, opacity: 0.5 });
   addStroke(
     canvas,
     marks.map(({ x }) => drawDot(x, y)),
     { color: row.tone, width: DOT_SIZE },
   );
   canvas.height = y + DOT_SIZE / 2 + ROW_GAP;
-  return `${moveTo(scale.left, y)}H${scale.right}`;
+  return `${moveTo(TITLE_X, y)}H${scale.right}`;
 }
 
 /** Appends a titled track for each row. Returns the tracks' lines, which belong to the grid. */

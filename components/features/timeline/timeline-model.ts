@@ -41,6 +41,14 @@ function isCharted(entry: Entry): entry is TimedEntry {
   return isTimed(entry) && !isCallTiming;
 }
 
+/** Skips the journey to the scene once there is care to draw, which leaves the care more width. */
+function findFirstEntry(entries: TimedEntry[]): TimedEntry | undefined {
+  if (entries.every(({ kind }) => kind === 'phase')) return entries[0];
+  return entries.find(
+    (entry) => entry.kind !== 'phase' || !['activation', 'mobile'].includes(entry.phase),
+  );
+}
+
 /** Each band runs to the next phase in time order, and the last one to `endMs`. */
 function buildPhaseBands(entries: TimedEntry[], endMs: number): PhaseBand[] {
   const stamps = entries.filter((entry) => entry.kind === 'phase');
@@ -65,7 +73,7 @@ function getNoTimeNames(entries: Entry[]): string[] {
 export function buildTimelineModel(job: Job, now: Timestamp): TimelineModel | null {
   const index = getJobIndex(job);
   const entries = index.entries.filter(isCharted);
-  const startMs = entries[0]?.time.epochMs;
+  const startMs = findFirstEntry(entries)?.time.epochMs;
   const lastMs = entries.at(-1)?.time.epochMs;
   if (startMs === undefined || lastMs === undefined) return null;
   const jobEnd = job.endedAt ?? now;

@@ -40,7 +40,7 @@ export function News2Chip({ text, band }: News2ChipProps): ReactElement {
           <Path d={GLYPH_PATHS[band]} fill={palette[color]} fillRule="evenodd" />
         </Svg>
       )}
-      <Text color={color} className="shrink text-sm font-semibold">
+      <Text color={color} maxFontSizeMultiplier={1.5} className="shrink text-sm font-semibold">
         {text}
       </Text>
     </View>

@@ -8,6 +8,9 @@ import { formatNews2Flag, formatNews2Result } from '@/lib/domain/vitals/vitals-f
 
 import { News2Chip } from './News2Chip';
 
+/** Larger notes would push the table off a small screen. */
+const MAX_NOTE_SCALE = 1.3;
+
 interface News2SummaryProps {
   result: News2Result;
   /** Says which set the score belongs to, where that is not evident. */
@@ -23,12 +26,20 @@ export function News2Summary({ result, caption }: News2SummaryProps): ReactEleme
     <View testID="news2-summary" className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <News2Chip text={formatNews2Result(result)} band={result.band} />
       {note ? (
-        <Text color="muted" className="shrink text-xs font-medium">
+        <Text
+          color="muted"
+          maxFontSizeMultiplier={MAX_NOTE_SCALE}
+          className="shrink text-xs font-medium"
+        >
           {note}
         </Text>
       ) : null}
       {flagText ? (
-        <Text color="danger" className="shrink text-xs font-semibold">
+        <Text
+          color="danger"
+          maxFontSizeMultiplier={MAX_NOTE_SCALE}
+          className="shrink text-xs font-semibold"
+        >
           {flagText}
         </Text>
       ) : null}

@@ -69,9 +69,10 @@ interface ReadingTilesProps {
 /** Shrinks and scrolls where the keypad leaves too little room, keeping the cursor's row in view. */
 export function ReadingTiles({ form, hasOnePage, hasCursor }: ReadingTilesProps): ReactElement {
   const { viewStore } = form;
-  const page = useStore(viewStore, ({ cursor }) =>
-    hasOnePage ? 'all' : getPhonePage(cursor.field),
+  const phonePage = useStore(viewStore, ({ cursor }) =>
+    hasCursor ? getPhonePage(cursor.field) : 'first',
   );
+  const page = hasOnePage ? 'all' : phonePage;
   const rows = PAGE_ROWS[page];
   const rowIndex = useStore(viewStore, ({ cursor }) =>
     rows.findIndex((row) => row.includes(cursor.field)),

@@ -9,6 +9,7 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { READINGS } from '@/lib/domain/vitals/readings';
 
+import { LatestSetCard } from './LatestSetCard';
 import { ReadingTiles } from './ReadingTiles';
 import { useVitalsForm, type VitalsFormControls, type VitalsFormOptions } from './use-vitals-form';
 import { VitalsFormStatus } from './VitalsFormStatus';
@@ -86,12 +87,13 @@ export function VitalsFormView({ jobId, ...options }: VitalsFormViewProps): Reac
 
   if (isTablet) {
     return (
-      <View className="flex-1 flex-row gap-4 px-3 pb-3">
+      <View className="flex-1 flex-row gap-4 px-3 pb-3 pt-2">
         <View className="flex-1 justify-end gap-1">
           {tiles}
           <VitalsOptionRows form={form} />
         </View>
         <View className="flex-1 justify-end gap-3">
+          <LatestSetCard jobId={jobId} />
           {status}
           {keypad}
         </View>
@@ -106,7 +108,7 @@ export function VitalsFormView({ jobId, ...options }: VitalsFormViewProps): Reac
       {isOptionsStep ? (
         <View className="flex-row gap-1">
           <Button
-            label="Back to numbers"
+            label="Numbers"
             icon="dialpad"
             size="compact"
             className="w-[32.6%]"
