@@ -15,7 +15,7 @@ export const MAX_WATCH_DRUG_COUNT = 8;
 const MAX_MERGED_EVENT_ID_COUNT = 500;
 
 /** Returns the chosen drugs that exist and are not hidden, in the order chosen. */
-export function getWatchDrugs({
+function getWatchDrugs({
   drugs,
   watchDrugCodes,
 }: Pick<Settings, 'drugs' | 'watchDrugCodes'>): Drug[] {
