@@ -14,9 +14,7 @@ async function selectTwoOfThreeJobs(app: AppPage) {
   await app.press('Jobs', 'Select', /^Stand down, .* 10:00/, /^Stand down, .* 11:00/);
 }
 
-test('acceptance check 9: an archive of two jobs holds two text files and two spreadsheets', async ({
-  app,
-}) => {
+test('an archive of two jobs holds two text files and two spreadsheets', async ({ app }) => {
   await selectTwoOfThreeJobs(app);
   await app.press('Export');
   const { fileName, bytes } = await app.pressAndGetSharedFile(/^Archive/);
@@ -40,7 +38,7 @@ test('acceptance check 9: an archive of two jobs holds two text files and two sp
   );
 });
 
-test('acceptance check 10: two deleted jobs are gone after a restart', async ({ app, page }) => {
+test('two deleted jobs are gone after a restart', async ({ app, page }) => {
   await selectTwoOfThreeJobs(app);
   await app.press('Delete', 'Delete 2 jobs');
   await expect(app.getText('2 jobs deleted')).toBeVisible();

@@ -4,7 +4,7 @@ import { MAX_EXPORT_JOB_COUNT } from '@/lib/stores/export-store';
 
 import type { FakeServices } from '../fakes/fake-services';
 import { advanceTime, launchApp, press } from '../support/app-driver';
-import { buildJob, buildPhase } from '../support/job-builder';
+import { buildCompletedJob, buildJob, buildPhase } from '../support/job-builder';
 import { openJobs, pressInOrder, STAND_DOWN_JOB } from '../support/job-list-driver';
 import { createStoredServices } from '../support/stored-services';
 
@@ -43,11 +43,16 @@ test('a failure of the share sheet shows a toast', async () => {
   expect(screen.getByText('Could not share')).toBeOnTheScreen();
 });
 
+/** Opens more jobs than one read returns, so that an export is seen between two reads. */
+function openManyJobs() {
+  return openJobs(Array.from({ length: 25 }, () => buildCompletedJob([], '09:00')));
+}
+
 test('an export in progress shows its processed job count', async () => {
-  delayReads(await openJobs());
+  delayReads(await openManyJobs());
   await pressInOrder('Select', 'Select all', 'Export', /^Text/);
   await advanceTime(READ_DELAY_MS);
-  expect(screen.getByText('1 of 4 jobs')).toBeOnTheScreen();
+  expect(screen.getByText('20 of 25 jobs')).toBeOnTheScreen();
 });
 
 test.each(['Cancel export', 'Close'])('%s shares nothing and leaves no file', async (name) => {
@@ -60,7 +65,7 @@ test.each(['Cancel export', 'Close'])('%s shares nothing and leaves no file', as
 });
 
 test('a tap on the backdrop does not cancel an export', async () => {
-  const services = await openJobs();
+  const services = await openManyJobs();
   delayReads(services);
   await pressInOrder('Select', 'Select all', 'Export', /^Text/);
   await advanceTime(READ_DELAY_MS);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
-import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
+import { bindReadingsToNames } from '@/lib/domain/text/line-breaks';
 import { joinParts } from '@/lib/domain/text/text-format';
 import type { ReportSection } from '@/lib/reports/report-model';
 
@@ -15,7 +15,7 @@ export function OtherObservations({ section }: { section: ReportSection }): Reac
       {section.lines.map(({ label, text = '', news2 }, index) => (
         <Text key={index}>
           <Text className="font-bold">{`${label} `}</Text>
-          {keepUnitsTogether(text)}
+          {bindReadingsToNames(text)}
           <Text color="muted" className="text-sm">
             {`\n${joinParts([news2?.score, news2?.qualifiers])}`}
           </Text>

@@ -4,3 +4,8 @@ const NO_BREAK_SPACE = '\u00a0';
 export function keepUnitsTogether(text: string): string {
   return text.replace(/(\d) (?=[\p{L}°])/gu, `$1${NO_BREAK_SPACE}`);
 }
+
+/** For display only: also stops a line from breaking between a reading's name and its value. */
+export function bindReadingsToNames(text: string): string {
+  return keepUnitsTogether(text).replace(/([^,]) (?=\d)/g, `$1${NO_BREAK_SPACE}`);
+}

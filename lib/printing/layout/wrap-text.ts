@@ -10,9 +10,11 @@ function isBreakAllowed(text: string, spaceIndex: number): boolean {
   return !followsNumber || /^ *\d(?!\/)/.test(text.slice(spaceIndex));
 }
 
-/** A reading stays with its name where it can: `pulse 115`, `BP 105/68`. */
+/** A reading stays with its name where it can, and a short bracket stays whole: `(E1 V2 M3)`. */
 function isBreakPreferred(text: string, spaceIndex: number): boolean {
-  return !/^[A-Za-z] \d/.test(text.slice(spaceIndex - 1));
+  const isInShortBracket =
+    /\([^()]{0,8}$/.test(text.slice(0, spaceIndex)) && /^[^()]{0,8}\)/.test(text.slice(spaceIndex));
+  return !isInShortBracket && !/^[A-Za-z] \d/.test(text.slice(spaceIndex - 1));
 }
 
 function findBreakIndex(text: string, width: number): number {

@@ -98,11 +98,11 @@ function formatLastTime(job: Job, events: EventGroup): string {
   return joinParts([events.length > 1 && 'last', formatHandoverTime(job, lastTime)], ' ');
 }
 
-/** Names each event of a line that sums up several. */
+/** Lists the events of a line that sums up several. Bare times share one row. */
 function buildDetails(job: Job, events: EventGroup): string[] {
   if (events.length === 1) return [];
   const hasOneLabel = events.every(({ label }) => label === events[0].label);
-  return events.map((event) =>
+  const details = events.map((event) =>
     joinParts(
       [
         formatHandoverTime(job, event.time),
@@ -112,6 +112,10 @@ function buildDetails(job: Job, events: EventGroup): string[] {
       ' ',
     ),
   );
+  const hasOnlyTimes = events.every(
+    ({ time }, index) => details[index] === formatHandoverTime(job, time),
+  );
+  return hasOnlyTimes ? [details.join(', ')] : details;
 }
 
 function buildGroupLine(job: Job, events: EventGroup, now: Timestamp): ReportLine {

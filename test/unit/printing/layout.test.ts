@@ -86,6 +86,10 @@ describe('wrapText', () => {
     },
   );
 
+  test('keeps the components of a GCS on one line', () => {
+    expect(wrapText(`${'x'.repeat(33)} GCS 2T (E1 VT M1)`).at(-1)).toContain('(E1 VT M1)');
+  });
+
   test('indents the lines after a typed line break', () => {
     expect(wrapText('Head\r\nChest\nPelvis', 2)).toEqual(['Head', '  Chest', '  Pelvis']);
   });
