@@ -34,7 +34,7 @@ function DoseText({ form, name }: { form: EventForm; name: string }): ReactEleme
       maxFontSizeMultiplier={1.3}
       placeholder={name}
       placeholderTextColor={palette.muted}
-      className={`min-h-16 min-w-16 flex-1 py-0 pl-5 text-foreground ${dose ? 'text-3xl font-bold' : 'text-xl font-normal'}`}
+      className={`min-h-16 min-w-16 flex-1 ml-2 py-0 pl-3 text-foreground ${dose ? 'text-3xl font-bold' : 'text-xl font-normal'}`}
       value={dose}
       onChangeText={(text) => setDoseValue(form, 0, 'dose', text)}
     />

@@ -101,8 +101,6 @@ export function EventFormSheet({
   const hasDose = doses.length > 0;
   const isInduction = hasDose && eventType.code === INDUCTION_CODE;
   const hasRoute = eventType.category === 'drug' || isInduction;
-  // The keypad fits the smallest phone only with the narrower gap.
-  const gapClass = hasDose ? 'gap-1' : 'gap-2';
   const hasKeypad = hasDose && panel === 'keypad';
 
   function togglePanel(nextPanel: Panel): void {
@@ -154,9 +152,9 @@ export function EventFormSheet({
       title={eventType.label}
       subtitle={subtitle}
       hasUnsavedInput={hasUnsavedInput}
+      keypad={keypad}
       footer={
-        <View className={gapClass}>
-          {keypad}
+        <>
           {!hasDose && actions.length > 0 && (
             <TileGrid columnCount={Math.min(actions.length, 2)}>
               {actions.map((action) => (
@@ -165,10 +163,10 @@ export function EventFormSheet({
             </TileGrid>
           )}
           {confirmButton}
-        </View>
+        </>
       }
     >
-      <View className={gapClass}>
+      <View className={hasDose ? 'gap-1' : 'gap-2'}>
         {isInduction && (
           <InductionDoses
             form={form}

@@ -106,7 +106,7 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
     <EventFormSheet
       form={form}
       eventType={eventType}
-      subtitle={isRestored ? 'Not saved yet. The app closed with this open.' : subtitle}
+      subtitle={isRestored ? 'Reopened · not saved yet' : subtitle}
       hasUnsavedInput={hasUnsavedInput}
       topKey={<AsLastKey jobId={jobId} eventType={eventType} form={form} />}
       actions={isActiveJob ? [chooseTime, noTime] : [noTime]}

@@ -37,6 +37,7 @@ export function CatalogueRow({
   const isReadOnly = isJobActive && item.category === 'intervention' && !item.isHidden;
   return (
     <>
+      {item.category === 'drug' && <SyringeStripe color={item.color} />}
       {isSelected === undefined ? (
         <EditableRow {...rowProps} isDisabled={isReadOnly} />
       ) : (
@@ -55,7 +56,6 @@ export function CatalogueRow({
           className="flex-1"
         />
       )}
-      {item.category === 'drug' && <SyringeStripe color={item.color} />}
     </>
   );
 }

@@ -31,14 +31,14 @@ export function SyringeColorOptions({ value, onSelect }: SyringeColorOptionsProp
       <TileGrid columnCount={hasLargeText ? 1 : 2}>
         {[...SYRINGE_COLORS, null].map((color) => (
           <View key={color ?? 'none'} className="flex-1 overflow-hidden rounded-xl">
+            <SyringeStripe color={color} />
             <OptionTile
               label={color ? DRUG_CLASSES[color] : 'No colour'}
               accessibilityLabel={color ? `${DRUG_CLASSES[color]}, ${color}` : undefined}
               isSelected={color === value}
-              className="pl-2"
+              className="bg-transparent pl-2"
               onPress={() => onSelect(color)}
             />
-            <SyringeStripe color={color} />
           </View>
         ))}
       </TileGrid>

@@ -22,6 +22,8 @@ export interface SheetLayoutProps {
   hasUnsavedInput?: boolean;
   /** Scrolls when the sheet is taller than the space above the keyboard. */
   children?: ReactNode;
+  /** Pinned between the body and the footer, with narrow gaps so that it fits the smallest phone. */
+  keypad?: ReactNode;
   /** The confirm buttons, which never scroll. */
   footer?: ReactNode;
 }
@@ -33,6 +35,7 @@ export function SheetLayout({
   tone,
   hasUnsavedInput = false,
   children,
+  keypad,
   footer,
 }: SheetLayoutProps): ReactElement {
   const { closeSheet } = useSheet();
@@ -87,8 +90,9 @@ export function SheetLayout({
         />
       </View>
       {children ? <SheetBody>{children}</SheetBody> : null}
+      {keypad && !isConfirmingDiscard ? <View className="px-3">{keypad}</View> : null}
       {visibleFooter ? (
-        <View testID="sheet-footer" className="gap-2 px-3 pt-2">
+        <View testID="sheet-footer" className={keypad ? 'gap-2 px-3' : 'gap-2 px-3 pt-2'}>
           {visibleFooter}
         </View>
       ) : null}
