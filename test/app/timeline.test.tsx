@@ -103,17 +103,24 @@ test('a no-time event is listed last', async () => {
   expect(getRow(-1)).toHaveTextContent(/^No timeTXA/);
 });
 
-test('late entries, corrections and markers are labelled', async () => {
-  const job = buildJob([
-    { ...buildEvent('txa', '10:01'), timeMode: 'chosen', time: parseTime('10:01') },
-    buildEvent('splint', '10:02'),
-    buildEvent(MARKER, '10:05'),
-  ]);
-  const correctedContent = buildEvent('splint', '10:03');
-  await openList(editEntry(job, job.entries[1].id, correctedContent, parseTime('10:06')));
+test('an entry with a chosen time is tagged as entered afterwards', async () => {
+  await openList(
+    buildJob([{ ...buildEvent('txa', '10:01'), timeMode: 'chosen', time: parseTime('10:01') }]),
+  );
   expect(getRow(0)).toHaveTextContent(/entered afterwards/);
-  expect(getRow(1)).toHaveTextContent(/corrected/);
-  expect(getRow(2)).toHaveTextContent(/Marker.*unlabelled/);
+});
+
+test('an edited entry is tagged as corrected', async () => {
+  const job = buildJob([buildEvent('splint', '10:02')]);
+  await openList(
+    editEntry(job, job.entries[0].id, buildEvent('splint', '10:03'), parseTime('10:06')),
+  );
+  expect(getRow(0)).toHaveTextContent(/corrected/);
+});
+
+test('a marker with no label is tagged as unlabelled', async () => {
+  await openList(buildJob([buildEvent(MARKER, '10:05')]));
+  expect(getRow(0)).toHaveTextContent(/Marker.*unlabelled/);
 });
 
 test('Zoom in halves the period around the median entry', async () => {

@@ -133,7 +133,7 @@ test('backspace in an empty field leaves the previous field unchanged', () => {
 test.each([
   ['pulse', '7.2', '72'],
   ['pulse', '72U', 'unrecordable'],
-  ['pulse', 'UU', ''],
+  ['pulse', 'UU', 'unrecordable'],
   ['pulse', 'U<', ''],
   ['pulse', 'U88', '88'],
   ['gcs', '1T11', '1T1'],

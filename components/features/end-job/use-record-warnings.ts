@@ -19,7 +19,9 @@ export function useRecordWarnings(jobId: string): (end: JobEnd) => EndJobWarning
   const getNow = useGetNow();
   const watchWarnings = useWatchWarnings(jobId);
   const hasVitalsDraft = useStoreSelector(useStores().vitalsDraft.persistence, ({ data }) =>
-    data.some((draft) => draft.jobId === jobId),
+    data.some(({ snapshotId, ...draft }) =>
+      snapshotId ? job.entries.some(({ id }) => id === snapshotId) : draft.jobId === jobId,
+    ),
   );
   const eventDraft = useStoreSelector(useStores().eventDraft, ({ data }) => data);
   return (end) => [

@@ -39,6 +39,7 @@ function Keypad({ form, children }: KeypadProps): ReactElement {
         label="Unrecordable"
         icon="cancel"
         size="compact"
+        isDebounced={false}
         className="px-0"
         onPress={() => form.pressKey('unrecordable')}
       />

@@ -65,14 +65,13 @@ function advanceCursor({ input, cursor: { field } }: KeypadState): KeyResult {
 /** Only Next moves the cursor, so a key can never change a field that the user did not choose. */
 export function applyKey(state: KeypadState, key: KeypadKey): KeyResult {
   const text = state.input[state.cursor.field];
-  const isUnrecordable = text === UNRECORDABLE_TEXT;
   switch (key) {
     case 'next':
       return advanceCursor(state);
     case 'unrecordable':
-      return setText(state, isUnrecordable ? '' : UNRECORDABLE_TEXT);
+      return setText(state, UNRECORDABLE_TEXT);
     case 'backspace':
-      return setText(state, isUnrecordable ? '' : text.slice(0, -1));
+      return setText(state, text === UNRECORDABLE_TEXT ? '' : text.slice(0, -1));
     default:
       return typeCharacter(state, key);
   }

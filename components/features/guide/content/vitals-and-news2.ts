@@ -15,7 +15,7 @@ export const VITALS_AND_NEWS2_SECTION: GuideSection = {
     },
     {
       heading: 'Unrecordable',
-      text: 'If you tried and got no value, tap Unrecordable. Reports say so, which is different from not taken. It gives no points, so there is no score, and the reason is named. Tap it again to clear it.',
+      text: 'If you tried and got no value, tap Unrecordable. Reports say so, which is different from not taken. It gives no points, so there is no score, and the reason is named. Type a value or tap the delete key to clear it.',
     },
     {
       heading: 'Accepted ranges',
