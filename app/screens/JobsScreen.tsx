@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { JobDetail } from '@/components/features/jobs/JobDetail';
 import { JobHistory } from '@/components/features/jobs/JobHistory';
 import { LockGate } from '@/components/features/lock/LockGate';
+import { WatchJobNotice } from '@/components/features/watch/WatchReviewNotice';
 import { SplitView } from '@/components/primitives/layout/SplitView';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 
@@ -25,7 +26,12 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactElement {
             onOpen={isTablet ? setOpenJobId : openReport}
           />
         }
-        secondary={<JobDetail jobId={openJobId} />}
+        secondary={
+          <JobDetail
+            jobId={openJobId}
+            notices={openJobId && <WatchJobNotice jobId={openJobId} />}
+          />
+        }
       />
     </LockGate>
   );

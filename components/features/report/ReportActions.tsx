@@ -83,11 +83,14 @@ export function ReportActions({ jobId, view }: ReportActionsProps): ReactElement
           onPress={shareDocument}
         />
         <ExportSpreadsheetButton jobId={jobId} {...buttonProps} />
+        {/* A fixed width, so that the other buttons do not move as its label changes. */}
         <Button
           label={progressText ?? (isPrinted ? 'Printed' : 'Print')}
+          shortLabel={progressText ? 'Printing' : undefined}
           icon={isPrinted ? 'printer-check' : 'printer'}
           variant={hasPrinter ? 'primary' : 'secondary'}
-          {...buttonProps}
+          size={buttonProps.size}
+          className="w-[72px]"
           onPress={() => printDocument()}
         />
       </View>
