@@ -28,7 +28,7 @@ export function ActiveDashboard({
   return (
     <>
       <StopwatchPanel jobId={jobId} />
-      <ScrollColumn className="pb-0">
+      <ScrollColumn>
         <StorageNotice />
         <WatchReviewNotice />
         <ClockChangeNotice jobId={jobId} />
@@ -36,7 +36,7 @@ export function ActiveDashboard({
         {hasLargeText && <DerivedTimes jobId={jobId} />}
         <RecentEvents jobId={jobId} />
       </ScrollColumn>
-      <ActionBar>
+      <ActionBar className="pt-0">
         {!isBesidePanes && <LastActionBar jobId={jobId} />}
         <PhaseActions jobId={jobId} hasMark={!isBesidePanes} />
       </ActionBar>
