@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { hideErrorToast } from '@/hooks/use-error-toast';
 import { MINUTE_MS } from '@/lib/domain/time/timestamp';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
 
@@ -126,4 +127,14 @@ describe('the move of a long format 1 history', () => {
     await press('Next phase, Activation');
     expect(screen.getByLabelText(/^Event log. Activation, Saved/)).toBeOnTheScreen();
   });
+});
+
+test('a setting that cannot be saved says so, also after an earlier toast was dismissed', async () => {
+  const { storage } = await launchApp();
+  storage.shouldFail = (operation) => operation === 'write';
+  await press('Settings');
+  await press(/^Keep screen awake/);
+  act(hideErrorToast);
+  await press(/^Confirmation prompts/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Not saved/);
 });

@@ -5,11 +5,9 @@ import {
   SETTINGS_KEY,
   WATCH_KEY,
 } from '@/lib/storage/keys';
-import { createStores } from '@/lib/stores/create-stores';
 
-import { createFakeServices } from '../fakes/fake-services';
-import { createMemoryStorage } from '../fakes/memory-storage';
-import fixture from '../fixtures/storage-format-1.json';
+import fixture from '../../fixtures/storage-format-1.json';
+import { createServicesWithRecords, launchStores } from '../../support/stores-driver';
 
 const LAUNCH_KEYS = [ACTIVE_STATE_KEY, SETTINGS_KEY, PRINTERS_KEY, WATCH_KEY];
 const SHARD_KEY = 'summaries:2026-10';
@@ -24,19 +22,19 @@ const DAMAGED_VALUES = {
 };
 
 async function openWithValue(damagedKey: string, rawValue: string) {
-  const values = new Map(
-    Object.entries(fixture.phone).map(([key, record]) => [key, JSON.stringify(record)]),
-  );
-  values.set(damagedKey, rawValue);
-  const services = createFakeServices(createMemoryStorage(values));
-  const stores = createStores(services);
-  await stores.loadStores();
+  const services = createServicesWithRecords({ ...fixture.phone, [damagedKey]: rawValue });
+  const stores = await launchStores(services);
   const summaries = await stores.history.listJobs();
   const jobResult = await stores.jobs.readJob(JOB_ID);
-  stores.retryWrites();
+  await stores.retryWrites();
   await stores.jobs.syncDatabase();
   const records = services.database.query('SELECT record FROM jobs').map(({ record }) => record);
-  return { stores, storedValues: [...values.values(), ...records], summaries, jobResult };
+  return {
+    stores,
+    storedValues: [...services.storage.values.values(), ...records],
+    summaries,
+    jobResult,
+  };
 }
 
 describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {

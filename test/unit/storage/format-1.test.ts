@@ -1,30 +1,19 @@
 import { buildFullReport } from '@/lib/reports/full-report';
 import { formatReportText } from '@/lib/reports/report-text';
 import { JOB_KEY_PREFIX } from '@/lib/storage/keys';
-import { createStores } from '@/lib/stores/create-stores';
 import { createOutboxStore } from '@/lib/watch/wrist/outbox-store';
 
-import { createFakeServices } from '../fakes/fake-services';
-import { createMemoryStorage } from '../fakes/memory-storage';
-import fixture from '../fixtures/storage-format-1.json';
-import { parseTime } from '../support/job-builder';
+import fixture from '../../fixtures/storage-format-1.json';
+import { parseTime } from '../../support/job-builder';
+import { createServicesWithRecords, launchStores } from '../../support/stores-driver';
 
 const [jobKey, jobRecord] = Object.entries(fixture.phone).find(([key]) =>
   key.startsWith(JOB_KEY_PREFIX),
 )!;
 
-function createFixtureServices(records: object) {
-  const values = Object.entries(records).map(
-    ([key, record]) => [key, JSON.stringify(record)] as const,
-  );
-  return createFakeServices(createMemoryStorage(new Map(values)));
-}
-
 async function openFixture() {
-  const stores = createStores(createFixtureServices(fixture.phone));
-  await stores.loadStores();
+  const stores = await launchStores(createServicesWithRecords(fixture.phone));
   await stores.history.listJobs();
-  await stores.storageStatus.getState().loadQuarantinedRecords();
   return stores;
 }
 
@@ -105,7 +94,7 @@ test('only the quarantined record is reported as unreadable', async () => {
 });
 
 test('the Wear OS outbox loads with every field unchanged', async () => {
-  const { outbox } = createOutboxStore(createFixtureServices(fixture.watch));
+  const { outbox } = createOutboxStore(createServicesWithRecords(fixture.watch));
   await outbox.load();
   expect(outbox.getState().data).toMatchObject(fixture.watch.outbox.data);
 });
