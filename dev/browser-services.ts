@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { delMany, get, keys, set } from 'idb-keyval';
 
@@ -23,11 +24,14 @@ const indexedDbStorage: KeyValueStorage = {
   getAllKeys: () => keys<string>(),
 };
 
+// expo-sqlite's browser worker fails if a second open arrives while it is starting.
+const openMutex = new Mutex();
+
 export function createBrowserServices(): PhoneServices {
   patchBrowser();
   return {
     storage: indexedDbStorage,
-    database: deviceDatabase,
+    database: { openConnection: () => openMutex.runExclusive(deviceDatabase.openConnection) },
     clock: systemClock,
     createId: randomUUID,
     haptics: { playHaptic: () => undefined },

@@ -48,7 +48,9 @@ export const historyScenarios: Record<string, ScreenScenario> = {
     await app.press('Dashboard', /^Retention,/);
     await capture('retention-expired-jobs');
     app.page.once('dialog', (dialog) => void dialog.accept());
-    await app.press('Back', 'Settings', /^App lock/);
+    await app.press('Back', 'Start Job');
+    await app.endJob('Stand down');
+    await app.press('Settings', /^App lock/);
     await expect(app.getControl(/^App lock/)).toBeChecked();
     await app.page.reload();
     await expect(app.getControl(/^Locked/)).toBeVisible();

@@ -105,17 +105,23 @@ function getElapsedTimes(job: CompletedJob, origin: ComparisonOrigin): Map<strin
 
 function buildEventRows(jobs: CompletedJob[], origin: ComparisonOrigin): ComparisonRow[] {
   const timesByJob = jobs.map((job) => getElapsedTimes(job, origin));
-  const getEarliestSeconds = (label: string): number =>
-    Math.min(
-      Number.MAX_SAFE_INTEGER,
-      ...timesByJob.map((times) => times.get(label)?.seconds ?? Infinity),
-    );
-  return [...new Set(timesByJob.flatMap((times) => [...times.keys()]))]
-    .sort((first, second) => getEarliestSeconds(first) - getEarliestSeconds(second))
-    .map((label) => ({
-      label,
-      cells: timesByJob.map((times) => times.get(label)?.text ?? MISSING_VALUE),
-    }));
+  function getSortKey(label: string): number {
+    const seconds = timesByJob.map((times) => times.get(label)?.seconds ?? Infinity);
+    return Math.min(Number.MAX_SAFE_INTEGER, ...seconds);
+  }
+  const labels = [...new Set(timesByJob.flatMap((times) => [...times.keys()]))].sort(
+    (first, second) => getSortKey(first) - getSortKey(second),
+  );
+  // What followed the origin is what a debrief compares, so it comes first.
+  const isBeforeOrigin = (label: string): boolean =>
+    timesByJob.every((times) => (times.get(label)?.seconds ?? -1) < 0);
+  return [
+    ...labels.filter((label) => !isBeforeOrigin(label)),
+    ...labels.filter(isBeforeOrigin),
+  ].map((label) => ({
+    label,
+    cells: timesByJob.map((times) => times.get(label)?.text ?? MISSING_VALUE),
+  }));
 }
 
 function buildArrestRows(jobs: CompletedJob[]): ComparisonRow[] {

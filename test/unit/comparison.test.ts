@@ -62,3 +62,8 @@ test('the text marks a simulation that is compared with a real job', () => {
   const comparison = buildComparison([TEAM_A, { ...TEAM_B, isSimulation: false }], 'atPatient');
   expect(formatComparisonText(comparison)).toContain('Team A (simulation) | Team B\n');
 });
+
+test('the rows are in time order, with those before the origin last', () => {
+  const labels = buildComparison([TEAM_A, TEAM_B], 'atPatient').rows.map(({ label }) => label);
+  expect(labels.slice(0, 5)).toEqual(['Rhythm', 'Shock', 'IO access', 'IV access', 'On scene']);
+});

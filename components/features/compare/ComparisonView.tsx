@@ -26,7 +26,11 @@ import {
 
 import { ComparisonTable } from './ComparisonTable';
 
-const ORIGIN_OPTIONS = COMPARISON_ORIGINS.map((value) => ({ value, label: ORIGIN_LABELS[value] }));
+const ORIGIN_OPTIONS = COMPARISON_ORIGINS.map((value) => ({
+  value,
+  label: ORIGIN_LABELS[value],
+  isCompact: true,
+}));
 
 interface ComparisonViewProps {
   jobs: CompletedJob[];

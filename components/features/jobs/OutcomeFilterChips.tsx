@@ -37,7 +37,7 @@ export function OutcomeFilterChips({ value, onChange }: OutcomeFilterChipsProps)
               maxFontSizeMultiplier={1}
               className="text-center text-xs font-semibold"
             >
-              {label}
+              {label.replace(' ', '\n')}
             </Text>
           </PressTarget>
         );

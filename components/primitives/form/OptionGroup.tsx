@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { TileGrid } from '../layout/TileGrid';
 import { OptionTile, type OptionTileProps } from './OptionTile';
 
-export interface Option<T> extends Pick<OptionTileProps, 'label' | 'accessibilityLabel' | 'icon'> {
+export interface Option<T> extends Pick<
+  OptionTileProps,
+  'label' | 'accessibilityLabel' | 'icon' | 'isCompact'
+> {
   value: T;
 }
 

@@ -11,6 +11,8 @@ export interface OptionTileProps {
   /** What screen readers read, where `label` is an abbreviation. */
   accessibilityLabel?: string;
   icon?: IconName;
+  /** Smaller text, for four or more words across a phone. */
+  isCompact?: boolean;
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
@@ -21,6 +23,7 @@ export function OptionTile({
   label,
   accessibilityLabel = label,
   icon,
+  isCompact = false,
   isSelected,
   onPress,
   role = 'radio',
@@ -40,7 +43,10 @@ export function OptionTile({
       )}
     >
       {icon && <Icon name={icon} />}
-      <Text maxFontSizeMultiplier={1.3} className="text-center font-semibold">
+      <Text
+        maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+        className={`text-center font-semibold ${isCompact ? 'text-sm' : ''}`}
+      >
         {label}
       </Text>
       {isSelected && (
