@@ -36,8 +36,8 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
   const [groupName, setGroupName] = useState<GroupName>(GROUP_NAMES[category][0]);
   const openLogSheet = useOpenLogSheet(jobId);
   const { isShort, isNarrow, hasLargeText } = useWindowLayout();
-  const columnCount =
-    (useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2) - (hasLargeText ? 1 : 0);
+  const isWide = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH;
+  const columnCount = (isWide ? 3 : 2) - (hasLargeText ? 1 : 0);
   const eventTypes = [...getShownItems(items, groupName), OTHER_TYPES[category]];
   const railWidthClass = isNarrow ? 'w-[84px]' : 'w-[88px]';
   const isHeightFilled = !isShort && !hasLargeText;
@@ -81,6 +81,7 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
                   <EventButton
                     jobId={jobId}
                     eventType={eventType}
+                    isLarge={isWide && !hasLargeText}
                     onPress={() => openLogSheet(eventType)}
                   />
                 )}

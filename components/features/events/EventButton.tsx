@@ -25,6 +25,8 @@ interface EventButtonProps {
   eventType: EventType & Partial<Pick<Drug, 'color'>>;
   onPress: () => void;
   onLongPress?: () => void;
+  /** For the taller buttons of a wide tablet. */
+  isLarge?: boolean;
   className?: string;
 }
 
@@ -34,6 +36,7 @@ export function EventButton({
   eventType,
   onPress,
   onLongPress,
+  isLarge = false,
   className = '',
 }: EventButtonProps): ReactElement {
   const { category, code, label, color = null } = eventType;
@@ -46,6 +49,9 @@ export function EventButton({
   const { tone } = CATEGORY_APPEARANCE[category];
   const text = isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label;
   const isWide = WIDE_LABEL_PATTERNS[isNarrow ? 'narrow' : 'regular'].test(text);
+  const phoneTextClasses = isWide
+    ? 'text-sm font-semibold leading-[16px] tracking-[-0.2px]'
+    : 'font-semibold leading-[20px]';
   const isUsed = count > 0;
   const colorClasses = isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card';
   // Where the minimum height has no room for the count, its line is reserved, so no button moves.
@@ -63,11 +69,7 @@ export function EventButton({
       <Text
         color={isUsed ? tone : 'foreground'}
         maxFontSizeMultiplier={1.7}
-        className={
-          isWide
-            ? 'text-sm font-semibold leading-[16px] tracking-[-0.2px]'
-            : 'font-semibold leading-[20px]'
-        }
+        className={isLarge ? 'px-1 text-xl font-semibold' : phoneTextClasses}
       >
         {text}
       </Text>
@@ -76,7 +78,7 @@ export function EventButton({
           <ClockText
             color={tone}
             maxFontSizeMultiplier={1.5}
-            className="text-xs font-medium"
+            className={isLarge ? 'px-1 text-sm font-medium' : 'text-xs font-medium'}
             getText={(now) => formatLastTime(usage, now)}
           />
           <CountBadge count={count} fill={tone} />

@@ -12,7 +12,6 @@ import { useActiveJobId } from '@/hooks/use-job';
 import { useSheet } from '@/hooks/use-sheet';
 import { applyServiceSetup, type ServiceSetup } from '@/lib/domain/settings/service-setup';
 import { describeSettingsChanges } from '@/lib/domain/settings/settings-changes';
-import { formatCount } from '@/lib/domain/text/text-format';
 
 import { formatSetupDate } from './setup-text';
 
@@ -25,7 +24,6 @@ export function SetupPreviewSheet({ setup }: { setup: ServiceSetup }): ReactElem
   const [hasFailed, setHasFailed] = useState(false);
   const [{ data: current }] = useState(settings.getState);
   const sections = describeSettingsChanges(current, applyServiceSetup(current, setup));
-  const changeCount = sections.flatMap(({ lines }) => lines).length;
   const isOlder = setup.date < (current.serviceSetup?.date ?? '');
 
   async function importSetup(): Promise<void> {
@@ -38,7 +36,7 @@ export function SetupPreviewSheet({ setup }: { setup: ServiceSetup }): ReactElem
   return (
     <SheetLayout
       title={setup.name}
-      subtitle={`${formatSetupDate(setup.date)} · ${formatCount(changeCount, 'change')}`}
+      subtitle={`${formatSetupDate(setup.date)} · what will change`}
       icon="account-group"
       footer={
         <>
@@ -63,7 +61,7 @@ export function SetupPreviewSheet({ setup }: { setup: ServiceSetup }): ReactElem
       }
     >
       {isOlder && <Notice tone="warning" title="This is older than the setup last imported" />}
-      {changeCount === 0 && (
+      {sections.length === 0 && (
         <Notice tone="success" icon="check-circle" title="This device already matches it" />
       )}
       {sections.map(({ title, lines }) => (

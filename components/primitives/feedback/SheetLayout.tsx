@@ -45,6 +45,8 @@ export function SheetLayout({
   useEffect(() => frame?.setIsLocked(hasUnsavedInput), [frame, hasUnsavedInput]);
   useBackHandler(hasUnsavedInput, () => setIsConfirmingDiscard(!isConfirmingDiscard));
 
+  // Above a keypad, a taller header would push the field being typed out of view.
+  const maxHeaderScale = keypad ? 1.15 : 1.5;
   const visibleFooter = isConfirmingDiscard ? (
     <>
       <Notice tone="warning" title="What you entered is not saved yet" />
@@ -72,11 +74,11 @@ export function SheetLayout({
       <View className="flex-row items-center gap-3 pl-4 pr-3">
         {icon && <IconTile name={icon} tone={tone} />}
         <View className="flex-1">
-          <Text role="heading" maxFontSizeMultiplier={1.5} className="text-xl font-bold">
+          <Text role="heading" maxFontSizeMultiplier={maxHeaderScale} className="text-xl font-bold">
             {title}
           </Text>
           {subtitle ? (
-            <Text color="muted" maxFontSizeMultiplier={1.5} className="text-sm">
+            <Text color="muted" maxFontSizeMultiplier={maxHeaderScale} className="text-sm">
               {subtitle}
             </Text>
           ) : null}

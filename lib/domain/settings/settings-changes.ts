@@ -31,7 +31,6 @@ function formatSwitch(isOn: boolean): string {
 function getItemFields(item: CatalogueItem): FieldTexts & { name: string } {
   return {
     name: item.label,
-    button: item.isHidden ? 'hidden' : 'shown',
     kind: item.category,
     group: item.group,
     ...(item.category === 'drug' && {
@@ -89,12 +88,27 @@ function describeListChanges<Item extends object>({
   ];
 }
 
+function listItems(title: string, items: CatalogueItem[]): string[] {
+  return items.length > 0 ? [`${title}: ${items.map(({ label }) => label).join(', ')}`] : [];
+}
+
 function describeCatalogueChanges(before: CatalogueItem[], after: CatalogueItem[]): string[] {
   const findEarlier = createCounterpartLookup(before);
   const recodedItems = after.filter((item) => (findEarlier(item) ?? item).code !== item.code);
+  const toggledItems = after.filter(
+    (item) => (findEarlier(item)?.isHidden ?? false) !== item.isHidden,
+  );
   return [
     ...describeListChanges({ before, after, findEarlier, getFields: getItemFields }),
     ...recodedItems.map(({ label }) => `${label}: takes the team’s code`),
+    ...listItems(
+      'Shown',
+      toggledItems.filter(({ isHidden }) => !isHidden),
+    ),
+    ...listItems(
+      'Hidden',
+      toggledItems.filter(({ isHidden }) => isHidden),
+    ),
   ];
 }
 
