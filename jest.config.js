@@ -22,6 +22,21 @@ const moduleNameMapper = {
   '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
 };
 
+// Android runs the main flow, and the tests whose code can differ by platform.
+const ANDROID_TEST_NAMES = [
+  '*.android',
+  'device-*',
+  '*lock',
+  'choose-time',
+  'job-flow',
+  'job-list',
+  'native-styles',
+  'navigation',
+  'printers',
+  'watch-app',
+  'watch-transport',
+];
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -43,6 +58,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       displayName: 'unit',
@@ -56,6 +74,9 @@ module.exports = {
       transformIgnorePatterns,
     },
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    {
+      ...createPlatformProject('android'),
+      testMatch: ANDROID_TEST_NAMES.map((name) => `**/${name}.test.ts?(x)`),
+    },
   ],
 };

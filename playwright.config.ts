@@ -12,7 +12,6 @@ export default defineConfig({
     { name: 'screens', testMatch: 'screen-audit.spec.ts' },
   ],
   fullyParallel: true,
-  // The tests mostly wait for animations, so every core can run one.
   workers: '100%',
   retries: process.env.CI ? 1 : 0,
 });

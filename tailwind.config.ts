@@ -3,7 +3,7 @@ import path from 'node:path';
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
-import { FONT_FAMILIES, FONT_SIZES, PALETTES } from './lib/design/tokens';
+import { FIXED_COLORS, FONT_FAMILIES, FONT_SIZES, PALETTES } from './lib/design/tokens';
 
 const SOURCE_DIRECTORIES = ['app', 'components', 'watch/wear-os/app', 'watch/wear-os/components'];
 const colorTokens = Object.keys(PALETTES.light);
@@ -20,6 +20,7 @@ export default {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(colorTokens.map((token) => [token, `var(--${token})`])),
+      ...FIXED_COLORS,
     },
     fontFamily: FONT_FAMILIES,
     fontSize: FONT_SIZES,

@@ -24,7 +24,10 @@ export function ScreenFrame({ route, children }: ScreenFrameProps): ReactElement
   if (!isOpen && !isFocused) return null;
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <View
+        testID="screen"
+        style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
+      >
         {isTab ? children : <EdgeSwipeBack>{children}</EdgeSwipeBack>}
       </View>
     </Activity>

@@ -36,7 +36,7 @@ export function applyFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[class*="text-"]'))
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'))
       scaleText(element, fontScale);
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
 }

@@ -1,7 +1,7 @@
-import { useToast } from './use-toast';
+import { useErrorToast } from './use-error-toast';
 
 /** Returns the function that tells the user that the system share sheet failed. */
 export function useShareFailureToast(): () => void {
-  const showToast = useToast();
-  return () => showToast('error', 'Could not share', 'Nothing was shared. Try again.');
+  const showError = useErrorToast();
+  return () => showError('Could not share', 'Nothing was shared. Try again.');
 }

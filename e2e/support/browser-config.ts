@@ -3,7 +3,13 @@ import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it needs much less CPU.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
 function findChromium(): string {

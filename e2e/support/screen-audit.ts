@@ -98,10 +98,13 @@ function findClippedWords() {
 }
 
 export async function findContrastProblems(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // The builder evaluates `axeSource` on every call, and the real one is over a megabyte.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .include('[data-testid="app"]')
     .options({
       runOnly: ['color-contrast'],
+      resultTypes: ['violations'],
       // 4.5:1 for large text too, where WCAG allows 3:1.
       checks: {
         'color-contrast': {

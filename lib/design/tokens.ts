@@ -2,12 +2,10 @@ export const MIN_TARGET_SIZE = 64;
 export const TABLET_MIN_WIDTH = 768;
 export const SHEET_ANIMATION_MS = 300;
 
-const FIXED_COLORS = {
+/** The same in every palette, so their classes need no variable. */
+export const FIXED_COLORS = {
   white: '#ffffff',
   ink: '#020817',
-  'hero-foreground': '#f8fafc',
-  'hero-muted': '#cbd5e1',
-  'hero-track': '#334155',
   'hero-accent': '#4ade80',
   'danger-solid': '#dc2626',
   'news2-green': '#15803d',
@@ -30,7 +28,6 @@ const LIGHT_COLORS = {
   outline: '#64748b',
   primary: '#0f172a',
   'primary-foreground': '#f8fafc',
-  hero: '#0f172a',
   neutral: '#020817',
   'neutral-fill': '#e2e8f0',
   'neutral-border': '#e2e8f0',
@@ -73,7 +70,6 @@ const DARK_COLORS: Palette = {
   outline: '#64748b',
   primary: '#f8fafc',
   'primary-foreground': '#0f172a',
-  hero: '#1e293b',
   neutral: '#f8fafc',
   'neutral-fill': '#1e293b',
   'neutral-border': '#1e293b',

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/primitives/form/SwitchRow';
 import { useStores } from '@/hooks/use-app';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSettings } from '@/hooks/use-settings';
-import { useToast } from '@/hooks/use-toast';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 
 export function AppLockRow(): ReactElement {
   const { appLock } = useStores();
   const isOn = useSettings((settings) => settings.isAppLockOn);
   const updateSettings = useUpdateSettings();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   async function setAppLock(isAppLockOn: boolean): Promise<void> {
     const result = await appLock.authenticate(`Turn the app lock ${isAppLockOn ? 'on' : 'off'}`);
     if (result === 'noPasscode' && isAppLockOn) {
-      showToast('error', 'This device has no passcode', 'Set one in the device’s settings first.');
+      showError('This device has no passcode', 'Set one in the device’s settings first.');
     } else if (result !== 'failed') {
       updateSettings((settings) => ({ ...settings, isAppLockOn }));
     }

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/primitives/feedback/EmptyState';
 import { Button } from '@/components/primitives/form/Button';
 import { ActionBar } from '@/components/primitives/layout/ActionBar';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
+import { ScrollFrame } from '@/components/primitives/layout/ScrollFrame';
 import { useJobSelector } from '@/hooks/use-job';
 import { useNavigator } from '@/hooks/use-navigator';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
@@ -44,20 +45,29 @@ function NoteList({ jobId }: { jobId: string }): ReactElement {
   const notes = useJobSelector(jobId, (job) => job.notes);
   if (notes.length === 0) return <NoHeadings jobId={jobId} />;
   return (
-    // `bottomOffset` is measured from the caret, and leaves room for the field's Done button.
-    <KeyboardAwareScrollView bottomOffset={MIN_TARGET_SIZE} keyboardShouldPersistTaps="handled">
-      <View className="gap-3 px-3 pb-2">
-        <View className="flex-row items-center gap-2 px-1">
-          <Icon name="shield-account-outline" color="muted" size={18} />
-          <Text color="muted" className="flex-1 text-sm">
-            Do not record names or other identifiers.
-          </Text>
-        </View>
-        {notes.map((note) => (
-          <NoteField key={note.headingId} jobId={jobId} note={note} />
-        ))}
-      </View>
-    </KeyboardAwareScrollView>
+    <ScrollFrame>
+      {(handlers) => (
+        // `bottomOffset` is measured from the caret, and leaves room for the field's Done button.
+        <KeyboardAwareScrollView
+          bottomOffset={MIN_TARGET_SIZE}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          {...handlers}
+        >
+          <View className="gap-3 px-3 pb-2">
+            <View className="flex-row items-center gap-2 px-1">
+              <Icon name="shield-account-outline" color="muted" size={18} />
+              <Text color="muted" className="flex-1 text-sm">
+                Do not record names or other identifiers.
+              </Text>
+            </View>
+            {notes.map((note) => (
+              <NoteField key={note.headingId} jobId={jobId} note={note} />
+            ))}
+          </View>
+        </KeyboardAwareScrollView>
+      )}
+    </ScrollFrame>
   );
 }
 

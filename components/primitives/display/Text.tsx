@@ -6,7 +6,10 @@ import {
 } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/design/tokens';
+
+import { DEFAULT_TEXT_CLASSES, getTextStyle } from './text-styles';
 
 export interface TextProps extends Omit<NativeTextProps, 'style'> {
   color?: ColorToken;
@@ -20,14 +23,27 @@ const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 export function Text({
   color = 'foreground',
   isTabular,
-  className,
+  className = '',
   ...props
 }: TextProps): ReactElement {
+  const palette = usePalette();
+  const style = getTextStyle(className);
+  const tabularStyle = isTabular ? TABULAR_STYLE : undefined;
+  if (style) {
+    return (
+      <NativeText
+        cssInterop={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[style, { color: palette[color] }, tabularStyle]}
+        {...props}
+      />
+    );
+  }
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={twMerge(`font-normal text-base text-${color}`, className)}
-      style={isTabular ? TABULAR_STYLE : undefined}
+      className={twMerge(DEFAULT_TEXT_CLASSES, `text-${color}`, className)}
+      style={tabularStyle}
       {...props}
     />
   );

@@ -1,5 +1,12 @@
+import { cssInterop } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
-import { type GestureResponderEvent, Pressable, type Role } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type Role,
+  type ViewStyle,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
 
@@ -11,6 +18,24 @@ import { useTapControl } from './PressProvider';
 
 const LONG_PRESS_MS = 600;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
+
+const PRESSED_STYLE: ViewStyle = { opacity: 0.7, transform: [{ scaleX: 0.97 }, { scaleY: 0.97 }] };
+
+/** Adds the pressed style to the resolved classes. An `active:` class would resolve them all again. */
+function FeedbackPressable({
+  style,
+  ...props
+}: PressableProps & { style?: ViewStyle }): ReactElement {
+  return (
+    <Pressable
+      cssInterop={false}
+      style={({ pressed }) => (pressed ? [style, PRESSED_STYLE] : style)}
+      {...props}
+    />
+  );
+}
+
+const StyledPressable = cssInterop(FeedbackPressable, { className: 'style' });
 
 export interface PressTargetProps {
   label: string;
@@ -58,9 +83,8 @@ export function PressTarget({
     onLongPress?.();
   }
 
-  // Two axes: NativeWind compiles a plain `scale()` to a prop that crashes Android.
   const pressable = (
-    <Pressable
+    <StyledPressable
       testID={testID}
       role={role}
       aria-label={label}
@@ -72,13 +96,10 @@ export function PressTarget({
       disabled={isDisabled}
       onPressIn={onLongPress && (() => control.setIsLongPress(false))}
       onPress={handlePress}
-      className={twMerge(
-        'min-h-16 min-w-16 active:opacity-70 active:[transform:scaleX(0.97)_scaleY(0.97)]',
-        className,
-      )}
+      className={twMerge('min-h-16 min-w-16', className)}
     >
       {children}
-    </Pressable>
+    </StyledPressable>
   );
   if (!onLongPress) return pressable;
 

@@ -3,11 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PaletteContext } from '@/hooks/use-theme';
-import { type Palette, type PaletteName, PALETTES } from '@/lib/design/tokens';
+import { FIXED_COLORS, type Palette, type PaletteName, PALETTES } from '@/lib/design/tokens';
 
+// NativeWind copies every inherited variable when a view mounts, so there are as few as possible.
 function createVariables(palette: Palette): ReturnType<typeof vars> {
   return vars(
-    Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color])),
+    Object.fromEntries(
+      Object.entries(palette)
+        .filter(([token]) => !(token in FIXED_COLORS))
+        .map(([token, color]) => [`--${token}`, color]),
+    ),
   );
 }
 
