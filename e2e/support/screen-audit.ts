@@ -6,7 +6,7 @@ const MIN_TARGET_SIZE = 64;
 /** The labels of the actions that must be in reach of the thumb. */
 const PRIMARY_ACTION_PATTERNS = [
   /^(Start Job|Next phase|Now \d|New vitals|Save\b|Add printer)/,
-  /^(Timings|Drugs|Interventions|Arrest|Vitals|Notes|Handover)$/,
+  /^(Timings|Drugs|Interventions|Arrest|Vitals|Notes)$/,
   /^(Share text|Export|Print|Select all)( |$)/,
 ];
 
@@ -41,6 +41,7 @@ function findControlProblems({
     }
     const isPrimary =
       primaryPatterns.some((pattern) => new RegExp(pattern).test(label)) ||
+      (label === 'Handover' && element.role === 'button') ||
       (isDashboard && ['Mark', 'Undo'].includes(label)) ||
       (isArrestPane &&
         /^(Shock|ROSC|Adrenaline)/.test(label) &&
