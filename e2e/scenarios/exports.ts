@@ -68,10 +68,15 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.press(/Change period$/);
     await capture('audit-period');
     await app.press('All time', /^Simulations only/);
+    await expect(app.getText('All time · 5 simulations')).toBeVisible();
+    await expect(app.getText('Jobs by outcome')).toBeVisible();
     await capture('audit-simulations');
     await app.press(/^Simulations only/);
     await scrollToChart(app, 'scene times');
     await capture('audit-distribution');
+    await app.press(/^Scene time distribution/);
+    await capture('audit-ranges');
+    await app.press('Close');
     await scrollToChart(app, 'interventions');
     await capture('audit-counts');
   },

@@ -10,10 +10,8 @@ import {
 import { storeUnreadablePrinters } from '../support/storage-faults';
 import type { ScreenScenario } from './screen-scenario';
 
-const TOAST_DURATION_MS = 5000;
-
 async function dismissToast(app: AppPage) {
-  await app.page.clock.fastForward(TOAST_DURATION_MS);
+  await app.press(/^Dismiss/);
   await expect(app.getByTestId('toast')).toBeHidden();
 }
 
@@ -64,7 +62,6 @@ export const printersScenarios: Record<string, ScreenScenario> = {
     await openPrinters(app);
     await addPrinter(app, ZEBRA_DEVICE);
     await addPrinter(app, BIXOLON_DEVICE);
-    await dismissToast(app);
     await capture('printers-saved');
     await app.press(/^Bixolon SPP-R310/);
     await capture('printer-options');
@@ -116,7 +113,6 @@ export const printersScenarios: Record<string, ScreenScenario> = {
     await openPrinters(app);
     await addPrinter(app, ZEBRA_DEVICE);
     await addPrinter(app, BIXOLON_DEVICE);
-    await dismissToast(app);
     await app.pressDevControls('Running trauma job', 'Paper out');
     await app.press('Job', 'Notes');
     await app.getField('Signs').fill('Wounds ① and ②');
@@ -131,7 +127,6 @@ export const printersScenarios: Record<string, ScreenScenario> = {
   async print(app, capture) {
     await openPrinters(app);
     await addPrinter(app, ZEBRA_DEVICE);
-    await dismissToast(app);
     await app.pressDevControls('Running trauma job', 'Bluetooth denied');
     await app.press('Job', 'Report', 'Print');
     await expect(app.getControl('Open settings')).toBeVisible();

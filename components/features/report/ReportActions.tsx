@@ -29,10 +29,10 @@ export function ReportActions({ jobId, view }: ReportActionsProps): ReactElement
   const shareText = useShareText();
   const navigator = useNavigator();
   const { openSheet } = useSheet();
-  const { isNarrow, hasLargeText } = useWindowLayout();
+  const { isNarrow, isTablet, hasLargeText } = useWindowLayout();
   const buttonProps = {
     size: isNarrow || hasLargeText ? 'compact' : 'stacked',
-    className: 'shrink grow',
+    className: isTablet ? 'flex-1' : 'shrink grow',
   } as const;
 
   // Called by each action, so that running figures are current when they leave the app.
@@ -90,7 +90,7 @@ export function ReportActions({ jobId, view }: ReportActionsProps): ReactElement
           icon={isPrinted ? 'printer-check' : 'printer'}
           variant={hasPrinter ? 'primary' : 'secondary'}
           size={buttonProps.size}
-          className="w-[72px]"
+          className={isTablet ? 'flex-1' : 'w-[72px]'}
           onPress={() => printDocument()}
         />
       </View>
