@@ -50,7 +50,7 @@ export function EventButton({
   const text = isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label;
   const isWide = WIDE_LABEL_PATTERNS[isNarrow ? 'narrow' : 'regular'].test(text);
   const phoneTextClasses = isWide
-    ? 'text-sm font-semibold leading-[16px] tracking-[-0.2px]'
+    ? 'text-sm font-semibold leading-[16px] tracking-[-0.5px]'
     : 'font-semibold leading-[20px]';
   const isUsed = count > 0;
   const colorClasses = isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card';
@@ -63,7 +63,7 @@ export function EventButton({
       label={joinParts([label, isUsed && `×${count}`], ', ')}
       onPress={onPress}
       onLongPress={onLongPress}
-      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-1 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
+      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-0.5 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
     >
       <SyringeStripe color={color} />
       <Text
@@ -74,7 +74,7 @@ export function EventButton({
         {text}
       </Text>
       {isUsed ? (
-        <View className={`flex-row items-center justify-between pr-0.5 ${countLineClass}`}>
+        <View className={`flex-row items-center justify-between pr-1 ${countLineClass}`}>
           <ClockText
             color={tone}
             maxFontSizeMultiplier={1.5}

@@ -6,10 +6,10 @@ import type { Dose } from './event-details';
 
 const UNITS_WITHOUT_TOTAL = new Set<string | null>([...RATE_UNITS, ENERGY_UNIT]);
 
-export type DoseTotal = Dose & { dose: string };
+type DoseTotal = Dose & { dose: string };
 
 /** Sums one drug's `doses` exactly, per unit and route, in order of first use. Converts no unit. */
-export function getDoseTotals(doses: readonly Dose[]): DoseTotal[] {
+function getDoseTotals(doses: readonly Dose[]): DoseTotal[] {
   const totals = new Map<string, DoseTotal>();
   for (const { dose, unit, route } of doses) {
     if (dose === null || UNITS_WITHOUT_TOTAL.has(unit)) continue;
