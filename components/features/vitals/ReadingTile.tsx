@@ -87,14 +87,16 @@ export function ReadingTile({ form, field, hasCursor }: ReadingTileProps): React
         {label}
       </Text>
       <View className="min-h-[30px] flex-row items-center">
-        <Text
-          isTabular
-          color={error ? 'danger' : 'foreground'}
-          maxFontSizeMultiplier={isUnrecordable ? 1 : MAX_LABEL_SCALE}
-          className={`rounded tracking-[-0.5px] ${isUnrecordable ? 'text-sm font-semibold' : 'text-2xl font-bold'} ${isTextSelected ? 'bg-border' : ''}`}
-        >
-          {value}
-        </Text>
+        {value !== '' && (
+          <Text
+            isTabular
+            color={error ? 'danger' : 'foreground'}
+            maxFontSizeMultiplier={isUnrecordable ? 1 : MAX_LABEL_SCALE}
+            className={`rounded tracking-[-0.5px] ${isUnrecordable ? 'text-sm font-semibold' : 'text-2xl font-bold'} ${isTextSelected ? 'bg-border' : ''}`}
+          >
+            {value}
+          </Text>
+        )}
         {isActive && !isTextSelected && <View className="h-6 w-0.5 bg-primary" />}
         <Text
           color="muted"
