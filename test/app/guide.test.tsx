@@ -34,7 +34,7 @@ describe('the page', () => {
   test('a search shows only the matching topics', async () => {
     await typeText(SEARCH_LABEL, 'pregnancy');
     expect(screen.getByText('Found in 1 section')).toBeOnTheScreen();
-    expect(screen.getByText('Limits of NEWS2')).toBeOnTheScreen();
+    expect(screen.getByText('Under 16 or pregnant')).toBeOnTheScreen();
     expect(screen.queryByText('Accepted ranges')).not.toBeOnTheScreen();
   });
 

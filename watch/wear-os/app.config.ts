@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'SceneStamp',
   slug: 'scenestamp-wear-os',
-  version: '1.0.1',
+  version: '2.0.0',
   platforms: ['android'],
   experiments: { reactCompiler: true },
   updates: { enabled: false },
@@ -11,7 +11,7 @@ const config: ExpoConfig = {
     // The data layer connects only apps with the same package name and signing key.
     package: 'app.scenestamp',
     // Google Play requires a version code that no build of the phone app uses.
-    versionCode: 1_000_002,
+    versionCode: 1_000_003,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: '../../assets/images/adaptive-icon.png',

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { median } from 'simple-statistics';
 
 import { createPastJob } from '@/dev/samples/sample-jobs';
+import { OUTCOME_LABELS } from '@/lib/domain/job/labels';
 import { setNoteText } from '@/lib/domain/job/notes';
 import { systemClock } from '@/lib/services/clock';
 
@@ -74,7 +75,9 @@ test('three phones, one imported twice, give the audit that their audit sheets g
   expect(audit?.jobCount).toBe(rows.length);
   expect(audit?.durations.scene.median).toBe(Math.round(median(sceneSeconds)));
   for (const { outcome, jobIds } of audit!.outcomes) {
-    const expectedIds = rows.filter((row) => row.outcome === outcome).map((row) => row.job_id);
+    const expectedIds = rows
+      .filter((row) => row.outcome === OUTCOME_LABELS[outcome])
+      .map((row) => row.job_id);
     expect(new Set(jobIds)).toEqual(new Set(expectedIds));
   }
 });
