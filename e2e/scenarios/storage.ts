@@ -6,6 +6,12 @@ import { delayStorageReads, readStoredValue, relaunchWithValues } from '../suppo
 import type { ScreenScenario } from './screen-scenario';
 
 export const storageScenarios: Record<string, ScreenScenario> = {
+  async writeFailure(app, capture) {
+    await app.pressDevControls('Running trauma job', 'Fail writes');
+    await app.press('Mark');
+    await capture('storage-write-failed');
+  },
+
   async damagedEntry(app, capture) {
     await app.pressDevControls('Damaged job', 'Running trauma job');
     const rawValue = await readStoredValue(app.page, ACTIVE_STATE_KEY);

@@ -8,7 +8,7 @@ import { getJobKey } from './keys';
 import { parseRecord, type UnreadableRecord } from './record';
 import { JOB_RECORD } from './record-types';
 
-export interface Page {
+interface Page {
   offset: number;
   limit: number;
 }

@@ -7,7 +7,7 @@ import type { StorageStatusStore } from './storage-status-store';
 
 const BATCH_SIZE = 20;
 
-export interface JobMigrationState {
+interface JobMigrationState {
   status: 'idle' | 'moving' | 'failed' | 'complete';
   movedCount: number;
   jobCount: number;

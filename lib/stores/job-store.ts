@@ -25,7 +25,7 @@ export interface JobState extends PersistentState<ActiveState> {
 }
 
 /** `erasing`: the jobs are gone for good, but their data is still to be overwritten. */
-export type DeletionResult = 'deleted' | 'erasing' | 'failed';
+type DeletionResult = 'deleted' | 'erasing' | 'failed';
 
 export interface JobStore extends StoreApi<JobState> {
   /** Returns false if a job is already active or the active state is unreadable. */

@@ -51,7 +51,7 @@ test('the completed job gives the figures of version 1.0.0', async () => {
       'Total job time: 2:40:00',
       'No-flow: 4:00',
       'Low-flow: 26:00',
-      'NEWS2: 7 · red · Scale 1',
+      'NEWS2: 7 · red (adult score) · Scale 1',
     ]),
   );
 });
