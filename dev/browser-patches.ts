@@ -9,7 +9,7 @@ const PHONE_LAYOUT_CSS = `
   /* A focused field has a caret and no focus ring. */
   input:focus, textarea:focus { outline: none; }
   /* Tailwind's browser reset would override placeholderTextColor. */
-  input::placeholder, textarea::placeholder { color: var(--placeholderTextColor) !important; }
+  ::placeholder, :placeholder-shown { color: var(--placeholderTextColor) !important; }
   /* A hidden screen keeps its layout. Otherwise FlashList measures its rows as 0 high. */
   div[style*="display: none"] { display: flex !important; visibility: hidden; }
 `;

@@ -38,7 +38,7 @@ export function ItemSheetLayout({
     <SheetLayout
       {...CATEGORY_APPEARANCE[category]}
       title={item?.label ?? `New ${category}`}
-      subtitle={isLocked ? 'Unit only, during a job' : undefined}
+      subtitle={isLocked ? 'Unit only for now' : undefined}
       hasUnsavedInput={hasUnsavedInput}
       footer={
         <View className="flex-row gap-2">
