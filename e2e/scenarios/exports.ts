@@ -74,9 +74,12 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.press(/^Simulations only/);
     await scrollToChart(app, 'scene times');
     await capture('audit-distribution');
-    await app.press(/^Scene time distribution/);
-    await capture('audit-ranges');
-    await app.press('Close');
+    // With large text the ranges are rows of the screen, and there is no sheet.
+    if (await app.getControl(/^Scene time distribution/).isVisible()) {
+      await app.press(/^Scene time distribution/);
+      await capture('audit-ranges');
+      await app.press('Close');
+    }
     await scrollToChart(app, 'interventions');
     await capture('audit-counts');
   },

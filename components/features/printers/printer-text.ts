@@ -85,7 +85,7 @@ export function formatCheckConnection({ checkedAt, status }: PrinterCheck, now: 
 }
 
 /** Returns, for example, `paper OK · 86%` or `paper out · battery low`. */
-export function formatStatusSummary(status: PrinterStatus): string {
+function formatStatusSummary(status: PrinterStatus): string {
   const paper = status.paper === 'ok' ? 'paper OK' : `paper ${status.paper}`;
   const battery = formatBattery(status);
   const isBarePercent = status.batteryPercent !== null && !isBatteryLow(status);
