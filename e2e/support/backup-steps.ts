@@ -5,10 +5,15 @@ export async function readRecoveryKey(app: AppPage) {
   return (await app.getByTestId('key-group').allTextContents()).join(' ');
 }
 
-export async function pickBackupFile(app: AppPage, buffer: Buffer) {
+/** `file` is a path or the file's content. */
+export async function pickBackupFile(app: AppPage, file: string | Buffer) {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.press(/^Import a backup/),
   ]);
-  await chooser.setFiles({ name: 'a.scenestamp', mimeType: 'application/octet-stream', buffer });
+  await chooser.setFiles(
+    typeof file === 'string'
+      ? file
+      : { name: 'a.scenestamp', mimeType: 'application/octet-stream', buffer: file },
+  );
 }
