@@ -27,3 +27,10 @@ test('a double tap on a toast dismisses it and logs nothing', async ({ app, page
   await expect(app.getByTestId('toast')).toBeHidden();
   await expect(app.getByTestId('last-action-bar')).toContainText('Activation');
 });
+
+test('a control in a hidden pane cannot take focus', async ({ app, page }) => {
+  await app.press('Start Job', 'Job', 'Arrest', 'Drugs');
+  const shock = page.locator('[aria-label^="Shock"]');
+  await shock.evaluate((element) => element.focus());
+  await expect(shock).not.toBeFocused();
+});

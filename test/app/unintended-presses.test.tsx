@@ -18,9 +18,19 @@ test('a long-press that ends before the next render logs nothing', async () => {
   expect(screen.queryByLabelText('Shock, ×1', { includeHiddenElements: true })).toBeNull();
 });
 
-test('a pane that is not displayed has no control that could take focus', async () => {
+test('a pane that is not displayed is hidden from screen readers', async () => {
   await startJob();
   await openPane('Arrest');
   await press('Drugs');
-  expect(screen.queryByLabelText('Shock', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByLabelText(/^Shock/)).toBeNull();
+});
+
+test('a pane shows the entries logged while it was hidden', async () => {
+  await startJob();
+  await openPane('Timings');
+  await press('Arrest');
+  await press('Dashboard');
+  await press('Next phase, Activation');
+  await openPane('Timings');
+  expect(screen.getByLabelText(/^Activation.*10:00/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { Activity, type ComponentType, type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ArrestPane } from '@/components/features/arrest/ArrestPane';
@@ -37,18 +37,30 @@ interface JobPanesProps {
 export function JobPanes({ jobId, initialPane = 'timings' }: JobPanesProps): ReactElement {
   const [paneName, setPaneName] = useState(initialPane);
   const { isTablet } = useWindowLayout();
-  const Pane = PANES[paneName];
+  const [visitedNames, setVisitedNames] = useState([initialPane]);
 
   function openPane(name: PaneName): void {
     Keyboard.dismiss();
     setPaneName(name);
+    if (!visitedNames.includes(name)) setVisitedNames([...visitedNames, name]);
+  }
+
+  // Showing a hidden pane again costs about a third of mounting it.
+  function renderPane(name: PaneName): ReactElement {
+    const Pane = PANES[name];
+    const isHidden = name !== paneName;
+    return (
+      <Activity key={name} mode={isHidden ? 'hidden' : 'visible'}>
+        <View className="flex-1" aria-hidden={isHidden}>
+          <Pane jobId={jobId} />
+        </View>
+      </Activity>
+    );
   }
 
   return (
     <>
-      <View className="flex-1">
-        <Pane jobId={jobId} />
-      </View>
+      {visitedNames.map(renderPane)}
       <SegmentedControl
         label="Job panes"
         segments={SEGMENTS}

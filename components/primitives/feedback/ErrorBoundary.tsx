@@ -1,7 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-export interface Failure {
-  error: unknown;
+interface Failure {
   /** Remounts the children. */
   reset: () => void;
 }
@@ -13,19 +12,17 @@ interface ErrorBoundaryProps {
 
 interface ErrorBoundaryState {
   hasError: boolean;
-  error?: unknown;
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
-  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
-    return { hasError: true, error };
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
   }
 
   render(): ReactNode {
-    const { hasError, error } = this.state;
-    if (!hasError) return this.props.children;
-    return this.props.renderFallback({ error, reset: () => this.setState({ hasError: false }) });
+    if (!this.state.hasError) return this.props.children;
+    return this.props.renderFallback({ reset: () => this.setState({ hasError: false }) });
   }
 }

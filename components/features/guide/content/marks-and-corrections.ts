@@ -15,6 +15,10 @@ export const MARKS_AND_CORRECTIONS_SECTION: GuideSection = {
       text: 'The last-action bar names what you did last and says Saved once it is stored. It also warns when a phase is out of order. A second tap on the same button within about half a second is ignored.',
     },
     {
+      heading: 'If something goes wrong',
+      text: 'A red message appears above the screen and covers nothing. During a job it stays until you touch it, which only dismisses it.',
+    },
+    {
       heading: 'Undo',
       text: 'Undo reverses the action that the bar names: an addition, edit, clear, removal or restoration. Tap it again to reverse the one before, up to 100. In a completed job it reaches only what you have done since you tapped Correct.',
     },
