@@ -19,6 +19,7 @@ test('backup, erase and restore gives a byte-identical archive', async ({ app })
   await app.getField('Recovery key').fill(key);
   const backup = await app.pressAndGetSharedFile('Continue');
   await app.press('Yes, I did');
+  await expect(app.getText(/^Last full backup/)).toBeVisible();
 
   await app.pressDevControls('Erase everything');
   await app.press('Settings', /^Backup and import/);

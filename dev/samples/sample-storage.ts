@@ -111,5 +111,6 @@ export async function eraseStorage(services: StorageServices): Promise<void> {
   await writeToDatabase(services, [
     { sql: 'DELETE FROM jobs', parameters: [] },
     { sql: 'DELETE FROM job_list', parameters: [] },
+    { sql: 'DELETE FROM job_versions', parameters: [] },
   ]);
 }

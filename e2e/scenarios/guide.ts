@@ -8,7 +8,9 @@ export const guideScenarios: Record<string, ScreenScenario> = {
     await capture('guide');
     await app.press(/^Phases and timings/);
     await capture('guide-section');
-    await app.press(/^Phases and timings/, /^What not to record/);
+    await app.press(/^Phases and timings/);
+    await app.page.mouse.wheel(0, 5000);
+    await app.press(/^What not to record/);
     await expect(app.getText('No names or other identifiers')).toBeInViewport();
     await app.getField('Search the guide').fill('down time');
     await capture('guide-search');

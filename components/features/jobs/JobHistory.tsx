@@ -71,7 +71,9 @@ export function JobHistory({ openJobId, onOpen }: JobHistoryProps): ReactElement
       {(criteria !== NO_CRITERIA || Boolean(matchCount)) && (
         <View className="gap-1 border-t border-border px-3 py-2">
           <JobCriteriaBar criteria={criteria} onChange={setCriteria} />
-          {selection.checkedIds && <SelectionActions selection={selection} />}
+          {selection.checkedIds && (
+            <SelectionActions selection={selection} matchCount={matchCount ?? 0} />
+          )}
         </View>
       )}
     </KeyboardAvoidingView>

@@ -48,7 +48,7 @@ export function JobSubset({
       />
       {selection.checkedIds && (
         <ActionBar>
-          <SelectionActions selection={selection} />
+          <SelectionActions selection={selection} matchCount={matchCount} />
         </ActionBar>
       )}
     </>

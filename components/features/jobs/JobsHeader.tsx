@@ -24,7 +24,7 @@ export function JobsHeader({
   onBack,
 }: JobsHeaderProps): ReactElement {
   const navigator = useNavigator();
-  const { checkedIds, hiddenCount, selectAll, selectNone, exitSelectMode } = selection;
+  const { checkedIds, hiddenCount, selectNone, exitSelectMode } = selection;
   if (!checkedIds) {
     return (
       <ScreenHeader title={title} subtitle={subtitle} onBack={onBack}>
@@ -46,7 +46,6 @@ export function JobsHeader({
       </ScreenHeader>
     );
   }
-  const isAllSelected = checkedIds.size > 0 && checkedIds.size - hiddenCount === matchCount;
   return (
     <ScreenHeader
       title={title}
@@ -56,12 +55,6 @@ export function JobsHeader({
       ])}
       onBack={onBack}
     >
-      <Button
-        label={isAllSelected ? 'Select none' : 'Select all'}
-        icon={isAllSelected ? 'checkbox-multiple-blank-outline' : 'check-all'}
-        size="compact"
-        onPress={isAllSelected ? selectNone : selectAll}
-      />
       {!onBack && <Button label="Done" icon="check" size="compact" onPress={exitSelectMode} />}
     </ScreenHeader>
   );

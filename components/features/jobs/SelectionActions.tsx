@@ -16,8 +16,14 @@ import { useStartBackup } from '../backup/use-start-backup';
 import { useOpenExportSheet } from '../exports/use-open-export-sheet';
 import type { JobSelection } from './use-job-selection';
 
-export function SelectionActions({ selection }: { selection: JobSelection }): ReactElement {
-  const { checkedIds, hiddenCount, exitSelectMode } = selection;
+interface SelectionActionsProps {
+  selection: JobSelection;
+  /** The number of jobs in the list. */
+  matchCount: number;
+}
+
+export function SelectionActions({ selection, matchCount }: SelectionActionsProps): ReactElement {
+  const { checkedIds, hiddenCount, selectAll, selectNone, exitSelectMode } = selection;
   const { jobs, history } = useStores();
   const navigator = useNavigator();
   const { openSheet } = useSheet();
@@ -79,13 +85,22 @@ export function SelectionActions({ selection }: { selection: JobSelection }): Re
       .then((summaries) => openExportSheet(summaries), history.notifyChanged);
   }
 
+  const isAllSelected = jobIds.length > 0 && jobIds.length - hiddenCount === matchCount;
   const buttonProps = {
     size: 'compact',
-    className: 'flex-1',
+    className: 'flex-1 px-0',
     isDisabled: jobIds.length === 0 || isDeleting,
   } as const;
   return (
     <View className="flex-row gap-1">
+      <Button
+        label={isAllSelected ? 'Select none' : 'Select all'}
+        shortLabel={isAllSelected ? 'None' : undefined}
+        icon={isAllSelected ? 'checkbox-multiple-blank-outline' : 'check-all'}
+        onPress={isAllSelected ? selectNone : selectAll}
+        {...buttonProps}
+        isDisabled={isDeleting}
+      />
       <Button
         label="Delete"
         icon="delete-outline"
