@@ -92,13 +92,18 @@ function measureElapsedTime(
   return { text: `${seconds < 0 ? '−' : ''}${formatDuration(Math.abs(seconds))}`, seconds };
 }
 
-/** Returns the time to the first entry of each row label. */
+/** Returns the time to the first entry of each row label, or its bound if a no-time one may be first. */
 function getElapsedTimes(job: CompletedJob, origin: ComparisonOrigin): Map<string, ElapsedTime> {
   const start = findOrigin(job, origin);
+  const { entries } = getJobIndex(job);
+  const untimedLabels = new Set(entries.filter(({ time }) => !time).map(getRowLabel));
   const times = new Map<string, ElapsedTime>();
-  for (const entry of getJobIndex(job).entries) {
+  for (const entry of entries) {
     const label = entry === start ? null : getRowLabel(entry);
-    if (label && !times.has(label)) times.set(label, measureElapsedTime(job, start, entry));
+    if (!label || times.has(label)) continue;
+    const { text, seconds } = measureElapsedTime(job, start, entry);
+    const isBound = Number.isFinite(seconds) && untimedLabels.has(label);
+    times.set(label, { text: isBound ? `by ${text}` : text, seconds });
   }
   return times;
 }

@@ -11,7 +11,7 @@ import { getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format'
 import { isUnlabelledMarker } from '@/lib/domain/job/entry-history';
 import { getEntryTagLabels } from '@/lib/domain/job/entry-tags';
 import type { Job } from '@/lib/domain/job/job';
-import { getJobIndex } from '@/lib/domain/job/job-index';
+import { getJobIndex, isCallStamp } from '@/lib/domain/job/job-index';
 import { ATMIST_LABELS, PHASE_LABELS } from '@/lib/domain/job/labels';
 import { ATMIST_SECTIONS } from '@/lib/domain/job/note-entry';
 import { hasNoteText } from '@/lib/domain/job/notes';
@@ -106,15 +106,17 @@ function buildVitalsLines(job: Job): ReportLine[] {
   }));
 }
 
-/** Refers to the vitals and events instead of repeating them, so no dose can be counted twice. */
+/** Refers to the other sections instead of repeating them, so no dose can be counted twice. */
 function buildAtmistLines(job: Job): ReportLine[] {
-  const { vitals, entries } = getJobIndex(job);
+  const { vitals, entries, initialEvents } = getJobIndex(job);
   const hasTreatment = entries.some(
     (entry) => IS_LISTED_AS_EVENT[entry.kind] && !isUnlabelledMarker(entry),
   );
   return ATMIST_SECTIONS.map((section) => {
     const lines = [
       ...buildNoteLines(job, section),
+      ...(section === 'T' && entries.some(isCallStamp) ? [{ text: 'See Timings' }] : []),
+      ...(section === 'T' && initialEvents.arrestTime ? [{ text: 'See Events' }] : []),
       ...(section === 'S' && vitals.length > 0 ? [{ text: 'See Vitals' }] : []),
       ...(section === 'T2' && hasTreatment ? [{ text: 'See Events' }] : []),
     ];

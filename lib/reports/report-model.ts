@@ -63,4 +63,5 @@ export interface HandoverDocument extends ReportDocument {
 }
 
 export const NOT_RECORDED = 'Not recorded';
+export const OTHER_OBSERVATIONS_TITLE = 'Other observations';
 export const SIMULATION_BANNER = 'SIMULATION - NOT A REAL PATIENT';

@@ -10,7 +10,7 @@ import {
   relaunchApp,
   setClock,
 } from '../support/app-driver';
-import { buildEvent, buildJob, buildPhase } from '../support/job-builder';
+import { buildEvent, buildJob, buildPhase, buildVitals } from '../support/job-builder';
 import { pressInOrder } from '../support/job-list-driver';
 import { createStoredServices } from '../support/stored-services';
 
@@ -51,6 +51,13 @@ test('the times since the incident and the tourniquet stay current', async () =>
   setClock('10:14:59');
   await advanceTime(1000);
   expect(getDocument()).toHaveTextContent(/1\sh 15\smin ago.*Tourniquet on for 45\smin/);
+});
+
+test("the first set's readings that have no column are on the screen", async () => {
+  await openHandover(
+    buildJob([buildVitals('09:40', { painScore: 9 }), buildVitals('09:55', { painScore: 3 })]),
+  );
+  expect(getDocument()).toHaveTextContent(/pain\s3\/10.*09:40.*pain\s9\/10/);
 });
 
 test('a job whose write has failed reads "Not saved"', async () => {

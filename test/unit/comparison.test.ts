@@ -35,6 +35,18 @@ test.each([
   expect(buildComparison([TEAM_A, TEAM_B], 'atPatient').rows).toContainEqual({ label, cells });
 });
 
+test('a timed event is only a bound if another of its name has no time', () => {
+  const job = buildTeamJob('Team C', [
+    buildPhase('atPatient', '12:00'),
+    buildEvent('io-access', null),
+    buildEvent('io-access', '12:09'),
+  ]);
+  expect(buildComparison([TEAM_A, job], 'atPatient').rows).toContainEqual({
+    label: 'IO access',
+    cells: ['3:10', 'by 9:00'],
+  });
+});
+
 test('the columns are in order of start, whatever the order of selection', () => {
   const { columns } = buildComparison([TEAM_B, TEAM_A], 'atPatient');
   expect(columns.map(({ heading }) => heading)).toEqual(['Team A', 'Team B']);

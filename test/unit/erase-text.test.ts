@@ -2,8 +2,10 @@ import { OTHER_TYPES } from '@/lib/domain/catalogue/catalogue';
 import { eraseTexts, findErasableTexts } from '@/lib/domain/job/erase-text';
 import type { Job } from '@/lib/domain/job/job';
 import { editEntry, getRestorableEntries, removeEntry } from '@/lib/domain/job/job-updates';
+import { buildFullReport } from '@/lib/reports/full-report';
 
 import { buildEvent, buildJob, parseTime } from '../support/job-builder';
+import { getSectionLines } from '../support/report-text';
 
 const NOW = parseTime('10:30');
 const JOB = buildJob([buildEvent('splint', '10:05', { detail: 'Jo Bloggs' })]);
@@ -46,4 +48,26 @@ test('text that was not selected stays, and can still be erased', () => {
 
 test('a removed entry can still be restored, without the text', () => {
   expect(getRestorableEntries(eraseName(REMOVED_JOB))).toMatchObject([{ detail: 'text erased' }]);
+});
+
+describe('two Other drugs whose names are erased', () => {
+  const namedJob = buildJob([
+    buildEvent(OTHER_TYPES.drug, '10:05', { label: 'Cyclizine', dose: '50', unit: 'mg' }),
+    buildEvent(OTHER_TYPES.drug, '10:06', { label: 'Furosemide', dose: '40', unit: 'mg' }),
+  ]);
+  const erasedJob = namedJob.entries.reduce<Job>(
+    (job, { id }) => eraseTexts(job, id, findErasableTexts(job, id), NOW),
+    namedJob,
+  );
+
+  test('keep separate totals', () => {
+    expect(getSectionLines(buildFullReport(erasedJob, NOW), 'Drug totals')).toEqual([
+      'text erased: 50 mg',
+      'text erased (2): 40 mg',
+    ]);
+  });
+
+  test('have no more text to erase', () => {
+    expect(erasedJob.entries.flatMap(({ id }) => findErasableTexts(erasedJob, id))).toEqual([]);
+  });
 });

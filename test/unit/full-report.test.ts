@@ -193,6 +193,14 @@ test('ATMIST has the mapped notes, and refers to the vitals and events', () => {
   ]);
 });
 
+test.each([
+  ['the incident', buildPhase('incident', '09:20'), 'Time: See Timings'],
+  ['the 999 call', buildPhase('emergencyCall', '09:30'), 'Time: See Timings'],
+  ['the time of arrest', buildInitialEvent('arrestTime', null, '09:25'), 'Time: See Events'],
+])('ATMIST refers to %s', (_name, content, expected) => {
+  expect(getLines(buildJob([content]), 'ATMIST')).toContain(expected);
+});
+
 test('ATMIST does not count an unlabelled marker as treatment', () => {
   const job = buildJob([buildEvent(MARKER, '10:20')]);
   expect(getLines(job, 'ATMIST')).toContain('Treatment: Not recorded');

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { getEntryLabel } from '@/lib/domain/job/entry-format';
-import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
+import { getEventsByCode, getJobIndex, getJobMidpoint } from '@/lib/domain/job/job-index';
 import { addEntry } from '@/lib/domain/job/job-updates';
 
-import { buildEvent, buildJob } from '../support/job-builder';
+import { buildEvent, buildJob, buildPhase, parseTime } from '../support/job-builder';
 
 test('entries sort by time, with equal times in entry order and no-time entries last', () => {
   const job = buildJob([
@@ -45,4 +45,14 @@ test('adrenaline bolus, IM and infusion are counted separately', () => {
   const codes = ['adrenaline-bolus', 'adrenaline-im', 'adrenaline-infusion'];
   const job = buildJob(codes.map((code) => buildEvent(code, '10:15')));
   expect(codes.map((code) => getEventsByCode(job, code).length)).toEqual([1, 1, 1]);
+});
+
+test("an incident and a 999 call on earlier days do not move the job's midpoint", () => {
+  const job = buildJob([
+    buildPhase('activation', '10:00'),
+    buildPhase('hospitalArrival', '11:00'),
+    buildPhase('incident', '2027-01-08T20:00'),
+    buildPhase('emergencyCall', '2027-01-09T22:00'),
+  ]);
+  expect(getJobMidpoint(job)).toEqual(parseTime('10:30'));
 });

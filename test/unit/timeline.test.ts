@@ -94,6 +94,11 @@ test('a tourniquet that is still on has a bar to now', () => {
   ]);
 });
 
+test('a tourniquet that was removed with no time has no bar to now', () => {
+  const job = buildJob([buildEvent('tourniquet-on', '10:00'), buildEvent('tourniquet-off', null)]);
+  expect(buildModel(job).rows).toMatchObject([{ title: 'Tourniquet', bars: [] }]);
+});
+
 test('entries with no time are named with their count', () => {
   const job = buildJob([
     buildPhase('onScene', '10:00'),

@@ -12,7 +12,7 @@ import { useSettings } from '@/hooks/use-settings';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
 import { getCatalogueItems } from '@/lib/domain/catalogue/catalogue-updates';
 import { resolveTypedName } from '@/lib/domain/catalogue/names';
-import { ERASED_TEXT } from '@/lib/domain/job/erase-text';
+import { isErasedText } from '@/lib/domain/job/erase-text';
 import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { otherNameFormSchema } from '@/lib/validations/settings-forms';
 
@@ -42,7 +42,7 @@ export function NameEventSheet({
     defaultValues: { name: '' },
   });
   const earlierNames = [...new Set(earlierEvents.map(({ label }) => label))].filter(
-    (name) => name !== ERASED_TEXT,
+    (name) => !isErasedText(name),
   );
 
   function submitName(name: string): void {

@@ -33,13 +33,10 @@ export function HandoverView({ jobId, notices }: HandoverViewProps): ReactElemen
             </Text>
           </View>
         </View>
-        {sections.map((section) =>
-          section.letter ? (
-            <HandoverSection key={section.title} section={section} />
-          ) : (
-            <OtherObservations key={section.title} section={section} />
-          ),
+        {sections.map(
+          (section) => section.letter && <HandoverSection key={section.title} section={section} />,
         )}
+        <OtherObservations sections={sections} />
       </ScrollArea>
     </Card>
   );

@@ -3,9 +3,14 @@ import { getArrestSegments } from '@/lib/domain/arrest/arrest-segments';
 import { ARREST_EVENTS, getRhythmName } from '@/lib/domain/catalogue/catalogue';
 import type { InitialEventCode, JobEvent } from '@/lib/domain/job/entry';
 import type { Job } from '@/lib/domain/job/job';
+import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { joinParts } from '@/lib/domain/text/text-format';
 import type { TimedEntry } from '@/lib/domain/time/time-order';
-import { getTourniquetPeriods, isTourniquetEvent } from '@/lib/domain/time/tourniquet-time';
+import {
+  getTourniquetPeriods,
+  isTourniquetEvent,
+  TOURNIQUET_OFF_CODE,
+} from '@/lib/domain/time/tourniquet-time';
 
 import type { TimeRange } from './time-scale';
 
@@ -106,6 +111,14 @@ function applyUnits(row: ChartRow): ChartRow {
   return { ...row, marks };
 }
 
+/** An open period has no bar if a no-time entry may have closed it. */
+function getTourniquetBars(job: Job, endMs: number): TimeRange[] {
+  const hasUntimedOff = getEventsByCode(job, TOURNIQUET_OFF_CODE).some(({ time }) => !time);
+  return getTourniquetPeriods(job)
+    .filter(({ end }) => end || !hasUntimedOff)
+    .map(({ start, end }) => ({ startMs: start.time.epochMs, endMs: end?.time.epochMs ?? endMs }));
+}
+
 /** Returns only rows that have something to draw. A period that is still open ends at `endMs`. */
 export function buildChartRows(job: Job, entries: TimedEntry[], endMs: number): ChartRow[] {
   const rows = new Map<string, ChartRow & RowType>();
@@ -130,10 +143,7 @@ export function buildChartRows(job: Job, entries: TimedEntry[], endMs: number): 
       getRow(ROW_TYPES.otherIntervention).marks.push({ epochMs, text: type.title });
     else getRow(type).marks.push({ epochMs, text, unit });
   }
-  for (const { start, end } of getTourniquetPeriods(job)) {
-    const bar = { startMs: start.time.epochMs, endMs: end?.time.epochMs ?? endMs };
-    getRow(ROW_TYPES.tourniquet).bars.push(bar);
-  }
+  for (const bar of getTourniquetBars(job, endMs)) getRow(ROW_TYPES.tourniquet).bars.push(bar);
   for (const segment of getArrestSegments(job, endMs))
     if (segment.type === 'cpr') getRow(ROW_TYPES.cpr).bars.push(segment);
 

@@ -1,8 +1,8 @@
 import { INDUCTION_CODE } from '@/lib/domain/catalogue/default-catalogue';
-import { CALL_TIMINGS, type Entry, type Timing, type VitalSnapshot } from '@/lib/domain/job/entry';
+import type { Entry, Timing, VitalSnapshot } from '@/lib/domain/job/entry';
 import { getEntryLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
-import { getEventsByCode, getJobIndex } from '@/lib/domain/job/job-index';
+import { getEventsByCode, getJobIndex, isCallStamp } from '@/lib/domain/job/job-index';
 import { isTimed, type TimedEntry } from '@/lib/domain/time/time-order';
 import { MINUTE_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import { hasTimeLabel } from '@/lib/reports/report-lines';
@@ -36,9 +36,7 @@ export interface TimelineModel {
 
 /** The incident and the 999 call can be hours earlier, which would compress the job itself. */
 function isCharted(entry: Entry): entry is TimedEntry {
-  const isCallTiming =
-    entry.kind === 'phase' && CALL_TIMINGS.some((other) => other === entry.phase);
-  return isTimed(entry) && !isCallTiming;
+  return isTimed(entry) && !isCallStamp(entry);
 }
 
 /** Skips the journey to the scene once there is care to draw, which leaves the care more width. */

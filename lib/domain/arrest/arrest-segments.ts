@@ -6,6 +6,7 @@ import {
   findLateBystanderCpr,
   getArrestSequence,
   isArrestEvent,
+  isCprClosing,
   isCprOpening,
 } from './cpr-periods';
 
@@ -42,6 +43,10 @@ function getTransitions(job: Job): Transition[] {
       transitions.push({ type, startMs: entry.time.epochMs });
     }
   }
+  const last = transitions.at(-1);
+  // A ROSC or TOR with no time may have ended the open period at any point.
+  if (last?.type === 'cpr' && getArrestInputs(job).lowFlow.untimedEntries.some(isCprClosing))
+    last.type = 'unknown';
   return transitions;
 }
 

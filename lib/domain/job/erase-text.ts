@@ -5,9 +5,23 @@ import { findLastValue, getEntryCorrections } from './entry-history';
 import type { Correction, Job } from './job';
 import { addCorrectionAction } from './job-updates';
 
-export const ERASED_TEXT = 'text erased';
+const ERASED_TEXT = 'text erased';
+const ERASED_TEXT_PATTERN = /^text erased( \(\d+\))?$/;
 
 type TextField = 'detail' | 'label';
+
+export function isErasedText(text: string): boolean {
+  return ERASED_TEXT_PATTERN.test(text);
+}
+
+/** Doses are totalled by label, so each erased name needs a label that no other entry has. */
+function createErasedLabel(job: Job): string {
+  const erasureCount = getEntryCorrections(job).filter(
+    ({ type, oldValue }) =>
+      type === 'erased' && oldValue.kind === 'event' && isNamedByUser(oldValue),
+  ).length;
+  return erasureCount === 0 ? ERASED_TEXT : `${ERASED_TEXT} (${erasureCount + 1})`;
+}
 
 /** Returns the fields of `entry` that the user typed into, with their text. */
 function getTypedFields(entry: Entry): [TextField, string | null][] {
@@ -25,7 +39,7 @@ function getTypedFields(entry: Entry): [TextField, string | null][] {
 }
 
 export function getTypedTexts(entry: Entry): string[] {
-  return getTypedFields(entry).flatMap(([, text]) => (text && text !== ERASED_TEXT ? text : []));
+  return getTypedFields(entry).flatMap(([, text]) => (text && !isErasedText(text) ? text : []));
 }
 
 /** Returns each distinct text that the entry has, or had before a correction. */
@@ -44,10 +58,18 @@ export function eraseTexts(
   texts: string[],
   correctedAt: Timestamp,
 ): Job {
+  const erasedValues: Record<TextField, string> = {
+    label: createErasedLabel(job),
+    detail: ERASED_TEXT,
+  };
+
   function eraseFromEntry(entry: Entry): Entry {
     if (entry.id !== entryId) return entry;
     const fields = getTypedFields(entry).filter(([, text]) => text && texts.includes(text));
-    return { ...entry, ...Object.fromEntries(fields.map(([field]) => [field, ERASED_TEXT])) };
+    return {
+      ...entry,
+      ...Object.fromEntries(fields.map(([field]) => [field, erasedValues[field]])),
+    };
   }
 
   function eraseFromCorrection(correction: Correction): Correction {

@@ -1,13 +1,14 @@
 import { getTimeStyle, type TimeStyle } from '../time/time-format';
 import { getSecondsBetween, SECOND_MS, type Timestamp } from '../time/timestamp';
-import type {
-  Entry,
-  InitialEvent,
-  InitialEventCode,
-  JobEvent,
-  PhaseStamp,
-  Timing,
-  VitalSnapshot,
+import {
+  CALL_TIMINGS,
+  type Entry,
+  type InitialEvent,
+  type InitialEventCode,
+  type JobEvent,
+  type PhaseStamp,
+  type Timing,
+  type VitalSnapshot,
 } from './entry';
 import type { Job } from './job';
 
@@ -118,9 +119,14 @@ export function isPatientReached(job: Job): boolean {
   return getPhaseTime(job, 'atPatient') !== null;
 }
 
+/** True for the incident and the 999 call, which can precede the job itself by days. */
+export function isCallStamp(entry: Entry): boolean {
+  return entry.kind === 'phase' && CALL_TIMINGS.some((timing) => timing === entry.phase);
+}
+
 /** Returns the middle of the job's recorded times, which a forgotten End job does not move. */
 export function getJobMidpoint(job: Job): Timestamp {
-  const { entries } = getJobIndex(job);
+  const entries = getJobIndex(job).entries.filter((entry) => !isCallStamp(entry));
   const first = entries[0]?.time ?? job.createdAt;
   const last = entries.findLast((entry) => entry.time)?.time ?? first;
   const halfSpanMs = Math.round(getSecondsBetween(first, last) / 2) * SECOND_MS;

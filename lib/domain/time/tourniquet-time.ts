@@ -6,7 +6,7 @@ import { alignSequence, isTimed } from './time-order';
 import type { Timestamp } from './timestamp';
 
 export const TOURNIQUET_ON_CODE = 'tourniquet-on';
-const TOURNIQUET_OFF_CODE = 'tourniquet-off';
+export const TOURNIQUET_OFF_CODE = 'tourniquet-off';
 export const TOURNIQUET_TIME_LABEL = 'Tourniquet time';
 
 export interface TourniquetTime {

@@ -7,7 +7,12 @@ import { formatClockTime, formatTimestamp, getTimeStyle } from '@/lib/domain/tim
 import type { Timestamp } from '@/lib/domain/time/timestamp';
 
 import { buildHeaderLines, buildNoteLines, fillEmptyLines } from '../report-lines';
-import type { HandoverDocument, ReportLine, ReportSection } from '../report-model';
+import {
+  type HandoverDocument,
+  OTHER_OBSERVATIONS_TITLE,
+  type ReportLine,
+  type ReportSection,
+} from '../report-model';
 import { buildSigns } from './signs-lines';
 import { buildTimeLines } from './time-lines';
 import { buildTreatmentLines } from './treatment-lines';
@@ -47,7 +52,7 @@ export function buildHandover(job: Job, now: Timestamp): HandoverDocument {
   }));
   const otherSections: ReportSection[] =
     signs.otherLines.length > 0
-      ? [{ title: 'Other observations', layout: 'times', lines: signs.otherLines }]
+      ? [{ title: OTHER_OBSERVATIONS_TITLE, layout: 'times', lines: signs.otherLines }]
       : [];
   const caption = buildCaption(job, now);
   return {

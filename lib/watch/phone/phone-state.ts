@@ -1,8 +1,8 @@
 import { ARREST_EVENTS, type Drug } from '@/lib/domain/catalogue/catalogue';
+import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
 import { PHASES } from '@/lib/domain/job/entry';
 import { getEntryCode, getEntryLabel } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
-import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { getAlignedStamps } from '@/lib/domain/job/phases';
 import type { Settings } from '@/lib/domain/settings/settings';
 
@@ -41,7 +41,7 @@ function createWatchJob(job: Job, drugs: Drug[], { reviewItems }: Inbox): WatchJ
       return stamp ? { id: stamp.id, phase, time: stamp.time } : [];
     }),
     counts: Object.fromEntries(
-      [ARREST_EVENTS.shock, ...drugs].map(({ code }) => [code, getEventsByCode(job, code).length]),
+      [ARREST_EVENTS.shock, ...drugs].map((type) => [type.code, getEventsOfType(job, type).length]),
     ),
     undoableEntries: getUndoableEntries(job),
     mergedEventIds: job.watchEventIds.slice(-MAX_MERGED_EVENT_ID_COUNT),

@@ -1,7 +1,8 @@
 import { getArrestSegments } from '@/lib/domain/arrest/arrest-segments';
+import { ARREST_EVENTS } from '@/lib/domain/catalogue/catalogue';
 import type { Job } from '@/lib/domain/job/job';
 
-import { buildCompletedJob, buildJob } from '../../support/job-builder';
+import { buildCompletedJob, buildEvent, buildJob } from '../../support/job-builder';
 import { buildBystanderCpr, NOW, OPEN_CASE, RE_ARREST_CASE } from './arrest-cases';
 
 function getSegmentMinutes(job: Job) {
@@ -29,4 +30,9 @@ test('an open segment ends at job end', () => {
 
 test('the first segment is unknown if bystander CPR has no time', () => {
   expect(getSegmentMinutes(buildJob([...OPEN_CASE, buildBystanderCpr(null)]))[0]).toBe('unknown 9');
+});
+
+test('an open CPR segment is unknown if ROSC has no time', () => {
+  const job = buildJob([...OPEN_CASE, buildEvent(ARREST_EVENTS.rosc, null)]);
+  expect(getSegmentMinutes(job)).toEqual(['noFlow 9', 'unknown 51']);
 });
