@@ -22,10 +22,11 @@ export const deviceEncryption: Encryption = {
   },
 
   async decrypt(sealedBytes, { key, context }) {
-    return aesDecryptAsync(
-      AESSealedData.fromCombined(sealedBytes),
-      await AESEncryptionKey.import(key, 'hex'),
-      { additionalData: new TextEncoder().encode(context) },
-    );
+    const sealedData = AESSealedData.fromCombined(sealedBytes);
+    const buffer = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'hex'), {
+      additionalData: new TextEncoder().encode(context),
+    });
+    // expo-crypto returns its whole output buffer, which before Android 10 is a tag's length too long.
+    return buffer.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
   },
 };

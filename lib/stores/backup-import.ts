@@ -98,7 +98,12 @@ export function createBackupImport(
     async restoreSettings({ key, settings: restoredSettings }) {
       // The active job follows the note headings, so new settings would change it.
       if (!restoredSettings || selectActiveJobId(jobs.getState())) return false;
-      if (!(await settings.commit(() => restoredSettings))) return false;
+      // Only the App lock switch, which always authenticates, turns the lock off.
+      const isRestored = await settings.commit(({ isAppLockOn }) => ({
+        ...restoredSettings,
+        isAppLockOn: isAppLockOn || restoredSettings.isAppLockOn,
+      }));
+      if (!isRestored) return false;
       // A replacement phone goes on with the key that its user has already written down.
       persistence.update((state) => ({ ...state, recoveryKey: state.recoveryKey ?? key }));
       return true;

@@ -41,7 +41,7 @@ export interface JobStore extends StoreApi<JobState> {
   readJob(jobId: string): Promise<ReadResult<Job>>;
   /** As `readJob`, and keeps the job in memory for `selectJob` and `updateJob`. */
   loadJob(jobId: string): Promise<ReadResult<Job>>;
-  /** Deletes all of the jobs or, with `failed`, none. */
+  /** Deletes all of the jobs or, with `failed`, none. It never deletes the active job. */
   deleteJobs(jobIds: string[]): Promise<DeletionResult>;
   /** Registers the removal of whatever another store holds about deleted or discarded jobs. */
   addEraser(eraser: JobEraser): void;
@@ -262,7 +262,9 @@ export function createJobStore({
     },
 
     async deleteJobs(jobIds) {
-      if (!(await activeState.commit((state) => markJobsDeleted(state, jobIds)))) return 'failed';
+      const completedIds = jobIds.filter((id) => id !== selectActiveJobId(store.getState()));
+      if (!(await activeState.commit((state) => markJobsDeleted(state, completedIds))))
+        return 'failed';
       await syncDatabase();
       const isErased = (await activeState.flush()) && !store.getState().data.deletedJobIds.length;
       return isErased ? 'deleted' : 'erasing';

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { press, pressAndroidBack, relaunchApp, setWindowSize } from '../support/app-driver';
+import {
+  launchApp,
+  press,
+  pressAndroidBack,
+  relaunchApp,
+  setWindowSize,
+} from '../support/app-driver';
+import { buildJob } from '../support/job-builder';
 import {
   getSharedJobIds,
   HANDOVER_JOB,
@@ -10,12 +17,26 @@ import {
   pressInOrder,
   STAND_DOWN_JOB,
 } from '../support/job-list-driver';
+import { createStoredServices } from '../support/stored-services';
 
 describe('select mode', () => {
   test('a pressed row is checked and counted', async () => {
     await openJobs();
     await pressInOrder('Select', /^Hospital handover/);
     expect(screen.getByLabelText(/^Hospital handover/)).toBeChecked();
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('a job that is resumed leaves the selection', async () => {
+    await launchApp(
+      createStoredServices({
+        activeJob: buildJob(),
+        completedJobs: [HANDOVER_JOB],
+        settings: { confirmations: false },
+      }),
+    );
+    await pressInOrder('Job', 'End job', 'Stand down', 'Jobs', 'Select', 'Select all');
+    await pressInOrder('Job', /Resume$/, 'Resume job', 'Jobs');
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 

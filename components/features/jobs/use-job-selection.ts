@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useStores } from '@/hooks/use-app';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useJobCount } from '@/hooks/use-history';
+import { useActiveJobId } from '@/hooks/use-job';
 import type { JobFilter } from '@/lib/storage/job-list-query';
 
 export interface JobSelection {
@@ -23,6 +24,10 @@ export function useJobSelection(filter: JobFilter, initialIds: string[] | null):
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(
     () => initialIds && new Set(initialIds),
   );
+  const activeJobId = useActiveJobId();
+  // A job that is resumed while checked is no longer a completed job.
+  if (activeJobId !== null && checkedIds?.has(activeJobId))
+    setCheckedIds(new Set([...checkedIds].filter((jobId) => jobId !== activeJobId)));
   const shownCount = useJobCount({ ...filter, jobIds: [...(checkedIds ?? [])] });
 
   const toggleJob = useCallback((jobId: string) => {

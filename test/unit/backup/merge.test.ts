@@ -120,6 +120,12 @@ describe('settings', () => {
     expect(phone.settings.getState().data.alertMinutes).toBe(25);
   });
 
+  test('do not turn the app lock off', async () => {
+    const { phone, backup } = await openSettingsBackup({ settings: { isAppLockOn: true } });
+    await phone.backup.restoreSettings(backup);
+    expect(phone.settings.getState().data.isAppLockOn).toBe(true);
+  });
+
   test('are not restored during a job', async () => {
     const { phone, backup } = await openSettingsBackup({ activeJob: buildJob() });
     expect(await phone.backup.restoreSettings(backup)).toBe(false);

@@ -21,6 +21,13 @@ function launchWithJobs() {
   return launchStores(createStoredServices({ completedJobs: [FIRST_JOB, SECOND_JOB] }));
 }
 
+test('the active job is left out of a deletion', async () => {
+  const activeJob = buildJob();
+  const { jobs } = await launchStores(createStoredServices({ activeJob }));
+  await jobs.deleteJobs([activeJob.id]);
+  expect(jobs.getState().data.activeJob).toEqual(activeJob);
+});
+
 describe('with every write failing', () => {
   async function attemptDeletion() {
     const stores = await launchWithJobs();
