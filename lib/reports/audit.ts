@@ -1,5 +1,6 @@
 import { quantileSorted } from 'simple-statistics';
 
+import { getComparisonKey } from '@/lib/domain/catalogue/names';
 import { type Outcome, OUTCOMES } from '@/lib/domain/job/job';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
 
@@ -32,9 +33,8 @@ export interface SceneTimeBin {
   jobIds: string[];
 }
 
-/** The entries that have one code and one recorded label. */
+/** The entries with one recorded label, because each device gives an added item its own code. */
 export interface EventTotal {
-  code: string;
   label: string;
   eventCount: number;
   jobIds: string[];
@@ -96,12 +96,12 @@ function groupSceneTimes(jobs: AuditedJob[]): SceneTimeBin[] {
 }
 
 function addEventCounts(totals: EventTotals, { summary, facts }: AuditedJob): void {
-  for (const { category, code, label, count } of facts?.eventCounts ?? []) {
+  for (const { category, label, count } of facts?.eventCounts ?? []) {
     if (category !== 'drug' && category !== 'intervention') continue;
-    const key = `${code} ${label}`;
-    const total = totals[category].get(key) ?? { code, label, eventCount: 0, jobIds: [] };
+    const key = getComparisonKey(label);
+    const total = totals[category].get(key) ?? { label, eventCount: 0, jobIds: [] };
     total.eventCount += count;
-    total.jobIds.push(summary.id);
+    if (total.jobIds.at(-1) !== summary.id) total.jobIds.push(summary.id);
     totals[category].set(key, total);
   }
 }

@@ -15,9 +15,9 @@ import { SceneTimeChart } from './SceneTimeChart';
 
 const DURATION_KEYS = Object.keys(AUDIT_DURATION_LABELS) as AuditDurationKey[];
 
-function createEventBar({ code, label, eventCount, jobIds }: EventTotal, noun: string): Bar {
+function createEventBar({ label, eventCount, jobIds }: EventTotal, noun: string): Bar {
   const valueText = `${formatCount(eventCount, noun)} in ${formatCount(jobIds.length, 'job')}`;
-  return { key: `${code} ${label}`, label, value: eventCount, valueText, jobIds };
+  return { key: label, label, value: eventCount, valueText, jobIds };
 }
 
 export function AuditFigures({ audit }: { audit: Audit }): ReactElement {

@@ -99,6 +99,16 @@ test('a drug that was renamed is counted under the label that each job recorded'
   ]);
 });
 
+test('a drug that has a different code in each job is counted once', () => {
+  const jobs = [
+    { code: 'own-code', label: 'Ketorolac' },
+    { code: 'team-code', label: 'ketorolac' },
+  ].map((drug) => createJob([buildEvent({ category: 'drug', ...drug }, '10:00')]));
+  expect(auditJobs(jobs).drugs).toMatchObject([
+    { label: 'Ketorolac', eventCount: 2, jobIds: { length: 2 } },
+  ]);
+});
+
 test('an unreadable job is in the missingCount of every duration', () => {
   const builder = createAuditBuilder();
   builder.addJob({ summary: summarizeJob(createSceneJob('10:20')), facts: null });
