@@ -10,13 +10,13 @@ export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) return;
-    function handler(): boolean {
+    function handleBackEvent(): boolean {
       handleBack();
       return true;
     }
     if (Platform.OS === 'android')
-      return BackHandler.addEventListener('hardwareBackPress', handler).remove;
-    swipeHandlers?.add(handler);
-    return () => void swipeHandlers?.delete(handler);
+      return BackHandler.addEventListener('hardwareBackPress', handleBackEvent).remove;
+    swipeHandlers?.add(handleBackEvent);
+    return () => void swipeHandlers?.delete(handleBackEvent);
   }, [isEnabled, swipeHandlers]);
 }

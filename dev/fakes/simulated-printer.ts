@@ -2,7 +2,7 @@ import type { BluetoothAdapter } from '@/lib/printing/bluetooth/bluetooth';
 import { createPrinterService } from '@/lib/printing/create-printer-service';
 import type { BluetoothDevice, Printer, PrinterModel } from '@/lib/printing/printer';
 import type { PrinterService } from '@/lib/printing/printer-service';
-import { waitFor } from '@/lib/printing/timers';
+import { waitForDelay } from '@/lib/printing/timers';
 
 import { createSimulatedSession, type SimulatedSession } from './printer/simulated-session';
 import { createSimulatorStore, type SimulatorStore } from './printer/simulator-state';
@@ -36,7 +36,9 @@ function createSimulatedAdapter(simulator: SimulatorStore): BluetoothAdapter {
   let session: SimulatedSession | undefined;
 
   function simulateLatency(step: keyof typeof LATENCIES_MS): Promise<void> {
-    return waitFor(LATENCIES_MS[step] * (simulator.getState().isSlow ? SLOW_LATENCY_FACTOR : 1));
+    return waitForDelay(
+      LATENCIES_MS[step] * (simulator.getState().isSlow ? SLOW_LATENCY_FACTOR : 1),
+    );
   }
 
   function isPoweredOff(): boolean {

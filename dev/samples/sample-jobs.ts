@@ -5,11 +5,11 @@ import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 import { createTimestamp, MINUTE_MS, SECOND_MS, type Timestamp } from '@/lib/domain/time/timestamp';
 import type { Services } from '@/lib/services/services';
 
-import { type Scenario, SCRIPTS } from './sample-scripts';
+import { type SampleScenario, SCRIPTS } from './sample-scripts';
 import { logEvent, type ScriptStep } from './script-steps';
 
 const CATALOGUE = [...DEFAULT_DRUGS, ...DEFAULT_INTERVENTIONS];
-const SCENARIO_CYCLE: Scenario[] = [
+const SCENARIO_CYCLE: SampleScenario[] = [
   'trauma',
   'standDown',
   'arrest',
@@ -25,7 +25,7 @@ const PADDING_SPAN_SECONDS = 600;
 export type SampleServices = Pick<Services, 'clock' | 'createId'>;
 
 export interface RunningJobOptions {
-  scenario: Scenario;
+  scenario: SampleScenario;
   /** Pads the script with catalogue events up to this many entries. */
   eventCount?: number;
 }
@@ -47,7 +47,7 @@ function padSteps(steps: ScriptStep[], eventCount: number, seed: number): Script
 
 function buildJob(
   { createId }: SampleServices,
-  scenario: Scenario,
+  scenario: SampleScenario,
   steps: ScriptStep[],
   getTime: (offsetSeconds: number) => Timestamp,
 ): ActiveJob {

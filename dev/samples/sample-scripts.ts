@@ -10,9 +10,9 @@ import {
   stampPhase,
 } from './script-steps';
 
-export type Scenario = 'trauma' | 'arrest' | 'standDown' | 'majorTrauma' | 'shockableArrest';
+export type SampleScenario = 'trauma' | 'arrest' | 'standDown' | 'majorTrauma' | 'shockableArrest';
 
-export const SCRIPTS: Record<Scenario, Script> = {
+export const SCRIPTS: Record<SampleScenario, Script> = {
   majorTrauma: MAJOR_TRAUMA_SCRIPT,
   shockableArrest: SHOCKABLE_ARREST_SCRIPT,
   trauma: {

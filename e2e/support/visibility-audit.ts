@@ -29,7 +29,7 @@ export function findVisibilityProblems(insets: Insets) {
     return `"${element.ariaLabel ?? element.textContent!.slice(0, 40)}"`;
   }
 
-  function intersect(a: Box, b: Box): Box {
+  function intersectBoxes(a: Box, b: Box): Box {
     return {
       top: Math.max(a.top, b.top),
       right: Math.min(a.right, b.right),
@@ -63,13 +63,16 @@ export function findVisibilityProblems(insets: Insets) {
     let isClipped = false;
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
       if (getComputedStyle(parent).overflow === 'visible') continue;
-      const nextPart = intersect(part, parent.getBoundingClientRect());
+      const nextPart = intersectBoxes(part, parent.getBoundingClientRect());
       if (nextPart.top >= nextPart.bottom || nextPart.left >= nextPart.right)
         return { part: null, isClipped: isClipped || !getScrollAxis(parent) };
       isClipped ||= !getScrollAxis(parent) && getLoss(part, nextPart) > tolerance;
       part = nextPart;
     }
-    return { part, isClipped: isClipped || getLoss(part, intersect(part, safeArea)) > tolerance };
+    return {
+      part,
+      isClipped: isClipped || getLoss(part, intersectBoxes(part, safeArea)) > tolerance,
+    };
   }
 
   function isOpaque(element: Element) {

@@ -1,6 +1,6 @@
 const POLL_INTERVAL_MS = 50;
 
-export function waitFor(durationMs: number): Promise<void> {
+export function waitForDelay(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -16,7 +16,7 @@ export async function pollForValue<T>(
     for (;;) {
       const value = await getValue();
       if (value !== null || isExpired) return value;
-      await waitFor(intervalMs);
+      await waitForDelay(intervalMs);
     }
   } finally {
     clearTimeout(timeoutId);

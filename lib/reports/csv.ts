@@ -14,7 +14,7 @@ const MONTH_PATTERN =
 const DIGIT_SUFFIX_PATTERN = /\d\s*([ap]m?|[etz])/gi;
 const LITERAL_PATTERN = /^\s*(?:true|false|#[a-z0-9/]+[!?]?)\s*$/i;
 
-function resemblesValue(text: string): boolean {
+function isConvertedBySpreadsheet(text: string): boolean {
   if (LITERAL_PATTERN.test(text)) return true;
   const otherText = text.replace(MONTH_PATTERN, '').replace(DIGIT_SUFFIX_PATTERN, '');
   return /\d/.test(text) && !/[a-z]/i.test(otherText);
@@ -25,7 +25,7 @@ function resemblesValue(text: string): boolean {
  * A leading apostrophe is also prefixed, so removing one always recovers the original.
  */
 export function escapeUserText(text: string): string {
-  return text.startsWith("'") || resemblesValue(text) ? `'${text}` : text;
+  return text.startsWith("'") || isConvertedBySpreadsheet(text) ? `'${text}` : text;
 }
 
 function formatLines(lines: unknown[][]): string {

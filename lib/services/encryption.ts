@@ -1,4 +1,4 @@
-export interface CipherOptions {
+interface CipherOptions {
   /** A 128-bit key as 32 hexadecimal digits. */
   key: string;
   /** Authenticated but not stored: decryption fails unless it is given the same text. */

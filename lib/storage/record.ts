@@ -42,14 +42,14 @@ export function serializeRecord<T>(type: RecordType<T>, data: T): string {
 }
 
 function parseData<T>(type: RecordType<T>, version: number, storedData: unknown): ValidRecord<T> {
-  function convert(data: unknown): T {
+  function migrateAndValidate(data: unknown): T {
     const migrations = type.migrations.slice(version - 1);
     return type.schema.parse(migrations.reduce((current, migrate) => migrate(current), data));
   }
 
   function isValid(data: unknown): boolean {
     try {
-      convert(data);
+      migrateAndValidate(data);
       return true;
     } catch {
       return false;
@@ -57,12 +57,12 @@ function parseData<T>(type: RecordType<T>, version: number, storedData: unknown)
   }
 
   try {
-    return { status: 'valid', data: convert(storedData) };
+    return { status: 'valid', data: migrateAndValidate(storedData) };
   } catch (error) {
     if (!type.salvage) throw error;
     const { data, damagedParts } = type.salvage(storedData, isValid);
     const damagedValue = damagedParts.length > 0 ? JSON.stringify(damagedParts) : undefined;
-    return { status: 'valid', data: convert(data), damagedValue };
+    return { status: 'valid', data: migrateAndValidate(data), damagedValue };
   }
 }
 

@@ -87,7 +87,7 @@ export function createAlertStore(
   }
 
   /** Alerts that were handled or skipped while the clock was ahead are due again. */
-  function followClockChange(): void {
+  function handleClockChange(): void {
     const nowEpochMs = clock.getEpochMs();
     if (isClockSetBack(Math.max(lastSeenEpochMs, handledEpochMs), nowEpochMs)) {
       handledEpochMs = nowEpochMs;
@@ -98,7 +98,7 @@ export function createAlertStore(
   }
 
   function playDueAlert(): void {
-    followClockChange();
+    handleClockChange();
     const { schedule } = store.getState();
     if (!isForeground || !schedule) return;
     const nowEpochMs = clock.getEpochMs();

@@ -17,7 +17,7 @@ export interface JobMigrationStore extends StoreApi<JobMigrationState> {
   /** Starts, resumes or joins the move. Resolves to whether it is complete. */
   moveJobs(): Promise<boolean>;
   /** Moves the jobs again that an earlier pass could not read. */
-  restart(): Promise<boolean>;
+  restartMigration(): Promise<boolean>;
 }
 
 /** Moves the jobs of format 1 to the database in the background. */
@@ -50,14 +50,14 @@ export function createJobMigrationStore(
     return true;
   }
 
-  function restart(): Promise<boolean> {
+  function restartMigration(): Promise<boolean> {
     if (store.getState().status !== 'moving') currentMove = moveAllJobs();
     return currentMove;
   }
 
   return {
     ...store,
-    restart,
-    moveJobs: () => (store.getState().status === 'complete' ? currentMove : restart()),
+    restartMigration,
+    moveJobs: () => (store.getState().status === 'complete' ? currentMove : restartMigration()),
   };
 }

@@ -56,10 +56,10 @@ export function createStorageMaintenance(
     let delayMs = FIRST_RETRY_DELAY_MS;
 
     function scheduleRetry(): void {
-      if (timeoutId === undefined && hasFailure()) timeoutId = setTimeout(retry, delayMs);
+      if (timeoutId === undefined && hasFailure()) timeoutId = setTimeout(retryFailures, delayMs);
     }
 
-    function retry(): void {
+    function retryFailures(): void {
       timeoutId = undefined;
       const isStillFailing = hasFailure();
       delayMs = isStillFailing ? Math.min(2 * delayMs, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
@@ -104,7 +104,7 @@ export function createStorageMaintenance(
       if (jobId === null) {
         await reloadStores();
       } else if ((await jobs.readJob(jobId)).status === 'valid') {
-        await jobMigration.restart();
+        await jobMigration.restartMigration();
         await history.checkUnlistedJobs();
         history.notifyChanged();
       }

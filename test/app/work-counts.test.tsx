@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { createPastJob, createRunningJob } from '@/dev/samples/sample-jobs';
-import type { Scenario } from '@/dev/samples/sample-scripts';
+import type { SampleScenario } from '@/dev/samples/sample-scripts';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
 
 import { createFakeServices } from '../fakes/fake-services';
@@ -9,7 +9,7 @@ import { advanceTime, launchApp, openPane, press } from '../support/app-driver';
 import { trackRenders } from '../support/render-tracker';
 import { createStoredServices } from '../support/stored-services';
 
-function launchRunningJob(scenario: Scenario, storedJobCount = 0) {
+function launchRunningJob(scenario: SampleScenario, storedJobCount = 0) {
   const sampleServices = createFakeServices();
   return launchApp(
     createStoredServices({

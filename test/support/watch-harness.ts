@@ -127,7 +127,7 @@ export async function createWatchHarness() {
 
     /** Has the watch retry, then delivers in both directions until no message is left. */
     async synchronize() {
-      await harness.watch.synchronize();
+      await harness.watch.synchronizeOutbox();
       while (toPhone.length + toWatch.length > 0) {
         await harness.deliverToPhone();
         toWatch.splice(0).forEach(harness.watch.receive);

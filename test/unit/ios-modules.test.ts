@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { PROJECT_ROOT } from '../support/native-config';
 
-// These checks read the Swift as text. Only a build with Xcode shows that it compiles.
+// Expo binds Swift to TypeScript by name at run time, so no compiler can find a mismatch between them.
 
 const MODULES = [
   { directory: 'modules/accessory-link', name: 'AccessoryLink' },

@@ -23,7 +23,7 @@ const JOB = buildJob([
 ]);
 const [STAMP_ID, MARKER_ID, DOSE_ID] = JOB.entries.map(({ id }) => id);
 
-function add(job: Job, ...contents: EntryContent[]) {
+function addEntriesTo(job: Job, ...contents: EntryContent[]) {
   const entries = contents.map((content) => createEntry(content, crypto.randomUUID(), NOW));
   return addEntries(job, entries, NOW);
 }
@@ -32,11 +32,14 @@ const MOVED_JOB = editEntry(JOB, STAMP_ID, buildPhase('activation', '09:50'), NO
 
 test.each([
   ['Ketamine, dose 1: 20 mg IV', '10:05:00', JOB],
-  ['Ketamine, dose 1 of 2', '10:04:00', add(JOB, buildEvent('ketamine', '10:04'))],
+  ['Ketamine, dose 1 of 2', '10:04:00', addEntriesTo(JOB, buildEvent('ketamine', '10:04'))],
   [
     'Prothrombin complex concentrate, dose 1',
     '10:20:00 · 20 mg IV',
-    add(JOB, buildEvent('txa', '10:20', { ...DOSE, label: 'Prothrombin complex concentrate' })),
+    addEntriesTo(
+      JOB,
+      buildEvent('txa', '10:20', { ...DOSE, label: 'Prothrombin complex concentrate' }),
+    ),
   ],
   ['Changed: Activation', '10:00:00 to 09:50:00', MOVED_JOB],
   [
@@ -59,19 +62,22 @@ test.each([
   [
     'PHEA induction and 2 other entries',
     '10:20:00',
-    add(
+    addEntriesTo(
       JOB,
       ...['phea-induction', 'fentanyl', 'rocuronium'].map((code) => buildEvent(code, '10:20')),
     ),
   ],
   ['Changed: Simulation', '10:30:00', correctJobFacts(JOB, { isSimulation: true }, NOW)],
   ['Undone: change to Activation', 'Next Undo: Ketamine, dose 1', undoLastChange(MOVED_JOB, NOW)],
-  ['On scene', 'Earlier than activation', add(JOB, buildPhase('onScene', '09:40'))],
+  ['On scene', 'Earlier than activation', addEntriesTo(JOB, buildPhase('onScene', '09:40'))],
 ])('the bar reads "%s" above "%s"', (title, detail, job) => {
   expect(describeLastAction(job)).toMatchObject({ title, detail });
 });
 
 test('a dose at Now after one with no time is dose 2', () => {
-  const job = add(buildJob([buildEvent('ketamine', null)]), buildEvent('ketamine', '10:30'));
+  const job = addEntriesTo(
+    buildJob([buildEvent('ketamine', null)]),
+    buildEvent('ketamine', '10:30'),
+  );
   expect(describeLastAction(job).title).toBe('Ketamine, dose 2');
 });

@@ -11,7 +11,7 @@ import { getEntryDetail, getNumberedLabel } from '@/lib/domain/job/entry-format'
 import { findEntryTags } from '@/lib/domain/job/entry-tags';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
-import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
+import { joinUnitsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime, formatTimeQualifier } from '@/lib/domain/time/time-format';
 
@@ -77,7 +77,7 @@ export function EntryRow({
         <Text className="font-semibold">{label}</Text>
         {detail ? (
           <Text color="muted" className="text-sm">
-            {keepUnitsTogether(detail)}
+            {joinUnitsWithNoBreakSpace(detail)}
           </Text>
         ) : null}
         <EntryTags tags={tags} className="mt-1" />

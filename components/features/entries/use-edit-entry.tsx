@@ -20,6 +20,8 @@ export function useEditEntry(jobId: string): (entry: Entry) => void {
         return openSheet(<InitialEventSheet jobId={jobId} code={entry.code} />);
       case 'vitals':
         return navigator.navigate('VitalsForm', { jobId, snapshotId: entry.id });
+      default:
+        return entry satisfies never;
     }
   };
 }

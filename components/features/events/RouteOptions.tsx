@@ -4,12 +4,15 @@ import { View } from 'react-native';
 
 import { OptionGroup } from '@/components/primitives/form/OptionGroup';
 import { OptionTile } from '@/components/primitives/form/OptionTile';
-import { MAIN_ROUTES, MORE_ROUTES } from '@/lib/domain/catalogue/event-details';
+import { MAIN_DRUG_ROUTES, MORE_DRUG_ROUTES } from '@/lib/domain/catalogue/event-details';
 
 import type { EventForm } from './use-event-form';
 
 /** `short` fits the fifth tile of the row of routes. */
-const MORE_ROUTE_LABELS: Record<(typeof MORE_ROUTES)[number], { full: string; short: string }> = {
+const MORE_ROUTE_LABELS: Record<
+  (typeof MORE_DRUG_ROUTES)[number],
+  { full: string; short: string }
+> = {
   oral: { full: 'Oral', short: 'Oral' },
   sublingual: { full: 'Sublingual', short: 'Subl.' },
   nebulised: { full: 'Nebulised', short: 'Neb.' },
@@ -18,7 +21,7 @@ const MORE_ROUTE_LABELS: Record<(typeof MORE_ROUTES)[number], { full: string; sh
   other: { full: 'Other', short: 'Other' },
 };
 
-const MORE_ROUTE_OPTIONS = MORE_ROUTES.map((value) => ({
+const MORE_ROUTE_OPTIONS = MORE_DRUG_ROUTES.map((value) => ({
   value,
   label: MORE_ROUTE_LABELS[value].full,
 }));
@@ -32,10 +35,10 @@ export function MainRoutes({
   onPressMore: () => void;
 }): ReactElement {
   const { field } = useController({ control: form.control, name: 'route' });
-  const moreRoute = MORE_ROUTES.find((route) => route === field.value);
+  const moreRoute = MORE_DRUG_ROUTES.find((route) => route === field.value);
   return (
     <View role="radiogroup" aria-label="Route" className="flex-row gap-1">
-      {MAIN_ROUTES.map((route) => (
+      {MAIN_DRUG_ROUTES.map((route) => (
         <OptionTile
           key={route}
           label={route}

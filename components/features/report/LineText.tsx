@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
-import { keepUnitsTogether } from '@/lib/domain/text/line-breaks';
+import { joinUnitsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
 import { NOT_RECORDED, type ReportLine } from '@/lib/reports/report-model';
 
 /** Large enough to read aloud at arm's length, and close enough to fit a handover on one screen. */
@@ -23,17 +23,17 @@ export function LineText({ line, isSpoken = false }: LineTextProps): ReactElemen
       {heading ? (
         <Text color="muted" className="text-sm leading-[22px]">{`${heading}: `}</Text>
       ) : null}
-      {text && keepUnitsTogether(text)}
+      {text && joinUnitsWithNoBreakSpace(text)}
       {text && figure ? ' ' : null}
       {getLiveFigure && <ClockText className={figureClasses} getText={getLiveFigure} />}
       {figure && !getLiveFigure ? (
-        <Text className={figureClasses}>{keepUnitsTogether(figure)}</Text>
+        <Text className={figureClasses}>{joinUnitsWithNoBreakSpace(figure)}</Text>
       ) : null}
       {remark ? (
         <Text
           color="muted"
           className="text-sm leading-[22px]"
-        >{` ${keepUnitsTogether(remark)}`}</Text>
+        >{` ${joinUnitsWithNoBreakSpace(remark)}`}</Text>
       ) : null}
     </Text>
   );

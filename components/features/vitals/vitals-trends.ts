@@ -86,7 +86,7 @@ function buildTrend(source: TrendSource, snapshots: VitalSnapshot[]): Trend {
   };
 }
 
-/** Returns a trend for each thing with a number. A missing value has no point, and is never 0. */
+/** Returns a trend for each numeric observation. A missing value has no point, and is never 0. */
 export function buildTrends(snapshots: VitalSnapshot[], patient: News2Patient): Trend[] {
   return [...OBSERVATION_KEYS.map(createObservationSource), createNews2Source(patient)]
     .map((source) => buildTrend(source, snapshots))

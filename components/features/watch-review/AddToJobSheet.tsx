@@ -11,7 +11,7 @@ import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
-import type { AddResult } from '@/lib/watch/phone/watch-receiver';
+import type { AddToJobResult } from '@/lib/watch/phone/watch-receiver';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
 import { describeEvent } from '../watch/review-text';
@@ -19,7 +19,7 @@ import { useJobChoices } from './use-job-choices';
 
 interface AddToJobSheetProps {
   event: EntryEvent;
-  onResult: (result: AddResult) => void;
+  onResult: (result: AddToJobResult) => void;
 }
 
 /** No job is preselected, so that one accidental tap cannot add the entry to the wrong job. */

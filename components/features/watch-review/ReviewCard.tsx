@@ -9,7 +9,7 @@ import { useStores } from '@/hooks/use-app';
 import { useSheet } from '@/hooks/use-sheet';
 import type { ReviewItem } from '@/lib/watch/phone/inbox';
 import { createWatchEntry } from '@/lib/watch/phone/merge';
-import type { AddResult } from '@/lib/watch/phone/watch-receiver';
+import type { AddToJobResult } from '@/lib/watch/phone/watch-receiver';
 
 import { CATEGORY_APPEARANCE, getEntryTone, PHASE_ICONS } from '../job/appearance';
 import { describeEvent, REVIEW_REASON_TEXT } from '../watch/review-text';
@@ -20,7 +20,7 @@ interface ReviewCardProps {
   item: ReviewItem;
   /** True once the user has chosen a job, until the entry is stored in it. */
   isAssigned: boolean;
-  onAddResult: (result: AddResult) => void;
+  onAddResult: (result: AddToJobResult) => void;
 }
 
 export function ReviewCard({

@@ -6,7 +6,7 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useStores } from '@/hooks/use-app';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import type { AddResult } from '@/lib/watch/phone/watch-receiver';
+import type { AddToJobResult } from '@/lib/watch/phone/watch-receiver';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
 import { describeEvent } from '../watch/review-text';
@@ -15,7 +15,7 @@ import { UpdateCard } from './UpdateCard';
 
 interface Addition {
   event: EntryEvent;
-  result: AddResult;
+  result: AddToJobResult;
 }
 
 function AdditionNotice({ event, result }: Addition): ReactElement | null {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 const EVENT_CATEGORIES = ['drug', 'intervention', 'arrest', 'marker'] as const;
-export const MAIN_ROUTES = ['IV', 'IO', 'IM', 'IN'] as const;
-export const MORE_ROUTES = [
+export const MAIN_DRUG_ROUTES = ['IV', 'IO', 'IM', 'IN'] as const;
+export const MORE_DRUG_ROUTES = [
   'oral',
   'sublingual',
   'nebulised',
@@ -10,7 +10,7 @@ export const MORE_ROUTES = [
   'rectal',
   'other',
 ] as const;
-export const ROUTES = [...MAIN_ROUTES, ...MORE_ROUTES] as const;
+export const DRUG_ROUTES = [...MAIN_DRUG_ROUTES, ...MORE_DRUG_ROUTES] as const;
 
 export const eventDetailsSchema = z.object({
   category: z.enum(EVENT_CATEGORIES),
@@ -21,7 +21,7 @@ export const eventDetailsSchema = z.object({
   /** A decimal in canonical form, such as `0.5`. */
   dose: z.string().nullable(),
   unit: z.string().nullable(),
-  route: z.enum(ROUTES).nullable(),
+  route: z.enum(DRUG_ROUTES).nullable(),
 });
 
 export type EventCategory = (typeof EVENT_CATEGORIES)[number];

@@ -29,7 +29,7 @@ export function createIntegerType(min: number, max: number): ReadingType<number>
     extraKey: null,
     isPrefix: (text) => INTEGER_PREFIX_PATTERN.test(text),
     isPartial: (text) => INTEGER_PREFIX_PATTERN.test(`${text}0`) && Number(text) * 10 <= max,
-    parse: (text) => (/^\d+$/.test(text) ? keepInRange(Number(text), min, max) : null),
+    parse: (text) => (/^\d+$/.test(text) ? getValueIfInRange(Number(text), min, max) : null),
     formatInput: String,
     formatValue: String,
     toNumber: (value) => value,
@@ -46,7 +46,7 @@ export function createDecimalType(min: number, max: number): ReadingType<number>
     isPartial: (text) => /^\d{0,2}\.?$/.test(text) && Number(`0${text}`) <= max,
     parse: (text) =>
       /^(\d+([.,]\d?)?|[.,]\d)$/.test(text)
-        ? keepInRange(Number(text.replace(',', '.')), min, max)
+        ? getValueIfInRange(Number(text.replace(',', '.')), min, max)
         : null,
     formatInput: formatDecimal,
     formatValue: formatDecimal,
@@ -54,7 +54,7 @@ export function createDecimalType(min: number, max: number): ReadingType<number>
   };
 }
 
-function keepInRange(value: number, min: number, max: number): number | null {
+function getValueIfInRange(value: number, min: number, max: number): number | null {
   return value >= min && value <= max ? value : null;
 }
 

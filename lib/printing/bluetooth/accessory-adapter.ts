@@ -1,6 +1,6 @@
 import { getAccessoryLink } from '@/modules/accessory-link';
 
-import { waitFor } from '../timers';
+import { waitForDelay } from '../timers';
 import type { BluetoothAdapter } from './bluetooth';
 
 const WRITE_RETRY_DELAY_MS = 10;
@@ -31,7 +31,7 @@ export function createAccessoryAdapter(): BluetoothAdapter {
         const accessories = await link.getAccessories();
         const isListed = accessories.some(({ serialNumber }) => serialNumber === address);
         if (isListed && !signal.aborted) return link.openSession(address);
-        await waitFor(ACCESSORY_POLL_INTERVAL_MS);
+        await waitForDelay(ACCESSORY_POLL_INTERVAL_MS);
       }
       throw new Error(`No connected accessory has address ${address}`);
     },
@@ -44,7 +44,7 @@ export function createAccessoryAdapter(): BluetoothAdapter {
       while (!signal.aborted) {
         unsentBytes = unsentBytes.slice(await link.writeBytes(unsentBytes));
         if (unsentBytes.length === 0) return;
-        await waitFor(WRITE_RETRY_DELAY_MS);
+        await waitForDelay(WRITE_RETRY_DELAY_MS);
       }
       throw new Error(`Session with address ${address} closed, ${unsentBytes.length} bytes unsent`);
     },

@@ -2,7 +2,7 @@ import type { EventSubscription } from 'react-native';
 import BleManager from 'react-native-ble-manager';
 
 import { splitIntoChunks } from '../bytes';
-import { pollForValue, waitFor } from '../timers';
+import { pollForValue, waitForDelay } from '../timers';
 import type { BluetoothAdapter } from './bluetooth';
 
 const ZEBRA_SERVICE_UUID = '38EB4A80-C570-11E3-9507-0002A5D5C51B';
@@ -30,7 +30,7 @@ export function createBleAdapter(): BluetoothAdapter {
       });
       // The printer does not advertise its service, so the scan has no filter.
       await BleManager.scan();
-      await waitFor(SCAN_DURATION_MS);
+      await waitForDelay(SCAN_DURATION_MS);
     },
 
     async stopScan() {

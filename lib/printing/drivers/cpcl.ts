@@ -2,7 +2,7 @@ import { decodeLatin1, encodeLatin1, splitIntoChunks } from '../bytes';
 import { formatPrintableLines } from '../layout/wrap-text';
 import { type PaperStatus, UNKNOWN_STATUS } from '../printer';
 import type { PrinterConnection } from '../printer-connection';
-import { pollForValue, waitFor } from '../timers';
+import { pollForValue, waitForDelay } from '../timers';
 import type { FinalStatus, PrinterDriver } from './printer-driver';
 
 const COLUMN_WIDTH_DOTS = 12;
@@ -104,7 +104,7 @@ export const cpclDriver: PrinterDriver = {
 
   async waitUntilPrinted(connection, timeoutMs) {
     // Gives the printer time to start on the last label, so that "not busy" means "finished".
-    await waitFor(BUSY_POLL_INTERVAL_MS);
+    await waitForDelay(BUSY_POLL_INTERVAL_MS);
     const status = await pollForValue(
       () => getFinalStatus(connection),
       timeoutMs,

@@ -21,12 +21,12 @@ import { findReviewReason, mergeEntryEvent, mergeUndoEvent } from './merge';
 import { findWatchUpdate } from './watch-updates';
 
 /** `superseded` is a stamp that the job keeps only as a correction. `notSaved` is added later. */
-export type AddResult = 'added' | 'superseded' | 'notSaved';
+export type AddToJobResult = 'added' | 'superseded' | 'notSaved';
 
 export interface WatchReceiver {
   /** Resolves to the ids of the events whose outcome is in storage, and so may be acknowledged. */
   receiveEvents(events: WatchEvent[]): Promise<string[]>;
-  addToJob(eventId: string, jobId: string): Promise<AddResult>;
+  addToJob(eventId: string, jobId: string): Promise<AddToJobResult>;
   discardEvent(eventId: string): void;
   dismissUpdate(entryId: string): void;
   /** Finishes each `addToJob` that a kill or a failed write interrupted. */
@@ -104,7 +104,7 @@ export function createWatchReceiver(
     }
   }
 
-  async function addToJob(eventId: string, jobId: string): Promise<AddResult> {
+  async function addToJob(eventId: string, jobId: string): Promise<AddToJobResult> {
     inbox.update((data) => assignReviewItem(data, eventId, jobId));
     await completeAssignments();
     const { data } = inbox.getState();

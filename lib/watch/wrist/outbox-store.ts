@@ -36,7 +36,7 @@ export interface OutboxStore {
   /** Resolves to whether the event is in storage. An unsaved event is still kept and sent. */
   recordEvent: (jobId: string, action: WatchAction) => Promise<boolean>;
   /** Retries a failed read or write, sends every pending event and requests the phone's state. */
-  synchronize: () => Promise<void>;
+  synchronizeOutbox: () => Promise<void>;
   receiveMessage: (text: string) => Promise<void>;
   /** Loads the outbox and connects. Returns the function that stops it. */
   start: () => () => void;
@@ -62,7 +62,7 @@ export function createOutboxStore({
     return !isLoaded || data.events.length > 0 || storageStatus.getState().failedKeys.length > 0;
   }
 
-  async function synchronize(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
+  async function synchronizeOutbox(retryDelayMs = MIN_RETRY_DELAY_MS): Promise<void> {
     await outbox.load();
     await outbox.flush();
     if (!isRunning) return;
@@ -71,7 +71,7 @@ export function createOutboxStore({
     if (isRetryNeeded()) {
       const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       timeoutId = setTimeout(() => {
-        if (isRetryNeeded()) void synchronize(nextDelayMs);
+        if (isRetryNeeded()) void synchronizeOutbox(nextDelayMs);
       }, retryDelayMs);
     }
     createOutboxMessages(data).forEach((message) => watchTransport.sendMessage(message));
@@ -84,20 +84,20 @@ export function createOutboxStore({
     const isOutdated = message.snapshot.revision < getKnownRevision(outbox.getState().data);
     outbox.update((data) => applyPhoneMessage(data, message));
     // The phone's clock may have gone back. It needs `knownRevision` to send a higher revision.
-    if (isOutdated) await synchronize();
+    if (isOutdated) await synchronizeOutbox();
   }
 
   return {
     outbox,
     storageStatus,
     receiveMessage,
-    synchronize: () => synchronize(),
+    synchronizeOutbox: () => synchronizeOutbox(),
 
     async recordEvent(jobId, action) {
       const event = { ...action, id: createId(), jobId, time: getNow(clock) };
       outbox.update((data) => addEvent(data, event));
       const isSaved = await outbox.flush();
-      void synchronize();
+      void synchronizeOutbox();
       return isSaved;
     },
 
@@ -106,10 +106,10 @@ export function createOutboxStore({
       const unsubscribe = watchTransport.subscribe({
         onMessage: (text) => void receiveMessage(text),
         onStatus(status) {
-          if (status === 'connected') void synchronize();
+          if (status === 'connected') void synchronizeOutbox();
         },
       });
-      void synchronize();
+      void synchronizeOutbox();
       return () => {
         isRunning = false;
         unsubscribe();

@@ -50,7 +50,7 @@ export function createManifestStorage(
   let isManifestDirty = false;
   let isOpen = false;
 
-  function open(outcome: CallOutcome) {
+  function openDatabase(outcome: CallOutcome) {
     if (isOpen) return;
     if (outcome === 'fail') {
       if (patches.keepsDataOnOpenError) throw new Error('Injected open failure');
@@ -99,20 +99,20 @@ export function createManifestStorage(
     writeManifest(manifest.delete(key), outcome);
   }
 
-  function enqueue<T>(run: (outcome: CallOutcome) => T) {
+  function enqueueCall<T>(run: (outcome: CallOutcome) => T) {
     return queue.enqueueWithOutcome((outcome) => {
-      open(outcome);
+      openDatabase(outcome);
       return run(outcome);
     });
   }
 
   return {
-    getItem: (key) => enqueue((outcome) => getItem(key, outcome)),
-    setItem: (key, value) => enqueue((outcome) => setItem(key, value, outcome)),
-    getAllKeys: () => enqueue(() => [...manifest.keys()]),
+    getItem: (key) => enqueueCall((outcome) => getItem(key, outcome)),
+    setItem: (key, value) => enqueueCall((outcome) => setItem(key, value, outcome)),
+    getAllKeys: () => enqueueCall(() => [...manifest.keys()]),
     // One call per key, because the app must not rely on a multi-key operation being atomic.
     async multiRemove(keys) {
-      for (const key of keys) await enqueue((outcome) => removeItem(key, outcome));
+      for (const key of keys) await enqueueCall((outcome) => removeItem(key, outcome));
     },
   };
 }

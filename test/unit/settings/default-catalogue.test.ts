@@ -2,7 +2,7 @@ import { getArrestDrugs } from '@/lib/domain/arrest/arrest-controls';
 import { type Drug, getDefaultUnit } from '@/lib/domain/catalogue/catalogue';
 import { getShownItems } from '@/lib/domain/catalogue/catalogue-groups';
 import { getCatalogueItems, getShownDrugs } from '@/lib/domain/catalogue/catalogue-updates';
-import { ROUTES } from '@/lib/domain/catalogue/event-details';
+import { DRUG_ROUTES } from '@/lib/domain/catalogue/event-details';
 import { DEFAULT_SETTINGS } from '@/lib/domain/settings/settings';
 
 const { drugs, interventions, inductionDrugCodes } = DEFAULT_SETTINGS;
@@ -95,7 +95,7 @@ test('the induction drugs', () => {
 });
 
 test('the routes', () => {
-  expect(ROUTES.join(' ')).toBe('IV IO IM IN oral sublingual nebulised inhaled rectal other');
+  expect(DRUG_ROUTES.join(' ')).toBe('IV IO IM IN oral sublingual nebulised inhaled rectal other');
 });
 
 test.each([

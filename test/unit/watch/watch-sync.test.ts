@@ -1,5 +1,5 @@
-import { addEntry, createEntry, editEntry } from '@/lib/domain/job/job-updates';
-import { ACTIVE_STATE_KEY, DATABASE_KEY, WATCH_KEY } from '@/lib/storage/keys';
+import { editEntry } from '@/lib/domain/job/job-updates';
+import { ACTIVE_STATE_KEY, DATABASE_KEY } from '@/lib/storage/keys';
 import { MAX_FIELD_LENGTH, serializeMessage } from '@/lib/watch/protocol/protocol';
 
 import {
@@ -8,41 +8,25 @@ import {
   installFakeTimers,
   type WatchHarness,
 } from '../../support/watch-harness';
+import { createWatchSteps, type WatchSteps } from './watch-steps';
 
 installFakeTimers();
 
 let harness: WatchHarness;
 let jobId: string;
+let steps: WatchSteps;
 
 beforeEach(async () => {
   harness = await createWatchHarness();
   jobId = harness.startJob();
+  steps = createWatchSteps(harness, jobId);
   await harness.synchronize();
 });
-
-async function tapShock() {
-  await harness.watch.recordEvent(jobId, { type: 'shock' });
-  return harness.getPendingEvents().at(-1)!;
-}
-
-async function getEntries(id = jobId) {
-  return (await harness.readJob(id))?.entries;
-}
-
-/** Ends the job, starts the next, and then has the out-of-date watch record a shock. */
-async function tapShockAfterJobEnd() {
-  harness.endJob(jobId);
-  const nextJobId = harness.startJob();
-  harness.time.epochMs += 60_000;
-  const event = await tapShock();
-  await harness.synchronize();
-  return { event, nextJobId };
-}
 
 describe('acknowledgement', () => {
   test('is withheld while the write fails, and sent once it succeeds', async () => {
     harness.phone.storage.shouldFail = (operation) => operation === 'write';
-    await tapShock();
+    await steps.tapShock();
     await harness.synchronize();
     expect(harness.getPendingEvents()).toHaveLength(1);
     harness.phone.storage.shouldFail = () => false;
@@ -51,7 +35,7 @@ describe('acknowledgement', () => {
   });
 
   test('is repeated for a duplicate', async () => {
-    const event = await tapShock();
+    const event = await steps.tapShock();
     await harness.synchronize();
     harness.phone.receive(serializeMessage({ knownRevision: 0, events: [event] }));
     await flushPromises();
@@ -60,7 +44,7 @@ describe('acknowledgement', () => {
 
   test('an event that is merged but unacknowledged counts once on the watch', async () => {
     harness.phone.storage.shouldFail = (operation) => operation === 'write';
-    await tapShock();
+    await steps.tapShock();
     await harness.synchronize();
     expect(harness.getDisplayedJob()?.counts.shock).toBe(1);
   });
@@ -68,7 +52,7 @@ describe('acknowledgement', () => {
   test.each([DATABASE_KEY, ACTIVE_STATE_KEY])(
     'is withheld, with no review item, if %s is unreadable',
     async (record) => {
-      await tapShock();
+      await steps.tapShock();
       harness.endJob(jobId);
       await flushPromises();
       await harness.restartPhone({ failedReadKey: record });
@@ -81,16 +65,16 @@ describe('acknowledgement', () => {
 
 describe('the outbox', () => {
   test('survives a kill', async () => {
-    await tapShock();
+    await steps.tapShock();
     await flushPromises();
     harness.toPhone.length = 0;
     await harness.restartWatch();
     await harness.deliverToPhone();
-    expect(await getEntries()).toMatchObject([{ code: 'shock' }]);
+    expect(await steps.getEntries()).toMatchObject([{ code: 'shock' }]);
   });
 
   test('retries after 2, 4 and 8 seconds', async () => {
-    await tapShock();
+    await steps.tapShock();
     await flushPromises();
     const messageCounts = [];
     for (const delayMs of [1999, 1, 3999, 1, 8000]) {
@@ -107,7 +91,7 @@ describe('the outbox', () => {
     await flushPromises();
     harness.toPhone.length = 0;
     await harness.synchronize();
-    expect(await getEntries()).toHaveLength(60);
+    expect(await steps.getEntries()).toHaveLength(60);
   });
 
   test('reports a failed write', async () => {
@@ -117,15 +101,15 @@ describe('the outbox', () => {
 
   test('sends an event whose write failed', async () => {
     harness.watch.storage.shouldFail = (operation) => operation === 'write';
-    await tapShock();
+    await steps.tapShock();
     await harness.synchronize();
-    expect(await getEntries()).toHaveLength(1);
+    expect(await steps.getEntries()).toHaveLength(1);
   });
 });
 
 describe("the phone's state", () => {
   test('an older one is ignored', async () => {
-    await harness.watch.synchronize();
+    await harness.watch.synchronizeOutbox();
     await harness.deliverToPhone();
     const [olderMessage] = harness.toWatch.splice(0);
     harness.endJob(jobId);
@@ -161,102 +145,19 @@ describe("the phone's state", () => {
   });
 });
 
-describe('an event for a job that has ended', () => {
-  test('joins it as received late if timed before the end', async () => {
-    await tapShock();
-    harness.time.epochMs += 60_000;
-    harness.endJob(jobId);
-    await harness.synchronize();
-    expect(await getEntries()).toMatchObject([{ code: 'shock', isReceivedLate: true }]);
-  });
-
-  test('goes to review, and to neither job, if timed after the end', async () => {
-    const { event, nextJobId } = await tapShockAfterJobEnd();
-    expect(harness.getReviewItems()).toEqual([{ event, reason: 'afterJobEnd' }]);
-    expect([await getEntries(), await getEntries(nextJobId)]).toEqual([[], []]);
-  });
-
-  test('goes to review if the job was discarded', async () => {
-    const event = await tapShock();
-    harness.phone.jobs.discardJob(jobId);
-    await harness.synchronize();
-    expect(harness.getReviewItems()).toEqual([{ event, reason: 'unknownJob' }]);
-  });
-});
-
-describe('deleting a job', () => {
-  test('leaves nothing of its events in storage', async () => {
-    await tapShock();
-    const { event } = await tapShockAfterJobEnd();
-    expect(harness.getReviewItems()).toMatchObject([{ event }]);
-    await harness.phone.jobs.deleteJobs([jobId]);
-    expect(harness.phone.storage.values.get(WATCH_KEY)).not.toContain('id-');
-  });
-
-  test('still ignores the retry of its event that the user moved to another job', async () => {
-    const { event, nextJobId } = await tapShockAfterJobEnd();
-    await harness.phone.watch.addToJob(event.id, nextJobId);
-    await harness.phone.jobs.deleteJobs([jobId]);
-    harness.phone.receive(serializeMessage({ knownRevision: 0, events: [event] }));
-    await flushPromises();
-    expect(harness.getReviewItems()).toEqual([]);
-  });
-});
-
-describe('an event on the review list', () => {
-  test('does not return after it is discarded', async () => {
-    const { event } = await tapShockAfterJobEnd();
-    harness.phone.watch.discardEvent(event.id);
-    harness.phone.receive(serializeMessage({ knownRevision: 0, events: [event] }));
-    await flushPromises();
-    expect(harness.getReviewItems()).toEqual([]);
-  });
-
-  test('is undone in the job that the user added it to', async () => {
-    const { event, nextJobId } = await tapShockAfterJobEnd();
-    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe('added');
-    await harness.watch.recordEvent(jobId, { type: 'undo', targetEventId: event.id });
-    await harness.synchronize();
-    expect(await getEntries(nextJobId)).toEqual([]);
-  });
-
-  test('reaches the chosen job after a kill between the two writes', async () => {
-    const { event, nextJobId } = await tapShockAfterJobEnd();
-    harness.phone.storage.shouldFail = (_operation, key) => key !== WATCH_KEY;
-    expect(await harness.phone.watch.addToJob(event.id, nextJobId)).toBe('notSaved');
-    await harness.restartPhone();
-    await flushPromises();
-    expect(await getEntries(nextJobId)).toHaveLength(1);
-    expect(harness.getReviewItems()).toEqual([]);
-  });
-});
-
-function stampActivationOnPhone() {
-  const time = harness.getNow();
-  const content = { kind: 'phase', phase: 'activation', timeMode: 'now', time } as const;
-  harness.phone.jobs.updateJob(jobId, (job) => addEntry(job, createEntry(content, 'phone', time)));
-}
-
 async function addDetailOnPhone(entryId: string) {
-  const entry = (await getEntries())!.find(({ id }) => id === entryId)!;
+  const entry = (await steps.getEntries())!.find(({ id }) => id === entryId)!;
   if (entry.kind !== 'event') throw new Error(`Entry ${entryId} is not an event`);
   harness.phone.jobs.updateJob(jobId, (job) =>
     editEntry(job, entryId, { ...entry, detail: 'Pads changed' }, harness.getNow()),
   );
 }
 
-function tapUndo() {
-  return harness.watch.recordEvent(jobId, {
-    type: 'undo',
-    targetEventId: harness.getUndoTarget()!.id,
-  });
-}
-
 describe('Undo on the watch', () => {
   async function tapDoseThenLosingStamp() {
     await harness.watch.recordEvent(jobId, { type: 'drug', code: 'fentanyl', label: 'Fentanyl' });
     await harness.synchronize();
-    stampActivationOnPhone();
+    steps.stampActivationOnPhone();
     harness.time.epochMs += 5000;
     await harness.watch.recordEvent(jobId, { type: 'phase', phase: 'activation' });
     await harness.synchronize();
@@ -264,9 +165,9 @@ describe('Undo on the watch', () => {
 
   test("after a stamp that lost to the phone's leaves the dose before it", async () => {
     await tapDoseThenLosingStamp();
-    await tapUndo();
+    await steps.tapUndo();
     await harness.synchronize();
-    expect(await getEntries()).toMatchObject([{ code: 'fentanyl' }, { id: 'phone' }]);
+    expect(await steps.getEntries()).toMatchObject([{ code: 'fentanyl' }, { id: 'phone' }]);
   });
 
   test('is offered only the last tap by the phone, which version 1.0 of the watch relies on', async () => {
@@ -275,7 +176,7 @@ describe('Undo on the watch', () => {
   });
 
   test('is withdrawn once the phone has edited the entry', async () => {
-    const { id } = await tapShock();
+    const { id } = await steps.tapShock();
     await harness.synchronize();
     await addDetailOnPhone(id);
     await harness.synchronize();
@@ -283,91 +184,13 @@ describe('Undo on the watch', () => {
   });
 
   test('out of range keeps an entry that the phone has edited, and the phone says so', async () => {
-    const { id } = await tapShock();
+    const { id } = await steps.tapShock();
     await harness.synchronize();
     await addDetailOnPhone(id);
-    await tapUndo();
+    await steps.tapUndo();
     await harness.synchronize();
-    expect(await getEntries()).toMatchObject([{ detail: 'Pads changed' }]);
+    expect(await steps.getEntries()).toMatchObject([{ detail: 'Pads changed' }]);
     expect(harness.getUpdates()).toMatchObject([{ type: 'undoRefused', label: 'Shock' }]);
-  });
-});
-
-describe("a watch whose clock differs from the phone's", () => {
-  const DAY_MS = 86_400_000;
-
-  async function stampActivationOnWatch(skewMs: number) {
-    harness.time.epochMs += skewMs;
-    const write = harness.watch.recordEvent(jobId, { type: 'phase', phase: 'activation' });
-    harness.time.epochMs -= skewMs;
-    await write;
-    await harness.synchronize();
-  }
-
-  test.each([
-    [-DAY_MS, ['beforeJobStart']],
-    [-61_000, ['beforeJobStart']],
-    [-60_000, []],
-    [60_000, []],
-    [61_000, ['inFuture']],
-  ])('by %i ms gives the review reasons %j', async (skewMs, expectedReasons) => {
-    await stampActivationOnWatch(skewMs);
-    expect(harness.getReviewItems().map(({ reason }) => reason)).toEqual(expectedReasons);
-  });
-
-  test("by a day leaves the phone's stamp", async () => {
-    stampActivationOnPhone();
-    await stampActivationOnWatch(-DAY_MS);
-    expect(await getEntries()).toMatchObject([{ id: 'phone' }]);
-  });
-
-  test("by a day leaves the phone's stamp when the user adds the watch's to the job", async () => {
-    stampActivationOnPhone();
-    await stampActivationOnWatch(-DAY_MS);
-    const [{ event }] = harness.getReviewItems();
-    expect(await harness.phone.watch.addToJob(event.id, jobId)).toBe('superseded');
-    expect(await getEntries()).toMatchObject([{ id: 'phone' }]);
-  });
-
-  test('is told that its tap awaits review', async () => {
-    await stampActivationOnWatch(-DAY_MS);
-    expect(harness.getDisplayedJob()?.reviewCount).toBe(1);
-  });
-});
-
-describe('the user is told about a job that has ended', () => {
-  test('when an entry joins it', async () => {
-    await tapShock();
-    harness.endJob(jobId);
-    await harness.synchronize();
-    expect(harness.getUpdates()).toMatchObject([{ type: 'addedLate', jobId, label: 'Shock' }]);
-  });
-
-  test('when an entry joined it just before a kill', async () => {
-    await tapShock();
-    harness.endJob(jobId);
-    harness.phone.storage.shouldFail = (_operation, key) => key === WATCH_KEY;
-    await harness.synchronize();
-    await harness.restartPhone();
-    await harness.synchronize();
-    expect(harness.getUpdates()).toMatchObject([{ type: 'addedLate' }]);
-  });
-
-  test('when an undo removes an entry from it', async () => {
-    await tapShock();
-    await harness.synchronize();
-    await tapUndo();
-    harness.endJob(jobId);
-    await harness.synchronize();
-    expect(harness.getUpdates()).toMatchObject([{ type: 'removedLate', label: 'Shock' }]);
-  });
-
-  test('but not when an entry and its undo both arrive late', async () => {
-    await tapShock();
-    await tapUndo();
-    harness.endJob(jobId);
-    await harness.synchronize();
-    expect(harness.getUpdates()).toEqual([]);
   });
 });
 
@@ -382,11 +205,11 @@ test.each([
 ])(
   'an event with %s is ignored, and the rest of its batch is acknowledged',
   async (_name, fields) => {
-    const event = await tapShock();
+    const event = await steps.tapShock();
     const events = [{ ...event, id: 'invalid', ...fields }, event];
     harness.phone.receive(JSON.stringify({ protocolVersion: 1, knownRevision: 0, events }));
     await flushPromises();
-    expect(await getEntries()).toMatchObject([{ id: event.id }]);
+    expect(await steps.getEntries()).toMatchObject([{ id: event.id }]);
     expect(JSON.parse(harness.toWatch[0]).acknowledgedEventIds).toEqual([event.id]);
   },
 );
@@ -395,9 +218,13 @@ test.each([
   ['truncated JSON', (message: string) => message.slice(0, -1)],
   ['another version', (message: string) => message.replace('Version":1', 'Version":2')],
 ])('a message with %s changes nothing', async (_name, damageMessage) => {
-  await tapShock();
+  await steps.tapShock();
   await flushPromises();
   harness.phone.receive(damageMessage(harness.toPhone[0]));
   await flushPromises();
-  expect([await getEntries(), harness.getReviewItems(), harness.toWatch]).toEqual([[], [], []]);
+  expect([await steps.getEntries(), harness.getReviewItems(), harness.toWatch]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });

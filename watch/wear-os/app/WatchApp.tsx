@@ -55,7 +55,7 @@ export function WatchApp({ wrist, screenSize }: WatchAppProps): ReactElement {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void store.synchronize();
+      if (state === 'active') void store.synchronizeOutbox();
     });
     return () => subscription.remove();
   }, [store]);
