@@ -34,7 +34,7 @@ export interface ComparisonColumn {
   hasOrigin: boolean;
 }
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** One for each column. */
   cells: string[];

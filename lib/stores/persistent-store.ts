@@ -56,7 +56,7 @@ export function createPersistentStore<T>(
   // Written before the key itself is, so that a full disk cannot stop the rest from opening.
   let unwrittenQuarantine: { key: string; rawValue: string } | null = null;
 
-  function quarantineValue(originalKey: string, rawValue: string): void {
+  function queueQuarantine(originalKey: string, rawValue: string): void {
     unwrittenQuarantine = { key: getQuarantineKey(originalKey, createId()), rawValue };
     reportUnreadable({ status: 'invalid', ...unwrittenQuarantine });
   }
@@ -68,9 +68,9 @@ export function createPersistentStore<T>(
       reportUnreadable(result);
       return;
     }
-    if ('rawValue' in result) quarantineValue(key, result.rawValue);
+    if ('rawValue' in result) queueQuarantine(key, result.rawValue);
     if (result.status === 'valid' && result.damagedValue)
-      quarantineValue(DAMAGED_ENTRIES_KEY, result.damagedValue);
+      queueQuarantine(DAMAGED_ENTRIES_KEY, result.damagedValue);
     const data = result.status === 'valid' ? result.data : defaultData;
     clearUnreadable(key);
     store.setState({ data, savedData: data, isLoaded: true });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/primitives/display/SectionLabel';
 import { Text } from '@/components/primitives/display/Text';
-import { bindReadingsToNames } from '@/lib/domain/text/line-breaks';
+import { joinReadingsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
 import { joinParts } from '@/lib/domain/text/text-format';
 import {
   OTHER_OBSERVATIONS_TITLE,
@@ -32,7 +32,7 @@ export function OtherObservations({
       {lines.map(({ label, text = '', news2 }, index) => (
         <Text key={index}>
           <Text className="font-bold">{`${label} `}</Text>
-          {bindReadingsToNames(text)}
+          {joinReadingsWithNoBreakSpace(text)}
           <Text color="muted" className="text-sm">
             {`\n${joinParts([news2?.score, news2?.qualifiers])}`}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
-import { bindReadingsToNames } from '@/lib/domain/text/line-breaks';
+import { joinReadingsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
 import type { ReportLine, ReportNews2 } from '@/lib/reports/report-model';
 import { formatReportLine } from '@/lib/reports/report-text';
 
@@ -70,7 +70,7 @@ export function SignsTable({ columns, lines }: SignsTableProps): ReactElement {
         ))}
       </View>
       {otherText ? (
-        <Text className={SPOKEN_TEXT_CLASSES}>{bindReadingsToNames(otherText)}</Text>
+        <Text className={SPOKEN_TEXT_CLASSES}>{joinReadingsWithNoBreakSpace(otherText)}</Text>
       ) : null}
       {latest?.news2 && <News2Row {...latest.news2} />}
     </View>

@@ -6,6 +6,6 @@ export function joinUnitsWithNoBreakSpace(text: string): string {
 }
 
 /** For display only: also stops a line from breaking between a reading's name and its value. */
-export function bindReadingsToNames(text: string): string {
+export function joinReadingsWithNoBreakSpace(text: string): string {
   return joinUnitsWithNoBreakSpace(text).replace(/([^,]) (?=\d)/g, `$1${NO_BREAK_SPACE}`);
 }

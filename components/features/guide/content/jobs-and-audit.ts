@@ -11,7 +11,7 @@ export const JOBS_AND_AUDIT_SECTION: GuideSection = {
     },
     {
       heading: 'Finding a job',
-      text: 'Type any part of a drug, event, note, reference or call sign, in any order. Tap Month to go to a month, or an outcome to see only those jobs. Call sign appears once you have imported a colleague’s jobs.',
+      text: 'Type words from a drug, event, note, reference or call sign, in any order. The start of a word is enough. Tap Month to go to a month, or an outcome to see only those jobs. Call sign appears once the jobs have more than one, such as after importing a colleague’s.',
     },
     {
       heading: 'Selecting and deleting jobs',
