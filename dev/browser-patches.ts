@@ -20,6 +20,11 @@ function resetClippedScroll({ target }: Event): void {
   if (overflowX === 'hidden' && overflowY === 'hidden') target.scrollTop = 0;
 }
 
+function revealEditedNote({ target }: Event): void {
+  if (target instanceof HTMLTextAreaElement)
+    requestAnimationFrame(() => target.scrollIntoView({ block: 'nearest' }));
+}
+
 /** Makes the browser behave as a phone does where the app's libraries depend on it. */
 export function patchBrowser(): void {
   // Hides inactive tabs.
@@ -28,6 +33,8 @@ export function patchBrowser(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
+  // KeyboardAwareScrollView follows the caret back after a refused paste, but not in a browser.
+  document.addEventListener('input', revealEditedNote);
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PHONE_LAYOUT_CSS }),
   );

@@ -123,7 +123,9 @@ export function findVisibilityProblems(insets: Insets) {
   for (const scroller of queryDisplayed('div')) {
     const axis = getScrollAxis(scroller);
     if (!axis) continue;
-    if (!scroller.parentElement!.querySelector(':scope > [data-testid^="scroll-cue"]'))
+    // KeyboardAwareScrollView puts one more view between the frame and the scroller.
+    const frames = [scroller.parentElement, scroller.parentElement!.parentElement];
+    if (!frames.some((frame) => frame?.querySelector(':scope > [data-testid^="scroll-cue"]')))
       problems.push(`The list ${getName(scroller)} does not show that it scrolls`);
     if (axis === 'y' && scroller.clientHeight < minScrollerLength)
       problems.push(`The list ${getName(scroller)} is only ${scroller.clientHeight} high`);

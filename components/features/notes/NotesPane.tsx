@@ -54,7 +54,7 @@ function NoteList({ jobId }: { jobId: string }): ReactElement {
           scrollEventThrottle={16}
           {...handlers}
         >
-          <View className="gap-3 px-3 pb-2">
+          <View className="gap-3 px-3 py-2">
             <View className="flex-row items-center gap-2 px-1">
               <Icon name="shield-account-outline" color="muted" size={18} />
               <Text color="muted" className="flex-1 text-sm">
