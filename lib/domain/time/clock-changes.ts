@@ -23,6 +23,8 @@ function getLastEntryTime({ entries, clockChanges }: Job): Timestamp | null {
 }
 
 function getAddedEntries(previousJob: Job, job: Job): Entry[] {
+  // A restored entry comes with a correction, and its `enteredAt` says nothing about the clock now.
+  if (job.corrections.length > previousJob.corrections.length) return [];
   return job.entries.slice(previousJob.entries.length).filter(({ source }) => source === 'phone');
 }
 

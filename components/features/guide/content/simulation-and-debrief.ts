@@ -20,7 +20,7 @@ export const SIMULATION_AND_DEBRIEF_SECTION: GuideSection = {
     },
     {
       heading: 'Compare',
-      text: 'In Jobs, tap Select, tick two to four jobs and tap Compare. Each column is headed by the job’s reference, and shows the time to the first of each event from activation, on scene, at patient or the arrest. A minus sign means before it. It ranks and judges nothing.',
+      text: 'In Jobs, tap Select, tick two to four jobs and tap Compare. Each column is headed by the job’s reference, and shows the time to the first of each event from activation, on scene, at patient or the arrest. A minus sign means before it, and “by” that an entry with no time may have been earlier. It ranks and judges nothing.',
     },
     {
       heading: 'Debrief notes',
