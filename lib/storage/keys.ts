@@ -4,6 +4,7 @@ export const BACKUP_KEY = 'backup';
 export const PRINTERS_KEY = 'printers';
 export const WATCH_KEY = 'watch';
 export const VITALS_DRAFTS_KEY = 'vitals-drafts';
+export const EVENT_DRAFT_KEY = 'event-draft';
 
 /** Names the database among the keys whose writes have failed. */
 export const DATABASE_KEY = 'database';

@@ -1,12 +1,12 @@
 import { type EventDraft, eventDraftSchema } from '@/lib/domain/catalogue/event-draft';
 import type { Services } from '@/lib/services/services';
+import { EVENT_DRAFT_KEY } from '@/lib/storage/keys';
 import type { RecordType } from '@/lib/storage/record';
 
 import type { CoreStores, FeatureStore } from './core-stores';
 import { createStoreEraser } from './job-archiver';
 import { createPersistentStore, type PersistentStore } from './persistent-store';
 
-const EVENT_DRAFT_KEY = 'event-draft';
 const EVENT_DRAFT_RECORD: RecordType<EventDraft | null> = {
   schema: eventDraftSchema.nullable(),
   migrations: [],

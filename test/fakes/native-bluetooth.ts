@@ -6,7 +6,7 @@ import {
 } from '@/dev/fakes/printer/simulated-session';
 import { createSimulatorStore } from '@/dev/fakes/printer/simulator-state';
 import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
-import { waitFor } from '@/lib/printing/timers';
+import { waitForDelay } from '@/lib/printing/timers';
 
 // Stand-ins for the three native modules, written from their Swift and Java sources.
 // The JavaScript above them runs unchanged.
@@ -135,7 +135,7 @@ function createBleModule() {
     ),
     disconnect: jest.fn((id: string, _force: boolean, callback: Callback) => {
       session?.closeSession();
-      pendingDisconnection = waitFor(BLE_DISCONNECTION_DELAY_MS).then(() => {
+      pendingDisconnection = waitForDelay(BLE_DISCONNECTION_DELAY_MS).then(() => {
         pendingDisconnection = undefined;
         DeviceEventEmitter.emit('bleDisconnection', { peripheral: id });
       });

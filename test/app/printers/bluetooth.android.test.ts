@@ -1,7 +1,7 @@
 import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 
 import { SIMULATED_PRINTERS } from '@/dev/fakes/simulated-printer';
-import { waitFor } from '@/lib/printing/timers';
+import { waitForDelay } from '@/lib/printing/timers';
 
 import { classicModule } from '../../fakes/native-bluetooth';
 import {
@@ -68,7 +68,7 @@ describe('access', () => {
 describe('scan', () => {
   test('lists paired and discovered devices, except those with only BLE', async () => {
     classicModule.startDiscovery.mockImplementation(async () => {
-      await waitFor(1000);
+      await waitForDelay(1000);
       const device = { address: 'A', name: 'XXZSV1', type: 'DUAL' };
       DeviceEventEmitter.emit('DEVICE_DISCOVERED', { device });
       return [{ address: 'B', name: 'Heart rate strap', type: 'LOW_ENERGY' }];
@@ -113,7 +113,7 @@ describe('while a timed-out connection attempt is still running', () => {
     let isConnecting = true;
     classicModule.connectToDevice
       .mockImplementationOnce(async () => {
-        await waitFor(attemptDurationMs);
+        await waitForDelay(attemptDurationMs);
         isConnecting = false;
         throw new Error('Connection failed');
       })
@@ -138,7 +138,7 @@ describe('while a timed-out connection attempt is still running', () => {
 test('closes a connection that succeeds after its timeout', async () => {
   let isConnected = false;
   classicModule.connectToDevice.mockImplementation(async (address) => {
-    await waitFor(30_000);
+    await waitForDelay(30_000);
     isConnected = true;
     return { address };
   });
