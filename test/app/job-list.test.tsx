@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import {
+  endJob,
   launchApp,
   press,
   pressAndroidBack,
@@ -32,10 +33,10 @@ describe('select mode', () => {
       createStoredServices({
         activeJob: buildJob(),
         completedJobs: [HANDOVER_JOB],
-        settings: { confirmations: false },
       }),
     );
-    await pressInOrder('Job', 'End job', 'Stand down', 'Jobs', 'Select', 'Select all');
+    await endJob('Stand down');
+    await pressInOrder('Jobs', 'Select', 'Select all');
     await pressInOrder('Job', /Resume$/, 'Resume job', 'Jobs');
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { hideErrorToast } from '@/hooks/use-error-toast';
 import { MINUTE_MS } from '@/lib/domain/time/timestamp';
-import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
+import { ACTIVE_STATE_KEY, DAMAGED_ENTRIES_KEY, getQuarantineKey } from '@/lib/storage/keys';
 
 import { createFakeServices } from '../fakes/fake-services';
 import {
@@ -14,7 +14,7 @@ import {
   startJob,
 } from '../support/app-driver';
 import { createFormat1Records } from '../support/format-1-jobs';
-import { buildCompletedJob, buildJob, buildPhase } from '../support/job-builder';
+import { buildCompletedJob, buildEvent, buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 import { createServicesWithRecords } from '../support/stores-driver';
 
@@ -97,6 +97,18 @@ describe('a damaged entry in the running job', () => {
     await relaunchApp(await launchWithDamagedStamp());
     expect(screen.getByText('Part of a job is missing')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with the app lock on: %s, %i cards name a damaged drug', async (isAppLockOn, cardCount) => {
+  const services = createStoredServices({ settings: { isAppLockOn } });
+  const rawValue = JSON.stringify(buildEvent('txa', '10:05'));
+  services.storage.values.set(getQuarantineKey(DAMAGED_ENTRIES_KEY, 'id'), rawValue);
+  await launchApp(services);
+  await press(/^1 saved record/);
+  expect(screen.queryAllByText(/It mentions TXA/)).toHaveLength(cardCount);
 });
 
 test('the card of an unreadable job shows the date from its list row', async () => {

@@ -233,3 +233,34 @@ describe('an entry timed after its job ended', () => {
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 });
+
+describe('with the app lock on', () => {
+  /** The completed job ended at 09:30. */
+  async function receiveDose(time: string) {
+    const endedJob = buildCompletedJob([buildPhase('activation', '09:00')], '09:30');
+    const { services } = await launchWithWatch(
+      createStoredServices({ completedJobs: [endedJob], settings: { isAppLockOn: true } }),
+    );
+    await sendDose(services, endedJob.id, time);
+  }
+
+  test('the Dashboard does not name an entry of a completed job', async () => {
+    await receiveDose('09:20');
+    expect(screen.getByText('An entry added after the job ended')).toBeOnTheScreen();
+  });
+
+  test('the review screen does not name an entry of a completed job', async () => {
+    await receiveDose('09:20');
+    await press(/^1 watch change to check/);
+    expect(screen.queryByText(/Fentanyl/)).toBeNull();
+  });
+
+  test('Add to a job lists a completed job only after unlocking', async () => {
+    await receiveDose('09:45');
+    await press(/^1 watch entry to review/);
+    await press('Add to a job');
+    expect(screen.queryByLabelText(/the job on the watch$/)).toBeNull();
+    await press('Completed jobs, Unlock to see');
+    expect(screen.getByLabelText(/the job on the watch$/)).toBeOnTheScreen();
+  });
+});

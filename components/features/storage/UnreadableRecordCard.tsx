@@ -6,6 +6,7 @@ import { IconTile } from '@/components/primitives/display/IconTile';
 import { Text } from '@/components/primitives/display/Text';
 import { useStores } from '@/hooks/use-app';
 import { useJobSummaries } from '@/hooks/use-history';
+import { useIsLocked } from '@/hooks/use-is-locked';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatTimestamp } from '@/lib/domain/time/time-format';
 import type { Timestamp } from '@/lib/domain/time/timestamp';
@@ -26,6 +27,7 @@ function useJobTime(record: UnreadableRecord): Timestamp | null {
 export function UnreadableRecordCard({ record }: { record: UnreadableRecord }): ReactElement {
   const isBlocking = useStores().persistentStores.some(({ key }) => key === record.key);
   const jobTime = useJobTime(record);
+  const isLocked = useIsLocked();
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row items-center gap-3 px-1 pt-1">
@@ -41,7 +43,10 @@ export function UnreadableRecordCard({ record }: { record: UnreadableRecord }): 
       </View>
       <Text color="muted" className="px-1 text-sm">
         {joinParts(
-          [getRecordCause(record), isBlocking && 'Until it is read, it cannot be changed.'],
+          [
+            getRecordCause(record, isLocked),
+            isBlocking && 'Until it is read, it cannot be changed.',
+          ],
           ' ',
         )}
       </Text>

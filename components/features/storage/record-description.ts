@@ -41,9 +41,9 @@ export function getRecordName(record: UnreadableRecord): string {
   return RECORD_NAMES[getOriginalKey(record)] ?? 'Unfinished input';
 }
 
-export function getRecordCause(record: UnreadableRecord): string {
+export function getRecordCause(record: UnreadableRecord, isLocked: boolean): string {
   if (record.status !== 'invalid' || !isDamagedEntry(record)) return CAUSES[record.status];
-  const labels = findEventLabels(record.rawValue).slice(0, MAX_LABEL_COUNT);
+  const labels = isLocked ? [] : findEventLabels(record.rawValue).slice(0, MAX_LABEL_COUNT);
   return joinParts(
     [
       'It is damaged, so it has been left out of the job and kept here.',

@@ -10,10 +10,12 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
+import { useIsLocked } from '@/hooks/use-is-locked';
 import { useSheet } from '@/hooks/use-sheet';
 import type { AddToJobResult } from '@/lib/watch/phone/watch-receiver';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
 
+import { UnlockRow } from '../lock/UnlockRow';
 import { describeEvent } from '../watch/review-text';
 import { useJobChoices } from './use-job-choices';
 
@@ -25,6 +27,7 @@ interface AddToJobSheetProps {
 /** No job is preselected, so that one accidental tap cannot add the entry to the wrong job. */
 export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactElement {
   const { addToJob } = useStores().watch;
+  const isLocked = useIsLocked();
   const { choices, status } = useJobChoices(event);
   const [jobId, setJobId] = useState<string | null>(null);
   const { closeSheet } = useSheet();
@@ -45,7 +48,7 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
         <Button
           label="Add to this job"
           variant="primary"
-          isDisabled={!jobId}
+          isDisabled={!choices.some(({ id }) => id === jobId)}
           onPress={() => void addToChosenJob()}
         />
       }
@@ -75,6 +78,7 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
           onPress={() => setJobId(id)}
         />
       ))}
+      {isLocked && <UnlockRow title="Completed jobs" />}
       {status === 'loading' && <LoadingState message="Loading jobs" />}
       {status === 'failed' && (
         <Notice
@@ -83,7 +87,7 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
           message="Close this and try again. The entry is kept."
         />
       )}
-      {status === 'loaded' && choices.length === 0 && (
+      {status === 'loaded' && choices.length === 0 && !isLocked && (
         <Notice
           tone="neutral"
           icon="information-outline"

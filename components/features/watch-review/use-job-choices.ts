@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useStores } from '@/hooks/use-app';
 import { type HistoryQuery, useHistoryQuery } from '@/hooks/use-history';
+import { useIsLocked } from '@/hooks/use-is-locked';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getJobStartTime } from '@/lib/domain/job/job-index';
 import type { JobSummary } from '@/lib/domain/job/job-summary';
@@ -52,13 +53,14 @@ function createChoice(
   return { id, title, subtitle };
 }
 
-/** Returns the active job, then the completed jobs that started nearest to `event`. */
+/** Returns the active job, then, unless they are locked, the completed jobs that started nearest to `event`. */
 export function useJobChoices(event: EntryEvent): {
   choices: JobChoice[];
   status: HistoryQuery<unknown>['status'];
 } {
   const activeJob = useStoreSelector(useStores().jobs, ({ data }) => data.activeJob);
-  const { status, data: summaries } = useHistoryQuery(listNearestJobs, event);
+  const { status, data: nearestJobs } = useHistoryQuery(listNearestJobs, event);
+  const summaries = useIsLocked() ? undefined : nearestJobs;
 
   const choices = useMemo(() => {
     const completedChoices = (summaries ?? []).map((summary) =>

@@ -5,6 +5,7 @@ import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { ListRow } from '@/components/primitives/display/ListRow';
 import { Notice } from '@/components/primitives/feedback/Notice';
 import { useStores } from '@/hooks/use-app';
+import { useIsJobLocked } from '@/hooks/use-is-locked';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 
@@ -32,7 +33,8 @@ export function WatchReviewNotice(): ReactElement[] {
     reviewCount: data.reviewItems.length,
     updates: data.updates,
   }));
-  return createInboxWarnings(reviewCount, updates).map((warning) => (
+  const isLocked = useIsJobLocked(updates.at(-1)?.jobId);
+  return createInboxWarnings(reviewCount, updates, isLocked).map((warning) => (
     <WarningRow key={warning.title} {...warning} />
   ));
 }

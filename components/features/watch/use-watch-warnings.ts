@@ -19,7 +19,11 @@ const OUT_OF_RANGE_WARNING: WatchWarning = {
   isReviewable: false,
 };
 
-export function createInboxWarnings(reviewCount: number, updates: WatchUpdate[]): WatchWarning[] {
+export function createInboxWarnings(
+  reviewCount: number,
+  updates: WatchUpdate[],
+  isLastUpdateLocked = false,
+): WatchWarning[] {
   const lastUpdate = updates.at(-1);
   return [
     reviewCount > 0 && {
@@ -29,7 +33,7 @@ export function createInboxWarnings(reviewCount: number, updates: WatchUpdate[])
     },
     lastUpdate !== undefined && {
       title: `${formatCount(updates.length, 'watch change', 'watch changes')} to check`,
-      message: `${lastUpdate.label} ${UPDATE_TEXT[lastUpdate.type].summary}`,
+      message: `${isLastUpdateLocked ? 'An entry' : lastUpdate.label} ${UPDATE_TEXT[lastUpdate.type].summary}`,
       isReviewable: true,
     },
   ].filter((warning) => warning !== false);
