@@ -97,3 +97,14 @@ test('bold text sets no font weight, which Android would apply to the bold famil
     'fontWeight',
   );
 });
+
+test('a line height and a letter spacing in pixels override those of the text size', async () => {
+  await launchStyledApp();
+  await press('Job');
+  await press('Arrest');
+  expect(screen.getByText('Asystole')).toHaveStyle({
+    fontSize: 14,
+    lineHeight: 16,
+    letterSpacing: -0.2,
+  });
+});

@@ -42,7 +42,7 @@ export function JobPanes({ jobId, initialPane = 'timings' }: JobPanesProps): Rea
   function openPane(name: PaneName): void {
     Keyboard.dismiss();
     setPaneName(name);
-    if (!visitedNames.includes(name)) setVisitedNames([...visitedNames, name]);
+    setVisitedNames((names) => (names.includes(name) ? names : [...names, name]));
   }
 
   // Showing a hidden pane again costs about a third of mounting it.

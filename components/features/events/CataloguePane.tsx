@@ -76,7 +76,7 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
             className={`flex-row gap-1.5 ${isHeightFilled ? 'min-h-[74px] grow' : ''}`}
           >
             {row.map((eventType, index) => (
-              <View key={eventType?.code ?? index} style={styles.cell}>
+              <View key={eventType?.code ?? index} cssInterop={false} style={styles.cell}>
                 {eventType && (
                   <EventButton
                     jobId={jobId}

@@ -9,6 +9,7 @@ export function SyringeStripe({ color }: { color: SyringeColor | null }): ReactE
   return (
     color && (
       <View
+        cssInterop={false}
         testID="syringe-stripe"
         style={[styles.stripe, { backgroundColor: SYRINGE_COLOR_VALUES[color] }]}
       />

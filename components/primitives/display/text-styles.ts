@@ -22,10 +22,17 @@ export const DEFAULT_TEXT_CLASSES = 'font-normal text-base';
 
 const styleCache = new Map<string, TextStyle | null>();
 
+function getClassStyle(name: string): TextStyle | undefined {
+  const [, utility, length] = /^(leading|tracking)-\[(-?[\d.]+)px]$/.exec(name) ?? [];
+  if (utility === 'leading') return { lineHeight: Number(length) };
+  if (utility === 'tracking') return { letterSpacing: Number(length) };
+  return CLASS_STYLES[name];
+}
+
 function createTextStyle(className: string): TextStyle | null {
-  const names = `${DEFAULT_TEXT_CLASSES} ${className}`.trim().split(/\s+/);
-  if (!names.every((name) => name in CLASS_STYLES)) return null;
-  const style: TextStyle = Object.assign({}, ...names.map((name) => CLASS_STYLES[name]));
+  const classStyles = `${DEFAULT_TEXT_CLASSES} ${className}`.trim().split(/\s+/).map(getClassStyle);
+  if (classStyles.includes(undefined)) return null;
+  const style: TextStyle = Object.assign({}, ...classStyles);
   return StyleSheet.create({ style }).style;
 }
 

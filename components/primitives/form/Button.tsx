@@ -1,6 +1,6 @@
 import { cva } from 'class-variance-authority';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { ColorToken } from '@/lib/design/tokens';
@@ -82,7 +82,7 @@ export function Button({
     >
       {icon && <Icon name={icon} color={color} size={isIconOnly ? 28 : iconSize} />}
       {!isIconOnly && (
-        <View className="shrink">
+        <View cssInterop={false} style={styles.labels}>
           <Text
             color={color}
             maxFontSizeMultiplier={maxFontScale}
@@ -104,3 +104,5 @@ export function Button({
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({ labels: { flexShrink: 1 } });

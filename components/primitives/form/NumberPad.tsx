@@ -6,7 +6,7 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -75,13 +75,13 @@ export function NumberPad({ extraKey = '.', onPressKey, children }: NumberPadPro
     <View className="flex-row gap-1">
       <View className="flex-1 gap-1">
         {DIGIT_ROWS.map((digits) => (
-          <View key={digits[0]} className="grow flex-row gap-1">
+          <View key={digits[0]} cssInterop={false} style={styles.row}>
             {digits.map((digit) => (
               <Key key={digit} value={digit} onPress={pressKey} />
             ))}
           </View>
         ))}
-        <View className="grow flex-row gap-1">
+        <View cssInterop={false} style={styles.row}>
           <Key value={extraKey ?? '.'} isDisabled={extraKey === null} onPress={pressKey} />
           <Key value="0" onPress={pressKey} />
           <Key value="backspace" onPress={pressKey} />
@@ -91,3 +91,5 @@ export function NumberPad({ extraKey = '.', onPressKey, children }: NumberPadPro
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexGrow: 1, flexDirection: 'row', gap: 4 } });
