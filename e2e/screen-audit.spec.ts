@@ -32,15 +32,17 @@ for (const { name: setupName, checks, use } of SETUPS) {
     for (const { name, runScenario } of ALL_SCENARIOS) {
       test(`${name} passes the screen audit`, async ({ app, page, navigationBar }) => {
         test.slow();
-        const problems: string[] = [];
-        await runScenario(app, async (stateName) => {
+        const insets = getDeviceInsets(page.viewportSize()!, navigationBar);
+        async function findProblems() {
           await app.waitForAnimations();
-          const insets = getDeviceInsets(page.viewportSize()!, navigationBar);
-          const found = await page.evaluate(findVisibilityProblems, insets);
-          for (const check of [findClippedText, ...checks]) found.push(...(await check(page)));
-          problems.push(...found.map((problem) => `${stateName}: ${problem}`));
-        });
-        expect(problems).toEqual([]);
+          const problems = await page.evaluate(findVisibilityProblems, insets);
+          for (const check of [findClippedText, ...checks]) problems.push(...(await check(page)));
+          return problems;
+        }
+        // A query can answer between two checks, so a problem counts only if it lasts.
+        await runScenario(app, (stateName) =>
+          expect.configure({ soft: true }).poll(findProblems, stateName).toEqual([]),
+        );
       });
     }
   });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { AppPage } from '../support/app-page';
-import { delayStorageReads } from '../support/storage-faults';
+import { pauseStorageReads } from '../support/storage-faults';
 import type { ScreenScenario } from './screen-scenario';
 
 async function scrollToChart(app: AppPage, subject: string) {
@@ -19,6 +19,7 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.press('Jobs', 'Life extinct');
     await capture('jobs-filtered-to-nothing');
     await app.press('Audit');
+    await expect(app.getText('Jobs by outcome')).toBeVisible();
     await capture('audit-lacking-data');
   },
 
@@ -42,27 +43,28 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.pressDevControls('40 past jobs');
     await app.press('Jobs', 'Select', 'Select all', 'Export');
     await capture('export-formats');
-    const restoreReads = await delayStorageReads(app.page);
+    const resumeReads = await pauseStorageReads(app.page, 1);
     await app.press(/^Archive/);
     await expect(app.getText(/^[1-9]\d* of 40 jobs$/)).toBeVisible();
     await capture('export-progress');
     await app.press('Cancel export');
-    await restoreReads();
+    await resumeReads();
     await app.pressDevControls('Damaged listed job');
     await app.press('Jobs', 'Select', 'Select all', 'Export', /^Text/);
     await expect(app.getControl('Share anyway')).toBeVisible();
     await capture('export-unreadable-job');
     await app.press('Cancel', 'Done', 'Audit', /Change period$/, 'All time');
+    await expect(app.getText('Jobs by outcome')).toBeVisible();
     await capture('audit-unreadable-job');
   },
 
   async audit(app, capture) {
     await app.pressDevControls('40 past jobs');
     await app.press('Jobs');
-    const restoreReads = await delayStorageReads(app.page);
+    const resumeReads = await pauseStorageReads(app.page);
     await app.press('Audit');
     await capture('audit-reading');
-    await restoreReads();
+    await resumeReads();
     await expect(app.getText('Jobs by outcome')).toBeVisible();
     await capture('audit');
     await app.press(/Change period$/);

@@ -2,7 +2,7 @@ import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
 
 import { createFormat1Records } from '../../test/support/format-1-jobs';
 import { expect } from '../support/app-page';
-import { delayStorageReads, readStoredValue, relaunchWithValues } from '../support/storage-faults';
+import { pauseStorageReads, readStoredValue, relaunchWithValues } from '../support/storage-faults';
 import type { ScreenScenario } from './screen-scenario';
 
 export const storageScenarios: Record<string, ScreenScenario> = {
@@ -29,11 +29,12 @@ export const storageScenarios: Record<string, ScreenScenario> = {
   async migration(app, capture) {
     await relaunchWithValues(app.page, createFormat1Records(600));
     await expect(app.getText(/^[1-9]\d* of 600 jobs/)).toBeVisible();
-    await delayStorageReads(app.page);
+    const resumeReads = await pauseStorageReads(app.page);
     await capture('storage-migration');
     await app.press('Jobs');
     await capture('storage-migration-jobs');
     await app.pressDevControls('Fail writes');
+    await resumeReads();
     await expect(app.getText('Job history not updated')).toBeVisible();
     await capture('storage-migration-failed');
   },

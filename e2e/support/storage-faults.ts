@@ -2,20 +2,27 @@ import type { Page } from '@playwright/test';
 
 import { PRINTERS_KEY } from '@/lib/storage/keys';
 
-const READ_DELAY_MS = 500;
-
-/** Slows reads of whole jobs, so that progress stays on screen. Returns the function that undoes it. */
-export async function delayStorageReads(page: Page) {
-  const restore = await page.evaluateHandle((delayMs) => {
+/**
+ * Lets `allowedCount` reads of whole jobs through and blocks the rest, so that progress stays on
+ * screen. Returns the function that resumes them.
+ */
+export async function pauseStorageReads(page: Page, allowedCount = 0) {
+  const resume = await page.evaluateHandle((remainingCount) => {
     // The preview's database runs in a worker, which is sent the SQL of each statement.
     const { postMessage } = Worker.prototype;
+    const blockedSends: (() => void)[] = [];
     Worker.prototype.postMessage = function (message) {
-      const isJobRead = JSON.stringify(message).includes('SELECT id, record');
-      setTimeout(() => postMessage.call(this, message), isJobRead ? delayMs : 0);
+      const send = () => postMessage.call(this, message);
+      if (JSON.stringify(message).includes('SELECT id, record')) remainingCount -= 1;
+      if (remainingCount < 0) blockedSends.push(send);
+      else send();
     };
-    return () => void (Worker.prototype.postMessage = postMessage);
-  }, READ_DELAY_MS);
-  return () => restore.evaluate((restorePostMessage) => restorePostMessage());
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      blockedSends.forEach((send) => send());
+    };
+  }, allowedCount);
+  return () => resume.evaluate((resumeReads) => resumeReads());
 }
 
 function openKeyValueDatabase(page: Page) {
