@@ -47,6 +47,8 @@ export class AppPage {
   /** Presses each control in turn, skipping the debounce after each. */
   async press(...names: Name[]) {
     for (const name of names) {
+      // A sheet can start to slide between the two halves of a click, which then misses.
+      if ((await this.page.locator('[role="dialog"]').count()) > 0) await this.waitForAnimations();
       await this.getControl(name).click();
       await this.skipDebounce();
     }

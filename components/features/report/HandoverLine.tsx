@@ -7,7 +7,13 @@ import type { ReportLine } from '@/lib/reports/report-model';
 
 import { LineText } from './LineText';
 
-export function HandoverLine({ line }: { line: ReportLine }): ReactElement {
+interface HandoverLineProps {
+  line: ReportLine;
+  /** Puts the time under the text, which then has the whole width. */
+  isStacked: boolean;
+}
+
+export function HandoverLine({ line, isStacked }: HandoverLineProps): ReactElement {
   const { label, text, remark, news2, time } = line;
   const spokenLine = {
     ...line,
@@ -16,12 +22,12 @@ export function HandoverLine({ line }: { line: ReportLine }): ReactElement {
   };
   if (!time) return <LineText line={spokenLine} isSpoken />;
   return (
-    <View accessible className="flex-row items-start gap-2">
+    <View accessible className={isStacked ? undefined : 'flex-row items-start gap-2'}>
       <LineText line={spokenLine} isSpoken />
       <Text
         isTabular
         color="muted"
-        className="max-w-[40%] shrink-0 text-right text-sm leading-[22px]"
+        className={`text-sm leading-[22px] ${isStacked ? '' : 'max-w-[40%] shrink-0 text-right'}`}
       >
         {time}
       </Text>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { NOT_RECORDED, type ReportSection } from '@/lib/reports/report-model';
+import { NOT_RECORDED, type ReportLine, type ReportSection } from '@/lib/reports/report-model';
 
 import { HandoverLine } from './HandoverLine';
 import { SignsTable } from './SignsTable';
@@ -21,6 +21,22 @@ export function HandoverSection({ section }: { section: ReportSection }): ReactE
     tableLines.every(({ label }) => label?.length === CLOCK_TIME_LENGTH);
   // The letter is enough, unless it is one of the two Ts or has nothing beside it.
   const showsTitle = letter === 'T' || lines[0]?.text === NOT_RECORDED;
+  const liveFigureLines = lines.filter(({ getLiveFigure }) => getLiveFigure);
+
+  // The arrest's figures are short, and share rows so that the handover fits one screen.
+  function renderLine(line: ReportLine, index: number): ReactElement | null {
+    if (!line.getLiveFigure)
+      return <HandoverLine key={index} line={line} isStacked={hasLargeText} />;
+    if (line !== liveFigureLines[0]) return null;
+    return (
+      <View key={index} className="flex-row flex-wrap gap-x-4">
+        {liveFigureLines.map((figureLine) => (
+          <HandoverLine key={figureLine.text} line={figureLine} isStacked={hasLargeText} />
+        ))}
+      </View>
+    );
+  }
+
   return (
     <View testID={`handover-${title}`} className="flex-row gap-2 border-t border-border py-1">
       <Text
@@ -39,9 +55,7 @@ export function HandoverSection({ section }: { section: ReportSection }): ReactE
           </Text>
         )}
         {hasTable && <SignsTable columns={columns} lines={tableLines} />}
-        {lines.map(
-          (line, index) => !(hasTable && line.tableRow) && <HandoverLine key={index} line={line} />,
-        )}
+        {lines.map((line, index) => !(hasTable && line.tableRow) && renderLine(line, index))}
       </View>
     </View>
   );
