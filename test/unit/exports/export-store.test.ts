@@ -206,5 +206,5 @@ test('an audit reflects a correction made since the last audit', async () => {
   jobs.updateJob(job.id, (current) =>
     addEntry(current, createEntry(buildEvent('txa', null), 'txa-entry', job.endedAt)),
   );
-  expect((await auditJobs())?.drugs).toMatchObject([{ code: 'txa', eventCount: 1 }]);
+  expect((await auditJobs())?.drugs).toMatchObject([{ label: 'TXA', eventCount: 1 }]);
 });
