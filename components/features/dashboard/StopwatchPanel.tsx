@@ -19,21 +19,23 @@ function Stopwatch({ jobId }: { jobId: string }): ReactElement {
   const { caption, isRunning, hasWarning, getText } = useStopwatch(jobId);
   const { isShort } = useWindowLayout();
   const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
+  const isSmall = isShort || hasHours;
   const digitColor = isRunning ? 'foreground' : 'muted';
   return (
     <View accessible className={`flex-row items-center ${isShort ? 'h-12' : 'h-20'}`}>
-      <View className="flex-1 flex-row items-baseline gap-2.5">
+      {/* Aligned at the bottom, so that an alert's longer caption wraps upwards. */}
+      <View className="flex-1 flex-row items-end gap-2.5">
         <ClockText
           testID="stopwatch"
           color={hasWarning ? 'warning' : digitColor}
           maxFontSizeMultiplier={1}
-          className={`font-bold ${isShort || hasHours ? 'text-4xl' : 'text-7xl tracking-[-2px]'}`}
+          className={`font-bold ${isSmall ? 'text-4xl' : 'text-7xl tracking-[-2px]'}`}
           getText={getText}
         />
         <Text
           color={hasWarning ? 'warning' : 'muted'}
           maxFontSizeMultiplier={1.15}
-          className={`shrink leading-[20px] ${hasWarning ? 'font-semibold' : ''}`}
+          className={`shrink leading-[20px] ${isSmall ? 'mb-1' : 'mb-2.5'} ${hasWarning ? 'font-semibold' : ''}`}
         >
           {caption}
         </Text>
