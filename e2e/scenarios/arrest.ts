@@ -42,6 +42,7 @@ export const arrestScenarios: Record<string, ScreenScenario> = {
     await app.press('Re-arrest');
     await app.setClock('10:50:00');
     await app.press('Rhythm: asystole');
+    await app.getControl(/^ROSC/).getByText('46:00').waitFor();
     await capture('arrest-re-arrest');
     await app.press(/^Total time in arrest/);
     await capture('arrest-working');

@@ -59,10 +59,12 @@ interface LastTimeProps {
   usage: EventUsage;
   color: ColorToken;
   isCompact: boolean;
+  /** True in the narrowest button of a compact row, which `00:00 ago` would overflow. */
+  isNarrow: boolean;
 }
 
 /** The time since the last timed entry or, in a completed job, its clock time. */
-function LastTime({ usage, color, isCompact }: LastTimeProps): ReactElement {
+function LastTime({ usage, color, isCompact, isNarrow }: LastTimeProps): ReactElement {
   function getText(now: Timestamp): string {
     const seconds = getSecondsSinceLast(usage, now);
     return seconds === null
@@ -75,7 +77,7 @@ function LastTime({ usage, color, isCompact }: LastTimeProps): ReactElement {
   const hasHours = useClockSelector((now) => getText(now).length > '00:00'.length);
   const { hasLargeText } = useWindowLayout();
   const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE };
-  const compactClass = hasHours || hasLargeText ? 'text-xl' : 'text-2xl';
+  const compactClass = hasHours || hasLargeText || isNarrow ? 'text-xl' : 'text-2xl';
   const numberClass = isCompact ? compactClass : 'text-3xl';
   return (
     <View className="flex-row items-baseline gap-1">
@@ -151,7 +153,9 @@ export function PrimaryArrestButton({
           </Text>
         )}
       </View>
-      {count > 0 && <LastTime usage={usage} color={color} isCompact={isCompact} />}
+      {count > 0 && (
+        <LastTime usage={usage} color={color} isCompact={isCompact} isNarrow={variant === 'rosc'} />
+      )}
     </PressTarget>
   );
 }
