@@ -1,8 +1,8 @@
 import { isSameEventType, RATE_UNITS } from '@/lib/domain/catalogue/catalogue';
 import { formatDoseTotal } from '@/lib/domain/catalogue/dose-totals';
+import { formatDose } from '@/lib/domain/catalogue/event-details';
 import { isPossibleDuplicate } from '@/lib/domain/job/duplicate-doses';
 import type { JobEvent } from '@/lib/domain/job/entry';
-import { formatDose } from '@/lib/domain/job/entry-format';
 import type { Job } from '@/lib/domain/job/job';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 

@@ -5,8 +5,8 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { formatDose } from '@/lib/domain/catalogue/event-details';
 import { findLastDose } from '@/lib/domain/catalogue/event-usage';
-import { formatDose } from '@/lib/domain/job/entry-format';
 import { joinParts } from '@/lib/domain/text/text-format';
 
 import { type EventForm, setDoseValue } from './use-event-form';

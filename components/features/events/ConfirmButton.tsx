@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/primitives/form/Button';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
-import { formatDose } from '@/lib/domain/job/entry-format';
+import { formatDose } from '@/lib/domain/catalogue/event-details';
 import { formatCount, joinParts } from '@/lib/domain/text/text-format';
 import { eventFormSchema } from '@/lib/validations/event-form';
 

@@ -1,8 +1,7 @@
 import Big from 'big.js';
 
-import { formatDose } from '../job/entry-format';
 import { ENERGY_UNIT, RATE_UNITS } from './catalogue';
-import type { Dose } from './event-details';
+import { type Dose, formatDose } from './event-details';
 
 const UNITS_WITHOUT_TOTAL = new Set<string | null>([...RATE_UNITS, ENERGY_UNIT]);
 

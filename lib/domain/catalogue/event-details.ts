@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { joinParts } from '../text/text-format';
+
 const EVENT_CATEGORIES = ['drug', 'intervention', 'arrest', 'marker'] as const;
 export const MAIN_DRUG_ROUTES = ['IV', 'IO', 'IM', 'IN'] as const;
 export const MORE_DRUG_ROUTES = [
@@ -27,3 +29,8 @@ export const eventDetailsSchema = z.object({
 export type EventCategory = (typeof EVENT_CATEGORIES)[number];
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
 export type Dose = Pick<EventDetails, 'dose' | 'unit' | 'route'>;
+
+/** Returns, for example, `50 micrograms IV`, or an empty string. */
+export function formatDose({ dose, unit, route }: Dose): string {
+  return joinParts([dose, dose && unit, route === 'other' ? 'other route' : route], ' ');
+}

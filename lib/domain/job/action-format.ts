@@ -1,9 +1,10 @@
+import { formatDose } from '../catalogue/event-details';
 import { formatCount, joinParts } from '../text/text-format';
 import { formatClockTime, formatTimestamp } from '../time/time-format';
 import { getDayIndex } from '../time/timestamp';
 import type { Action, Change } from './action';
 import type { Entry } from './entry';
-import { formatDose, formatNumberedLabel, getEntryLabel, getNumberedEvents } from './entry-format';
+import { formatNumberedLabel, getEntryLabel, getNumberedEvents } from './entry-format';
 import { findLastValue } from './entry-history';
 import type { Correction, EntryCorrection, Job } from './job';
 import { formatJobFacts } from './job-facts';

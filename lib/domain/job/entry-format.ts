@@ -1,20 +1,11 @@
 import { ARREST_EVENTS } from '../catalogue/catalogue';
-import type { EventDetails } from '../catalogue/event-details';
+import { formatDose } from '../catalogue/event-details';
 import { getEventsOfType } from '../catalogue/event-usage';
 import { joinParts } from '../text/text-format';
 import { formatVitals } from '../vitals/vitals-format';
 import type { Entry } from './entry';
 import type { Job } from './job';
 import { INITIAL_ANSWER_LABELS, INITIAL_EVENT_LABELS, PHASE_LABELS } from './labels';
-
-/** Returns, for example, `50 micrograms IV`, or an empty string. */
-export function formatDose({
-  dose,
-  unit,
-  route,
-}: Pick<EventDetails, 'dose' | 'unit' | 'route'>): string {
-  return joinParts([dose, dose && unit, route === 'other' ? 'other route' : route], ' ');
-}
 
 /** Returns the identifier of the type of `entry`, such as `onScene` or `fentanyl`. */
 export function getEntryCode(entry: Entry): string {

@@ -1,7 +1,8 @@
 import { getArrestNotes } from '@/lib/domain/arrest/arrest-times';
 import { getRhythmName, isSameEventType } from '@/lib/domain/catalogue/catalogue';
+import { formatDose } from '@/lib/domain/catalogue/event-details';
 import type { JobEvent } from '@/lib/domain/job/entry';
-import { formatDose, getEntryDetail } from '@/lib/domain/job/entry-format';
+import { getEntryDetail } from '@/lib/domain/job/entry-format';
 import { isUnlabelledMarker } from '@/lib/domain/job/entry-history';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
