@@ -34,6 +34,7 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.press('Delete');
     await capture('jobs-delete-confirm');
     await app.press('Delete 2 jobs');
+    await expect(app.getText('2 jobs deleted')).toBeVisible();
     await capture('jobs-deleted');
     await app.press(/^Life extinct, Sat 9 Jan/);
     await capture('jobs-open');
