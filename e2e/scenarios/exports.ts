@@ -36,6 +36,10 @@ export const exportsScenarios: Record<string, ScreenScenario> = {
     await app.press('Delete 2 jobs');
     await expect(app.getText('2 jobs deleted')).toBeVisible();
     await capture('jobs-deleted');
+    // The list keeps its position, which with large text is past the first row.
+    await app.page.mouse.move(180, 200);
+    await app.page.mouse.wheel(0, -5000);
+    await app.waitForAnimations();
     await app.press(/^Life extinct, Sat 9 Jan/);
     await capture('jobs-open');
   },
