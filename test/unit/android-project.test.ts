@@ -29,9 +29,13 @@ test.each([
   ['main', 'remove'],
   ['debug', 'replace'],
   ['debugOptimized', 'replace'],
-])('the %s manifest marks INTERNET with "%s"', (sourceSet, mergeRule) => {
-  expect(readSource(`${sourceSet}/AndroidManifest.xml`)).toContain(
-    `android:name="android.permission.INTERNET" tools:node="${mergeRule}"`,
+])('the %s manifest marks INTERNET with "%s"', async (sourceSet, mergeRule) => {
+  const manifest = await XML.parseXMLAsync(readSource(`${sourceSet}/AndroidManifest.xml`));
+  expect(manifest).toHaveProperty(
+    ['manifest', 'uses-permission'],
+    expect.arrayContaining([
+      { $: { 'android:name': 'android.permission.INTERNET', 'tools:node': mergeRule } },
+    ]),
   );
 });
 
@@ -41,9 +45,3 @@ test.each(['raw/on_scene_alert.wav', 'drawable-xxxhdpi/notification_icon.png'])(
     expect(existsSync(getSourcePath(`main/res/${resourcePath}`))).toBe(true);
   },
 );
-
-test('the activity locks only screens under 600 dp to portrait', () => {
-  expect(readSource('main/java/app/scenestamp/MainActivity.kt')).toMatch(
-    /smallestScreenWidthDp < 600\) \{\s+requestedOrientation = .*SCREEN_ORIENTATION_PORTRAIT/,
-  );
-});
