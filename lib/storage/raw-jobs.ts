@@ -19,6 +19,11 @@ export function findEventLabels(rawValue: string): string[] {
   return [...new Set(Array.from(rawValue.matchAll(LABEL_PATTERN), ([, label = '']) => label))];
 }
 
+/** True if `text` is in `rawValue`, escaped as it is in a JSON string. */
+export function containsText(rawValue: string, text: string): boolean {
+  return rawValue.includes(JSON.stringify(text).slice(1, -1));
+}
+
 /** Cuts the text of `jobIds` out of `rawValue`. Returns null if no other job's text is left. */
 export function removeRawJobs(rawValue: string, jobIds: ReadonlySet<string>): string | null {
   if (![...jobIds].some((jobId) => rawValue.includes(`"${jobId}"`))) return rawValue;

@@ -38,17 +38,20 @@ export interface PersistentStore<T> extends StoreApi<PersistentState<T>> {
 interface PersistentStoreOptions<T> {
   key: string;
   type: RecordType<T>;
+  /** Used when nothing is stored. */
   defaultData: T;
+  /** Used in place of a stored value that is unread or unreadable. */
+  fallbackData?: T;
 }
 
 /** A zustand store whose `data` is kept under one storage key. */
 export function createPersistentStore<T>(
-  { key, type, defaultData }: PersistentStoreOptions<T>,
+  { key, type, defaultData, fallbackData = defaultData }: PersistentStoreOptions<T>,
   { storage, storageStatus, createId }: PersistenceDependencies,
 ): PersistentStore<T> {
   const store = createStore<PersistentState<T>>()(() => ({
-    data: defaultData,
-    savedData: defaultData,
+    data: fallbackData,
+    savedData: fallbackData,
     isLoaded: false,
   }));
   const { setWriteFailed, reportUnreadable, clearUnreadable } = storageStatus.getState();
@@ -71,7 +74,8 @@ export function createPersistentStore<T>(
     if ('rawValue' in result) queueQuarantine(key, result.rawValue);
     if (result.status === 'valid' && result.damagedValue)
       queueQuarantine(DAMAGED_ENTRIES_KEY, result.damagedValue);
-    const data = result.status === 'valid' ? result.data : defaultData;
+    const replacementData = isUnreadable(result) ? fallbackData : defaultData;
+    const data = result.status === 'valid' ? result.data : replacementData;
     clearUnreadable(key);
     store.setState({ data, savedData: data, isLoaded: true });
     if (unwrittenQuarantine || isUnreadable(result)) setWriteFailed(key, !(await writeValue(data)));

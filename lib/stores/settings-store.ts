@@ -12,7 +12,13 @@ export type SettingsStore = PersistentStore<Settings>;
 
 export function createSettingsStore(dependencies: PersistenceDependencies): SettingsStore {
   return createPersistentStore(
-    { key: SETTINGS_KEY, type: SETTINGS_RECORD, defaultData: DEFAULT_SETTINGS },
+    {
+      key: SETTINGS_KEY,
+      type: SETTINGS_RECORD,
+      defaultData: DEFAULT_SETTINGS,
+      // The unreadable settings may have had the app lock on.
+      fallbackData: { ...DEFAULT_SETTINGS, isAppLockOn: true },
+    },
     dependencies,
   );
 }

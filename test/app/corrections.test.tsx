@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MARKER } from '@/lib/domain/catalogue/catalogue';
+import { DAMAGED_ENTRIES_KEY, getQuarantineKey } from '@/lib/storage/keys';
 
 import {
   doubleTap,
@@ -198,6 +199,29 @@ test('a name that was edited out is not exported once it is erased', async () =>
   expect(await getSharedText(services)).toMatch(
     /Was: Marker, text erased.*\s+Now: Marker, Seizure/,
   );
+});
+
+describe('Erase text', () => {
+  const activeJob = buildJob([buildEvent(MARKER, '09:30', { detail: 'Jo “JB” "Bloggs"' })]);
+
+  test('deletes the exported files that are still in the cache', async () => {
+    const { fileSharing } = await launchApp(createStoredServices({ activeJob }));
+    for (const name of ['Job', 'Report', 'Export spreadsheet', 'Back']) await press(name);
+    expect(fileSharing.cachedFiles.size).toBe(1);
+    for (const name of [/^Event log/, /^Edit Marker/, 'Erase text', 'Erase']) await press(name);
+    expect(fileSharing.cachedFiles.size).toBe(0);
+  });
+
+  test('says that unreadable data also holds the text, and opens it for deletion', async () => {
+    const services = createStoredServices({ activeJob });
+    const quarantineKey = getQuarantineKey(DAMAGED_ENTRIES_KEY, 'id');
+    services.storage.values.set(quarantineKey, JSON.stringify(activeJob.entries));
+    await launchApp(services);
+    for (const name of [/^Event log/, /^Edit Marker/, 'Erase text']) await press(name);
+    expect(screen.getByText('Also in unreadable data')).toBeOnTheScreen();
+    for (const name of ['Erase', 'Delete', 'Delete data']) await press(name);
+    expect([...services.storage.values].join()).not.toContain('Bloggs');
+  });
 });
 
 test('Job end lists a dose that a new end time leaves after the end', async () => {

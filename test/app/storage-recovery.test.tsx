@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { hideErrorToast } from '@/hooks/use-error-toast';
 import { MINUTE_MS } from '@/lib/domain/time/timestamp';
-import { ACTIVE_STATE_KEY, DAMAGED_ENTRIES_KEY, getQuarantineKey } from '@/lib/storage/keys';
+import {
+  ACTIVE_STATE_KEY,
+  DAMAGED_ENTRIES_KEY,
+  getQuarantineKey,
+  SETTINGS_KEY,
+} from '@/lib/storage/keys';
 
 import { createFakeServices } from '../fakes/fake-services';
 import {
@@ -78,6 +83,14 @@ test('a running job that can never be read can be deleted, and another started',
   for (const name of [/^1 saved record/, 'Delete', 'Delete data', 'Back', 'Start Job'])
     await press(name);
   expect(screen.getByLabelText('Next phase, Activation')).toBeOnTheScreen();
+});
+
+test('unreadable settings do not make recording a job need authentication', async () => {
+  const services = createFakeServices();
+  services.storage.shouldFail = (operation, key) => operation === 'read' && key === SETTINGS_KEY;
+  await startJob(services);
+  await press('Next phase, Activation');
+  expect(screen.getByTestId('last-action-bar')).toHaveTextContent(/ActivationSaved/);
 });
 
 describe('a damaged entry in the running job', () => {

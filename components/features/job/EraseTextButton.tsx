@@ -1,13 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
+import { Notice } from '@/components/primitives/feedback/Notice';
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
 import { OptionTile } from '@/components/primitives/form/OptionTile';
+import { useStores } from '@/hooks/use-app';
 import { useGetNow } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
+import { useNavigator } from '@/hooks/use-navigator';
 import { useSheet } from '@/hooks/use-sheet';
+import { useStoreSelector } from '@/hooks/use-store-selector';
 import { eraseTexts, findErasableTexts } from '@/lib/domain/job/erase-text';
+import { containsText } from '@/lib/storage/raw-jobs';
 
 interface EraseTextProps {
   jobId: string;
@@ -19,6 +24,21 @@ function EraseTextSheet({ jobId, entryId }: EraseTextProps): ReactElement {
   const { updateJob } = useJobActions(jobId);
   const getNow = useGetNow();
   const [selectedTexts, setSelectedTexts] = useState(texts);
+  const { exportCache, storageStatus } = useStores();
+  const navigator = useNavigator();
+  // A raw value has no reliable structure, so editing it could destroy another entry's only copy.
+  const isInUnreadableData = useStoreSelector(storageStatus, ({ unreadableRecords }) =>
+    unreadableRecords.some(
+      (record) =>
+        'rawValue' in record && selectedTexts.some((text) => containsText(record.rawValue, text)),
+    ),
+  );
+
+  function eraseSelectedTexts(): void {
+    if (!updateJob((job) => eraseTexts(job, entryId, selectedTexts, getNow()))) return;
+    exportCache.deleteAllFiles();
+    if (isInUnreadableData) navigator.navigate('StorageProblems');
+  }
 
   function toggleText(text: string): void {
     const otherTexts = selectedTexts.filter((other) => other !== text);
@@ -32,7 +52,7 @@ function EraseTextSheet({ jobId, entryId }: EraseTextProps): ReactElement {
       icon="eraser"
       confirmLabel="Erase"
       isDestructive
-      onConfirm={() => updateJob((job) => eraseTexts(job, entryId, selectedTexts, getNow()))}
+      onConfirm={eraseSelectedTexts}
     >
       {texts.map((text) => (
         <OptionTile
@@ -44,6 +64,13 @@ function EraseTextSheet({ jobId, entryId }: EraseTextProps): ReactElement {
           onPress={() => toggleText(text)}
         />
       ))}
+      {isInUnreadableData && (
+        <Notice
+          tone="warning"
+          title="Also in unreadable data"
+          message="It stays there until you delete that data, which opens next."
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -42,6 +42,8 @@ export function getRecordName(record: UnreadableRecord): string {
 }
 
 export function getRecordCause(record: UnreadableRecord, isLocked: boolean): string {
+  if (getOriginalKey(record) === SETTINGS_KEY)
+    return `${CAUSES[record.status]} The defaults took its place, with the app lock on.`;
   if (record.status !== 'invalid' || !isDamagedEntry(record)) return CAUSES[record.status];
   const labels = isLocked ? [] : findEventLabels(record.rawValue).slice(0, MAX_LABEL_COUNT);
   return joinParts(

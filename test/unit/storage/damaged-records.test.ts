@@ -7,7 +7,11 @@ import {
 } from '@/lib/storage/keys';
 
 import fixture from '../../fixtures/storage-format-1.json';
-import { createServicesWithRecords, launchStores } from '../../support/stores-driver';
+import {
+  createServicesWithRecords,
+  launchStores,
+  relaunchStores,
+} from '../../support/stores-driver';
 
 const LAUNCH_KEYS = [ACTIVE_STATE_KEY, SETTINGS_KEY, PRINTERS_KEY, WATCH_KEY];
 const SHARD_KEY = 'summaries:2026-10';
@@ -37,6 +41,11 @@ async function openWithValue(damagedKey: string, rawValue: string) {
   };
 }
 
+async function isLocked({ appLock, services }: Awaited<ReturnType<typeof launchStores>>) {
+  services.deviceLock.authenticate.mockResolvedValue('failed');
+  return !(await appLock.unlock());
+}
+
 describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {
   test.each([...LAUNCH_KEYS, JOB_KEY])('in %s is kept in storage', async (key) => {
     const { storedValues } = await openWithValue(key, rawValue);
@@ -58,4 +67,41 @@ describe.each(Object.entries(DAMAGED_VALUES))('%s value', (_kind, rawValue) => {
       expect(jobResult.status).toBe('valid');
     },
   );
+
+  test('in settings turns the app lock on, also after a relaunch', async () => {
+    const { stores } = await openWithValue(SETTINGS_KEY, rawValue);
+    expect(await isLocked(stores)).toBe(true);
+    expect(await isLocked(await relaunchStores(stores))).toBe(true);
+  });
+});
+
+describe('settings whose read fails', () => {
+  function launchWithFailingRead() {
+    const services = createServicesWithRecords(fixture.phone);
+    services.storage.shouldFail = (operation, key) => operation === 'read' && key === SETTINGS_KEY;
+    return launchStores(services);
+  }
+
+  test('turn the app lock on', async () => {
+    expect(await isLocked(await launchWithFailingRead())).toBe(true);
+  });
+
+  test('leave the app lock on when they are deleted', async () => {
+    const stores = await launchWithFailingRead();
+    await stores.settings.forceLoad();
+    expect(await isLocked(stores)).toBe(true);
+  });
+
+  test('turn the app lock off again once they are read', async () => {
+    const stores = await launchWithFailingRead();
+    stores.services.storage.shouldFail = () => false;
+    await stores.retryRead(SETTINGS_KEY);
+    expect(await isLocked(stores)).toBe(false);
+  });
+
+  test('do not lock out a device that has no passcode', async () => {
+    const { appLock, services } = await launchWithFailingRead();
+    services.deviceLock.authenticate.mockResolvedValue('noPasscode');
+    expect(await appLock.unlock()).toBe(true);
+  });
 });

@@ -36,7 +36,7 @@ export const DATA_GOVERNANCE_SECTION: GuideSection = {
     },
     {
       heading: 'App lock',
-      text: 'Without it, anyone who can unlock the device can read your jobs. With it on, completed jobs, the audit, exported files and the recovery key need the device’s face, fingerprint or passcode, and the app is hidden in the app switcher. On Android that also blocks screenshots. It locks again after a minute away from the app. Starting, recording and handing over a running job never need it.',
+      text: 'Without it, anyone who can unlock the device can read your jobs. With it on, completed jobs, the audit, exported files and the recovery key need the device’s face, fingerprint or passcode, and the app is hidden in the app switcher. On Android that also blocks screenshots. It locks again after a minute away from the app, and turns itself on if your settings cannot be read. Starting, recording and handing over a running job never need it.',
     },
     {
       heading: 'If you see “Not saved”',

@@ -36,7 +36,7 @@ export const MARKS_AND_CORRECTIONS_SECTION: GuideSection = {
     },
     {
       heading: 'Erase text',
-      text: 'To take out a name typed by mistake, open the event log and tap Erase text, on the entry or beside one of its corrections. The text becomes “text erased” in that entry and its corrections. Repeat it for each entry that has the name. It cannot be undone, and Undo goes back no further.',
+      text: 'To take out a name typed by mistake, open the event log and tap Erase text, on the entry or beside one of its corrections. The text becomes “text erased” in that entry and its corrections. Repeat it for each entry that has the name. If unreadable data also holds it, you are told and can delete that data. It cannot be undone, and Undo goes back no further.',
     },
   ],
 };
