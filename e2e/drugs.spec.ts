@@ -1,6 +1,7 @@
 import { GROUP_APPEARANCE } from '../components/features/events/group-appearance';
 import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from '../lib/domain/catalogue/default-catalogue';
 import { expect, test } from './support/app-page';
+import { VIEWPORTS } from './support/devices';
 
 for (const [pane, items] of [
   ['Drugs', DEFAULT_DRUGS],
@@ -25,6 +26,18 @@ test('using a button moves no other', async ({ app }) => {
   const position = await app.getControl('Other drug').boundingBox();
   await app.press(/^Sodium bicarbonate/, /^Now/, /^Adrenaline/, /^Now/);
   expect(await app.getControl('Other drug').boundingBox()).toEqual(position);
+});
+
+test('adding a row of buttons during a job moves no other', async ({ app, page }) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await app.press('Start Job', 'Job', 'Drugs');
+  const position = (await app.getControl('Other drug').boundingBox())!;
+  await app.press('Settings', /^Drugs and interventions/, 'Add drug');
+  await app.getField('Name').fill('Heparin');
+  await app.press('units', 'Save', 'Job');
+  await expect(app.getControl('Heparin')).toBeVisible();
+  const { x, y } = (await app.getControl('Other drug').boundingBox())!;
+  expect(Math.hypot(x - position.x, y - position.y)).toBeLessThan(3);
 });
 
 test('repeated taps in one position move one row to the top, and it stays in view', async ({

@@ -201,11 +201,11 @@ describe('during a job', () => {
     expect(screen.queryByLabelText('Hide')).not.toBeOnTheScreen();
   });
 
-  test('an added drug goes after the other drugs at once', async () => {
+  test('an added drug goes after every other button at once', async () => {
     await addDrug('Heparin', 'units');
     await press('Back');
     await openPane('Drugs');
-    expect(getButtonLabels(/^(Heparin|Paracetamol)/)).toEqual(['Paracetamol', 'Heparin']);
+    expect(getButtonLabels(/^(Heparin|Other drug)/)).toEqual(['Other drug', 'Heparin']);
   });
 
   test('a new unit applies to the next dose', async () => {

@@ -2,16 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScrollArea } from '@/components/primitives/layout/ScrollArea';
-import { ScrollColumn } from '@/components/primitives/layout/ScrollColumn';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { type CatalogueCategory, type CatalogueItem } from '@/lib/domain/catalogue/catalogue';
 import {
-  type CatalogueCategory,
-  type CatalogueItem,
-  OTHER_TYPES,
-} from '@/lib/domain/catalogue/catalogue';
-import {
-  getShownItems,
+  getGroupButtons,
   GROUP_NAMES,
   type GroupName,
 } from '@/lib/domain/catalogue/catalogue-groups';
@@ -38,7 +33,9 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
   const { isShort, isNarrow, hasLargeText } = useWindowLayout();
   const isWide = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH;
   const columnCount = (isWide ? 3 : 2) - (hasLargeText ? 1 : 0);
-  const eventTypes = [...getShownItems(items, groupName), OTHER_TYPES[category]];
+  const eventTypes = useSettings((settings) =>
+    getGroupButtons(settings, jobId, category, groupName),
+  );
   const railWidthClass = isNarrow ? 'w-[84px]' : 'w-[88px]';
   const isHeightFilled = !isShort && !hasLargeText;
   const cellCount = Math.max(eventTypes.length, isHeightFilled ? FULL_GRID_BUTTON_COUNT : 0);
@@ -48,6 +45,8 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
       (_cell, index) => eventTypes[rowIndex * columnCount + index],
     ),
   );
+  // Rows past the full grid extend it, so that adding one resizes no other.
+  const heightRatio = isHeightFilled ? (rows.length * columnCount) / FULL_GRID_BUTTON_COUNT : 1;
 
   return (
     <View className="flex-1 flex-row">
@@ -69,7 +68,10 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
           />
         ))}
       </ScrollArea>
-      <ScrollColumn key={groupName} className="gap-1.5 pl-1.5">
+      <ScrollArea
+        key={groupName}
+        contentContainerStyle={[styles.grid, { minHeight: `${100 * heightRatio}%` }]}
+      >
         {rows.map((row, rowIndex) => (
           <View
             key={rowIndex}
@@ -89,7 +91,7 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
             ))}
           </View>
         ))}
-      </ScrollColumn>
+      </ScrollArea>
     </View>
   );
 }
@@ -102,4 +104,7 @@ export function InterventionsPane({ jobId }: { jobId: string }): ReactElement {
   return <CataloguePane jobId={jobId} category="intervention" />;
 }
 
-const styles = StyleSheet.create({ cell: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  grid: { gap: 6, paddingVertical: 8, paddingLeft: 6, paddingRight: 12 },
+  cell: { flex: 1, flexDirection: 'row' },
+});

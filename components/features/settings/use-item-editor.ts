@@ -34,7 +34,8 @@ export function useItemEditor(item: CatalogueItem | undefined): ItemEditor {
   const otherItems = useSettings((settings) =>
     getCatalogueItems(settings).filter((other) => other.code !== code),
   );
-  const isJobActive = useActiveJobId() !== null;
+  const activeJobId = useActiveJobId();
+  const isJobActive = activeJobId !== null;
   const isLocked = isJobActive && item?.isHidden === false;
   return {
     code,
@@ -42,7 +43,10 @@ export function useItemEditor(item: CatalogueItem | undefined): ItemEditor {
     isJobActive,
     isLocked,
     canEditName: !item || (!findBuiltInItem(code) && !isLocked),
-    saveItem: isJobActive ? saveCatalogueItemDuringJob : saveCatalogueItem,
+    saveItem: (settings, savedItem) =>
+      isJobActive
+        ? saveCatalogueItemDuringJob(settings, savedItem, activeJobId)
+        : saveCatalogueItem(settings, savedItem),
     announceMove({ label, group, isHidden }) {
       if (!item) announceSave(`${label} added to ${group}`);
       else if (isHidden !== item.isHidden)

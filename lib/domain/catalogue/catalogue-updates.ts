@@ -2,7 +2,7 @@ import { getArrestDrugs } from '../arrest/arrest-controls';
 import { type MoveDirection, moveItem, upsertItem } from '../settings/list-updates';
 import type { Settings } from '../settings/settings';
 import type { CatalogueItem, Drug } from './catalogue';
-import { getShownItems, type GroupName } from './catalogue-groups';
+import { getAppendedCodes, getShownItems, type GroupName } from './catalogue-groups';
 import { DEFAULT_DRUGS, DEFAULT_INTERVENTIONS } from './default-catalogue';
 
 type Catalogue = Pick<Settings, 'drugs' | 'interventions'>;
@@ -64,10 +64,14 @@ export function canShowDuringJob(settings: Settings, item: CatalogueItem): boole
 }
 
 /**
- * Saves as much of `item` as leaves every item's button in position. An item that has a button
+ * Saves as much of `item` as leaves every button in position. An item that has a button
  * changes only its unit, and an added or shown item goes last in its group.
  */
-export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueItem): Settings {
+export function saveCatalogueItemDuringJob(
+  settings: Settings,
+  item: CatalogueItem,
+  jobId: string,
+): Settings {
   const shownItem = getCatalogueItems(settings).find(
     ({ code, isHidden }) => code === item.code && !isHidden,
   );
@@ -77,7 +81,9 @@ export function saveCatalogueItemDuringJob(settings: Settings, item: CatalogueIt
       : settings;
   }
   if (item.isHidden) return saveCatalogueItem(settings, item);
-  return canShowDuringJob(settings, item) ? appendItem(settings, item) : settings;
+  if (!canShowDuringJob(settings, item)) return settings;
+  const codes = [...getAppendedCodes(settings, jobId), item.code];
+  return { ...appendItem(settings, item), appendedItems: { jobId, codes } };
 }
 
 /** Changes only `isHidden`, so an item that is shown again has its index and its settings. */

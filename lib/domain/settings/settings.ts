@@ -35,6 +35,8 @@ export const settingsSchema = z.object({
   watchDrugCodes: z.array(z.string()),
   /** The drugs of the PHEA induction sheet, in its order. */
   inductionDrugCodes: z.array(z.string()),
+  /** The items that were added or shown during a job. In that job their buttons follow Other. */
+  appendedItems: z.object({ jobId: z.string(), codes: z.array(z.string()) }).nullable(),
   /** The name and ISO date of the service setup file last imported. */
   serviceSetup: z.object({ name: z.string(), date: z.iso.date() }).nullable(),
 });
@@ -72,6 +74,7 @@ export const DEFAULT_SETTINGS: Settings = {
   drugs: DEFAULT_DRUGS,
   interventions: DEFAULT_INTERVENTIONS,
   watchDrugCodes: ['adrenaline-arrest', 'amiodarone', 'fentanyl', 'ketamine', 'rocuronium', 'txa'],
+  appendedItems: null,
   serviceSetup: null,
   inductionDrugCodes: ['fentanyl', 'ketamine', 'rocuronium'],
 };

@@ -8,6 +8,7 @@ import {
   INTERVENTION_GROUPS,
 } from '@/lib/domain/catalogue/catalogue';
 import {
+  getGroupButtons,
   getShownItems,
   GROUP_NAMES,
   type GroupName,
@@ -20,6 +21,8 @@ import {
   setItemsHidden,
 } from '@/lib/domain/catalogue/catalogue-updates';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/domain/settings/settings';
+
+const JOB_ID = 'job';
 
 function getItem(code: string) {
   return getCatalogueItems(DEFAULT_SETTINGS).find((item) => item.code === code)!;
@@ -97,16 +100,23 @@ describe('during a job', () => {
     }),
   );
   const settingsArbitrary = fc
-    .array(itemArbitrary)
-    .map((items) => items.reduce(saveCatalogueItem, DEFAULT_SETTINGS));
+    .tuple(fc.array(itemArbitrary), fc.array(itemArbitrary))
+    .map(([itemsBeforeJob, itemsDuringJob]) =>
+      itemsDuringJob.reduce(
+        (settings, item) => saveCatalogueItemDuringJob(settings, item, JOB_ID),
+        itemsBeforeJob.reduce(saveCatalogueItem, DEFAULT_SETTINGS),
+      ),
+    );
 
-  test('no save changes the index of an existing button', () => {
+  test('no save changes the index of an existing button, Other included', () => {
     fc.assert(
       fc.property(settingsArbitrary, itemArbitrary, (settings, item) => {
-        const nextSettings = saveCatalogueItemDuringJob(settings, item);
-        for (const groupName of Object.values(GROUP_NAMES).flat()) {
-          const codes = getButtonCodes(settings, groupName);
-          expect(getButtonCodes(nextSettings, groupName).slice(0, codes.length)).toEqual(codes);
+        const nextSettings = saveCatalogueItemDuringJob(settings, item, JOB_ID);
+        for (const groupName of GROUP_NAMES[item.category]) {
+          const [codes, nextCodes] = [settings, nextSettings].map((value) =>
+            getGroupButtons(value, JOB_ID, item.category, groupName).map(({ code }) => code),
+          );
+          expect(nextCodes.slice(0, codes.length)).toEqual(codes);
         }
       }),
     );
@@ -117,24 +127,33 @@ describe('during a job', () => {
       fc.property(settingsArbitrary, itemArbitrary, (settings, item) => {
         const codes = getArrestCodes(settings);
         expect(
-          getArrestCodes(saveCatalogueItemDuringJob(settings, item)).slice(0, codes.length),
+          getArrestCodes(saveCatalogueItemDuringJob(settings, item, JOB_ID)).slice(0, codes.length),
         ).toEqual(codes);
       }),
     );
   });
 
   test('an arrest drug that is shown again is still an arrest drug', () => {
-    const settings = saveCatalogueItemDuringJob(hideItems('lidocaine'), getItem('lidocaine'));
+    const settings = saveCatalogueItemDuringJob(
+      hideItems('lidocaine'),
+      getItem('lidocaine'),
+      JOB_ID,
+    );
     expect(getArrestCodes(settings)).toContain('lidocaine');
   });
 
   test('a drug that would replace a button on the Arrest pane stays hidden', () => {
     const settings = hideItems('amiodarone');
-    expect(saveCatalogueItemDuringJob(settings, getItem('amiodarone'))).toEqual(settings);
+    expect(saveCatalogueItemDuringJob(settings, getItem('amiodarone'), JOB_ID)).toEqual(settings);
   });
 
   test('a hidden drug that is shown becomes the last button of its group', () => {
-    const settings = saveCatalogueItemDuringJob(hideItems('txa'), getItem('txa'));
-    expect(getButtonCodes(settings, 'Trauma').at(-1)).toBe('txa');
+    const settings = saveCatalogueItemDuringJob(hideItems('txa'), getItem('txa'), JOB_ID);
+    expect(getGroupButtons(settings, JOB_ID, 'drug', 'Trauma').at(-1)?.code).toBe('txa');
+  });
+
+  test('Other is last again in the next job', () => {
+    const settings = saveCatalogueItemDuringJob(hideItems('txa'), getItem('txa'), JOB_ID);
+    expect(getGroupButtons(settings, 'next-job', 'drug', 'Trauma').at(-1)?.code).toBe('other-drug');
   });
 });

@@ -47,7 +47,7 @@ export const SETTINGS_SECTION: GuideSection = {
     },
     {
       heading: 'Changing the lists during a job',
-      text: 'You can change a unit, and add or show an item, which follows the others in its group. Hiding and reordering wait until the job has ended, so that no drug or intervention moves.',
+      text: 'You can change a unit, and add or show an item, which goes last in its group, after Other. Hiding and reordering wait until the job has ended, so that no button moves.',
     },
     {
       heading: 'Settings never change a completed job',
