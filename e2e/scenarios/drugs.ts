@@ -54,7 +54,18 @@ export const drugsScenarios: Record<string, ScreenScenario> = {
     await app.press('Start Job', 'Job', 'Interventions', 'PHEA induction');
     await app.press('8', '0', 'Next', '7', '5', 'Next', '9', '0', 'IV');
     await capture('induction-sheet');
-    await app.press(/^Now/, 'Arrest', /^Shock/, 'Energy', '1', '5', '0');
+    await app.press(
+      /^Now/,
+      /^Event log/,
+      /^Edit PHEA induction/,
+      /^Change time/,
+      '5 min, earlier',
+      /^Use/,
+    );
+    await capture('induction-move');
+    await app.press('Save changes');
+    await capture('induction-moved');
+    await app.press('Back', 'Arrest', /^Shock/, 'Energy', '1', '5', '0');
     await capture('shock-energy');
     await app.press(/^Save/);
     await app.endJob('Hospital handover');

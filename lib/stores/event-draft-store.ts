@@ -1,4 +1,9 @@
-import { type EventDraft, eventDraftSchema } from '@/lib/domain/catalogue/event-draft';
+import {
+  type EditDraft,
+  type EventDraft,
+  eventDraftSchema,
+  type NewEventDraft,
+} from '@/lib/domain/catalogue/event-draft';
 import type { Services } from '@/lib/services/services';
 import { EVENT_DRAFT_KEY } from '@/lib/storage/keys';
 import type { RecordType } from '@/lib/storage/record';
@@ -12,7 +17,13 @@ const EVENT_DRAFT_RECORD: RecordType<EventDraft | null> = {
   migrations: [],
 };
 
-export type EventDraftStore = PersistentStore<EventDraft | null> & FeatureStore;
+type DraftFields = Pick<NewEventDraft, 'eventType' | 'input' | 'typedName'> &
+  Pick<EditDraft, 'entryTime'>;
+
+export interface EventDraftStore extends PersistentStore<EventDraft | null>, FeatureStore {
+  /** `fields` are those of the open sheet. Does nothing if that sheet has no stored draft. */
+  updateFields: (fields: Partial<DraftFields>) => void;
+}
 
 /** Holds the active job's open drug, intervention or arrest sheet, so that it survives a kill. */
 export function createEventDraftStore(
@@ -26,5 +37,9 @@ export function createEventDraftStore(
   jobs.addEraser(
     createStoreEraser(store, (draft, jobIds) => (draft && jobIds.has(draft.jobId) ? null : draft)),
   );
-  return { ...store, persistence: store };
+  return {
+    ...store,
+    persistence: store,
+    updateFields: (fields) => store.update((draft) => draft && { ...draft, ...fields }),
+  };
 }

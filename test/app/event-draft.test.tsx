@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openPane, press, relaunchApp, setClock, startJob } from '../support/app-driver';
+import {
+  openPane,
+  pickTime,
+  press,
+  relaunchApp,
+  setClock,
+  startJob,
+  typeText,
+} from '../support/app-driver';
 import { pressKeys } from '../support/drug-driver';
 
 async function typeDose() {
@@ -31,6 +39,53 @@ test('an open induction sheet reopens after a kill with its doses', async () => 
   await pressKeys('80');
   await relaunchApp(services);
   expect(screen.getByLabelText('Ketamine, 80 mg')).toBeOnTheScreen();
+});
+
+test('a half-typed Other name survives a kill', async () => {
+  const services = await startJob();
+  await openPane('Drugs');
+  await press('Other drug');
+  await typeText('Name', 'Hepar');
+  await relaunchApp(services);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hepar');
+});
+
+test('an open Energy sheet reopens after a kill, and saves to its shock', async () => {
+  const services = await startJob();
+  await openPane('Arrest');
+  await press(/^Shock/);
+  await press('Energy');
+  await pressKeys('150');
+  await relaunchApp(services);
+  await press(/^Save/);
+  expect(screen.getByLabelText(/^Event log. Shock 1: 150 J/)).toBeOnTheScreen();
+});
+
+describe('an open edit sheet', () => {
+  async function editMarker() {
+    const services = await startJob();
+    for (const name of ['Mark', /^Event log/, /^Edit Marker/, /^Change time/]) await press(name);
+    await pickTime('09:55');
+    for (const name of ['Use 09:55:00', 'Choose what it was', 'Ketamine']) await press(name);
+    await pressKeys('20');
+    return services;
+  }
+
+  test('reopens after a kill with its new time, drug and dose', async () => {
+    await relaunchApp(await editMarker());
+    await press('Save changes');
+    await press(/^Event log/);
+    expect(screen.getByLabelText(/^Edit Ketamine/)).toHaveTextContent(/09:55:00.*20 mg/);
+  });
+
+  test('does not reopen after a kill between saving and clearing its draft', async () => {
+    const services = await editMarker();
+    const storedDraft = services.storage.values.get('event-draft')!;
+    await press('Save changes');
+    services.storage.values.set('event-draft', storedDraft);
+    await relaunchApp(services);
+    expect(screen.queryByLabelText('Save changes')).toBeNull();
+  });
 });
 
 test('a discarded sheet does not reopen', async () => {

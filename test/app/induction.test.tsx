@@ -4,6 +4,7 @@ import {
   getSharedText,
   launchApp,
   openPane,
+  pickTime,
   press,
   setClock,
   startJob,
@@ -48,6 +49,17 @@ test('one Undo removes the induction and its drugs', async () => {
   await press('Undo');
   await press(/^Event log/);
   expect(screen.queryAllByLabelText(/^Edit /)).toEqual([]);
+});
+
+test.each([
+  ['moves its drugs', [], '14:38:00'],
+  ['leaves its drugs if the switch is turned off', [/^Move its drugs too/], '14:41:33'],
+])('a new time for the induction %s', async (_name, names, expectedTime) => {
+  await logInduction();
+  for (const name of [/^Event log/, /^Edit PHEA induction/, /^Change time/]) await press(name);
+  await pickTime('14:38');
+  for (const name of ['Use 14:38:00', ...names, 'Save changes']) await press(name);
+  expect(screen.getByLabelText(/^Edit Rocuronium/)).toHaveTextContent(new RegExp(expectedTime));
 });
 
 test('Unit changes the selected drug only', async () => {

@@ -2,7 +2,7 @@ import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
 
-import { useOpenLogSheet } from '../events/use-open-log-sheet';
+import { useOpenLogSheet } from '../events/use-open-event-sheet';
 
 export interface ArrestButtonHandlers {
   onPress: () => void;

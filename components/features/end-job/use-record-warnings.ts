@@ -27,7 +27,7 @@ export function useRecordWarnings(jobId: string): (end: JobEnd) => EndJobWarning
   return (end) => [
     ...getTimeWarnings(job, end, getNow()),
     ...(hasVitalsDraft ? [UNSAVED_VITALS_WARNING] : []),
-    ...(eventDraft && isUnsavedDraft(eventDraft, job)
+    ...(eventDraft?.sheet === 'log' && isUnsavedDraft(eventDraft, job)
       ? [
           {
             title: `${eventDraft.eventType.label} not saved`,

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/primitives/form/Button';
 import { useJobSelector } from '@/hooks/use-job';
 import { useSettings } from '@/hooks/use-settings';
-import { useSheet } from '@/hooks/use-sheet';
 import { getAmountName } from '@/lib/domain/catalogue/event-input';
 import { describeLastAction } from '@/lib/domain/job/action-format';
 
-import { AddAmountSheet } from '../events/AddAmountSheet';
+import { useOpenEditSheet } from '../events/use-open-event-sheet';
 
 interface AddAmountButtonProps {
   jobId: string;
@@ -25,7 +24,7 @@ export function AddAmountButton({
     return entry?.kind === 'event' && entry.dose === null ? entry : null;
   });
   const amountName = useSettings(({ drugs }) => event && getAmountName(event, drugs));
-  const { openSheet } = useSheet();
+  const openAmountSheet = useOpenEditSheet(jobId, 'amount');
   if (!event || !amountName) return null;
   return (
     <Button
@@ -33,7 +32,7 @@ export function AddAmountButton({
       icon="plus-circle-outline"
       variant="ghost"
       size="compact"
-      onPress={() => openSheet(<AddAmountSheet jobId={jobId} event={event} />)}
+      onPress={() => openAmountSheet(event)}
     />
   );
 }

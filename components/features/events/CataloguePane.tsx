@@ -13,7 +13,7 @@ import {
 
 import { EventButton } from './EventButton';
 import { GroupTab } from './GroupTab';
-import { useOpenLogSheet } from './use-open-log-sheet';
+import { useOpenLogSheet } from './use-open-event-sheet';
 
 const THREE_COLUMN_MIN_WIDTH = 1080;
 /** The grid's height is divided as if it had this many buttons, which the largest default group has. */

@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Button } from '@/components/primitives/form/Button';
+import { SwitchRow } from '@/components/primitives/form/SwitchRow';
+import { useStores } from '@/hooks/use-app';
+import { useGetNow } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
@@ -10,36 +15,40 @@ import {
   type EventType,
   isSameEventType,
 } from '@/lib/domain/catalogue/catalogue';
+import type { EditDraft } from '@/lib/domain/catalogue/event-draft';
 import { createEventInput, type EventInput } from '@/lib/domain/catalogue/event-input';
-import type { EntryTime, JobEvent } from '@/lib/domain/job/entry';
-import { getEntryTime } from '@/lib/domain/job/job-updates';
+import type { EntryContent, EntryTime } from '@/lib/domain/job/entry';
+import { editEventWithDrugs, findInductionDrugs } from '@/lib/domain/job/induction';
 import { formatClockTime } from '@/lib/domain/time/time-format';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { EraseTextButton } from '../job/EraseTextButton';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
+import { type DraftSheetProps, RESTORED_SUBTITLE } from './draft-sheet-props';
 import { EventFormSheet } from './EventFormSheet';
 import { EventTypeSheet } from './EventTypeSheet';
 import { useEventForm } from './use-event-form';
 
 type Step = 'details' | 'time' | 'type';
 
-interface EditEventSheetProps {
-  jobId: string;
-  event: JobEvent;
-}
-
-export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElement {
-  const { editEntry, removeEntry } = useJobActions(jobId);
+export function EditEventSheet({ draft, isRestored }: DraftSheetProps<EditDraft>): ReactElement {
+  const { jobId, event } = draft;
+  const { editEntry, removeEntry, updateJob } = useJobActions(jobId);
+  const { eventDraft } = useStores();
+  const getNow = useGetNow();
+  const inductionDrugs = useJobSelector(jobId, (job) => findInductionDrugs(job, event));
   const { closeSheet } = useSheet();
   const drugs = useSettings((settings) => settings.drugs);
-  const { form, isDirty, submitEvents } = useEventForm(createEventInput(event, drugs));
+  const { form, isDirty, submitEvents } = useEventForm(draft.input);
   const [step, setStep] = useState<Step>('details');
-  const [eventType, setEventType] = useState<EventType>(event);
+  const [eventType, setEventType] = useState(draft.eventType);
   const [inputsByCode, setInputsByCode] = useState<Record<string, EventInput | undefined>>({});
-  const [entryTime, setEntryTime] = useState(getEntryTime(event));
+  const [entryTime, setEntryTime] = useState(draft.entryTime);
+  const [shouldMoveDrugs, setShouldMoveDrugs] = useState(true);
+  const isTimeChanged = entryTime.time?.epochMs !== event.time?.epochMs;
+  const canMoveDrugs = isTimeChanged && inductionDrugs.length > 0;
   const hasUnsavedInput =
-    isDirty || !isSameEventType(eventType, event) || entryTime.time !== event.time;
+    isDirty || isRestored || isTimeChanged || !isSameEventType(eventType, event);
 
   function openStep(nextStep: Step): void {
     Keyboard.dismiss();
@@ -47,7 +56,10 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
   }
 
   function changeTime(nextTime: EntryTime): void {
-    if (nextTime.time?.epochMs !== entryTime.time?.epochMs) setEntryTime(nextTime);
+    if (nextTime.time?.epochMs !== entryTime.time?.epochMs) {
+      setEntryTime(nextTime);
+      eventDraft.updateFields({ entryTime: nextTime });
+    }
     setStep('details');
   }
 
@@ -58,6 +70,7 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
     const nextInput =
       nextInputs[nextType.code] ?? createEventInput(createEventDetails(nextType), drugs);
     form.reset({ ...nextInput, detail: input.detail }, { keepDefaultValues: true });
+    eventDraft.updateFields({ eventType: nextType, input: form.getValues() });
     setInputsByCode(nextInputs);
     setEventType(nextType);
     setStep('details');
@@ -65,7 +78,12 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
 
   function saveChanges(): void {
     submitEvents(eventType, ([details]) => {
-      if (editEntry(event.id, { kind: 'event', ...details, ...entryTime })) closeSheet();
+      const content: EntryContent = { kind: 'event', ...details, ...entryTime };
+      const isSaved =
+        canMoveDrugs && shouldMoveDrugs
+          ? updateJob((job) => editEventWithDrugs(job, event, content, getNow()))
+          : editEntry(event.id, content);
+      if (isSaved) closeSheet();
     });
   }
 
@@ -115,7 +133,7 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
     <EventFormSheet
       form={form}
       eventType={eventType}
-      subtitle="Changes are kept as corrections"
+      subtitle={isRestored ? RESTORED_SUBTITLE : 'Changes are kept as corrections'}
       hasUnsavedInput={hasUnsavedInput}
       actions={[
         {
@@ -136,6 +154,15 @@ export function EditEventSheet({ jobId, event }: EditEventSheetProps): ReactElem
       ]}
       confirmButton={<Button label="Save changes" variant="primary" onPress={saveChanges} />}
     >
+      {canMoveDrugs && (
+        <SwitchRow
+          title="Move its drugs too"
+          subtitle={inductionDrugs.map(({ label }) => label).join(', ')}
+          className={CARD_CLASSES}
+          isOn={shouldMoveDrugs}
+          onChange={setShouldMoveDrugs}
+        />
+      )}
       <EraseTextButton jobId={jobId} entryId={event.id} />
     </EventFormSheet>
   );

@@ -5,7 +5,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { isUnsavedDraft } from '@/lib/domain/catalogue/event-draft';
 
-import { LogEventSheet } from './LogEventSheet';
+import { DraftSheet } from './DraftSheet';
 
 /** Reopens the sheet that was open when the app was killed. It must be inside `SheetHost`. */
 export function EventDraftRestorer(): null {
@@ -19,7 +19,7 @@ export function EventDraftRestorer(): null {
     const { activeJob } = activeState.getState().data;
     const clearDraft = (): boolean => eventDraft.update(() => null);
     if (activeJob && isUnsavedDraft(draft, activeJob))
-      openSheet(<LogEventSheet draft={draft} isRestored />, clearDraft);
+      openSheet(<DraftSheet draft={draft} isRestored />, clearDraft);
     else clearDraft();
   }, [isLoaded, activeState, eventDraft, openSheet]);
 

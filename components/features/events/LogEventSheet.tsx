@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/primitives/form/Button';
@@ -8,7 +8,7 @@ import { useJobActions } from '@/hooks/use-job-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { type EventType, isNamedByUser, needsName } from '@/lib/domain/catalogue/catalogue';
 import { INDUCTION_CODE } from '@/lib/domain/catalogue/default-catalogue';
-import type { EventDraft } from '@/lib/domain/catalogue/event-draft';
+import type { NewEventDraft } from '@/lib/domain/catalogue/event-draft';
 import { createNewEventInput } from '@/lib/domain/catalogue/event-input';
 import { formatUsage } from '@/lib/domain/catalogue/event-usage';
 import type { EntryTime } from '@/lib/domain/job/entry';
@@ -18,36 +18,19 @@ import { CATEGORY_APPEARANCE } from '../job/appearance';
 import { ChooseTimeSheet } from '../time/ChooseTimeSheet';
 import { AsLastKey } from './AsLastKey';
 import { ConfirmButton, formatFormEvents } from './ConfirmButton';
+import { type DraftSheetProps, RESTORED_SUBTITLE } from './draft-sheet-props';
 import { EventFormSheet } from './EventFormSheet';
 import { NameEventSheet } from './NameEventSheet';
 import { type FormEvents, useEventForm } from './use-event-form';
 
-interface LogEventSheetProps {
-  draft: EventDraft;
-  /** True if the sheet was open when the app was killed. */
-  isRestored?: boolean;
-}
-
-function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): ReactElement {
+function NamedEventSheet({ draft, isRestored }: DraftSheetProps<NewEventDraft>): ReactElement {
   const { jobId, eventType, tappedAt, input } = draft;
   const usage = useJobSelector(jobId, (job) => formatUsage(job, eventType));
   const isActiveJob = useJobSelector(jobId, (job) => job.status === 'active');
   const { addEntries } = useJobActions(jobId);
-  const { eventDraft } = useStores();
   const { closeSheet } = useSheet();
   const { form, isDirty, submitEvents } = useEventForm(input);
   const [eventsAwaitingTime, setEventsAwaitingTime] = useState<FormEvents | null>(null);
-  const { subscribe } = form;
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          eventDraft.update((stored) => stored && { ...stored, input: values }),
-      }),
-    [subscribe, eventDraft],
-  );
 
   function saveEvents(events: FormEvents, entryTime: EntryTime): void {
     // The job is written before closing clears the draft, so a kill between the two loses nothing.
@@ -106,7 +89,7 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
     <EventFormSheet
       form={form}
       eventType={eventType}
-      subtitle={isRestored ? 'Reopened · not saved yet' : subtitle}
+      subtitle={isRestored ? RESTORED_SUBTITLE : subtitle}
       hasUnsavedInput={hasUnsavedInput}
       topKey={<AsLastKey jobId={jobId} eventType={eventType} form={form} />}
       actions={isActiveJob ? [chooseTime, noTime] : [noTime]}
@@ -121,22 +104,24 @@ function NamedEventSheet({ draft, isRestored = false }: LogEventSheetProps): Rea
 export function LogEventSheet({
   draft: initialDraft,
   isRestored,
-}: LogEventSheetProps): ReactElement {
+}: DraftSheetProps<NewEventDraft>): ReactElement {
   const { eventDraft, settings } = useStores();
   const [draft, setDraft] = useState(initialDraft);
 
   function setEventType(eventType: EventType): void {
-    const namedDraft = {
-      ...draft,
-      eventType,
-      input: createNewEventInput(eventType, settings.getState().data),
-    };
-    setDraft(namedDraft);
-    eventDraft.update((stored) => stored && namedDraft);
+    const input = createNewEventInput(eventType, settings.getState().data);
+    setDraft({ ...draft, eventType, input });
+    eventDraft.updateFields({ eventType, input });
   }
 
   return needsName(draft.eventType) ? (
-    <NameEventSheet jobId={draft.jobId} otherType={draft.eventType} onSubmit={setEventType} />
+    <NameEventSheet
+      jobId={draft.jobId}
+      otherType={draft.eventType}
+      restoredName={draft.typedName}
+      onChangeName={(typedName) => eventDraft.updateFields({ typedName })}
+      onSubmit={setEventType}
+    />
   ) : (
     <NamedEventSheet draft={draft} isRestored={isRestored} />
   );

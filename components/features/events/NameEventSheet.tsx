@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
@@ -17,11 +17,15 @@ import { getEventsByCode } from '@/lib/domain/job/job-index';
 import { otherNameFormSchema } from '@/lib/validations/settings-forms';
 
 import { CATEGORY_APPEARANCE } from '../job/appearance';
+import { RESTORED_SUBTITLE } from './draft-sheet-props';
 
 interface NameEventSheetProps {
   jobId: string;
   /** Other drug or Other intervention. */
   otherType: EventType;
+  /** What had been typed when the app was killed. */
+  restoredName?: string;
+  onChangeName?: (name: string) => void;
   onSubmit: (eventType: EventType) => void;
   /** Present when this is a step of another sheet. */
   onBack?: () => void;
@@ -30,19 +34,30 @@ interface NameEventSheetProps {
 export function NameEventSheet({
   jobId,
   otherType,
+  restoredName = '',
+  onChangeName,
   onSubmit,
   onBack,
 }: NameEventSheetProps): ReactElement {
   const earlierEvents = useJobSelector(jobId, (job) => getEventsByCode(job, otherType.code));
   const items = useSettings(getCatalogueItems);
   const handleInvalidInput = useInvalidInputHandler();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(otherNameFormSchema),
     shouldFocusError: false,
-    defaultValues: { name: '' },
+    defaultValues: { name: restoredName },
   });
   const earlierNames = [...new Set(earlierEvents.map(({ label }) => label))].filter(
     (name) => !isErasedText(name),
+  );
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChangeName?.(values.name),
+      }),
+    [subscribe, onChangeName],
   );
 
   function submitName(name: string): void {
@@ -56,8 +71,8 @@ export function NameEventSheet({
     <SheetLayout
       {...CATEGORY_APPEARANCE[otherType.category]}
       title={otherType.label}
-      subtitle="Named for this job only"
-      hasUnsavedInput={formState.isDirty || onBack !== undefined}
+      subtitle={restoredName ? RESTORED_SUBTITLE : 'Named for this job only'}
+      hasUnsavedInput={formState.isDirty || restoredName !== '' || onBack !== undefined}
       footer={
         <View className="flex-row gap-2">
           {onBack && <Button label="Back" icon="chevron-left" onPress={onBack} />}

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 
+import { useStores } from '@/hooks/use-app';
 import { useHaptics } from '@/hooks/use-haptics';
 import { createEventDetails, type EventType } from '@/lib/domain/catalogue/catalogue';
 import { INDUCTION_CODE } from '@/lib/domain/catalogue/default-catalogue';
@@ -52,8 +54,10 @@ export function setDoseValue(
   if (form.getFieldState(`doses.${index}.dose`).invalid) form.clearErrors(`doses.${index}.dose`);
 }
 
+/** Copies each change to the stored draft. */
 export function useEventForm(initialInput: EventInput): EventFormControls {
   const haptics = useHaptics();
+  const { updateFields } = useStores().eventDraft;
   const form = useForm({
     resolver: zodResolver(eventFormSchema),
     shouldFocusError: false,
@@ -61,6 +65,17 @@ export function useEventForm(initialInput: EventInput): EventFormControls {
   });
   // `form` keeps its identity, so React Compiler would cache a read of `form.formState`.
   const { isDirty } = useFormState({ control: form.control });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => updateFields({ input: values }),
+      }),
+    [subscribe, updateFields],
+  );
+
   return {
     form,
     isDirty,

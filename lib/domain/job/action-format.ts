@@ -65,10 +65,14 @@ function describeEntry(entry: Entry, subject: string): ChangeText {
     : { title: subject, subject, detail: joinParts([clockTime, amount]), entry };
 }
 
+function formatOtherEntries(otherCount: number): string {
+  return `and ${formatCount(otherCount, 'other entry', 'other entries')}`;
+}
+
 function describeAddition(job: Job, entry: Entry, otherCount: number): ChangeText {
   const text = describeEntry(entry, formatAddedPosition(job, entry));
   if (otherCount === 0) return text;
-  const subject = `${text.subject} and ${formatCount(otherCount, 'other entry', 'other entries')}`;
+  const subject = `${text.subject} ${formatOtherEntries(otherCount)}`;
   return { ...text, title: subject, subject };
 }
 
@@ -137,12 +141,15 @@ function describeCorrectionChange(job: Job, correction: Correction): ChangeText 
 }
 
 function describeChange(job: Job, change: Change): ChangeText | undefined {
-  if (change.type !== 'addition') {
-    const correction = job.corrections[change.correctionIndex];
-    return correction && describeCorrectionChange(job, correction);
+  if (change.type === 'addition') {
+    const entry = findLastValue(job, change.entryIds[0] ?? '');
+    return entry && describeAddition(job, entry, change.entryIds.length - 1);
   }
-  const entry = findLastValue(job, change.entryIds[0] ?? '');
-  return entry && describeAddition(job, entry, change.entryIds.length - 1);
+  const correction = job.corrections[change.correctionIndex];
+  const text = correction && describeCorrectionChange(job, correction);
+  if (!text || change.type !== 'edits') return text;
+  const others = formatOtherEntries(change.correctionCount - 1);
+  return { ...text, title: `${text.title} ${others}`, subject: `${text.subject} ${others}` };
 }
 
 function findOrderWarning(job: Job, entry: Entry | null): string | null {

@@ -16,6 +16,8 @@ const changeSchema = z.discriminatedUnion('type', [
   /** `entryIndex` is the former index in `job.entries`, which decides the order of equal times. */
   actionBaseSchema.extend({ type: z.literal('removal'), entryIndex: z.number() }),
   actionBaseSchema.extend({ type: z.literal('correction') }),
+  /** Edits of several entries, whose corrections are consecutive. */
+  actionBaseSchema.extend({ type: z.literal('edits'), correctionCount: z.number() }),
 ]);
 
 /** One thing that the user did to a job. It refers to entries and corrections, and copies neither. */

@@ -28,6 +28,7 @@ export const knownTimeSchema = z.object({
   time: timestampSchema,
 });
 const noTimeSchema = z.object({ timeMode: z.literal('none'), time: z.null() });
+export const entryTimeSchema = z.discriminatedUnion('timeMode', [knownTimeSchema, noTimeSchema]);
 
 const metadataSchema = z.object({
   id: z.string(),
@@ -48,6 +49,11 @@ const eventBaseSchema = metadataSchema.extend({
   kind: z.literal('event'),
 });
 
+export const jobEventSchema = z.discriminatedUnion('timeMode', [
+  eventBaseSchema.extend(knownTimeSchema.shape),
+  eventBaseSchema.extend(noTimeSchema.shape),
+]);
+
 const initialEventBaseSchema = metadataSchema.extend({
   kind: z.literal('initialEvent'),
   code: z.enum(INITIAL_EVENT_CODES),
@@ -64,10 +70,7 @@ const vitalSnapshotSchema = metadataSchema.extend({
 
 export const entrySchema = z.discriminatedUnion('kind', [
   phaseStampSchema,
-  z.discriminatedUnion('timeMode', [
-    eventBaseSchema.extend(knownTimeSchema.shape),
-    eventBaseSchema.extend(noTimeSchema.shape),
-  ]),
+  jobEventSchema,
   z.discriminatedUnion('timeMode', [
     initialEventBaseSchema.extend(knownTimeSchema.shape),
     initialEventBaseSchema.extend(noTimeSchema.shape),
@@ -82,7 +85,7 @@ export type InitialEventAnswer = (typeof INITIAL_EVENT_ANSWERS)[number];
 
 export type KnownTime = z.infer<typeof knownTimeSchema>;
 /** When an entry happened, and how the user supplied that time. */
-export type EntryTime = KnownTime | z.infer<typeof noTimeSchema>;
+export type EntryTime = z.infer<typeof entryTimeSchema>;
 
 export type Entry = z.infer<typeof entrySchema>;
 export type PhaseStamp = Extract<Entry, { kind: 'phase' }>;

@@ -30,6 +30,7 @@ function isInEffect(job: Job, action: Action): boolean {
     case 'removal':
       return findRemovedEntry(job, correction) !== undefined;
     case 'correction':
+    case 'edits':
       return (
         correction?.kind !== 'entry' ||
         correction.type === 'erased' ||
@@ -115,6 +116,10 @@ function reverseChange(job: Job, change: Change, correctedAt: Timestamp): Job {
     }
     case 'correction':
       return correction ? reverseCorrection(job, correction, correctedAt) : job;
+    case 'edits':
+      return job.corrections
+        .slice(change.correctionIndex, change.correctionIndex + change.correctionCount)
+        .reduce((current, edit) => reverseCorrection(current, edit, correctedAt), job);
   }
 }
 

@@ -28,7 +28,7 @@ export const DRUGS_AND_INTERVENTIONS_SECTION: GuideSection = {
     },
     {
       heading: 'PHEA induction',
-      text: 'Type each drug’s dose, with Next between them, then tap the route and Now. The induction and each drug with a dose are saved as separate entries at one time. One Undo removes them all.',
+      text: 'Type each drug’s dose, with Next between them, then tap the route and Now. The induction and each drug with a dose are saved as separate entries at one time. One Undo removes them all. If you change the induction’s time later, its drugs move with it unless you turn off Move its drugs too.',
     },
     {
       heading: 'Something that is not listed',
