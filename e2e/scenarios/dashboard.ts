@@ -11,6 +11,9 @@ export const dashboardScenarios: Record<string, ScreenScenario> = {
     await capture('dashboard-clocks');
     await app.press('Job', 'Arrest', 'CPR start', 'Dashboard');
     await capture('dashboard-four-clocks');
+    await app.press('Next phase, Leaving scene', 'Job');
+    await app.page.clock.fastForward('01:10:00');
+    await capture('job-left-scene');
   },
 
   async cardiacArrest(app, capture) {

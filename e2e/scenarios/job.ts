@@ -1,3 +1,6 @@
+import { DAMAGED_ENTRIES_KEY, getQuarantineKey } from '@/lib/storage/keys';
+
+import { relaunchWithValues } from '../support/storage-faults';
 import type { ScreenScenario } from './screen-scenario';
 
 export const jobScenarios: Record<string, ScreenScenario> = {
@@ -91,6 +94,12 @@ export const jobScenarios: Record<string, ScreenScenario> = {
     await capture('event-log-corrections');
     await app.getControl('Erase text').first().click();
     await capture('erase-text');
+    await relaunchWithValues(app.page, {
+      [getQuarantineKey(DAMAGED_ENTRIES_KEY, 'id')]: '"detail":"Jo Bloggs fitting"',
+    });
+    await app.press(/^Event log/);
+    await app.getControl('Erase text').first().click();
+    await capture('erase-text-unreadable');
   },
 
   async longLabels(app, capture) {

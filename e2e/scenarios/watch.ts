@@ -1,6 +1,14 @@
-import { expect } from '../support/app-page';
+import { type AppPage, expect } from '../support/app-page';
 import { WatchPage } from '../support/watch-page';
 import type { ScreenScenario } from './screen-scenario';
+
+async function relaunchLocked(app: AppPage) {
+  app.page.once('dialog', (dialog) => void dialog.accept());
+  while (await app.getControl('Back').isVisible()) await app.press('Back');
+  await app.press('Settings', /^App lock/);
+  await expect(app.getControl(/^App lock/)).toBeChecked();
+  await app.page.reload();
+}
 
 export const watchScenarios: Record<string, ScreenScenario> = {
   async status(app, capture) {
@@ -61,7 +69,11 @@ export const watchScenarios: Record<string, ScreenScenario> = {
     await app.getControl('Add to a job').first().click();
     await app.press(/^Current job/);
     await capture('watch-review-add');
-    await app.press('Add to this job', 'Discard');
+    await app.press('Add to this job');
+    await relaunchLocked(app);
+    await app.press(/^1 watch entry to review/, 'Add to a job');
+    await capture('watch-review-add-locked');
+    await app.press('Close', 'Discard');
     await capture('watch-review-discard');
     await app.press('Discard entry');
     await capture('watch-review-empty');
@@ -104,5 +116,8 @@ export const watchScenarios: Record<string, ScreenScenario> = {
     await capture('watch-late-entry');
     await app.press('Open report');
     await capture('watch-late-entry-report');
+    await relaunchLocked(app);
+    await app.press(/^1 watch change to check/);
+    await capture('watch-late-entry-locked');
   },
 };

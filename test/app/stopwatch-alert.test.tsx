@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, press } from '../support/app-driver';
+import { advanceTime, launchApp, press, setClock } from '../support/app-driver';
 import { buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
@@ -20,4 +20,13 @@ test.each(['Dashboard', 'Job'])('the alert replaces the stopwatch caption on %s'
 test('the caption returns 30 seconds after the alert', async () => {
   await advanceTime(35_000);
   expect(screen.getByText('on scene')).toBeOnTheScreen();
+});
+
+test('after leaving scene the Job header keeps the scene time, and counts from leaving', async () => {
+  await press('Job');
+  setClock('10:00:00');
+  await press(/^Leaving scene/);
+  await advanceTime(65_000);
+  expect(screen.getByTestId('stopwatch')).toHaveTextContent('09:55');
+  expect(screen.getByText('scene · left 1:05 ago')).toBeOnTheScreen();
 });

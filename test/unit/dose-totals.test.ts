@@ -1,5 +1,8 @@
 import { formatDoseTotal } from '@/lib/domain/catalogue/dose-totals';
 import type { Dose } from '@/lib/domain/catalogue/event-details';
+import { formatUsage } from '@/lib/domain/catalogue/event-usage';
+
+import { buildEvent, buildJob } from '../support/job-builder';
 
 /** Parses `80 mg IV`. A question mark stands for a missing dose. */
 function parseDose(text: string) {
@@ -21,4 +24,13 @@ test.each([
   ['is absent for shock energies', ['150 J', '200 J'], null],
 ])('a total %s', (_title, doses, expected) => {
   expect(formatDoseTotal(doses.map(parseDose))).toBe(expected);
+});
+
+test.each([
+  ['80 mg IV', '1 dose · 80 mg IV so far · last 10:05'],
+  ['50 micrograms IV', '50 micrograms IV so far · last 10:05'],
+  ['?', '1 dose · last 10:05'],
+])('the usage after a dose of %s is "%s"', (dose, expected) => {
+  const event = buildEvent('fentanyl', '10:05', parseDose(dose));
+  expect(formatUsage(buildJob([event]), event)).toBe(expected);
 });

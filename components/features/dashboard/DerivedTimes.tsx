@@ -15,11 +15,19 @@ import {
 } from '@/lib/domain/time/derived-times';
 import { formatDuration, MISSING_VALUE } from '@/lib/domain/time/time-format';
 
-/** Texts that fit a quarter of the row. `pendingEnd` names the end that a started figure waits for. */
-const SHORT_TEXTS: Partial<Record<DerivedTimeKey, { label: string; pendingEnd: string }>> = {
-  scene: { label: 'Scene', pendingEnd: 'on leaving' },
-  patientContact: { label: 'Contact', pendingEnd: 'on arrival' },
-  total: { label: 'Total', pendingEnd: 'at end' },
+interface ShortColumn {
+  label: string;
+  /** Names the end that a started figure waits for. */
+  pendingEnd: string;
+  /** In proportion to `pendingEnd`, so that neighbouring texts do not touch. */
+  widthClass: string;
+}
+
+/** The columns that must fit a quarter of the row. */
+const SHORT_COLUMNS: Partial<Record<DerivedTimeKey, ShortColumn>> = {
+  scene: { label: 'Scene', pendingEnd: 'on leaving', widthClass: 'flex-[1.1]' },
+  patientContact: { label: 'Contact', pendingEnd: 'on arrival', widthClass: 'flex-1' },
+  total: { label: 'Total', pendingEnd: 'at end', widthClass: 'flex-[0.8]' },
 };
 
 interface DerivedTimeCellProps {
@@ -32,9 +40,9 @@ function DerivedTimeCell({ jobId, timeKey, isFullWidth }: DerivedTimeCellProps):
   const time = useJobSelector(jobId, (job) => getDerivedTimes(job)[timeKey]);
   const label = useJobSelector(jobId, (job) => getDerivedTimeLabel(job, timeKey));
   const isNegative = useClockSelector((now) => (getDurationSeconds(time, now) ?? 0) < 0);
-  const shortTexts = isFullWidth ? undefined : SHORT_TEXTS[timeKey];
-  const waitingText = (time.start && shortTexts?.pendingEnd) || `needs ${time.missingInput}`;
-  const columnClasses = shortTexts ? 'flex-1' : 'min-w-[104px] flex-1';
+  const shortColumn = isFullWidth ? undefined : SHORT_COLUMNS[timeKey];
+  const waitingText = (time.start && shortColumn?.pendingEnd) || `needs ${time.missingInput}`;
+  const columnClasses = shortColumn?.widthClass ?? 'min-w-[104px] flex-1';
   return (
     <View
       accessible
@@ -44,7 +52,7 @@ function DerivedTimeCell({ jobId, timeKey, isFullWidth }: DerivedTimeCellProps):
       }
     >
       <Text color="muted" maxFontSizeMultiplier={isFullWidth ? 2 : 1} className="text-xs">
-        {shortTexts?.label ?? label}
+        {shortColumn?.label ?? label}
       </Text>
       {time.missingInput ? (
         <Text

@@ -39,7 +39,11 @@ function DoseTile({ form, index, isSelected, isCompact, onSelect }: DoseTileProp
       <SyringeStripe color={color} />
       <Text
         maxFontSizeMultiplier={isCompact ? 1 : 1.3}
-        className={isCompact ? 'text-sm font-semibold leading-[16px]' : 'flex-1 font-semibold'}
+        className={
+          isCompact
+            ? 'text-sm font-semibold leading-[16px] tracking-[-0.3px]'
+            : 'flex-1 font-semibold'
+        }
       >
         {label}
       </Text>

@@ -4,6 +4,10 @@ import { View } from 'react-native';
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
 import { useClockSelector } from '@/hooks/use-clock';
+import { useJobSelector } from '@/hooks/use-job';
+import type { Job } from '@/lib/domain/job/job';
+import { getJobIndex } from '@/lib/domain/job/job-index';
+import { type EventUsage, formatLastTime, summarizeUsage } from '@/lib/domain/time/usage-summary';
 
 import { useStopwatch } from './use-stopwatch';
 
@@ -18,9 +22,17 @@ function getSizeClasses(text: string, isSimulation: boolean): string {
   return 'text-4xl leading-[42px]';
 }
 
+/** Once leaving scene has stopped the stopwatch, the time since then is the header's running clock. */
+function findDeparture(job: Job): EventUsage | null {
+  const { onScene, leavingScene } = getJobIndex(job).phases;
+  return onScene && leavingScene ? summarizeUsage(job, [leavingScene]) : null;
+}
+
 /** Fits one 64-point row, with the simulation mark too, so that the panes below keep their height. */
 export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps): ReactElement {
-  const { caption, hasWarning, getText } = useStopwatch(jobId);
+  const { caption, isRunning, hasWarning, getText } = useStopwatch(jobId);
+  const departure = useJobSelector(jobId, findDeparture);
+  const digitColor = isRunning ? 'foreground' : 'muted';
   const sizeClasses = useClockSelector((now) => getSizeClasses(getText(now), isSimulation));
   return (
     <View accessible className="flex-1 justify-center pl-4">
@@ -31,18 +43,19 @@ export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps)
       )}
       <ClockText
         testID="stopwatch"
-        color={hasWarning ? 'warning' : 'foreground'}
+        color={hasWarning ? 'warning' : digitColor}
         maxFontSizeMultiplier={1}
         className={`font-bold ${sizeClasses}`}
         getText={getText}
       />
-      <Text
+      <ClockText
         color={hasWarning ? 'warning' : 'muted'}
         maxFontSizeMultiplier={isSimulation ? 1 : 1.1}
         className={`text-xs leading-[15px] ${hasWarning ? 'font-bold' : ''}`}
-      >
-        {caption}
-      </Text>
+        getText={(now) =>
+          departure && !hasWarning ? `scene · left ${formatLastTime(departure, now)}` : caption
+        }
+      />
     </View>
   );
 }

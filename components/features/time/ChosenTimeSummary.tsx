@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Button } from '@/components/primitives/form/Button';
+import { joinWordsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
 import { joinParts } from '@/lib/domain/text/text-format';
 import type { ChosenTime } from '@/lib/domain/time/chosen-time';
 import {
@@ -20,7 +21,10 @@ interface ChosenTimeSummaryProps {
 function formatChosenTime({ wallClockMs, selected }: ChosenTime, now: Timestamp): string {
   const time = selected ?? { epochMs: wallClockMs, utcOffsetMinutes: 0 };
   const dayAndTime = `${formatRelativeDay(time, now)} ${formatTimestamp(time, 'HH:mm')}`;
-  return joinParts([dayAndTime, selected && formatRelativeTime(selected, now)]);
+  return joinParts([
+    dayAndTime,
+    selected && joinWordsWithNoBreakSpace(formatRelativeTime(selected, now)),
+  ]);
 }
 
 export function ChosenTimeSummary({ chosen, onAddDays }: ChosenTimeSummaryProps): ReactElement {

@@ -9,3 +9,8 @@ export function joinUnitsWithNoBreakSpace(text: string): string {
 export function joinReadingsWithNoBreakSpace(text: string): string {
   return joinUnitsWithNoBreakSpace(text).replace(/([^,]) (?=\d)/g, `$1${NO_BREAK_SPACE}`);
 }
+
+/** For display only: keeps `text` on one line. */
+export function joinWordsWithNoBreakSpace(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}

@@ -1,4 +1,4 @@
-import type { JobEvent } from '../job/entry';
+import type { Entry } from '../job/entry';
 import type { Job } from '../job/job';
 import { createCurrentPoint, INVALID_SECONDS, spansClockChange } from './durations';
 import { CHECK_TIMES_LABEL, formatClockTime, formatDuration } from './time-format';
@@ -15,7 +15,7 @@ export interface EventUsage {
 }
 
 /** `events` are in time order. */
-export function summarizeUsage(job: Job, events: JobEvent[]): EventUsage {
+export function summarizeUsage(job: Job, events: Entry[]): EventUsage {
   const lastEvent = events.findLast((event) => isTimed(event));
   return {
     count: events.length,

@@ -25,7 +25,7 @@ export const PHASES_AND_TIMINGS_SECTION: GuideSection = {
     },
     {
       heading: 'The stopwatch',
-      text: 'It runs from on scene until leaving scene or, without that, hospital arrival or the end of the job. Before on scene it shows the time since activation or since your first entry.',
+      text: 'It runs from on scene until leaving scene or, without that, hospital arrival or the end of the job, and then turns grey. The Job tab also shows how long ago you left. Before on scene it shows the time since activation or since your first entry.',
     },
     {
       heading: 'Time since call',
