@@ -94,8 +94,10 @@ export function FigureButton({
       getText={formatValue}
     />
   );
+  // What a figure needs would otherwise run into its neighbour's value, which is on the same line.
+  const captionMarginClass = layout === 'tall' && !isKnown && !isNarrow ? 'mr-3' : '';
   const captionText = (
-    <Text color="muted" className={smallTextClasses}>
+    <Text color="muted" className={`${smallTextClasses} ${captionMarginClass}`}>
       {getVisibleCaption(figure, layout, hasNote)}
     </Text>
   );

@@ -133,7 +133,7 @@ export function EditEventSheet({ draft, isRestored }: DraftSheetProps<EditDraft>
     <EventFormSheet
       form={form}
       eventType={eventType}
-      subtitle={isRestored ? RESTORED_SUBTITLE : 'Saved as a correction'}
+      subtitle={isRestored ? RESTORED_SUBTITLE : 'Edits become corrections'}
       hasUnsavedInput={hasUnsavedInput}
       actions={[
         {

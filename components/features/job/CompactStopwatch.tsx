@@ -50,7 +50,7 @@ export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps)
       />
       <ClockText
         color={hasWarning ? 'warning' : 'muted'}
-        maxFontSizeMultiplier={isSimulation ? 1 : 1.1}
+        maxFontSizeMultiplier={isSimulation || departure ? 1 : 1.1}
         className={`text-xs leading-[15px] ${hasWarning ? 'font-bold' : ''}`}
         getText={(now) =>
           departure && !hasWarning ? `scene · left ${formatLastTime(departure, now)}` : caption
