@@ -22,16 +22,13 @@ interface ExportItem {
 }
 
 interface ExportWriter {
+  /** Call it for every job, in order, before the first `addJob`. */
+  declareJob(summary: JobSummary): void;
   addJob(item: ExportItem): Promise<void>;
   finish(): Promise<void>;
 }
 
-/** `summaries` are the jobs that will be added, in that order. */
-type CreateWriter = (
-  appendBytes: (bytes: Uint8Array) => void,
-  now: Timestamp,
-  summaries: JobSummary[],
-) => ExportWriter;
+type CreateWriter = (appendBytes: (bytes: Uint8Array) => void, now: Timestamp) => ExportWriter;
 type FormatItem = (item: ExportItem, now: Timestamp) => string;
 
 // Without it, Excel and some text viewers assume a legacy encoding.
@@ -83,6 +80,7 @@ function defineCombinedWriter(
   return (appendBytes, now) => {
     let prefix = getHeader();
     return {
+      declareJob: () => undefined,
       async addJob(item) {
         appendBytes(encodeText(prefix + formatItem(item, now)));
         prefix = separator;
@@ -97,11 +95,12 @@ function getArchiveNames(summary: JobSummary): [textName: string, spreadsheetNam
   return [`${stem}.txt`, `${stem}.csv`];
 }
 
-const createArchiveWriter: CreateWriter = (appendBytes, now, summaries) => {
+const createArchiveWriter: CreateWriter = (appendBytes, now) => {
   // jszip writes a date's UTC fields, and unzip tools read them as local time.
   const modifiedAt = new Date(getWallClockMs(now));
-  const zip = createZipWriter(summaries.flatMap(getArchiveNames), modifiedAt, appendBytes);
+  const zip = createZipWriter(modifiedAt, appendBytes);
   return {
+    declareJob: (summary) => getArchiveNames(summary).forEach(zip.declareEntry),
     async addJob(item) {
       const [textName, spreadsheetName] = getArchiveNames(item.summary);
       const spreadsheet = getSpreadsheetHeader() + formatSpreadsheetLines(item, now);

@@ -1,26 +1,21 @@
 import JSZip from 'jszip';
 
 export interface ZipWriter {
-  /** Call it once for each name, in order. Resolves when the entry has been appended. */
+  /** Call it for every entry, in order, before the first `writeEntry`. */
+  declareEntry(name: string): void;
+  /** Call it once for each declared name, in order. Resolves when the entry has been appended. */
   writeEntry(name: string, bytes: Uint8Array): Promise<void>;
   finish(): Promise<void>;
 }
 
-type ContentResolvers = Map<string, (bytes: Uint8Array) => void>;
-
-/** Each entry's content is a promise, so that the stream waits for it and no content is retained. */
-function createZipStream(
-  names: string[],
-  modifiedAt: Date,
-  resolvers: ContentResolvers,
-): JSZip.JSZipStreamHelper<Uint8Array> {
-  const zip = new JSZip();
-  for (const name of names) {
-    const content = new Promise<Uint8Array>((resolve) => resolvers.set(name, resolve));
-    zip.file(name, content, { date: modifiedAt });
+function concatBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
   }
-  // DEFLATE takes about three times as long on Hermes.
-  return zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+  return bytes;
 }
 
 /**
@@ -28,35 +23,53 @@ function createZipStream(
  * calling the writer.
  */
 export function createZipWriter(
-  names: string[],
   modifiedAt: Date,
   appendBytes: (bytes: Uint8Array) => void,
 ): ZipWriter {
-  const resolvers: ContentResolvers = new Map();
-  const stream = createZipStream(names, modifiedAt, resolvers);
-  let onEntryWritten: (() => void) | undefined;
-  const completion = new Promise<void>((resolve, reject) => {
-    stream.on('end', resolve).on('error', reject);
-    // jszip emits the whole of an entry in one synchronous run of events.
-    stream.on('data', (bytes) => {
-      try {
-        appendBytes(bytes);
-        onEntryWritten?.();
-      } catch (error) {
-        stream.pause();
-        reject(error);
-      }
+  const zip = new JSZip();
+  const contentResolvers = new Map<string, (bytes: Uint8Array) => void>();
+  // jszip emits a chunk for each entry of the central directory, and each append is a native call.
+  const pendingChunks: Uint8Array[] = [];
+  let onEntryEmitted: (() => void) | undefined;
+  let completion: Promise<void> | undefined;
+
+  function startStream(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      zip
+        // DEFLATE takes about three times as long on Hermes.
+        .generateInternalStream({ type: 'uint8array', compression: 'STORE' })
+        // jszip emits the whole of an entry in one synchronous run of events.
+        .on('data', (chunk) => {
+          pendingChunks.push(chunk);
+          onEntryEmitted?.();
+        })
+        .on('end', resolve)
+        .on('error', reject)
+        .resume();
     });
-  });
-  stream.resume();
+  }
+
+  function appendPendingChunks(): void {
+    appendBytes(concatBytes(pendingChunks.splice(0)));
+  }
 
   return {
-    async writeEntry(name, bytes) {
-      const written = new Promise<void>((resolve) => (onEntryWritten = resolve));
-      resolvers.get(name)?.(bytes);
-      resolvers.delete(name);
-      await Promise.race([completion, written]);
+    declareEntry(name) {
+      // The content is a promise, so that the stream waits for it and no content is retained.
+      const content = new Promise<Uint8Array>((resolve) => contentResolvers.set(name, resolve));
+      zip.file(name, content, { date: modifiedAt });
     },
-    finish: () => completion,
+    async writeEntry(name, bytes) {
+      completion ??= startStream();
+      const emitted = new Promise<void>((resolve) => (onEntryEmitted = resolve));
+      contentResolvers.get(name)?.(bytes);
+      contentResolvers.delete(name);
+      await Promise.race([completion, emitted]);
+      appendPendingChunks();
+    },
+    async finish() {
+      await (completion ??= startStream());
+      appendPendingChunks();
+    },
   };
 }

@@ -10,7 +10,7 @@ export interface BatchOptions {
 /** Processes `items` in order, yielding to touches and frames. Stops early if `signal` aborts. */
 export async function processInTimeSlices<T>(
   items: T[],
-  processItem: (item: T) => Promise<void>,
+  processItem: (item: T) => Promise<void> | void,
   { signal, onProgress }: BatchOptions,
 ): Promise<void> {
   const progressInterval = Math.ceil(items.length / 100);

@@ -79,13 +79,17 @@ export function createExportStore(
       const oldestFirst = [...summaries].reverse();
       const unreadableJobs: JobSummary[] = [];
       const file = await writeFile(getFileName(format, oldestFirst), async (appendBytes) => {
-        const writer = createWriter(appendBytes, getNow(clock), oldestFirst);
+        const writer = createWriter(appendBytes, getNow(clock));
         const readNextJob = createJobReader(oldestFirst);
         async function addJob(summary: JobSummary): Promise<void> {
           const job = await readNextJob();
           if (!job) unreadableJobs.push(summary);
           await writer.addJob({ summary, job });
         }
+        await processInTimeSlices(oldestFirst, writer.declareJob, {
+          ...options,
+          onProgress: () => undefined,
+        });
         await processInTimeSlices(oldestFirst, addJob, options);
         if (!options.signal.aborted) await writer.finish();
       });
