@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationAction, Router } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { closeSubScreensOnTab, type TabState } from '@/lib/navigation/route-history';
 import type { Routes } from '@/lib/navigation/routes';
@@ -23,6 +24,9 @@ import { VitalsFormScreen } from './screens/VitalsFormScreen';
 import { WatchReviewScreen } from './screens/WatchReviewScreen';
 import { TabBar } from './TabBar';
 
+// `ScreenFrame` already hides the other screens, and native screens would deepen every render.
+enableScreens(false);
+
 const Tab = createBottomTabNavigator<Routes>();
 
 function extendRouter<State extends TabState, Action extends NavigationAction>(
@@ -41,7 +45,8 @@ export function AppNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="fullHistory"
       UNSTABLE_router={extendRouter}
-      screenOptions={{ headerShown: false }}
+      // The root view draws the background once, for all of the stacked screens.
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: 'transparent' } }}
       screenLayout={({ route, children }) => <ScreenFrame route={route}>{children}</ScreenFrame>}
       tabBar={(props) => <TabBar {...props} />}
     >

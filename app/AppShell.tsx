@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,20 +13,11 @@ import { SheetHost } from '@/components/primitives/feedback/SheetHost';
 import { ToastHost } from '@/components/primitives/feedback/ToastHost';
 import { ThemeScope } from '@/components/primitives/layout/ThemeScope';
 import { useActiveJobId } from '@/hooks/use-job';
-import { type ColorScheme, PALETTES } from '@/lib/design/tokens';
 
 import { AppNavigator } from './AppNavigator';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 import { useAppLifecycle } from './use-app-lifecycle';
 import { useColorSchemeSetting } from './use-color-scheme-setting';
-
-const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
-  light: {
-    ...DefaultTheme,
-    colors: { ...DefaultTheme.colors, background: PALETTES.light.background },
-  },
-  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.background } },
-};
 
 export function AppShell(): ReactElement {
   const scheme = useColorSchemeSetting();
@@ -46,10 +37,7 @@ export function AppShell(): ReactElement {
               </View>
             )}
           >
-            <NavigationContainer
-              theme={NAVIGATION_THEMES[scheme]}
-              documentTitle={{ enabled: false }}
-            >
+            <NavigationContainer documentTitle={{ enabled: false }}>
               <SheetHost>
                 <AppNavigator />
                 <EventDraftRestorer />

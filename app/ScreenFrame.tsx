@@ -25,6 +25,7 @@ export function ScreenFrame({ route, children }: ScreenFrameProps): ReactElement
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
       <View
+        cssInterop={false}
         testID="screen"
         style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
       >

@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import postcss from 'postcss';
 import { Platform, StyleSheet } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import type { ReactTestInstance } from 'react-test-renderer';
 import tailwind from 'tailwindcss';
 
 import { createRunningJob } from '@/dev/samples/sample-jobs';
@@ -66,6 +67,34 @@ test.each(['light', 'dark'] as const)('colour tokens resolve in the %s theme', a
   expect(screen.getByLabelText(/^Next phase/)).toHaveStyle({
     backgroundColor: PALETTES[theme].primary,
   });
+});
+
+/** Returns the colour of the nearest view behind `element` that has one. */
+function getBackgroundColor(element: ReactTestInstance | null): unknown {
+  if (!element) return undefined;
+  const style = typeof element.type === 'string' && StyleSheet.flatten(element.props.style);
+  const color = style && style.backgroundColor;
+  return color && color !== 'transparent' ? color : getBackgroundColor(element.parent);
+}
+
+test('the stopwatch has a dark surface in the light theme', async () => {
+  await launchStyledApp('light');
+  expect(getBackgroundColor(screen.getByTestId('stopwatch'))).toBe(PALETTES.dark.card);
+});
+
+test('a screen’s background follows a change of theme', async () => {
+  await launchStyledApp('light');
+  await press('Settings');
+  await press('Dark');
+  expect(getBackgroundColor(screen.getByTestId('screen'))).toBe(PALETTES.dark.background);
+});
+
+test('a control’s minimum height class overrides the 64-point minimum', async () => {
+  await launchStyledApp();
+  await press('Job');
+  await press('Drugs');
+  await press('Morphine');
+  expect(screen.getByLabelText(/^Now/)).toHaveStyle({ minHeight: 80 });
 });
 
 test('a held control is scaled through its style, not through a prop', async () => {

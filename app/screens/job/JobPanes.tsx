@@ -1,5 +1,5 @@
 import { Activity, type ComponentType, type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ArrestPane } from '@/components/features/arrest/ArrestPane';
 import { DrugsPane, InterventionsPane } from '@/components/features/events/CataloguePane';
@@ -51,7 +51,7 @@ export function JobPanes({ jobId, initialPane = 'timings' }: JobPanesProps): Rea
     const isHidden = name !== paneName;
     return (
       <Activity key={name} mode={isHidden ? 'hidden' : 'visible'}>
-        <View className="flex-1" aria-hidden={isHidden}>
+        <View cssInterop={false} style={styles.pane} aria-hidden={isHidden}>
           <Pane jobId={jobId} />
         </View>
       </Activity>
@@ -71,3 +71,5 @@ export function JobPanes({ jobId, initialPane = 'timings' }: JobPanesProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({ pane: { flex: 1 } });

@@ -1,6 +1,7 @@
-import { useJobSelector } from '@/hooks/use-job';
+import { useStores } from '@/hooks/use-app';
 import { useJobActions } from '@/hooks/use-job-actions';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
+import { selectActiveJobId } from '@/lib/stores/job-store';
 
 import { useOpenLogSheet } from '../events/use-open-event-sheet';
 
@@ -11,11 +12,14 @@ export interface ArrestButtonHandlers {
 
 /** A press logs Now. A long-press, or any press in a completed job, opens the time sheet. */
 export function useArrestLogging(jobId: string, eventType: EventType): ArrestButtonHandlers {
-  const isActiveJob = useJobSelector(jobId, (job) => job.status === 'active');
+  const { jobs } = useStores();
   const { logEventNow } = useJobActions(jobId);
   const openLogSheet = useOpenLogSheet(jobId);
   return {
-    onPress: () => (isActiveJob ? logEventNow(eventType) : openLogSheet(eventType)),
+    onPress: () =>
+      selectActiveJobId(jobs.getState()) === jobId
+        ? logEventNow(eventType)
+        : openLogSheet(eventType),
     onLongPress: () => openLogSheet(eventType),
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Dot } from '@/components/primitives/display/Dot';
@@ -59,7 +60,10 @@ export function EntryRow({
         [`${actionLabel} ${label}`, clockTime, qualifiers.join(' '), detail, ...tagLabels],
         ', ',
       )}
-      className={`${CARD_CLASSES} rounded-xl px-3 py-2 ${isHighlighted ? 'border-2 border-primary' : ''} ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`}
+      className={twMerge(
+        CARD_CLASSES,
+        `rounded-xl px-3 py-2 ${isHighlighted ? 'border-2 border-primary' : ''} ${hasLargeText ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}`,
+      )}
       onPress={onPress}
     >
       <View className="min-w-[68px]">

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { joinParts } from '@/lib/domain/text/text-format';
@@ -22,7 +22,7 @@ export function HandoverLine({ line, isStacked }: HandoverLineProps): ReactEleme
   };
   if (!time) return <LineText line={spokenLine} isSpoken />;
   return (
-    <View accessible className={isStacked ? undefined : 'flex-row items-start gap-2'}>
+    <View accessible cssInterop={false} style={!isStacked && styles.row}>
       <LineText line={spokenLine} isSpoken />
       <Text
         isTabular
@@ -34,3 +34,7 @@ export function HandoverLine({ line, isStacked }: HandoverLineProps): ReactEleme
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+});

@@ -14,7 +14,11 @@ const CLASS_STYLES: Record<string, TextStyle> = {
   ),
   'text-center': { textAlign: 'center' },
   'text-right': { textAlign: 'right' },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
+  'shrink-0': { flexShrink: 0 },
+  'ml-auto': { marginLeft: 'auto' },
+  'max-w-[40%]': { maxWidth: '40%' },
   'flex-1': { flex: 1 },
 };
 

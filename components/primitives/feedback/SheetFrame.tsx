@@ -13,7 +13,7 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/use-theme';
-import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
+import { FIXED_COLORS, SHEET_ANIMATION_MS } from '@/lib/design/tokens';
 
 import { useTapControl } from '../form/PressProvider';
 import { SheetFrameContext } from './sheet-frame-context';
@@ -43,15 +43,16 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
   }
 
   return (
-    <View className="absolute inset-0">
+    <View cssInterop={false} style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"
         onPress={handleBackdropPress}
-        className="absolute inset-0 bg-ink opacity-60"
+        cssInterop={false}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <View pointerEvents="box-none" className="w-full max-w-[560px] flex-1 self-center">
+      <View pointerEvents="box-none" cssInterop={false} style={styles.column}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -68,6 +69,7 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
         >
           <BottomSheetView>
             <View
+              cssInterop={false}
               style={{
                 maxHeight: height - insets.top - TOP_CLEARANCE,
                 // The library's own keyboard offset is wrong after a rotation.
@@ -84,5 +86,7 @@ export function SheetFrame({ onDismiss, children }: SheetFrameProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: FIXED_COLORS.ink, opacity: 0.6 },
+  column: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
   sheet: { borderTopWidth: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
 });

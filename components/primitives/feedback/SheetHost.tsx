@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { type SheetControls, SheetControlsContext } from '@/hooks/use-sheet';
@@ -31,8 +31,13 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetControlsContext value={controls}>
-      {/* If this view could be flattened, each toggle would reattach the native screens. */}
-      <View collapsable={false} className="flex-1" aria-hidden={content !== null}>
+      {/* If this view could be flattened, each toggle would reattach every screen's native views. */}
+      <View
+        collapsable={false}
+        cssInterop={false}
+        style={styles.screens}
+        aria-hidden={content !== null}
+      >
         {children}
       </View>
       {content && (
@@ -43,3 +48,5 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     </SheetControlsContext>
   );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

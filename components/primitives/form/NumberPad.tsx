@@ -8,6 +8,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/hooks/use-theme';
+
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { PressTarget } from './PressTarget';
@@ -35,12 +37,14 @@ interface KeyProps {
 }
 
 const Key = memo(function Key({ value, isDisabled, onPress }: KeyProps): ReactElement {
+  const palette = usePalette();
   return (
     <PressTarget
       label={KEY_LABELS[value] ?? value}
       isDebounced={false}
       isDisabled={isDisabled}
-      className={`flex-1 items-center justify-center rounded-xl bg-border ${isDisabled ? 'opacity-40' : ''}`}
+      cssInterop={false}
+      style={[styles.key, { backgroundColor: palette.border }, isDisabled && styles.disabledKey]}
       onPress={() => onPress(value)}
     >
       {value === 'backspace' ? (
@@ -92,4 +96,8 @@ export function NumberPad({ extraKey = '.', onPressKey, children }: NumberPadPro
   );
 }
 
-const styles = StyleSheet.create({ row: { flexGrow: 1, flexDirection: 'row', gap: 4 } });
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', gap: 4 },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  disabledKey: { opacity: 0.4 },
+});

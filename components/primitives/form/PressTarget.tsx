@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
-  type PressableProps,
   type Role,
+  type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { twMerge } from 'tailwind-merge';
 
 import { useHaptics } from '@/hooks/use-haptics';
 import { MIN_TARGET_SIZE } from '@/lib/design/tokens';
@@ -18,24 +18,6 @@ import { useTapControl } from './PressProvider';
 
 const LONG_PRESS_MS = 600;
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'More options' }];
-
-const PRESSED_STYLE: ViewStyle = { opacity: 0.7, transform: [{ scaleX: 0.97 }, { scaleY: 0.97 }] };
-
-/** Adds the pressed style to the resolved classes. An `active:` class would resolve them all again. */
-function FeedbackPressable({
-  style,
-  ...props
-}: PressableProps & { style?: ViewStyle }): ReactElement {
-  return (
-    <Pressable
-      cssInterop={false}
-      style={({ pressed }) => (pressed ? [style, PRESSED_STYLE] : style)}
-      {...props}
-    />
-  );
-}
-
-const StyledPressable = cssInterop(FeedbackPressable, { className: 'style' });
 
 export interface PressTargetProps {
   label: string;
@@ -54,6 +36,12 @@ export interface PressTargetProps {
   children?: ReactNode;
 }
 
+interface StyledPressTargetProps extends PressTargetProps {
+  /** NativeWind resolves `className` to this. A control that sets it also sets `cssInterop`. */
+  style?: StyleProp<ViewStyle>;
+  cssInterop?: false;
+}
+
 /** The base of every control: it gives the 64-point minimum, the haptic and the debounce. */
 export function PressTarget({
   label,
@@ -65,10 +53,10 @@ export function PressTarget({
   isExpanded,
   isDebounced = true,
   haptic = 'light',
-  className,
+  style,
   testID,
   children,
-}: PressTargetProps): ReactElement {
+}: StyledPressTargetProps): ReactElement {
   const haptics = useHaptics();
   const control = useTapControl();
 
@@ -84,7 +72,8 @@ export function PressTarget({
   }
 
   const pressable = (
-    <StyledPressable
+    <Pressable
+      cssInterop={false}
       testID={testID}
       role={role}
       aria-label={label}
@@ -96,10 +85,11 @@ export function PressTarget({
       disabled={isDisabled}
       onPressIn={onLongPress && (() => control.setIsLongPress(false))}
       onPress={handlePress}
-      className={twMerge('min-h-16 min-w-16', className)}
+      // An `active:` class would resolve every class again, on press and on release.
+      style={({ pressed }) => [styles.minimumSize, style, pressed && styles.pressed]}
     >
       {children}
-    </StyledPressable>
+    </Pressable>
   );
   if (!onLongPress) return pressable;
 
@@ -119,3 +109,10 @@ export function PressTarget({
     </GestureDetector>
   );
 }
+
+cssInterop(PressTarget, { className: 'style' });
+
+const styles = StyleSheet.create({
+  minimumSize: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  pressed: { opacity: 0.7, transform: [{ scaleX: 0.97 }, { scaleY: 0.97 }] },
+});

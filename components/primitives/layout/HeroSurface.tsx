@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaletteScope } from './PaletteScope';
@@ -33,11 +32,13 @@ export function HeroSurface({
     paddingRight: right,
   };
   return (
-    <PaletteScope name={tone}>
+    <PaletteScope
+      name={tone}
+      className={`bg-card ${className}`}
+      style={isUnderStatusBar ? bleed : undefined}
+    >
       {isUnderStatusBar && <StatusBar style="light" />}
-      <View className={`bg-card ${className}`} style={isUnderStatusBar ? bleed : undefined}>
-        {children}
-      </View>
+      {children}
     </PaletteScope>
   );
 }

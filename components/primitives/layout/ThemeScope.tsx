@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import type { ColorScheme } from '@/lib/design/tokens';
@@ -15,8 +14,8 @@ interface ThemeScopeProps {
 export function ThemeScope({ scheme, children }: ThemeScopeProps): ReactElement {
   return (
     <ColorSchemeContext value={scheme}>
-      <PaletteScope name={scheme} className="flex-1">
-        <View className="flex-1 bg-background">{children}</View>
+      <PaletteScope name={scheme} className="flex-1 bg-background">
+        {children}
       </PaletteScope>
     </ColorSchemeContext>
   );
