@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { browserConfig } from './e2e/support/browser-config';
@@ -12,6 +14,7 @@ export default defineConfig({
     { name: 'screens', testMatch: 'screen-audit.spec.ts' },
   ],
   fullyParallel: true,
-  workers: '100%',
+  // A test waits for frames and timers for about a third of its time.
+  workers: Math.ceil(availableParallelism() * 1.5),
   retries: process.env.CI ? 1 : 0,
 });

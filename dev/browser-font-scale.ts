@@ -20,23 +20,35 @@ function findMaxFontScale(element: Element): number | undefined {
   return undefined;
 }
 
-function scaleText(element: HTMLElement, fontScale: number): void {
-  const maxFontScale = findMaxFontScale(element);
-  if (!maxFontScale || element.dataset.scaledClasses === element.className) return;
-  element.dataset.scaledClasses = element.className;
-  Object.assign(element.style, { fontSize: '', lineHeight: '' });
-  const { fontSize, lineHeight } = getComputedStyle(element);
-  const scale = Math.min(fontScale, maxFontScale);
-  element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-  element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+/** Reads every size before it writes any, so that the browser recalculates styles once. */
+function scaleNewText(fontScale: number): void {
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'),
+  ].filter((element) => element.dataset.scaledClasses !== element.className);
+  const texts = elements.flatMap((element) => {
+    element.dataset.scaledClasses = element.className;
+    const maxFontScale = findMaxFontScale(element);
+    return maxFontScale ? [{ element, scale: Math.min(fontScale, maxFontScale) }] : [];
+  });
+  for (const { element } of texts) Object.assign(element.style, { fontSize: '', lineHeight: '' });
+  const updates = texts.map(({ element, scale }) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const sizes = {
+      fontSize: `${parseFloat(fontSize) * scale}px`,
+      lineHeight: `${parseFloat(lineHeight) * scale}px`,
+    };
+    return { element, sizes };
+  });
+  for (const { element, sizes } of updates) Object.assign(element.style, sizes);
 }
 
 /** Imitates the system font size setting, which a browser does not have. */
 export function applyFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
-  new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'))
-      scaleText(element, fontScale);
-  }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+  new MutationObserver(() => scaleNewText(fontScale)).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['class'],
+  });
 }

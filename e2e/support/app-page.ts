@@ -2,12 +2,18 @@ import { readFile } from 'node:fs/promises';
 
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
+
 import { waitForStableFrames } from './animations';
 import type { DeviceOptions } from './devices';
 
 type Name = string | RegExp;
 
 const PRESS_DEBOUNCE_MS = 600;
+// One `getByRole` per role would compute every element's role five times for each press.
+const CONTROL_SELECTOR =
+  ':is([role=button], [role=tab], [role=radio], [role=switch], [role=checkbox])' +
+  ':not([aria-hidden=true], [aria-hidden=true] *)';
 
 /** Drives the preview as a user does. The browser's clock runs, and jumps when told to. */
 export class AppPage {
@@ -26,10 +32,10 @@ export class AppPage {
 
   /** Finds a control that the user can reach now, by its screen-reader label. */
   getControl(name: Name, scope: Locator = this.page.getByTestId('app')) {
-    const [first, ...others] = (['button', 'tab', 'radio', 'switch', 'checkbox'] as const).map(
-      (role) => scope.getByRole(role, { name, exact: true }),
-    );
-    return others.reduce((union, locator) => union.or(locator), first);
+    return scope
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator(CONTROL_SELECTOR))
+      .filter({ visible: true });
   }
 
   getField(label: Name) {
@@ -63,8 +69,10 @@ export class AppPage {
     await this.page.clock.fastForward(PRESS_DEBOUNCE_MS);
   }
 
+  /** Advances the clock past a sheet's slide, whose frames are costly to draw without a GPU. */
   async waitForAnimations() {
-    await this.page.evaluate(waitForStableFrames);
+    while ((await this.page.evaluate(waitForStableFrames)) === 'sliding')
+      await this.page.clock.fastForward(SHEET_ANIMATION_MS);
   }
 
   async pickTime(timeOfDay: string) {
