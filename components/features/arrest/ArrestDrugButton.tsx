@@ -10,14 +10,12 @@ interface ArrestDrugButtonProps {
   drug: Drug;
   /** Runs before the press is handled, so it can close a sheet that the press may replace. */
   onBeforePress?: () => void;
-  className?: string;
 }
 
 export function ArrestDrugButton({
   jobId,
   drug,
   onBeforePress,
-  className,
 }: ArrestDrugButtonProps): ReactElement {
   const { onPress, onLongPress } = useArrestLogging(jobId, drug);
 
@@ -27,12 +25,6 @@ export function ArrestDrugButton({
   }
 
   return (
-    <EventButton
-      jobId={jobId}
-      eventType={drug}
-      onPress={handlePress}
-      onLongPress={onLongPress}
-      className={className}
-    />
+    <EventButton jobId={jobId} eventType={drug} onPress={handlePress} onLongPress={onLongPress} />
   );
 }

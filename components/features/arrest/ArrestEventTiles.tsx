@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/primitives/feedback/ConfirmSheet';
 import { TileGrid } from '@/components/primitives/layout/TileGrid';
@@ -154,8 +154,16 @@ export function ArrestEventTiles({
   }
   return (
     <>
-      <View className="flex-row gap-1">{cprTiles}</View>
-      <View className="flex-row gap-1">{rhythmTiles}</View>
+      <View cssInterop={false} style={styles.row}>
+        {cprTiles}
+      </View>
+      <View cssInterop={false} style={styles.row}>
+        {rhythmTiles}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 4 },
+});

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget, type PressTargetProps } from '@/components/primitives/form/PressTarget';
+import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { Tone } from '@/lib/design/tokens';
 
@@ -17,14 +18,17 @@ export interface ArrestTileProps extends Omit<PressTargetProps, 'children' | 'cl
 /** A square button whose size does not depend on its count or selection. */
 export function ArrestTile({ text, count = 0, tone, ...props }: ArrestTileProps): ReactElement {
   const { hasLargeText, isTablet } = useWindowLayout();
-  // The padding makes up for the thinner border, which would otherwise narrow the tile's flex basis.
-  const borderClasses = props.isSelected
-    ? 'border-2 border-primary'
-    : `border px-px ${tone ? `border-${tone}-border` : 'border-border'}`;
+  const palette = usePalette();
+  const borderColor = tone ? palette[`${tone}-border`] : palette.border;
+  const colors = {
+    backgroundColor: tone ? palette[`${tone}-fill`] : palette.card,
+    borderColor: props.isSelected ? palette.primary : borderColor,
+  };
   return (
     <PressTarget
       {...props}
-      className={`flex-1 items-center justify-center rounded-xl ${tone ? `bg-${tone}-fill` : 'bg-card'} ${borderClasses}`}
+      cssInterop={false}
+      style={[styles.tile, props.isSelected ? styles.selected : styles.unselected, colors]}
     >
       <Text
         color={tone}
@@ -42,9 +46,18 @@ export function ArrestTile({ text, count = 0, tone, ...props }: ArrestTileProps)
         <Text
           color={tone ?? 'muted'}
           maxFontSizeMultiplier={1}
-          className="absolute right-1.5 top-0 text-xs font-semibold"
+          className="text-xs font-semibold"
+          style={styles.count}
         >{`×${count}`}</Text>
       )}
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
+  selected: { borderWidth: 2 },
+  // The padding makes up for the thinner border, which would otherwise narrow the tile's flex basis.
+  unselected: { borderWidth: 1, paddingHorizontal: 1 },
+  count: { position: 'absolute', top: 0, right: 6 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Dot } from '@/components/primitives/display/Dot';
@@ -78,7 +78,7 @@ export function FigureButton({
   const smallTextClasses = isTablet ? 'text-base' : 'text-xs leading-[14px] tracking-[-0.2px]';
 
   const heading = (
-    <View className="flex-row items-center gap-1">
+    <View cssInterop={false} style={styles.heading}>
       {legendColor && <Dot color={legendColor} />}
       <Text color="muted" className={`shrink ${smallTextClasses}`}>
         {figureKey === 'totalInArrest' && !isStacked && !isTablet ? 'In arrest' : label}
@@ -95,9 +95,13 @@ export function FigureButton({
     />
   );
   // What a figure needs would otherwise run into its neighbour's value, which is on the same line.
-  const captionMarginClass = layout === 'tall' && !isKnown && !isNarrow ? 'mr-3' : '';
+  const hasCaptionMargin = layout === 'tall' && !isKnown && !isNarrow;
   const captionText = (
-    <Text color="muted" className={`${smallTextClasses} ${captionMarginClass}`}>
+    <Text
+      color="muted"
+      className={smallTextClasses}
+      style={hasCaptionMargin && styles.captionMargin}
+    >
       {getVisibleCaption(figure, layout, hasNote)}
     </Text>
   );
@@ -109,9 +113,8 @@ export function FigureButton({
         [label, !figure.isRunning && formatDuration(figure.seconds), formatCaption(figure)],
         ', ',
       )}
-      className={
-        isStacked ? 'grow flex-row items-center gap-2' : `flex-1 pt-1 ${isNarrow ? '' : 'pr-1'}`
-      }
+      cssInterop={false}
+      style={isStacked ? styles.row : [styles.column, !isNarrow && styles.wideColumn]}
       onPress={() => openSheet(<FigureWorkingSheet jobId={job.id} figureKey={figureKey} />)}
     >
       {isStacked ? (
@@ -132,3 +135,11 @@ export function FigureButton({
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  column: { flex: 1, paddingTop: 4 },
+  wideColumn: { paddingRight: 4 },
+  captionMargin: { marginRight: 12 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Icon, type IconName } from '@/components/primitives/display/Icon';
@@ -7,6 +7,7 @@ import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
+import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { ColorToken } from '@/lib/design/tokens';
 import type { EventType } from '@/lib/domain/catalogue/catalogue';
@@ -27,29 +28,33 @@ export type ArrestButtonVariant = 'shock' | 'rosc' | 'drug';
 interface Appearance {
   icon: IconName;
   color: ColorToken;
-  classes: string;
+  fill: ColorToken;
+  border: ColorToken;
   /** The button's share of a single row. */
-  compactClasses: string;
+  compactFlex: number;
 }
 
 const APPEARANCES: Record<ArrestButtonVariant, Appearance> = {
   shock: {
     icon: 'flash',
     color: 'white',
-    classes: 'border-danger-solid bg-danger-solid',
-    compactClasses: 'flex-[1.15]',
+    fill: 'danger-solid',
+    border: 'danger-solid',
+    compactFlex: 1.15,
   },
   rosc: {
     icon: 'heart-pulse',
     color: 'success',
-    classes: 'border-success-border bg-success-fill',
-    compactClasses: 'flex-1',
+    fill: 'success-fill',
+    border: 'success-border',
+    compactFlex: 1,
   },
   drug: {
     icon: 'needle',
     color: 'drug',
-    classes: 'border-drug-border bg-drug-fill',
-    compactClasses: 'flex-[1.5]',
+    fill: 'drug-fill',
+    border: 'drug-border',
+    compactFlex: 1.5,
   },
 };
 const MAX_FONT_SCALE = 1.15;
@@ -80,7 +85,7 @@ function LastTime({ usage, color, isCompact, isNarrow }: LastTimeProps): ReactEl
   const compactClass = hasHours || hasLargeText || isNarrow ? 'text-xl' : 'text-2xl';
   const numberClass = isCompact ? compactClass : 'text-3xl';
   return (
-    <View className="flex-row items-baseline gap-1">
+    <View cssInterop={false} style={styles.lastTime}>
       {isNumber && !isActiveJob && (
         <Text {...textProps} className="text-xs">
           at
@@ -119,20 +124,26 @@ export function PrimaryArrestButton({
   );
   const { count } = usage;
   const handlers = useArrestLogging(jobId, eventType);
-  const { icon, color, classes, compactClasses } = APPEARANCES[variant];
+  const palette = usePalette();
+  const { icon, color, fill, border, compactFlex } = APPEARANCES[variant];
   const name = eventType.label.replace(' (arrest)', '');
   const countText = count > 0 && `×${count}`;
   const isNameProminent = count === 0 && !isCompact && name.length <= LONG_NAME_LENGTH;
   const smallNameClasses = name.length > LONG_NAME_LENGTH ? 'text-xs' : 'text-base';
-  const alignmentClasses = isCompact || count === 0 ? 'items-center' : '';
 
   return (
     <PressTarget
       {...handlers}
       label={joinParts([eventType.label, countText], ', ')}
-      className={`justify-center rounded-xl border ${classes} ${isCompact ? compactClasses : 'flex-1 px-2.5'} ${alignmentClasses}`}
+      cssInterop={false}
+      style={[
+        styles.button,
+        { backgroundColor: palette[fill], borderColor: palette[border] },
+        isCompact ? { flex: compactFlex } : styles.halfWidth,
+        (isCompact || count === 0) && styles.centered,
+      ]}
     >
-      <View className="flex-row items-center gap-1">
+      <View cssInterop={false} style={styles.heading}>
         {!isCompact && <Icon name={icon} color={color} size={isNameProminent ? 24 : 18} />}
         <Text
           color={color}
@@ -159,3 +170,11 @@ export function PrimaryArrestButton({
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', borderRadius: 12, borderWidth: 1 },
+  halfWidth: { flex: 1, paddingHorizontal: 10 },
+  centered: { alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  lastTime: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+});

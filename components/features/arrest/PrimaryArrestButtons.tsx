@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/hooks/use-settings';
 import { getArrestDrugs } from '@/lib/domain/arrest/arrest-controls';
@@ -44,14 +44,18 @@ export function PrimaryArrestButtons({
   }
   return (
     <>
-      <View className="h-[76px] flex-row gap-1.5">
+      <View cssInterop={false} style={styles.row}>
         {renderButton('drug', secondDrug)}
         {renderButton('rosc', ARREST_EVENTS.rosc)}
       </View>
-      <View className="h-[76px] flex-row gap-1.5">
+      <View cssInterop={false} style={styles.row}>
         {renderButton('drug', firstDrug)}
         {renderButton('shock', ARREST_EVENTS.shock)}
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { height: 76, flexDirection: 'row', gap: 6 },
+});

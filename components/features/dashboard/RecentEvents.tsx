@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CARD_CLASSES } from '@/components/primitives/display/Card';
 import { Dot } from '@/components/primitives/display/Dot';
@@ -45,12 +45,12 @@ function RecentEventLine({ jobId, entry }: { jobId: string; entry: Entry }): Rea
   const detail = formatShortDetail(entry);
   const sizeClass = isShort ? 'text-sm' : 'text-base';
   return (
-    <View className="flex-row items-center gap-2">
+    <View cssInterop={false} style={styles.line}>
       <Text isTabular color="muted" className={sizeClass}>
         {formatClockTime(entry.time, undefined, 'HH:mm')}
       </Text>
       <Dot color={getEntryTone(entry)} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View cssInterop={false} style={styles.texts}>
         <Text className={`shrink font-medium ${sizeClass}`}>{label}</Text>
         {detail ? (
           <Text color="muted" className={`shrink ${sizeClass}`}>
@@ -84,3 +84,15 @@ export function RecentEvents({ jobId }: { jobId: string }): ReactElement {
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { Text } from '@/components/primitives/display/Text';
 import { HeroSurface } from '@/components/primitives/layout/HeroSurface';
 import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
+import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { PHASES } from '@/lib/domain/job/entry';
 import { PHASE_LABELS } from '@/lib/domain/job/labels';
@@ -44,12 +45,39 @@ function Stopwatch({ jobId }: { jobId: string }): ReactElement {
   );
 }
 
+function PhaseHeading({ jobId }: { jobId: string }): ReactElement {
+  const phase = useJobSelector(jobId, (job) => getCurrentPhase(getPhaseTimes(job)));
+  return (
+    <Text role="heading" maxFontSizeMultiplier={1.3} className="text-lg font-semibold">
+      {phase ? PHASE_LABELS[phase] : 'Job started'}
+    </Text>
+  );
+}
+
+function PhaseSegment({ isStamped }: { isStamped: boolean }): ReactElement {
+  const palette = usePalette();
+  const fill = isStamped
+    ? { backgroundColor: palette['hero-accent'] }
+    : { backgroundColor: palette.outline, opacity: 0.5 };
+  return <View cssInterop={false} style={[styles.segment, fill]} />;
+}
+
+function PhaseBar({ jobId }: { jobId: string }): ReactElement | null {
+  const phaseTimes = useJobSelector(jobId, getPhaseTimes);
+  if (!getCurrentPhase(phaseTimes)) return null;
+  return (
+    <View className="flex-row gap-1">
+      {PHASES.map((phase) => (
+        <PhaseSegment key={phase} isStamped={Boolean(phaseTimes[phase])} />
+      ))}
+    </View>
+  );
+}
+
 /** The current phase, the stopwatch and the derived times. It is a card on a tablet. */
 export function StopwatchPanel({ jobId }: { jobId: string }): ReactElement {
-  const phaseTimes = useJobSelector(jobId, getPhaseTimes);
   const isSimulation = useJobSelector(jobId, (job) => job.isSimulation);
   const { isTablet, isShort, hasLargeText } = useWindowLayout();
-  const phase = getCurrentPhase(phaseTimes);
   return (
     <HeroSurface
       tone={isSimulation ? 'simulation' : 'dark'}
@@ -58,9 +86,7 @@ export function StopwatchPanel({ jobId }: { jobId: string }): ReactElement {
     >
       <View className={`px-4 ${isShort ? 'pb-2 pt-1.5' : 'pb-3 pt-3'}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text role="heading" maxFontSizeMultiplier={1.3} className="text-lg font-semibold">
-            {phase ? PHASE_LABELS[phase] : 'Job started'}
-          </Text>
+          <PhaseHeading jobId={jobId} />
           {isSimulation && (
             <Text maxFontSizeMultiplier={1.15} className="text-xs font-bold tracking-[0.6px]">
               SIMULATION
@@ -69,18 +95,13 @@ export function StopwatchPanel({ jobId }: { jobId: string }): ReactElement {
           <NextAlertText jobId={jobId} />
         </View>
         <Stopwatch jobId={jobId} />
-        {phase && (
-          <View className="flex-row gap-1">
-            {PHASES.map((other) => (
-              <View
-                key={other}
-                className={`h-1.5 flex-1 rounded-full ${phaseTimes[other] ? 'bg-hero-accent' : 'bg-outline opacity-50'}`}
-              />
-            ))}
-          </View>
-        )}
+        <PhaseBar jobId={jobId} />
         {!hasLargeText && <DerivedTimes jobId={jobId} />}
       </View>
     </HeroSurface>
   );
 }
+
+const styles = StyleSheet.create({
+  segment: { flex: 1, height: 6, borderRadius: 3 },
+});

@@ -75,7 +75,8 @@ function CataloguePane({ jobId, category }: CataloguePaneProps): ReactElement {
         {rows.map((row, rowIndex) => (
           <View
             key={rowIndex}
-            className={`flex-row gap-1.5 ${isHeightFilled ? 'min-h-[74px] grow' : ''}`}
+            cssInterop={false}
+            style={[styles.row, isHeightFilled && styles.fillingRow]}
           >
             {row.map((eventType, index) => (
               <View key={eventType?.code ?? index} cssInterop={false} style={styles.cell}>
@@ -106,5 +107,7 @@ export function InterventionsPane({ jobId }: { jobId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { gap: 6, paddingVertical: 8, paddingLeft: 6, paddingRight: 12 },
+  row: { flexDirection: 'row', gap: 6 },
+  fillingRow: { minHeight: 74, flexGrow: 1 },
   cell: { flex: 1, flexDirection: 'row' },
 });

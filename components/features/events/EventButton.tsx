@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockText } from '@/components/primitives/display/ClockText';
 import { CountBadge } from '@/components/primitives/display/CountBadge';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
+import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Drug, type EventType, needsName } from '@/lib/domain/catalogue/catalogue';
 import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
@@ -27,7 +28,6 @@ interface EventButtonProps {
   onLongPress?: () => void;
   /** For the taller buttons of a wide tablet. */
   isLarge?: boolean;
-  className?: string;
 }
 
 /** A grid button that shows, once used, its count and the time since its last timed entry. */
@@ -37,7 +37,6 @@ export function EventButton({
   onPress,
   onLongPress,
   isLarge = false,
-  className = '',
 }: EventButtonProps): ReactElement {
   const { category, code, label, color = null } = eventType;
   const isOther = needsName(eventType);
@@ -46,6 +45,7 @@ export function EventButton({
   );
   const { count } = usage;
   const { hasLargeText, isNarrow } = useWindowLayout();
+  const palette = usePalette();
   const { tone } = CATEGORY_APPEARANCE[category];
   const text = isOther ? `+ ${category === 'drug' ? label : 'Other'}` : label;
   const isWide = WIDE_LABEL_PATTERNS[isNarrow ? 'narrow' : 'regular'].test(text);
@@ -53,17 +53,21 @@ export function EventButton({
     ? 'text-sm font-semibold leading-[16px] tracking-[-0.5px]'
     : 'font-semibold leading-[20px]';
   const isUsed = count > 0;
-  const colorClasses = isUsed ? `bg-${tone}-fill border-${tone}-border` : 'border-border bg-card';
+  const colors = {
+    backgroundColor: palette[isUsed ? (`${tone}-fill` as const) : 'card'],
+    borderColor: palette[isUsed ? (`${tone}-border` as const) : 'border'],
+  };
   // Where the minimum height has no room for the count, its line is reserved, so no button moves.
   const isCountLineReserved = hasLargeText || label.length > MAX_FITTING_LABEL_LENGTH;
-  const countLineClass = hasLargeText ? 'h-8' : 'h-6';
+  const countLineStyle = [styles.countLine, hasLargeText && styles.largeCountLine];
 
   return (
     <PressTarget
       label={joinParts([label, isUsed && `×${count}`], ', ')}
       onPress={onPress}
       onLongPress={onLongPress}
-      className={`min-h-[74px] flex-1 justify-center overflow-hidden rounded-xl border pr-0.5 ${color ? 'pl-3.5' : 'pl-2'} ${colorClasses} ${className}`}
+      cssInterop={false}
+      style={[styles.button, color && styles.besideStripe, colors]}
     >
       <SyringeStripe color={color} />
       <Text
@@ -74,7 +78,7 @@ export function EventButton({
         {text}
       </Text>
       {isUsed ? (
-        <View className={`flex-row items-center justify-between pr-1 ${countLineClass}`}>
+        <View cssInterop={false} style={countLineStyle}>
           <ClockText
             color={tone}
             maxFontSizeMultiplier={1.5}
@@ -84,8 +88,30 @@ export function EventButton({
           <CountBadge count={count} fill={tone} />
         </View>
       ) : (
-        isCountLineReserved && <View className={countLineClass} />
+        isCountLineReserved && <View cssInterop={false} style={countLineStyle} />
       )}
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: 74,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: 12,
+    borderWidth: 1,
+    paddingLeft: 8,
+    paddingRight: 2,
+  },
+  besideStripe: { paddingLeft: 14 },
+  countLine: {
+    height: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: 4,
+  },
+  largeCountLine: { height: 32 },
+});

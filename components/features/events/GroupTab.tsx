@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/primitives/display/Icon';
 import { Text } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
 import { useJobSelector } from '@/hooks/use-job';
+import { usePalette } from '@/hooks/use-theme';
 import type { CatalogueItem } from '@/lib/domain/catalogue/catalogue';
 import { getShownItems, type GroupName } from '@/lib/domain/catalogue/catalogue-groups';
 import { getEventsOfType } from '@/lib/domain/catalogue/event-usage';
@@ -32,6 +34,7 @@ export function GroupTab({
     groupItems.reduce((sum, item) => sum + getEventsOfType(job, item).length, 0),
   );
   const { label, icon } = GROUP_APPEARANCE[groupName];
+  const palette = usePalette();
   const color = isSelected ? 'primary-foreground' : 'muted';
   return (
     <PressTarget
@@ -40,7 +43,8 @@ export function GroupTab({
       isSelected={isSelected}
       haptic="selection"
       isDebounced={false}
-      className={`flex-1 items-center justify-center gap-0.5 rounded-xl ${isSelected ? 'bg-primary' : 'bg-border'}`}
+      cssInterop={false}
+      style={[styles.tab, { backgroundColor: isSelected ? palette.primary : palette.border }]}
       onPress={() => onSelect(groupName)}
     >
       <Icon name={icon} color={color} size={22} />
@@ -56,7 +60,8 @@ export function GroupTab({
           isTabular
           color={color}
           maxFontSizeMultiplier={1.3}
-          className="absolute right-1.5 top-1 text-xs font-bold"
+          className="text-xs font-bold"
+          style={styles.count}
         >
           {count}
         </Text>
@@ -64,3 +69,8 @@ export function GroupTab({
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: 12 },
+  count: { position: 'absolute', top: 4, right: 6 },
+});

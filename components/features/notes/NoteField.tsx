@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/primitives/display/Badge';
 import { Text } from '@/components/primitives/display/Text';
@@ -57,10 +57,10 @@ export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps
   }
 
   return (
-    <View className="gap-1.5">
-      <View className="min-h-6 flex-row items-center gap-2 px-1">
+    <View cssInterop={false} style={styles.field}>
+      <View cssInterop={false} style={styles.header}>
         {atmistSection && <AtmistLetter section={atmistSection} />}
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View cssInterop={false} style={styles.title}>
           <Text className="shrink text-sm font-semibold">{title}</Text>
           {isRequired && (
             <Badge label="Required" tone={hasNoteText(note) ? 'neutral' : 'warning'} />
@@ -72,7 +72,7 @@ export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps
           )}
         </View>
         {/* The width is reserved, so a change of status cannot rewrap the title and move the field. */}
-        <View className="min-w-14 items-end">
+        <View cssInterop={false} style={styles.status}>
           {isFocused && text !== '' && <NoteSaveStatus jobId={jobId} />}
         </View>
       </View>
@@ -107,4 +107,17 @@ export const NoteField = memo(function NoteField({ jobId, note }: NoteFieldProps
       ) : null}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  header: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  status: { minWidth: 56, alignItems: 'flex-end' },
 });

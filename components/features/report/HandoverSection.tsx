@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
+import { usePalette } from '@/hooks/use-theme';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { NOT_RECORDED, type ReportLine, type ReportSection } from '@/lib/reports/report-model';
 
@@ -13,6 +14,7 @@ const CLOCK_TIME_LENGTH = 'HH:mm'.length;
 export function HandoverSection({ section }: { section: ReportSection }): ReactElement {
   const { letter, title, lines, columns = [] } = section;
   const { hasLargeText } = useWindowLayout();
+  const palette = usePalette();
   const tableLines = lines.filter(({ tableRow }) => tableRow);
   // Large text, or a date beside each time, leaves too little width for the columns.
   const hasTable =
@@ -38,19 +40,24 @@ export function HandoverSection({ section }: { section: ReportSection }): ReactE
   }
 
   return (
-    <View testID={`handover-${title}`} className="flex-row gap-2 border-t border-border py-1">
+    <View
+      testID={`handover-${title}`}
+      cssInterop={false}
+      style={[styles.section, { borderColor: palette.border }]}
+    >
       <Text
         role="heading"
         aria-label={title}
         color="primary-foreground"
         maxFontSizeMultiplier={1}
-        className="h-[22px] w-[22px] overflow-hidden rounded-md bg-primary text-center text-sm font-bold leading-[22px]"
+        className="text-center text-sm font-bold leading-[22px]"
+        style={[styles.letter, { backgroundColor: palette.primary }]}
       >
         {letter}
       </Text>
-      <View className="flex-1">
+      <View cssInterop={false} style={styles.lines}>
         {showsTitle && (
-          <Text aria-hidden color="muted" className="text-xs leading-3">
+          <Text aria-hidden color="muted" className="text-xs leading-[12px]">
             {title}
           </Text>
         )}
@@ -60,3 +67,9 @@ export function HandoverSection({ section }: { section: ReportSection }): ReactE
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { flexDirection: 'row', gap: 8, borderTopWidth: 1, paddingVertical: 4 },
+  letter: { width: 22, height: 22, overflow: 'hidden', borderRadius: 6 },
+  lines: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/primitives/display/Text';
 import { joinReadingsWithNoBreakSpace } from '@/lib/domain/text/line-breaks';
@@ -22,7 +22,7 @@ interface ColumnProps {
 
 function Column({ title, cells }: ColumnProps): ReactElement {
   return (
-    <View className="items-center">
+    <View cssInterop={false} style={styles.column}>
       <Text color="muted" className="text-xs leading-[14px]">
         {title}
       </Text>
@@ -76,3 +76,7 @@ export function SignsTable({ columns, lines }: SignsTableProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'center' },
+});

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text, type TextProps } from '@/components/primitives/display/Text';
 import { PressTarget } from '@/components/primitives/form/PressTarget';
+import { usePalette } from '@/hooks/use-theme';
+import type { ColorToken } from '@/lib/design/tokens';
 import type { VitalSnapshot } from '@/lib/domain/job/entry';
 import { joinParts } from '@/lib/domain/text/text-format';
 import { formatClockTime } from '@/lib/domain/time/time-format';
@@ -15,13 +17,24 @@ import { formatShortResult, type TableRow } from './vitals-table';
 export const MAX_TABLE_FONT_SCALE = 1.5;
 const MAX_FULL_SIZE_LENGTH = '120/100'.length;
 
+interface TableCellProps extends TextProps {
+  borderColor?: ColorToken;
+}
+
 /** One line height for every cell, scaled alike, is what aligns the rows across the columns. */
-export function TableCell({ className, ...props }: TextProps): ReactElement {
+export function TableCell({
+  borderColor = 'border',
+  className,
+  style,
+  ...props
+}: TableCellProps): ReactElement {
+  const palette = usePalette();
   return (
     <Text
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      className={`border-b border-border ${className} leading-[33px]`}
+      className={`${className} leading-[33px]`}
+      style={[styles.cell, { borderColor: palette[borderColor] }, style]}
       {...props}
     />
   );
@@ -44,6 +57,7 @@ export function VitalsColumn({
 }: VitalsColumnProps): ReactElement {
   const clockTime = formatClockTime(snapshot.time, undefined, 'HH:mm');
   const result = calculateNews2(snapshot, patient);
+  const borderColor = isLatest ? 'card' : 'border';
   const handoverText = !snapshot.isInHandover && 'Not in handover';
   return (
     <PressTarget
@@ -54,10 +68,7 @@ export function VitalsColumn({
       className={`flex-1 ${isLatest ? 'bg-border' : ''}`}
       onPress={() => onPress(snapshot)}
     >
-      <TableCell
-        isTabular
-        className={`text-center text-sm font-semibold ${isLatest ? 'border-card' : ''}`}
-      >
+      <TableCell isTabular borderColor={borderColor} className="text-center text-sm font-semibold">
         {clockTime}
       </TableCell>
       {rows.map(({ label, getCell }) => {
@@ -68,7 +79,8 @@ export function VitalsColumn({
         return (
           <TableCell
             key={label}
-            className={`text-center ${size} ${isLatest ? 'border-card font-bold' : 'font-medium'}`}
+            borderColor={borderColor}
+            className={`text-center ${size} ${isLatest ? 'font-bold' : 'font-medium'}`}
           >
             {cell}
           </TableCell>
@@ -97,3 +109,7 @@ export function VitalsColumn({
     </PressTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { borderBottomWidth: 1 },
+});

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/primitives/display/Card';
 import { ScrollFrame } from '@/components/primitives/layout/ScrollFrame';
@@ -51,16 +51,20 @@ export function VitalsTable({ jobId, snapshots, patient }: VitalsTableProps): Re
       onLayout={({ nativeEvent: { layout } }) => setMeasuredWidth(layout.width || null)}
     >
       <View aria-hidden style={{ width: labelWidth }}>
-        <TableCell color="muted" className="pl-2 text-xs font-semibold">
+        <TableCell color="muted" className="text-xs font-semibold" style={styles.label}>
           {snapshots.length > columnCount ? `${snapshots.length} sets` : '\u00a0'}
         </TableCell>
         {rows.map(({ label }) => (
-          <TableCell key={label} color="muted" className="pl-2 text-xs font-medium">
+          <TableCell key={label} color="muted" className="text-xs font-medium" style={styles.label}>
             {label}
           </TableCell>
         ))}
         {!patient.isUnder16OrPregnant && (
-          <TableCell color="muted" className="my-auto border-b-0 pl-2 text-xs font-medium">
+          <TableCell
+            color="muted"
+            className="text-xs font-medium"
+            style={[styles.label, styles.scoreLabel]}
+          >
             NEWS2
           </TableCell>
         )}
@@ -105,3 +109,8 @@ export function VitalsTable({ jobId, snapshots, patient }: VitalsTableProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingLeft: 8 },
+  scoreLabel: { marginVertical: 'auto', borderBottomWidth: 0 },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/design/tokens';
 
 import { Text } from './Text';
@@ -12,8 +13,9 @@ interface CountBadgeProps {
 }
 
 export function CountBadge({ count, fill, color = 'card' }: CountBadgeProps): ReactElement {
+  const palette = usePalette();
   return (
-    <View className={`rounded-full px-1.5 bg-${fill}`}>
+    <View cssInterop={false} style={[styles.badge, { backgroundColor: palette[fill] }]}>
       <Text
         color={color}
         isTabular
@@ -23,3 +25,7 @@ export function CountBadge({ count, fill, color = 'card' }: CountBadgeProps): Re
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: 9999, paddingHorizontal: 6 },
+});

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/hooks/use-theme';
 import type { ColorToken } from '@/lib/design/tokens';
 
 export function Dot({ color }: { color: ColorToken }): ReactElement {
-  return <View className={`h-2 w-2 rounded-full bg-${color}`} />;
+  const palette = usePalette();
+  return <View cssInterop={false} style={[styles.dot, { backgroundColor: palette[color] }]} />;
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

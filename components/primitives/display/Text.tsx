@@ -11,7 +11,7 @@ import type { ColorToken } from '@/lib/design/tokens';
 
 import { DEFAULT_TEXT_CLASSES, getTextStyle } from './text-styles';
 
-export interface TextProps extends Omit<NativeTextProps, 'style'> {
+export interface TextProps extends NativeTextProps {
   color?: ColorToken;
   /** Gives digits equal widths. Set it for every time and figure. */
   isTabular?: boolean;
@@ -24,17 +24,18 @@ export function Text({
   color = 'foreground',
   isTabular,
   className = '',
+  style,
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
-  const style = getTextStyle(className);
+  const classStyle = getTextStyle(className);
   const tabularStyle = isTabular ? TABULAR_STYLE : undefined;
-  if (style) {
+  if (classStyle) {
     return (
       <NativeText
         cssInterop={false}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[style, { color: palette[color] }, tabularStyle]}
+        style={[classStyle, { color: palette[color] }, tabularStyle, style]}
         {...props}
       />
     );
@@ -43,7 +44,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge(DEFAULT_TEXT_CLASSES, `text-${color}`, className)}
-      style={tabularStyle}
+      style={[tabularStyle, style]}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaletteScope } from './PaletteScope';
@@ -32,13 +33,11 @@ export function HeroSurface({
     paddingRight: right,
   };
   return (
-    <PaletteScope
-      name={tone}
-      className={`bg-card ${className}`}
-      style={isUnderStatusBar ? bleed : undefined}
-    >
+    <PaletteScope name={tone}>
       {isUnderStatusBar && <StatusBar style="light" />}
-      {children}
+      <View className={`bg-card ${className}`} style={isUnderStatusBar ? bleed : undefined}>
+        {children}
+      </View>
     </PaletteScope>
   );
 }
