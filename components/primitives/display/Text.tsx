@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -44,7 +45,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge(DEFAULT_TEXT_CLASSES, `text-${color}`, className)}
-      style={[tabularStyle, style]}
+      // NativeWind can append its classes to a style array, which React Compiler then reuses.
+      style={StyleSheet.flatten([tabularStyle, style])}
       {...props}
     />
   );

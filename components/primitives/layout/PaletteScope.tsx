@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { PaletteContext } from '@/hooks/use-theme';
 import { FIXED_COLORS, type Palette, type PaletteName, PALETTES } from '@/lib/design/tokens';
@@ -25,20 +25,14 @@ const VARIABLES: Record<PaletteName, ReturnType<typeof vars>> = {
 interface PaletteScopeProps {
   name: PaletteName;
   className?: string;
-  style?: ViewStyle;
   children: ReactNode;
 }
 
 /** A view that gives its own colour classes, those below it and `usePalette` the values of the palette `name`. */
-export function PaletteScope({
-  name,
-  className,
-  style,
-  children,
-}: PaletteScopeProps): ReactElement {
+export function PaletteScope({ name, className, children }: PaletteScopeProps): ReactElement {
   return (
     <PaletteContext value={PALETTES[name]}>
-      <View style={[VARIABLES[name], style]} className={className}>
+      <View style={VARIABLES[name]} className={className}>
         {children}
       </View>
     </PaletteContext>
