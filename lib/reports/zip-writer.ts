@@ -1,5 +1,7 @@
 import JSZip from 'jszip';
 
+import { yieldToEventLoop } from '@/lib/services/yield-to-event-loop';
+
 export interface ZipWriter {
   /** Call it for every entry, in order, before the first `writeEntry`. */
   declareEntry(name: string): void;
@@ -33,7 +35,9 @@ export function createZipWriter(
   let onEntryEmitted: (() => void) | undefined;
   let completion: Promise<void> | undefined;
 
-  function startStream(): Promise<void> {
+  async function startStream(): Promise<void> {
+    // jszip prepares every declared entry in one call, which therefore gets a task of its own.
+    await yieldToEventLoop();
     return new Promise((resolve, reject) => {
       zip
         // DEFLATE takes about three times as long on Hermes.
