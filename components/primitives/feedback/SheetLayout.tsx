@@ -73,7 +73,7 @@ export function SheetLayout({
     <View role="dialog" aria-label={title} testID="sheet" className="shrink gap-1 pb-2 pt-1">
       <View className="flex-row items-center gap-3 pl-4 pr-3">
         {icon && <IconTile name={icon} tone={tone} />}
-        <View className={keypad ? 'flex-1 py-0.5' : 'flex-1 py-1'}>
+        <View className={keypad ? 'flex-1' : 'flex-1 py-1'}>
           <Text role="heading" maxFontSizeMultiplier={maxHeaderScale} className="text-xl font-bold">
             {title}
           </Text>
