@@ -18,7 +18,7 @@ const EVENT_DRAFT_RECORD: RecordType<EventDraft | null> = {
 };
 
 type DraftFields = Pick<NewEventDraft, 'eventType' | 'input' | 'typedName'> &
-  Pick<EditDraft, 'entryTime'>;
+  Pick<EditDraft, 'entryTime' | 'shouldMoveDrugs'>;
 
 export interface EventDraftStore extends PersistentStore<EventDraft | null>, FeatureStore {
   /** `fields` are those of the open sheet. Does nothing if that sheet has no stored draft. */

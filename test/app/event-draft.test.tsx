@@ -78,6 +78,16 @@ describe('an open edit sheet', () => {
     expect(screen.getByLabelText(/^Edit Ketamine/)).toHaveTextContent(/09:55:00.*20 mg/);
   });
 
+  test('gives the recorded dose back to the recorded drug after a kill', async () => {
+    const services = await typeDose();
+    for (const name of [/^Now/, /^Event log/, /^Edit Ketamine/, 'Change what it was', 'Morphine'])
+      await press(name);
+    await relaunchApp(services);
+    for (const name of ['Change what it was', 'Ketamine', 'Save changes', /^Event log/])
+      await press(name);
+    expect(screen.getByLabelText(/^Edit Ketamine/)).toHaveTextContent(/20 mg IV/);
+  });
+
   test('does not reopen after a kill between saving and clearing its draft', async () => {
     const services = await editMarker();
     const storedDraft = services.storage.values.get('event-draft')!;

@@ -6,6 +6,7 @@ import {
   openPane,
   pickTime,
   press,
+  relaunchApp,
   setClock,
   startJob,
 } from '../support/app-driver';
@@ -60,6 +61,16 @@ test.each([
   await pickTime('14:38');
   for (const name of ['Use 14:38:00', ...names, 'Save changes']) await press(name);
   expect(screen.getByLabelText(/^Edit Rocuronium/)).toHaveTextContent(new RegExp(expectedTime));
+});
+
+test('Move its drugs too is still off after a kill', async () => {
+  const services = await logInduction();
+  for (const name of [/^Event log/, /^Edit PHEA induction/, /^Change time/]) await press(name);
+  await pickTime('14:38');
+  for (const name of ['Use 14:38:00', /^Move its drugs too/]) await press(name);
+  await relaunchApp(services);
+  for (const name of ['Save changes', /^Event log/]) await press(name);
+  expect(screen.getByLabelText(/^Edit Rocuronium/)).toHaveTextContent(/14:41:33/);
 });
 
 test('Unit changes the selected drug only', async () => {

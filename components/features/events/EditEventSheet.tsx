@@ -42,9 +42,11 @@ export function EditEventSheet({ draft, isRestored }: DraftSheetProps<EditDraft>
   const { form, isDirty, submitEvents } = useEventForm(draft.input);
   const [step, setStep] = useState<Step>('details');
   const [eventType, setEventType] = useState(draft.eventType);
-  const [inputsByCode, setInputsByCode] = useState<Record<string, EventInput | undefined>>({});
+  const [inputsByCode, setInputsByCode] = useState<Record<string, EventInput | undefined>>({
+    [event.code]: createEventInput(event, drugs),
+  });
   const [entryTime, setEntryTime] = useState(draft.entryTime);
-  const [shouldMoveDrugs, setShouldMoveDrugs] = useState(true);
+  const [shouldMoveDrugs, setShouldMoveDrugs] = useState(draft.shouldMoveDrugs);
   const isTimeChanged = entryTime.time?.epochMs !== event.time?.epochMs;
   const canMoveDrugs = isTimeChanged && inductionDrugs.length > 0;
   const hasUnsavedInput =
@@ -61,6 +63,11 @@ export function EditEventSheet({ draft, isRestored }: DraftSheetProps<EditDraft>
       eventDraft.updateFields({ entryTime: nextTime });
     }
     setStep('details');
+  }
+
+  function changeShouldMoveDrugs(isOn: boolean): void {
+    setShouldMoveDrugs(isOn);
+    eventDraft.updateFields({ shouldMoveDrugs: isOn });
   }
 
   /** A dose never carries over to another drug, but returns with the drug that it was typed for. */
@@ -160,7 +167,7 @@ export function EditEventSheet({ draft, isRestored }: DraftSheetProps<EditDraft>
           subtitle={inductionDrugs.map(({ label }) => label).join(', ')}
           className={CARD_CLASSES}
           isOn={shouldMoveDrugs}
-          onChange={setShouldMoveDrugs}
+          onChange={changeShouldMoveDrugs}
         />
       )}
       <EraseTextButton jobId={jobId} entryId={event.id} />

@@ -60,6 +60,7 @@ export function useOpenEditSheet(
       event,
       eventType: event,
       entryTime: getEntryTime(event),
+      shouldMoveDrugs: true,
       input: createEventInput(event, settings.getState().data.drugs),
     });
 }

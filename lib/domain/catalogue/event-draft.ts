@@ -28,6 +28,8 @@ const editDraftSchema = draftBaseSchema.extend({
   /** The entry when the sheet opened. */
   event: jobEventSchema,
   entryTime: entryTimeSchema,
+  /** Whether a new time for an induction also applies to its drugs. */
+  shouldMoveDrugs: z.boolean(),
 });
 
 /** The state of an open sheet for a new or an existing event. */
