@@ -36,7 +36,10 @@ export const settingsSchema = z.object({
   /** The drugs of the PHEA induction sheet, in its order. */
   inductionDrugCodes: z.array(z.string()),
   /** The items that were added or shown during a job. In that job their buttons follow Other. */
-  appendedItems: z.object({ jobId: z.string(), codes: z.array(z.string()) }).nullable(),
+  appendedItems: z
+    .object({ jobId: z.string(), codes: z.array(z.string()) })
+    .nullable()
+    .default(null),
   /** The name and ISO date of the service setup file last imported. */
   serviceSetup: z.object({ name: z.string(), date: z.iso.date() }).nullable(),
 });

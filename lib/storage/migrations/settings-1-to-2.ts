@@ -10,7 +10,6 @@ export function migrateSettings1To2(data: unknown): unknown {
     callSign: null,
     isAppLockOn: false,
     retentionDays: null,
-    appendedItems: null,
     serviceSetup: null,
     drugs: migrateDrugs1To2(data),
     inductionDrugCodes: ['fentanyl', 'ketamine', 'rocuronium'],
