@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, press, setClock } from '../support/app-driver';
+import { advanceTime, launchApp, pickTime, press, setClock } from '../support/app-driver';
 import { buildJob, buildPhase } from '../support/job-builder';
 import { createStoredServices } from '../support/stored-services';
 
@@ -29,4 +29,14 @@ test('after leaving scene the Job header keeps the scene time, and counts from l
   await advanceTime(65_000);
   expect(screen.getByTestId('stopwatch')).toHaveTextContent('09:55');
   expect(screen.getByText('scene · left 1:05 ago')).toBeOnTheScreen();
+});
+
+test('the Job header says Check times while the leaving time is in the future', async () => {
+  await press('Job');
+  setClock('10:00:00');
+  await press(/^Leaving scene/);
+  await press(/^Leaving scene/);
+  await pickTime('10:30');
+  await press(/^Save/);
+  expect(screen.getByText('scene · Check times')).toBeOnTheScreen();
 });

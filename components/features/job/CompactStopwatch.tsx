@@ -7,6 +7,8 @@ import { useClockSelector } from '@/hooks/use-clock';
 import { useJobSelector } from '@/hooks/use-job';
 import type { Job } from '@/lib/domain/job/job';
 import { getJobIndex } from '@/lib/domain/job/job-index';
+import { CHECK_TIMES_LABEL } from '@/lib/domain/time/time-format';
+import type { Timestamp } from '@/lib/domain/time/timestamp';
 import { type EventUsage, formatLastTime, summarizeUsage } from '@/lib/domain/time/usage-summary';
 
 import { useStopwatch } from './use-stopwatch';
@@ -26,6 +28,11 @@ function getSizeClasses(text: string, isSimulation: boolean): string {
 function findDeparture(job: Job): EventUsage | null {
   const { onScene, leavingScene } = getJobIndex(job).phases;
   return onScene && leavingScene ? summarizeUsage(job, [leavingScene]) : null;
+}
+
+function formatDeparture(departure: EventUsage, now: Timestamp): string {
+  const lastTime = formatLastTime(departure, now);
+  return lastTime === CHECK_TIMES_LABEL ? `scene · ${lastTime}` : `scene · left ${lastTime}`;
 }
 
 /** Fits one 64-point row, with the simulation mark too, so that the panes below keep their height. */
@@ -52,9 +59,7 @@ export function CompactStopwatch({ jobId, isSimulation }: CompactStopwatchProps)
         color={hasWarning ? 'warning' : 'muted'}
         maxFontSizeMultiplier={isSimulation || departure ? 1 : 1.1}
         className={`text-xs leading-[15px] ${hasWarning ? 'font-bold' : ''}`}
-        getText={(now) =>
-          departure && !hasWarning ? `scene · left ${formatLastTime(departure, now)}` : caption
-        }
+        getText={(now) => (departure && !hasWarning ? formatDeparture(departure, now) : caption)}
       />
     </View>
   );
