@@ -1,5 +1,4 @@
 import { TextInput } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 
 import { applyFontScale } from './browser-font-scale';
 
@@ -27,8 +26,6 @@ function revealEditedNote({ target }: Event): void {
 
 /** Makes the browser behave as a phone does where the app's libraries depend on it. */
 export function patchBrowser(): void {
-  // Hides inactive tabs.
-  enableScreens();
   // react-native-web lacks this, and a browser has no keyboard that could cover a field.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   // A browser scrolls a clipped view to reveal a focused field, which displaces a sliding sheet.
