@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { PRINTERS_KEY } from '@/lib/storage/keys';
 
@@ -54,4 +54,21 @@ export async function relaunchWithValues(page: Page, valuesByKey: Record<string,
 /** Stores the printers as a later version would, and relaunches the app. */
 export function storeUnreadablePrinters(page: Page) {
   return relaunchWithValues(page, { [PRINTERS_KEY]: '{"schemaVersion":99,"data":{}}' });
+}
+
+/** Relaunches the app on what a reload during the first launch can leave: one empty database file. */
+export async function relaunchWithInterruptedDatabase(page: Page) {
+  const appUrl = page.url();
+  // The app's worker locks the files, so they are changed from another page of the same origin.
+  await page.goto('/metadata.json');
+  await expect(() =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      await root.getDirectoryHandle('expo-sqlite', { create: true });
+      await root.removeEntry('expo-sqlite', { recursive: true });
+      const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+      await directory.getFileHandle('empty', { create: true });
+    }),
+  ).toPass();
+  await page.goto(appUrl);
 }
