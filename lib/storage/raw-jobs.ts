@@ -1,3 +1,4 @@
+import { splitWords } from '@/lib/domain/text/text-search';
 import { type Timestamp, timestampSchema } from '@/lib/domain/time/timestamp';
 
 // A raw value may not be valid JSON, so these functions search its text. In a stored job, `id` and
@@ -5,6 +6,7 @@ import { type Timestamp, timestampSchema } from '@/lib/domain/time/timestamp';
 const JOB_START_PATTERN = /(?="id":"[^"]+","createdAt"|"jobId":")/;
 const JOB_ID_PATTERN = /^"(?:id|jobId)":"([^"]+)"/;
 const LABEL_PATTERN = /"label":"([^"\\]+)"/g;
+const JSON_ESCAPE_PATTERN = /\\./g;
 const CREATED_AT_PATTERN = /"createdAt":\{"epochMs":(\d+),"utcOffsetMinutes":(-?\d+)\}/;
 
 /** Returns when the first job in `rawValue` was created, if that part is intact. */
@@ -19,9 +21,11 @@ export function findEventLabels(rawValue: string): string[] {
   return [...new Set(Array.from(rawValue.matchAll(LABEL_PATTERN), ([, label = '']) => label))];
 }
 
-/** True if `text` is in `rawValue`, escaped as it is in a JSON string. */
+/** True if `text` is in `rawValue`, escaped as in a JSON string, and not only inside longer words. */
 export function containsText(rawValue: string, text: string): boolean {
-  return rawValue.includes(JSON.stringify(text).slice(1, -1));
+  if (!rawValue.includes(JSON.stringify(text).slice(1, -1))) return false;
+  const storedWords = splitWords(rawValue.replace(JSON_ESCAPE_PATTERN, ' '));
+  return splitWords(text).every((word) => storedWords.includes(word));
 }
 
 /** Cuts the text of `jobIds` out of `rawValue`. Returns null if no other job's text is left. */

@@ -1,6 +1,6 @@
 import { EMPTY_ACTIVE_STATE } from '@/lib/storage/active-state';
 import { ACTIVE_STATE_KEY } from '@/lib/storage/keys';
-import { findEventLabels, findJobCreationTime } from '@/lib/storage/raw-jobs';
+import { containsText, findEventLabels, findJobCreationTime } from '@/lib/storage/raw-jobs';
 
 import fixture from '../../fixtures/storage-format-1.json';
 import { buildCompletedJob, buildEvent, buildJob } from '../../support/job-builder';
@@ -117,6 +117,24 @@ test('the name of a damaged dose is found in its raw value', () => {
   expect(findEventLabels(JSON.stringify(ACTIVE_JOB.entries[1]).slice(0, -10))).toEqual([
     'Ketamine',
   ]);
+});
+
+describe('the search of a raw value for erased text', () => {
+  test.each([
+    ['a whole value', 'Al', 'Al'],
+    ['a word of a note', 'Al', 'Son Al, on scene'],
+    ['a word after a line break', 'Al', 'Next of kin:\nAl'],
+    ['text with no words', '???', '???'],
+  ])('finds %s', (_name, text, detail) => {
+    expect(containsText(JSON.stringify({ detail }), text)).toBe(true);
+  });
+
+  test.each([
+    ['a longer word', 'Al'],
+    ['a key', 'tail'],
+  ])('ignores part of %s', (_name, text) => {
+    expect(containsText(JSON.stringify({ detail: 'Alert' }), text)).toBe(false);
+  });
 });
 
 test.each([
