@@ -242,6 +242,7 @@ describe('with the app lock on', () => {
       createStoredServices({ completedJobs: [endedJob], settings: { isAppLockOn: true } }),
     );
     await sendDose(services, endedJob.id, time);
+    return services;
   }
 
   test('the Dashboard does not name an entry of a completed job', async () => {
@@ -262,5 +263,14 @@ describe('with the app lock on', () => {
     expect(screen.queryByLabelText(/the job on the watch$/)).toBeNull();
     await press('Completed jobs, Unlock to see');
     expect(screen.getByLabelText(/the job on the watch$/)).toBeOnTheScreen();
+  });
+
+  test('Add to a job does not say that the locked jobs are loading', async () => {
+    const { database } = await receiveDose('09:45');
+    await press(/^1 watch entry to review/);
+    database.delayRead = () => new Promise(() => undefined);
+    await press('Add to a job');
+    expect(screen.getByLabelText('Completed jobs, Unlock to see')).toBeOnTheScreen();
+    expect(screen.queryByText('Loading jobs')).toBeNull();
   });
 });

@@ -10,7 +10,6 @@ import { Notice } from '@/components/primitives/feedback/Notice';
 import { SheetLayout } from '@/components/primitives/feedback/SheetLayout';
 import { Button } from '@/components/primitives/form/Button';
 import { useStores } from '@/hooks/use-app';
-import { useIsLocked } from '@/hooks/use-is-locked';
 import { useSheet } from '@/hooks/use-sheet';
 import type { AddToJobResult } from '@/lib/watch/phone/watch-receiver';
 import type { EntryEvent } from '@/lib/watch/protocol/protocol';
@@ -27,7 +26,6 @@ interface AddToJobSheetProps {
 /** No job is preselected, so that one accidental tap cannot add the entry to the wrong job. */
 export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactElement {
   const { addToJob } = useStores().watch;
-  const isLocked = useIsLocked();
   const { choices, status } = useJobChoices(event);
   const [jobId, setJobId] = useState<string | null>(null);
   const { closeSheet } = useSheet();
@@ -78,7 +76,7 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
           onPress={() => setJobId(id)}
         />
       ))}
-      {isLocked && <UnlockRow title="Completed jobs" />}
+      {status === 'locked' && <UnlockRow title="Completed jobs" />}
       {status === 'loading' && <LoadingState message="Loading jobs" />}
       {status === 'failed' && (
         <Notice
@@ -87,7 +85,7 @@ export function AddToJobSheet({ event, onResult }: AddToJobSheetProps): ReactEle
           message="Close this and try again. The entry is kept."
         />
       )}
-      {status === 'loaded' && choices.length === 0 && !isLocked && (
+      {status === 'loaded' && choices.length === 0 && (
         <Notice
           tone="neutral"
           icon="information-outline"

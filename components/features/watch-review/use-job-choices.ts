@@ -56,11 +56,12 @@ function createChoice(
 /** Returns the active job, then, unless they are locked, the completed jobs that started nearest to `event`. */
 export function useJobChoices(event: EntryEvent): {
   choices: JobChoice[];
-  status: HistoryQuery<unknown>['status'];
+  status: HistoryQuery<unknown>['status'] | 'locked';
 } {
   const activeJob = useStoreSelector(useStores().jobs, ({ data }) => data.activeJob);
   const { status, data: nearestJobs } = useHistoryQuery(listNearestJobs, event);
-  const summaries = useIsLocked() ? undefined : nearestJobs;
+  const isLocked = useIsLocked();
+  const summaries = isLocked ? undefined : nearestJobs;
 
   const choices = useMemo(() => {
     const completedChoices = (summaries ?? []).map((summary) =>
@@ -71,5 +72,5 @@ export function useJobChoices(event: EntryEvent): {
     return [createChoice('Current job', activeSummary, event), ...completedChoices];
   }, [activeJob, summaries, event]);
 
-  return { choices, status };
+  return { choices, status: isLocked ? 'locked' : status };
 }
