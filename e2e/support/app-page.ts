@@ -2,13 +2,14 @@ import { readFile } from 'node:fs/promises';
 
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { SHEET_ANIMATION_MS } from '@/lib/design/tokens';
+
 import { waitForStableFrames } from './animations';
 import type { DeviceOptions } from './devices';
 
 type Name = string | RegExp;
 
 const PRESS_DEBOUNCE_MS = 600;
-const ANIMATION_STEP_MS = 300;
 // One `getByRole` per role would compute every element's role five times for each press.
 const CONTROL_SELECTOR =
   ':is([role=button], [role=tab], [role=radio], [role=switch], [role=checkbox])' +
@@ -68,10 +69,14 @@ export class AppPage {
     await this.page.clock.fastForward(PRESS_DEBOUNCE_MS);
   }
 
-  /** Runs the clock through a sheet's animation, whose frames are costly to draw without a GPU. */
   async waitForAnimations() {
     while ((await this.page.evaluate(waitForStableFrames)) === 'animating')
-      await this.page.clock.runFor(ANIMATION_STEP_MS);
+      await this.advanceAnimation();
+  }
+
+  /** Runs the clock through a sheet's animation, whose frames are costly to draw without a GPU. */
+  protected async advanceAnimation() {
+    await this.page.clock.runFor(SHEET_ANIMATION_MS);
   }
 
   async pickTime(timeOfDay: string) {
